@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+export const NAME_MAX_LENGTH = 120;
+export const NOTE_MAX_LENGTH = 1000;
+export const PAGE_MAX_ITEMS = 500;
+
+const YEAR_RANGE = 'Use a date between the years 2000 and 2099.';
+const inYearRange = (value: string) => value.startsWith('20');
+
+export const idSchema = z.guid('That is not a valid id.').toLowerCase();
+export const idParams = z.object({ id: idSchema });
+
+export const instantSchema = z.iso
+  .datetime({
+    offset: true,
+    error: 'Give the time with its offset, like 2027-01-16T07:00:00+08:00.',
+  })
+  .refine(inYearRange, YEAR_RANGE);
+
+export const dateSchema = z.iso
+  .date('Give the date as YYYY-MM-DD.')
+  .refine(inYearRange, YEAR_RANGE);
+
+/** Pesos as the API writes them: "86.88". */
+export const pesosSchema = z.string().regex(/^-?\d+\.\d{2}$/);
+
+/** Trimmed text that may be empty. PostgreSQL cannot store NUL. */
+export const optionalText = (maxLength: number, missing = 'Enter text here.') =>
+  z
+    .string(missing)
+    .trim()
+    .max(maxLength, `Use at most ${maxLength} characters.`)
+    .refine(text => !text.includes('\0'), 'Remove the invisible character.')
+    .normalize();
+
+/** Trimmed text that must not be blank; `missing` says what to enter. */
+export const requiredText = (missing: string, maxLength = NAME_MAX_LENGTH) =>
+  optionalText(maxLength, missing).min(1, missing);
+
+export const latLngSchema = z.object({
+  lat: z
+    .number('Give the latitude as a number.')
+    .min(-90, 'Latitude runs from -90 to 90.')
+    .max(90, 'Latitude runs from -90 to 90.'),
+  lng: z
+    .number('Give the longitude as a number.')
+    .min(-180, 'Longitude runs from -180 to 180.')
+    .max(180, 'Longitude runs from -180 to 180.'),
+});
+
+const LIMIT_RANGE = `Ask for 1 to ${PAGE_MAX_ITEMS} items.`;
+
+export const pageQuery = z.object({
+  cursor: optionalText(600).optional(),
+  limit: z.coerce
+    .number<number>(LIMIT_RANGE)
+    .int(LIMIT_RANGE)
+    .min(1, LIMIT_RANGE)
+    .max(PAGE_MAX_ITEMS, LIMIT_RANGE)
+    .default(100),
+});
+
+export const pageOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export const errorSchema = z.object({
+  message: z.string(),
+  code: z.string(),
+  field: z.string().optional(),
+});
+export type ErrorBody = z.infer<typeof errorSchema>;

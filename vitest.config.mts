@@ -1,0 +1,17 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'core',
+          include: ['core/**/*.test.ts'],
+          testTimeout: 60_000,
+        },
+      },
+      './server/vitest.config.ts',
+      './e2e/vitest.config.mts',
+    ],
+  },
+});
