@@ -1,0 +1,29 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import type simulator from './en/simulator.json';
+import { english } from './english';
+import { filipino } from './filipino';
+
+/** Each language under its own name, which is never translated. */
+export const LANGUAGE_NAMES = { en: 'English', fil: 'Filipino' };
+export type Language = keyof typeof LANGUAGE_NAMES;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    /** The browser entry adds the simulator's words, so no phone carries them. */
+    resources: typeof english & { simulator: typeof simulator };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { en: english, fil: filipino },
+  lng: 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native draws text, not HTML.
+  interpolation: { escapeValue: false },
+});
