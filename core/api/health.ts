@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import type { Call } from './call';
+
+export const healthCalls = {
+  health: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Answers 200 when the server and its database are ready',
+    access: 'anyone',
+    reply: z.object({ status: z.literal('ok'), demo: z.boolean() }),
+  },
+  reachable: {
+    method: 'GET',
+    path: '/reachable',
+    summary: "The smallest reply, for a phone's connectivity check",
+    access: 'anyone',
+    reply: z.void(),
+    status: 204,
+  },
+} as const satisfies Record<string, Call>;

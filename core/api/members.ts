@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { idParams, pageOf } from '../schemas/fields';
+import {
+  inviteSchema,
+  memberChangeSchema,
+  memberListQuery,
+  memberSchema,
+  newMemberSchema,
+  payTermsSchema,
+  referencePhotoSchema,
+} from '../schemas/member';
+import { PAYROLL, ROLES, STAFF } from '../schemas/role';
+import type { Call } from './call';
+
+/** HR may change guards only; staff accounts are the admin's. */
+export const memberCalls = {
+  list: {
+    method: 'GET',
+    path: '/members',
+    summary: 'Members by name',
+    access: STAFF,
+    query: memberListQuery,
+    reply: pageOf(memberSchema),
+  },
+  get: {
+    method: 'GET',
+    path: '/members/:id',
+    summary: 'One member',
+    access: STAFF,
+    params: idParams,
+    reply: memberSchema,
+  },
+  create: {
+    method: 'POST',
+    path: '/members',
+    summary: 'Add a member; HR adds guards only',
+    access: PAYROLL,
+    body: newMemberSchema,
+    reply: memberSchema,
+    status: 201,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/members/:id',
+    summary: 'Change a member; `active: true` reactivates',
+    access: PAYROLL,
+    params: idParams,
+    body: memberChangeSchema,
+    reply: memberSchema,
+  },
+  deactivate: {
+    method: 'DELETE',
+    path: '/members/:id',
+    summary: "End a member's sign-ins and cancel their future shifts",
+    access: PAYROLL,
+    params: idParams,
+    reply: memberSchema,
+  },
+  deactivationEffect: {
+    method: 'GET',
+    path: '/members/:id/deactivation',
+    summary: 'What deactivating this member would do',
+    access: PAYROLL,
+    params: idParams,
+    reply: z.object({ futureShifts: z.int(), onDuty: z.boolean() }),
+  },
+  payTerms: {
+    method: 'GET',
+    path: '/members/:id/pay-terms',
+    summary: 'Rates and rest days with their effective dates, latest first',
+    access: PAYROLL,
+    params: idParams,
+    reply: pageOf(payTermsSchema),
+  },
+  invite: {
+    method: 'POST',
+    path: '/members/:id/invite',
+    summary: 'A one-time link to choose a password; it replaces earlier links',
+    access: PAYROLL,
+    params: idParams,
+    reply: inviteSchema,
+  },
+  setReferencePhoto: {
+    method: 'PUT',
+    path: '/members/:id/reference-photo',
+    summary: 'Enrol a reference selfie, or adopt the one from a clock-in',
+    access: PAYROLL,
+    params: idParams,
+    body: referencePhotoSchema,
+    reply: memberSchema,
+  },
+  referencePhoto: {
+    method: 'GET',
+    path: '/members/:id/reference-photo',
+    summary: 'The reference selfie; a guard sees only their own',
+    access: ROLES,
+    params: idParams,
+    reply: 'image/jpeg',
+  },
+} as const satisfies Record<string, Call>;

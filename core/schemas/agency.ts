@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { isTimeZone } from '../time/calendar';
+import { idSchema, requiredText } from './fields';
+import { typedWholeNumber } from './typedWholeNumber';
+
+export const PAY_PERIOD_TYPES = ['semi_monthly', 'weekly'] as const;
+export type PayPeriodType = (typeof PAY_PERIOD_TYPES)[number];
+
+/** The two last days of a month's semi-monthly periods. */
+export const CUT_OFFS = ['15_end', '10_25', '5_20'] as const;
+export type CutOff = (typeof CUT_OFFS)[number];
+
+const payPeriodSchema = z.enum(PAY_PERIOD_TYPES, 'Choose a pay period.');
+const cutOffSchema = z.enum(CUT_OFFS, 'Choose the cut-off days.');
+
+export const agencySchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  timezone: z.string(),
+  pingIntervalSec: z.int(),
+  breachGraceSec: z.int(),
+  accuracyLimitM: z.int(),
+  payPeriod: payPeriodSchema,
+  cutOff: cutOffSchema,
+});
+export type Agency = z.infer<typeof agencySchema>;
+
+export const AGENCY_DEFAULTS = {
+  timezone: 'Asia/Manila',
+  pingIntervalSec: 60,
+  breachGraceSec: 120,
+  accuracyLimitM: 50,
+  payPeriod: 'semi_monthly',
+  cutOff: '15_end',
+} as const satisfies Partial<Agency>;
+
+export const agencyNameSchema = requiredText("Enter the agency's name.");
+
+const NOT_A_ZONE = 'Enter a time zone by its name, like Asia/Manila.';
+
+/** A field left out keeps its value. */
+export const agencyChangeSchema = z
+  .object({
+    name: agencyNameSchema,
+    timezone: requiredText(NOT_A_ZONE).refine(isTimeZone, NOT_A_ZONE),
+    pingIntervalSec: typedWholeNumber(
+      15,
+      300,
+      'The ping interval runs from 15 to 300 seconds.',
+    ),
+    breachGraceSec: typedWholeNumber(
+      0,
+      3600,
+      'The grace time runs from 0 to 3,600 seconds.',
+    ),
+    accuracyLimitM: typedWholeNumber(
+      5,
+      500,
+      'The accuracy limit runs from 5 to 500 metres.',
+    ),
+    payPeriod: payPeriodSchema,
+    cutOff: cutOffSchema,
+  })
+  .partial();
+export type AgencyChange = z.output<typeof agencyChangeSchema>;

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, pageQuery } from './fields';
+
+export const AUDIT_ACTIONS = [
+  'agency.created',
+  'agency.changed',
+  'member.created',
+  'member.changed',
+  'member.rate_changed',
+  'member.photo_changed',
+  'member.invited',
+  'member.deactivated',
+  'member.reactivated',
+  'post.created',
+  'post.changed',
+  'post.deactivated',
+  'post.reactivated',
+  'shift.created',
+  'shift.changed',
+  'shift.cancelled',
+  'shift.ended',
+  'flag.acknowledged',
+  'flag.resolved',
+  'flag.changed',
+  'line.overridden',
+  'line.override_cleared',
+  'line.reviewed',
+  'adjustment.created',
+  'holiday.created',
+  'holiday.changed',
+  'holiday.removed',
+  'period.locked',
+  'period.exported',
+] as const;
+export type AuditAction = (typeof AUDIT_ACTIONS)[number];
+
+const valueSchema = z.union([z.string(), z.number(), z.boolean()]).nullable();
+export type AuditValue = z.infer<typeof valueSchema>;
+
+/** A value that was set; `from` is there when it replaced another. */
+const detailSchema = z.object({
+  field: z.string(),
+  from: valueSchema.optional(),
+  to: valueSchema,
+});
+export type AuditDetail = z.infer<typeof detailSchema>;
+
+export const auditEntrySchema = z.object({
+  id: z.string(),
+  at: instantSchema,
+  /** Both null for a command run on the server itself. */
+  actorId: idSchema.nullable(),
+  actorName: z.string().nullable(),
+  action: z.enum(AUDIT_ACTIONS),
+  subjectId: z.string(),
+  /** What the record was called at the time. */
+  subject: z.string(),
+  details: z.array(detailSchema),
+});
+export type AuditEntry = z.infer<typeof auditEntrySchema>;
+
+export const auditListQuery = pageQuery.extend({
+  subjectId: idSchema.optional(),
+});

@@ -1,0 +1,137 @@
+import { z } from 'zod';
+import {
+  dateSchema,
+  idSchema,
+  instantSchema,
+  NAME_MAX_LENGTH,
+  optionalText,
+  pageQuery,
+  pesosSchema,
+  requiredText,
+} from './fields';
+import { photoBase64Schema } from './photo';
+import { roleSchema } from './role';
+import { typedPesosSchema } from './typedPesos';
+
+const NOT_AN_EMAIL = 'Enter an e-mail address, like name@example.com.';
+const RATE_RANGE = 'The hourly rate runs from 0.01 to 100,000.00 pesos.';
+const NOT_A_WEEKDAY = 'Choose a day from 1 (Monday) to 7 (Sunday).';
+
+export const emailSchema = z
+  .string(NOT_AN_EMAIL)
+  .trim()
+  .toLowerCase()
+  .max(254, { error: NOT_AN_EMAIL, abort: true })
+  .regex(z.regexes.html5Email, NOT_AN_EMAIL);
+
+export const fullNameSchema = requiredText('Enter the full name.').overwrite(
+  name => name.replace(/\s+/g, ' '),
+);
+
+export const weekdaySchema = z
+  .int(NOT_A_WEEKDAY)
+  .min(1, NOT_A_WEEKDAY)
+  .max(7, NOT_A_WEEKDAY);
+
+export const NEEDS_EMPLOYEE_NO = 'Enter the employee number.';
+export const NEEDS_RATE = 'Enter the hourly rate.';
+
+const hourlyRateSchema = typedPesosSchema.refine(
+  pesos => Number(pesos) > 0 && Number(pesos) <= 100_000,
+  RATE_RANGE,
+);
+
+export const memberSchema = z.object({
+  id: idSchema,
+  agencyId: idSchema,
+  authUserId: z.string(),
+  role: roleSchema,
+  fullName: z.string(),
+  email: z.string(),
+  /** Staff may have none. */
+  employeeNo: z.string().nullable(),
+  /** In force today. Commanders are sent neither this nor `restDay`. */
+  hourlyRate: pesosSchema.nullable().optional(),
+  restDay: weekdaySchema.nullable().optional(),
+  referencePhotoPath: z.string().nullable(),
+  active: z.boolean(),
+  /** False until an invite has been accepted. */
+  hasPassword: z.boolean(),
+  privacyAcknowledgedAt: instantSchema.nullable(),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+/** A rate and a rest day, in force from a date until the next such date. */
+export const payTermsSchema = z.object({
+  effectiveFrom: dateSchema,
+  hourlyRate: pesosSchema,
+  restDay: weekdaySchema.nullable(),
+});
+export type PayTerms = z.infer<typeof payTermsSchema>;
+
+const memberFields = z.object({
+  role: roleSchema,
+  fullName: fullNameSchema,
+  email: emailSchema,
+  employeeNo: optionalText(40, NEEDS_EMPLOYEE_NO)
+    .transform(text => text || null)
+    .nullish(),
+  hourlyRate: z
+    .union([z.string(), z.number()], NEEDS_RATE)
+    .nullish()
+    .transform(typed => (String(typed).trim() === '' ? null : typed))
+    .pipe(hourlyRateSchema.nullish())
+    .optional(),
+  restDay: weekdaySchema.nullish(),
+  /** When a new rate or rest day starts; today if left out. */
+  effectiveFrom: dateSchema.optional(),
+});
+
+// Lets a form show these errors together with those of other fields.
+const hasFields = ({ value }: { value: unknown }) => value instanceof Object;
+
+/** Guards need an employee number and a rate; staff may go without. */
+export const newMemberSchema = memberFields
+  .refine(member => member.role !== 'guard' || member.employeeNo, {
+    error: NEEDS_EMPLOYEE_NO,
+    path: ['employeeNo'],
+    when: hasFields,
+  })
+  .refine(member => member.role !== 'guard' || member.hourlyRate, {
+    error: NEEDS_RATE,
+    path: ['hourlyRate'],
+    when: hasFields,
+  });
+export type NewMember = z.output<typeof newMemberSchema>;
+
+export const memberChangeSchema = memberFields
+  .extend({ active: z.boolean('Say whether the member is active.') })
+  .partial();
+export type MemberChange = z.output<typeof memberChangeSchema>;
+
+export const activeFilter = z
+  .union([z.boolean(), z.stringbool()], 'Filter by true or false.')
+  .optional();
+
+export const memberListQuery = pageQuery.extend({
+  /** Words from the name, e-mail or employee number; case and accents are ignored. */
+  search: optionalText(NAME_MAX_LENGTH).optional(),
+  role: z.enum([...roleSchema.options, 'staff'], 'Choose a role.').optional(),
+  active: activeFilter,
+});
+
+export const referencePhotoSchema = z
+  .object({
+    photoBase64: photoBase64Schema.optional(),
+    /** One of this guard's clock events, whose selfie is adopted. */
+    eventId: idSchema.optional(),
+  })
+  .refine(
+    source => !source.photoBase64 !== !source.eventId,
+    'Send either a photo or the id of a clock-in.',
+  );
+
+export const inviteSchema = z.object({
+  link: z.string(),
+  expiresAt: instantSchema,
+});

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { agencyNameSchema } from './agency';
+import { emailSchema, fullNameSchema, memberSchema } from './member';
+
+export const PASSWORD_MIN_LENGTH = 8;
+const PASSWORD_MAX_LENGTH = 200;
+
+const passwordSchema = (missing: string) =>
+  z
+    .string(missing)
+    .max(PASSWORD_MAX_LENGTH, `Use at most ${PASSWORD_MAX_LENGTH} characters.`)
+    // Keyboards differ in how they encode a letter such as ñ.
+    .normalize('NFKC');
+
+const TOO_SHORT = `Use at least ${PASSWORD_MIN_LENGTH} characters.`;
+export const newPasswordSchema = passwordSchema(TOO_SHORT).min(
+  PASSWORD_MIN_LENGTH,
+  TOO_SHORT,
+);
+
+const NO_PASSWORD = 'Enter your password.';
+const knownPasswordSchema = passwordSchema(NO_PASSWORD).min(1, NO_PASSWORD);
+
+const tokenSchema = (missing: string) =>
+  z.string(missing).trim().min(1, missing).max(500, missing);
+const linkTokenSchema = tokenSchema('This link is incomplete. Open it again.');
+
+export const sessionSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  member: memberSchema,
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+export const setUpSchema = z.object({
+  token: linkTokenSchema,
+  agencyName: agencyNameSchema,
+  fullName: fullNameSchema,
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: knownPasswordSchema,
+});
+
+export const acceptInviteSchema = z.object({
+  token: linkTokenSchema,
+  password: newPasswordSchema,
+});
+
+export const refreshSchema = z.object({
+  refreshToken: tokenSchema('Send the refresh token.'),
+});
+
+export const passwordChangeSchema = z.object({
+  currentPassword: knownPasswordSchema,
+  newPassword: newPasswordSchema,
+});
