@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { agencyNameSchema } from './agency';
+import { agencyNameSchema, agencySchema } from './agency';
 import { emailSchema, fullNameSchema, memberSchema } from './member';
 
 export const PASSWORD_MIN_LENGTH = 8;
@@ -29,6 +29,7 @@ export const sessionSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
   member: memberSchema,
+  agency: agencySchema,
 });
 export type Session = z.infer<typeof sessionSchema>;
 
