@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { HOLIDAY_KINDS } from '../pay/buckets';
+import { dateSchema, idSchema, requiredText } from './fields';
+
+export const HOLIDAY_MAX_POSTS = 2000;
+
+const kindSchema = z.enum(HOLIDAY_KINDS, 'Choose regular or special.');
+
+export const holidaySchema = z.object({
+  id: idSchema,
+  date: dateSchema,
+  name: z.string(),
+  kind: kindSchema,
+  /** The posts that a local holiday is limited to; empty for all posts. */
+  postIds: z.array(idSchema),
+  active: z.boolean(),
+});
+export type Holiday = z.infer<typeof holidaySchema>;
+
+export const newHolidaySchema = z.object({
+  date: dateSchema,
+  name: requiredText('Enter the name of the holiday.'),
+  kind: kindSchema,
+  postIds: z
+    .array(idSchema, 'Give the posts as a list.')
+    .max(HOLIDAY_MAX_POSTS, `Choose at most ${HOLIDAY_MAX_POSTS} posts.`)
+    .optional(),
+});
+
+export const holidayChangeSchema = newHolidaySchema.partial();
+
+const YEAR_RANGE = 'Use a year from 2000 to 2099.';
+
+export const yearSchema = z.coerce
+  .number<number>(YEAR_RANGE)
+  .int(YEAR_RANGE)
+  .min(2000, YEAR_RANGE)
+  .max(2099, YEAR_RANGE);
+
+export const holidayYearSchema = z.object({
+  year: z.int(),
+  complete: z.boolean(),
+  /** The regular holidays set by law that the year's list still lacks. */
+  missing: z.array(z.string()),
+});
+export type HolidayYear = z.infer<typeof holidayYearSchema>;

@@ -1,0 +1,120 @@
+import { z } from 'zod';
+import { DAY_TYPES } from '../pay/buckets';
+import { idSchema, instantSchema, pesosSchema } from './fields';
+
+export const MARKS = [
+  'offline',
+  'mock',
+  'new_phone',
+  'doubtful_clock',
+  'auto_closed',
+  'ended_by_commander',
+  'stayed_past_end',
+  'refused_attempts',
+] as const;
+export type Mark = (typeof MARKS)[number];
+
+export const REVIEW_REASONS = [
+  'missed',
+  'late',
+  'cut_short',
+  'deducted',
+  'long_unconfirmed',
+  'marked',
+  'explained',
+  'breach_shrank',
+  /** After HR had ticked the line off or overridden it. */
+  'evidence_changed',
+] as const;
+export type ReviewReason = (typeof REVIEW_REASONS)[number];
+
+export const OVERRIDE_KINDS = ['minutes', 'times', 'flags'] as const;
+
+export const bucketSchema = z.object({
+  dayType: z.enum(DAY_TYPES),
+  restDay: z.boolean(),
+  overtime: z.boolean(),
+  night: z.boolean(),
+  minutes: z.int(),
+  /** Times the hourly rate, like 1.375. */
+  multiplier: z.number(),
+});
+export type PaidBucket = z.infer<typeof bucketSchema>;
+
+export const DEDUCTION_KINDS = [
+  'absent',
+  'late',
+  'breach',
+  'stale',
+  'left_early',
+] as const;
+
+/** One stretch of scheduled time that was not verified. */
+export const deductionSchema = z.object({
+  kind: z.enum(DEDUCTION_KINDS),
+  from: instantSchema,
+  to: instantSchema,
+  /** Its share of the line's figures. Time under two flags is the breach's. */
+  minutes: z.int(),
+  /** Minutes of a stale stretch that a breach has already deducted. */
+  sharedMin: z.int(),
+  /** Set for a breach or a stale stretch, which HR can give back. */
+  flagId: idSchema.nullable(),
+  givenBack: z.boolean(),
+});
+export type Deduction = z.infer<typeof deductionSchema>;
+
+/** scheduled = late + leftEarly + absent + deducted + verified + remaining. */
+export const figuresSchema = z.object({
+  scheduledMin: z.int(),
+  lateMin: z.int(),
+  leftEarlyMin: z.int(),
+  absentMin: z.int(),
+  deductedMin: z.int(),
+  verifiedMin: z.int(),
+  /** Still to come; 0 once the shift is over. */
+  remainingMin: z.int(),
+  /** Part of `verifiedMin`. */
+  unconfirmedMin: z.int(),
+});
+export type Figures = z.infer<typeof figuresSchema>;
+
+export const lineSchema = figuresSchema.extend({
+  id: idSchema,
+  shiftId: idSchema,
+  periodId: idSchema,
+  memberId: idSchema,
+  fullName: z.string(),
+  employeeNo: z.string().nullable(),
+  postId: idSchema,
+  postName: z.string(),
+  client: z.string(),
+  status: z.enum(['completed', 'missed']),
+  startAt: instantSchema,
+  endAt: instantSchema,
+  clockInAt: instantSchema.nullable(),
+  /** Null when the shift closed without one. */
+  clockOutAt: instantSchema.nullable(),
+  deductions: z.array(deductionSchema),
+  marks: z.array(z.enum(MARKS)),
+  overrideMin: z.int().nullable(),
+  overrideReason: z.string().nullable(),
+  overrideKind: z.enum(OVERRIDE_KINDS).nullable(),
+  overrideFrom: instantSchema.nullable(),
+  overrideTo: instantSchema.nullable(),
+  paidMin: z.int(),
+  hourlyRate: pesosSchema,
+  buckets: z.array(bucketSchema),
+  /** A period is rounded once, so its lines can add up to a few centavos off. */
+  grossPay: pesosSchema,
+  premiumPay: pesosSchema,
+  totalPay: pesosSchema,
+  reviewReasons: z.array(z.enum(REVIEW_REASONS)),
+  /** It has reasons and is not ticked off. */
+  needsReview: z.boolean(),
+  reviewedAt: instantSchema.nullable(),
+  reviewedByName: z.string().nullable(),
+  /** Rises when the evidence changes. */
+  revision: z.int(),
+});
+export type TimesheetLine = z.infer<typeof lineSchema>;

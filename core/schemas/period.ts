@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { dateSchema, idSchema, instantSchema } from './fields';
+
+export const periodSchema = z.object({
+  id: idSchema,
+  agencyId: idSchema,
+  startDate: z.iso.date(),
+  endDate: z.iso.date(),
+  state: z.enum(['open', 'locked']),
+  /** The zone of its dates and times. A locked period keeps the one it had. */
+  timezone: z.string(),
+  lockedAt: instantSchema.nullable(),
+  lockedByName: z.string().nullable(),
+  previousId: idSchema,
+  nextId: idSchema,
+});
+export type PayPeriod = z.infer<typeof periodSchema>;
+
+export const periodFilter = z.object({ date: dateSchema.optional() });
+
+export const BLOCKING_SHIFTS_LISTED = 20;
+
+export const lockCheckSchema = z.object({
+  period: periodSchema,
+  canLock: z.boolean(),
+  /** False until the period's last day is over. */
+  ended: z.boolean(),
+  scheduledShifts: z.int(),
+  activeShifts: z.int(),
+  /** The first few of the scheduled and active shifts. */
+  blockingShifts: z.array(
+    z.object({
+      shiftId: idSchema,
+      fullName: z.string(),
+      postName: z.string(),
+      startAt: instantSchema,
+      endAt: instantSchema,
+      status: z.enum(['scheduled', 'active']),
+    }),
+  ),
+  /** These two warn, and do not block. */
+  unreviewedLines: z.int(),
+  incompleteHolidayYears: z.array(z.int()),
+  /** Lines whose evidence changed after the lock. */
+  linesChangedAfterLock: z.int(),
+});
+export type LockCheck = z.infer<typeof lockCheckSchema>;

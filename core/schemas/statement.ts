@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, pesosSchema } from './fields';
+import {
+  DEDUCTION_KINDS,
+  deductionSchema,
+  figuresSchema,
+  lineSchema,
+  MARKS,
+} from './line';
+import { overrideStepSchema } from './override';
+import { periodSchema } from './period';
+
+export const SEGMENT_KINDS = [
+  ...DEDUCTION_KINDS,
+  'verified',
+  'unconfirmed',
+  'remaining',
+] as const;
+export type SegmentKind = (typeof SEGMENT_KINDS)[number];
+
+const stretchSchema = z.object({ from: instantSchema, to: instantSchema });
+
+/** What was written about a flag, by the commander and by the guard. */
+export const flagNoteSchema = z.object({
+  flagId: idSchema,
+  kind: z.string(),
+  openedAt: instantSchema,
+  note: z.string().nullable(),
+  explanation: z.string().nullable(),
+});
+export type FlagNote = z.infer<typeof flagNoteSchema>;
+
+/** What the line would have been, had the late evidence beaten the lock. */
+export const afterLockSchema = z.object({
+  verifiedMin: z.int(),
+  paidMin: z.int(),
+  /** Plus when the guard is owed. */
+  differenceMin: z.int(),
+  differencePay: pesosSchema,
+  /** The sum of the adjustments made against this line. */
+  settledPay: pesosSchema,
+  unsettledPay: pesosSchema,
+});
+export type AfterLock = z.infer<typeof afterLockSchema>;
+
+export const reviewItemSchema = lineSchema.extend({
+  /** The minutes in question, by which the list is ordered. */
+  stakeMin: z.int(),
+  notes: z.array(flagNoteSchema),
+  /** The commander's note, where one ended the duty. */
+  endNote: z.string().nullable(),
+  afterLock: afterLockSchema.nullable(),
+});
+export type ReviewItem = z.infer<typeof reviewItemSchema>;
+
+export const statementSchema = figuresSchema.extend({
+  shiftId: idSchema,
+  memberId: idSchema,
+  fullName: z.string(),
+  postId: idSchema,
+  postName: z.string(),
+  status: z.enum(['scheduled', 'active', 'completed', 'missed', 'cancelled']),
+  startAt: instantSchema,
+  endAt: instantSchema,
+  clockInAt: instantSchema.nullable(),
+  clockOutAt: instantSchema.nullable(),
+  period: periodSchema,
+  /** In order, from `startAt` to `endAt` with no gap. */
+  segments: z.array(stretchSchema.extend({ kind: z.enum(SEGMENT_KINDS) })),
+  deductions: z.array(deductionSchema),
+  marks: z.array(z.enum(MARKS)),
+  refusedAttempts: z.int(),
+  notes: z.array(flagNoteSchema),
+  endNote: z.string().nullable(),
+  /** Null until the shift is over; the figures above are then running ones. */
+  line: lineSchema.nullable(),
+  /** The time that is paid, with overrides and rounding laid on. */
+  paid: z.array(stretchSchema),
+  /** Oldest first. */
+  overrides: z.array(overrideStepSchema),
+  afterLock: afterLockSchema.nullable(),
+});
+export type Statement = z.infer<typeof statementSchema>;
