@@ -1,0 +1,44 @@
+import type { Notice, Notifications } from './notifications';
+import { changeSimulatedPhone, simulatedPhone } from './simulatedPhone';
+
+const SERVICE_ID = 'service';
+const timers = new Map<string, ReturnType<typeof setTimeout>>();
+
+function display(id: string, notice?: Notice) {
+  const { notices } = simulatedPhone.get();
+  const others = notices.filter(shown => shown.id !== id);
+  if (notice || others.length < notices.length) {
+    changeSimulatedPhone({
+      notices: notice ? [{ ...notice, id }, ...others] : others,
+    });
+  }
+}
+
+function unschedule(id: string) {
+  clearTimeout(timers.get(id));
+  timers.delete(id);
+}
+
+/** Notices go to the simulated phone's tray. */
+export const notifications = {
+  register() {},
+  show: notice => display(notice.id, notice),
+  schedule(notice, phoneTime) {
+    unschedule(notice.id);
+    timers.set(
+      notice.id,
+      setTimeout(() => display(notice.id, notice), phoneTime - Date.now()),
+    );
+  },
+  cancel(id) {
+    unschedule(id);
+    display(id);
+  },
+  cancelScheduled: idPrefix =>
+    [...timers.keys()]
+      .filter(id => id.startsWith(idPrefix))
+      .forEach(unschedule),
+  vibrate() {},
+  startService: notice => display(SERVICE_ID, notice),
+  stopService: () => display(SERVICE_ID),
+} satisfies Notifications;
