@@ -1,0 +1,19 @@
+import { memberCalls } from '@guard/core/api/members';
+import { api, mutation, pagedQuery, query, type Tag } from '../api';
+
+/** Names and rates show on the roster and the timesheets too. */
+const SHOWING_MEMBERS: Tag[] = ['Members', 'Shifts', 'Timesheets'];
+
+export const membersApi = api.injectEndpoints({
+  endpoints: build => ({
+    members: pagedQuery(build, memberCalls.list, ['Members']),
+    member: query(build, memberCalls.get, ['Members']),
+    payTerms: query(build, memberCalls.payTerms, ['Members']),
+    createMember: mutation(build, memberCalls.create, ['Members']),
+    updateMember: mutation(build, memberCalls.update, SHOWING_MEMBERS),
+    deactivateMember: mutation(build, memberCalls.deactivate, SHOWING_MEMBERS),
+    setReferencePhoto: mutation(build, memberCalls.setReferencePhoto, [
+      'Members',
+    ]),
+  }),
+});

@@ -1,0 +1,74 @@
+import NetInfo from '@react-native-community/netinfo';
+import { configureStore } from '@reduxjs/toolkit';
+import { setupListeners } from '@reduxjs/toolkit/query';
+import { AppState } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { persistReducer, persistStore } from 'redux-persist';
+import { i18n } from '../i18n/i18n';
+import { storage } from '../services/device/storage';
+import { session } from '../services/session/session';
+import { api } from './api';
+import { preferences, preferencesSchema } from './preferences';
+
+const persistedPreferences = persistReducer(
+  {
+    key: 'preferences',
+    version: 1,
+    timeout: 0,
+    storage: {
+      getItem: async (key: string) => storage.preferences.getString(key),
+      setItem: async (key: string, value: string) =>
+        storage.preferences.set(key, value),
+      removeItem: async (key: string) => storage.preferences.remove(key),
+    },
+    migrate: async stored =>
+      preferencesSchema.safeParse(stored).success ? stored : undefined,
+  },
+  preferences.reducer,
+);
+
+export const store = configureStore({
+  reducer: { preferences: persistedPreferences, api: api.reducer },
+  middleware: defaults =>
+    // Both checks walk the whole cache, which may hold thousands of guards.
+    defaults({ serializableCheck: false, immutableCheck: false }).concat(
+      api.middleware,
+    ),
+  devTools: __DEV__,
+});
+
+export type StoreState = ReturnType<typeof store.getState>;
+export const useStoreSelector = useSelector.withTypes<StoreState>();
+export const useStoreDispatch = useDispatch.withTypes<typeof store.dispatch>();
+
+function followLanguage() {
+  const { language } = store.getState().preferences;
+  if (language !== i18n.language) {
+    void i18n.changeLanguage(language);
+  }
+}
+
+function clearCacheOnSignOut() {
+  if (!session.get()) {
+    store.dispatch(api.util.resetApiState());
+  }
+}
+
+/** Call once storage is unlocked. Resolves when the preferences are read. */
+export function startStore() {
+  store.subscribe(followLanguage);
+  session.subscribe(clearCacheOnSignOut);
+  setupListeners(store.dispatch, (dispatch, actions) => {
+    const focus = AppState.addEventListener('change', state =>
+      dispatch(state === 'active' ? actions.onFocus() : actions.onFocusLost()),
+    );
+    const stopNetwork = NetInfo.addEventListener(({ isConnected }) =>
+      dispatch(isConnected ? actions.onOnline() : actions.onOffline()),
+    );
+    return () => {
+      focus.remove();
+      stopNetwork();
+    };
+  });
+  return new Promise<void>(resolve => persistStore(store, null, resolve));
+}
