@@ -1,0 +1,58 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { INSTALL_INPUTS, runSetupCommand } from './install.mjs';
+import { ROOT, stampOf } from './stamps.mjs';
+
+const FONTS = 'src/assets/fonts';
+const SHARED_INPUTS = [
+  ...INSTALL_INPUTS,
+  'package.json',
+  'core',
+  'scripts/setup',
+];
+
+export async function buildServerIfNeeded() {
+  const stamp = stampOf('dist/.server-built', [
+    ...SHARED_INPUTS,
+    'server',
+    FONTS,
+  ]);
+  if (stamp.isCurrent) {
+    return;
+  }
+  // Imported late: on a fresh clone it is installed by this same process.
+  const { build } = await import('esbuild');
+  const { dependencies } = JSON.parse(
+    fs.readFileSync(path.join(ROOT, 'package.json'), 'utf8'),
+  );
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: ['server/cli/main.ts'],
+    outfile: 'dist/cli.mjs',
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    external: Object.keys(dependencies),
+  });
+  fs.cpSync(path.join(ROOT, FONTS), path.join(ROOT, 'dist/fonts'), {
+    recursive: true,
+  });
+  stamp.save();
+}
+
+export function buildBrowserAppIfNeeded() {
+  const stamp = stampOf('dist/.app-built', [
+    ...SHARED_INPUTS,
+    'src',
+    'web',
+    'App.tsx',
+  ]);
+  if (!stamp.isCurrent) {
+    console.error('Building the browser app.');
+    runSetupCommand(
+      'npx vite build --config web/vite.config.mts --logLevel error',
+    );
+    stamp.save();
+  }
+}
