@@ -1,3 +1,6 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
 /** Tabs. Each role sees its own subset, inside the `Tabs` stack screen. */
 export type TabParams = {
   GuardHome: undefined;
@@ -15,11 +18,9 @@ export type TabParams = {
 /** The app's one stack. */
 export type StackParams = {
   SignIn: undefined;
-  SetUp: { token: string };
-  AcceptInvite: { token: string };
-  Tabs:
-    | { screen: keyof TabParams; params?: TabParams[keyof TabParams] }
-    | undefined;
+  SetUp: { token?: string } | undefined;
+  AcceptInvite: { token?: string } | undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   Permissions: undefined;
   BiometricCheck: { shiftId: string; kind: 'clock_in' | 'clock_out' };
@@ -33,19 +34,26 @@ export type StackParams = {
     memberId?: string;
     date?: string;
   };
-  MemberForm: { memberId?: string; staff?: boolean } | undefined;
+  MemberDetail: { memberId: string };
+  MemberForm: { memberId?: string; kind?: 'staff' } | undefined;
+  ReferenceSelfie: { memberId: string };
+  AdoptSelfie: { memberId: string };
 
   GuardLines: { periodId: string; memberId: string };
   ShiftStatement: { shiftId: string };
   NeedsReview: { periodId: string };
   Holidays: undefined;
 
+  AgencySettings: undefined;
   Staff: undefined;
   AuditTrail: undefined;
   Profile: undefined;
   ChangePassword: undefined;
   PrivacyNotice: undefined;
 };
+
+export type ScreenProps<Name extends keyof StackParams> =
+  NativeStackScreenProps<StackParams, Name>;
 
 declare global {
   namespace ReactNavigation {

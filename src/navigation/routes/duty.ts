@@ -1,0 +1,3 @@
+import type { StackRoutes } from './types';
+
+export const dutyRoutes = {} satisfies StackRoutes;

@@ -1,0 +1,5 @@
+import type { StackRoutes, TabScreens } from './types';
+
+export const timesheetTabs = {} satisfies TabScreens;
+
+export const timesheetRoutes = {} satisfies StackRoutes;

@@ -1,0 +1,21 @@
+import type { Role } from '@guard/core/schemas/role';
+import type { ComponentType } from 'react';
+import type { StackParams } from '../constants/routes';
+import { adminRoutes } from './routes/admin';
+import { commandRoutes } from './routes/command';
+import { dutyRoutes } from './routes/duty';
+import { timesheetRoutes } from './routes/timesheets';
+
+interface StackRoute {
+  component: ComponentType;
+  path: string;
+  roles: readonly Role[];
+}
+
+/** Each area has checked its components against their own params. */
+export const stackRoutes = Object.entries({
+  ...dutyRoutes,
+  ...commandRoutes,
+  ...timesheetRoutes,
+  ...adminRoutes,
+}) as [keyof StackParams, StackRoute][];
