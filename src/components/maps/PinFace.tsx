@@ -1,0 +1,59 @@
+import { memo } from 'react';
+import { Text, View } from 'react-native';
+import { radius, space, TOUCH_TARGET } from '../../themes/metrics';
+import { themedStyles, useTheme } from '../../themes/theme';
+import { fonts } from '../../themes/typography';
+import { stateTones, type GuardState } from './guardStates';
+import { StateGlyph } from './StateGlyph';
+
+interface Props {
+  state: GuardState;
+  count: number;
+  selected?: boolean;
+}
+
+/** A guard's glyph, or a cluster's worst glyph and its size. */
+export const PinFace = memo(function PinFace({ state, count, selected }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.target}>
+      {count > 1 ? (
+        <View style={[styles.cluster, { borderColor: colors[stateTones[state]].fill }]}>
+          <StateGlyph state={state} size={14} />
+          <Text allowFontScaling={false} style={styles.count}>
+            {count}
+          </Text>
+        </View>
+      ) : (
+        <View style={selected && styles.selected}>
+          <StateGlyph state={state} size={24} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+export const PIN_TARGET = { width: 68, height: TOUCH_TARGET };
+
+const useStyles = themedStyles(colors => ({
+  target: { ...PIN_TARGET, alignItems: 'center', justifyContent: 'center' },
+  cluster: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    height: 30,
+    paddingHorizontal: 6,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    backgroundColor: colors.raised,
+  },
+  count: { fontFamily: fonts.bold, fontSize: 13, color: colors.text },
+  selected: {
+    padding: 7,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.text,
+    backgroundColor: colors.ripple,
+  },
+}));

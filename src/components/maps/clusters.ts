@@ -1,0 +1,69 @@
+import Supercluster from 'supercluster';
+import { TILE_SIZE } from './camera';
+import { stateRank } from './guardStates';
+import type { MapMarker } from './mapContent';
+
+/** Keeps neighbouring pins a thumb apart. */
+const CLUSTER_RADIUS = 52;
+
+/** A marker as drawn: one guard, or a cluster in its worst member's state. */
+export interface Pin extends MapMarker {
+  members: readonly MapMarker[];
+}
+
+export const lonePin = (marker: MapMarker): Pin => ({
+  ...marker,
+  members: [marker],
+});
+
+const worstOf = (members: MapMarker[]) =>
+  members.reduce((worst, member) =>
+    stateRank(member.state) < stateRank(worst.state) ? member : worst,
+  );
+
+/**
+ * Indexes the one zoom level in view. Markers move every second, so an index
+ * of all levels would be out of date before another level was asked for.
+ */
+export function clusterMarkers(
+  markers: readonly MapMarker[],
+  zoom: number,
+  describeCluster: (members: readonly MapMarker[]) => string,
+): Pin[] {
+  const index = new Supercluster<MapMarker>({
+    minZoom: zoom,
+    maxZoom: zoom,
+    radius: CLUSTER_RADIUS,
+    extent: TILE_SIZE,
+  }).load(
+    markers
+      .filter(marker => !marker.selected)
+      .map(marker => ({
+        type: 'Feature',
+        properties: marker,
+        geometry: {
+          type: 'Point',
+          coordinates: [marker.position.lng, marker.position.lat],
+        },
+      })),
+  );
+  const pins = index
+    .getClusters([-180, -90, 180, 90], zoom)
+    .map(({ properties, geometry }): Pin => {
+      if (!('cluster' in properties)) {
+        return lonePin(properties);
+      }
+      const members = index
+        .getLeaves(properties.cluster_id, Infinity)
+        .map(leaf => leaf.properties);
+      const [lng = 0, lat = 0] = geometry.coordinates;
+      return {
+        id: `cluster-${members[0]?.id}`,
+        position: { lat, lng },
+        state: worstOf(members).state,
+        label: describeCluster(members),
+        members,
+      };
+    });
+  return [...pins, ...markers.filter(marker => marker.selected).map(lonePin)];
+}

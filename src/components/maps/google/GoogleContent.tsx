@@ -1,0 +1,89 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Circle } from 'react-native-maps';
+import { stateRank, type GuardState } from '../guardStates';
+import { OWN_DOT } from '../mapColors';
+import { MapDot } from '../MapDot';
+import { MapLabel } from '../MapLabel';
+import { PinFace } from '../PinFace';
+import type { SurfaceProps } from '../surface';
+import { toCoordinate, toPosition } from './coordinates';
+import { GoogleAreas, GoogleTrail } from './GoogleShapes';
+import { StillMarker } from './StillMarker';
+
+const TOP_LAYER = 10;
+const BENEATH_PIN = { x: 0.5, y: -1 };
+
+export function GoogleContent(props: SurfaceProps) {
+  const { viewport, areas, trail, ownFix, pins, handles } = props;
+  const { t } = useTranslation('maps');
+  return (
+    <>
+      {areas && <GoogleAreas areas={areas} viewport={viewport} />}
+      {trail && <GoogleTrail trail={trail} viewport={viewport} />}
+      {pins.map(({ position, members, ...pin }) => (
+        <GooglePin key={pin.id} {...pin} {...position} count={members.length} onPress={props.onPinPress} />
+      ))}
+      {ownFix && (
+        <>
+          <Circle
+            center={toCoordinate(ownFix)}
+            radius={Math.max(ownFix.accuracyM, 0)}
+            fillColor={OWN_DOT.ring}
+            strokeColor={OWN_DOT.fill}
+          />
+          <StillMarker position={ownFix} look="own" zIndex={TOP_LAYER} accessibilityLabel={t('ownPosition')}>
+            <MapDot kind="own" />
+          </StillMarker>
+        </>
+      )}
+      {handles?.map(({ id, position, label }) => (
+        <StillMarker
+          key={id}
+          position={position}
+          look="handle"
+          zIndex={TOP_LAYER}
+          accessibilityLabel={label}
+          draggable
+          // Moving a marker while Google drags it would fight the finger.
+          onDragEnd={({ nativeEvent }) =>
+            props.onHandleMove?.(id, toPosition(nativeEvent.coordinate), true)
+          }
+        >
+          <MapDot kind="handle" />
+        </StillMarker>
+      ))}
+    </>
+  );
+}
+
+const GooglePin = memo(function GooglePin(pin: {
+  id: string;
+  lat: number;
+  lng: number;
+  state: GuardState;
+  label: string;
+  caption?: string;
+  count: number;
+  selected?: boolean;
+  onPress?: (id: string) => void;
+}) {
+  return (
+    <>
+      <StillMarker
+        position={pin}
+        look={`${pin.state} ${pin.count} ${pin.selected}`}
+        zIndex={TOP_LAYER - 1 - stateRank(pin.state)}
+        accessibilityLabel={pin.label}
+        onPress={() => pin.onPress?.(pin.id)}
+      >
+        <PinFace state={pin.state} count={pin.count} selected={pin.selected} />
+      </StillMarker>
+      {pin.caption && (
+        <StillMarker position={pin} look={pin.caption} anchor={BENEATH_PIN}>
+          <MapLabel text={pin.caption} />
+        </StillMarker>
+      )}
+    </>
+  );
+});

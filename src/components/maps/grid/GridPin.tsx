@@ -1,0 +1,67 @@
+import { memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { LABEL_SIZE } from '../areaLayout';
+import type { Point } from '../camera';
+import type { GuardState } from '../guardStates';
+import { MapLabel } from '../MapLabel';
+import { PIN_TARGET, PinFace } from '../PinFace';
+import { centredOn } from './placement';
+
+const CAPTION_DROP = 34;
+
+interface Props extends Point {
+  id: string;
+  state: GuardState;
+  label: string;
+  caption?: string;
+  count: number;
+  selected?: boolean;
+  onPress?: (id: string) => void;
+}
+
+/** Takes only plain values, so a ping elsewhere does not redraw it. */
+export const GridPin = memo(function GridPin({ x, y, caption, ...pin }: Props) {
+  return (
+    <>
+      <View style={centredOn({ x, y }, PIN_TARGET)}>
+        <PinButton {...pin} />
+      </View>
+      {caption && <GridLabel x={x} y={y + CAPTION_DROP} text={caption} />}
+    </>
+  );
+});
+
+const PinButton = memo(function PinButton({
+  id,
+  label,
+  onPress,
+  ...face
+}: Omit<Props, 'x' | 'y' | 'caption'>) {
+  return onPress ? (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress(id)}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      <PinFace {...face} />
+    </Pressable>
+  ) : (
+    <View accessible role="img" aria-label={label}>
+      <PinFace {...face} />
+    </View>
+  );
+});
+
+export function GridLabel({ text, alert, ...point }: Point & { text: string; alert?: boolean }) {
+  return (
+    <View style={[centredOn(point, LABEL_SIZE), styles.untouchable]}>
+      <MapLabel text={text} alert={alert} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  untouchable: { pointerEvents: 'none' },
+});

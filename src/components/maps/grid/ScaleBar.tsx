@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { space } from '../../../themes/metrics';
+import { themedStyles } from '../../../themes/theme';
+import { fonts } from '../../../themes/typography';
+import type { Insets, Viewport } from '../camera';
+import { gridScale } from './gridScale';
+
+export function ScaleBar(props: { viewport: Viewport; insets: Insets }) {
+  const { t } = useTranslation('maps');
+  const styles = useStyles();
+  const { metres, pixels } = gridScale(props.viewport);
+  const { left, bottom } = props.insets;
+  return (
+    <View style={[styles.scale, { left: left + space.md, bottom: bottom + space.md }]}>
+      <Text style={styles.length}>
+        {metres < 1000
+          ? t('metres', { length: metres })
+          : t('kilometres', { length: metres / 1000 })}
+      </Text>
+      <View style={[styles.bar, { width: pixels }]} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  scale: { position: 'absolute', pointerEvents: 'none' },
+  length: { fontFamily: fonts.medium, fontSize: 12, color: colors.muted },
+  bar: {
+    height: 6,
+    borderWidth: 1.5,
+    borderTopWidth: 0,
+    borderColor: colors.muted,
+  },
+}));

@@ -1,0 +1,49 @@
+import type { Aor, Fix, LatLng, Verdict } from '@guard/core/geofence/aor';
+import type { GuardState } from './guardStates';
+
+export type AreaTone = 'normal' | 'alert' | 'muted';
+
+export interface MapArea {
+  id: string;
+  aor: Aor;
+  label?: string;
+  /** `alert` for an empty post or a refused shape, `muted` for context. */
+  tone?: AreaTone;
+}
+
+export interface MapMarker {
+  id: string;
+  position: LatLng;
+  state: GuardState;
+  /** What a screen reader says: who, and in what state. */
+  label: string;
+  /** Drawn beneath the marker. */
+  caption?: string;
+  /** A selected marker is ringed, and never joins a cluster. */
+  selected?: boolean;
+}
+
+export interface TrailPoint extends LatLng {
+  verdict: Verdict;
+}
+
+export interface MapHandle {
+  id: string;
+  position: LatLng;
+  label: string;
+}
+
+/** What a map draws and reports, whichever surface draws it. */
+export interface MapContent {
+  areas?: readonly MapArea[];
+  markers?: readonly MapMarker[];
+  /** This phone's position, with its accuracy ring. */
+  ownFix?: Fix | null;
+  /** In time order. */
+  trail?: readonly TrailPoint[];
+  handles?: readonly MapHandle[];
+  onPress?: (position: LatLng) => void;
+  onMarkerPress?: (id: string) => void;
+  /** Called throughout a drag; `done` marks its last call. */
+  onHandleMove?: (id: string, position: LatLng, done: boolean) => void;
+}

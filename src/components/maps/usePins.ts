@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isInView, projector, type Viewport } from './camera';
+import { clusterMarkers, lonePin } from './clusters';
+import { STATES_WORST_FIRST } from './guardStates';
+import type { MapMarker } from './mapContent';
+
+const OFF_SCREEN_MARGIN = 24;
+
+/** The pins in view. */
+export function usePins(
+  markers: readonly MapMarker[] | undefined,
+  clustered: boolean,
+  viewport: Viewport,
+) {
+  const { t } = useTranslation('maps');
+  const clusterZoom = clustered ? Math.floor(viewport.zoom) : null;
+
+  const pins = useMemo(() => {
+    if (!markers || clusterZoom === null) {
+      return markers?.map(lonePin) ?? [];
+    }
+    const stateNames = STATES_WORST_FIRST.map(state => t(`state.${state}`));
+    const guards = t('guards');
+    return clusterMarkers(markers, clusterZoom, members => {
+      const counts = STATES_WORST_FIRST.flatMap((state, rank) => {
+        const count = members.filter(member => member.state === state).length;
+        return count > 0 ? `${stateNames[rank]}: ${count}` : [];
+      });
+      return [`${members.length} ${guards}`, ...counts].join('. ');
+    });
+  }, [markers, clusterZoom, t]);
+
+  return useMemo(() => {
+    const project = projector(viewport);
+    return pins.filter(pin =>
+      isInView(project(pin.position), viewport, OFF_SCREEN_MARGIN),
+    );
+  }, [pins, viewport]);
+}
