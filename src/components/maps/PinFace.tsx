@@ -13,13 +13,22 @@ interface Props {
 }
 
 /** A guard's glyph, or a cluster's worst glyph and its size. */
-export const PinFace = memo(function PinFace({ state, count, selected }: Props) {
+export const PinFace = memo(function PinFace({
+  state,
+  count,
+  selected,
+}: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <View style={styles.target}>
       {count > 1 ? (
-        <View style={[styles.cluster, { borderColor: colors[stateTones[state]].fill }]}>
+        <View
+          style={[
+            styles.cluster,
+            { borderColor: colors[stateTones[state]].fill },
+          ]}
+        >
           <StateGlyph state={state} size={14} />
           <Text allowFontScaling={false} style={styles.count}>
             {count}

@@ -29,10 +29,25 @@ export const StateGlyph = memo(function StateGlyph({
         />
       )}
       {state === 'stale' && (
-        <Rect x={2.5} y={2.5} width={19} height={19} rx={2} fill={colors.neutral.fill} {...edge} />
+        <Rect
+          x={2.5}
+          y={2.5}
+          width={19}
+          height={19}
+          rx={2}
+          fill={colors.neutral.fill}
+          {...edge}
+        />
       )}
       {state === 'not_clocked_in' && (
-        <Circle cx={12} cy={12} r={8.5} fill={colors.ground} stroke={colors.text} strokeWidth={3} />
+        <Circle
+          cx={12}
+          cy={12}
+          r={8.5}
+          fill={colors.ground}
+          stroke={colors.text}
+          strokeWidth={3}
+        />
       )}
     </Svg>
   );

@@ -1,4 +1,9 @@
 import type { Aor, LatLng } from '@guard/core/geofence/aor';
+import {
+  boundsAround,
+  boundsOf,
+  type Bounds,
+} from '@guard/core/geofence/extent';
 
 // Web Mercator, as Google draws it. For drawing only: verdicts come from core.
 
@@ -124,31 +129,13 @@ export const pannedBy = ({ x, y }: Point, viewport: Viewport): Camera => ({
   zoom: viewport.zoom,
 });
 
-/** The north-west and south-east corners of the box around some positions. */
-export function boxAround(positions: readonly LatLng[]): [LatLng, LatLng] {
-  const northWest = { lat: -Infinity, lng: Infinity };
-  const southEast = { lat: Infinity, lng: -Infinity };
-  for (const { lat, lng } of positions) {
-    northWest.lat = Math.max(northWest.lat, lat);
-    northWest.lng = Math.min(northWest.lng, lng);
-    southEast.lat = Math.min(southEast.lat, lat);
-    southEast.lng = Math.max(southEast.lng, lng);
-  }
-  return [northWest, southEast];
-}
+const cornersOf = ({ north, west, south, east }: Bounds): [LatLng, LatLng] => [
+  { lat: north, lng: west },
+  { lat: south, lng: east },
+];
 
-export function aorCorners(aor: Aor): [LatLng, LatLng] {
-  if (aor.shape === 'polygon') {
-    return boxAround(aor.polygon);
-  }
-  const { lat, lng } = aor.center;
-  const north = (aor.radiusM / EQUATOR_M) * 360;
-  const east = north / Math.cos(lat * RADIANS);
-  return [
-    { lat: lat + north, lng: lng - east },
-    { lat: lat - north, lng: lng + east },
-  ];
-}
+/** The north-west and south-east corners of the box around an AOR. */
+export const aorCorners = (aor: Aor) => cornersOf(boundsOf(aor));
 
 export function cameraFitting(
   positions: readonly LatLng[],
@@ -158,7 +145,7 @@ export function cameraFitting(
   if (positions.length === 0) {
     return METRO_MANILA;
   }
-  const [northWest, southEast] = boxAround(positions);
+  const [northWest, southEast] = cornersOf(boundsAround(positions));
   const from = toWorld(northWest);
   const to = toWorld(southEast);
   const room = (length: number) =>

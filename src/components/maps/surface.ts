@@ -3,8 +3,10 @@ import type { Pin } from './clusters';
 import type { MapContent } from './mapContent';
 
 /** What Google's map and the grid are both given. */
-export interface SurfaceProps
-  extends Omit<MapContent, 'markers' | 'onMarkerPress'> {
+export interface SurfaceProps extends Omit<
+  MapContent,
+  'markers' | 'onMarkerPress'
+> {
   viewport: Viewport;
   insets: Insets;
   /** Only those in view. */

@@ -18,7 +18,10 @@ export function trailLegs(trail: readonly TrailPoint[]) {
   let previous: TrailPoint | undefined;
   for (const point of trail.filter(each => each.verdict !== 'unknown')) {
     if (previous) {
-      const verdict = previous.verdict === 'inside' && point.verdict === 'inside' ? 'inside' : 'outside';
+      const verdict =
+        previous.verdict === 'inside' && point.verdict === 'inside'
+          ? 'inside'
+          : 'outside';
       const leg = legs.at(-1);
       if (leg?.verdict === verdict) {
         leg.points.push(point);

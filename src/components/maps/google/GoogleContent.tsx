@@ -22,7 +22,13 @@ export function GoogleContent(props: SurfaceProps) {
       {areas && <GoogleAreas areas={areas} viewport={viewport} />}
       {trail && <GoogleTrail trail={trail} viewport={viewport} />}
       {pins.map(({ position, members, ...pin }) => (
-        <GooglePin key={pin.id} {...pin} {...position} count={members.length} onPress={props.onPinPress} />
+        <GooglePin
+          key={pin.id}
+          {...pin}
+          {...position}
+          count={members.length}
+          onPress={props.onPinPress}
+        />
       ))}
       {ownFix && (
         <>
@@ -32,7 +38,12 @@ export function GoogleContent(props: SurfaceProps) {
             fillColor={OWN_DOT.ring}
             strokeColor={OWN_DOT.fill}
           />
-          <StillMarker position={ownFix} look="own" zIndex={TOP_LAYER} accessibilityLabel={t('ownPosition')}>
+          <StillMarker
+            position={ownFix}
+            look="own"
+            zIndex={TOP_LAYER}
+            accessibilityLabel={t('ownPosition')}
+          >
             <MapDot kind="own" />
           </StillMarker>
         </>

@@ -25,9 +25,18 @@ export const GoogleAreas = memo(function GoogleAreas(props: {
         const { stroke, fill } = areaColors(colors, tone);
         const paint = { strokeColor: stroke, fillColor: fill, strokeWidth: 2 };
         return aor.shape === 'circle' ? (
-          <Circle key={id} center={toCoordinate(aor.center)} radius={aor.radiusM} {...paint} />
+          <Circle
+            key={id}
+            center={toCoordinate(aor.center)}
+            radius={aor.radiusM}
+            {...paint}
+          />
         ) : (
-          <Polygon key={id} coordinates={aor.polygon.map(toCoordinate)} {...paint} />
+          <Polygon
+            key={id}
+            coordinates={aor.polygon.map(toCoordinate)}
+            {...paint}
+          />
         );
       })}
       {placeLabels(placed).map(label => (
@@ -67,7 +76,11 @@ export const GoogleTrail = memo(function GoogleTrail(props: {
           center={toCoordinate(ping)}
           radius={DOT_RADIUS * metresPerPixel(center.lat, zoom)}
           strokeColor={verdictColor(colors, ping.verdict)}
-          fillColor={ping.verdict === 'unknown' ? 'transparent' : verdictColor(colors, ping.verdict)}
+          fillColor={
+            ping.verdict === 'unknown'
+              ? 'transparent'
+              : verdictColor(colors, ping.verdict)
+          }
         />
       ))}
     </>

@@ -93,7 +93,9 @@ export function GoogleSurface({ covered, onTilesLoaded, ...props }: Props) {
         }
       }}
       // A tap on a named building is a tap on the ground too.
-      onPoiClick={({ nativeEvent }) => onPress?.(toPosition(nativeEvent.coordinate))}
+      onPoiClick={({ nativeEvent }) =>
+        onPress?.(toPosition(nativeEvent.coordinate))
+      }
     >
       {!covered && <GoogleContent {...props} />}
     </MapView>

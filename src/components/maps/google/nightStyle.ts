@@ -8,7 +8,11 @@ export const nightStyle: MapStyleElement[] = [
   { elementType: 'labels.icon', stylers: [{ visibility: 'off' }] },
   { elementType: 'labels.text.fill', stylers: paint('#9AA09E') },
   { elementType: 'labels.text.stroke', stylers: paint('#0E1211') },
-  { featureType: 'landscape.man_made', elementType: 'geometry.stroke', stylers: paint('#3A413F') },
+  {
+    featureType: 'landscape.man_made',
+    elementType: 'geometry.stroke',
+    stylers: paint('#3A413F'),
+  },
   { featureType: 'road', elementType: 'geometry', stylers: paint('#2B312F') },
   { featureType: 'water', elementType: 'geometry', stylers: paint('#070B10') },
 ];

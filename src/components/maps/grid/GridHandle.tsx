@@ -17,7 +17,10 @@ export function GridHandle({ handle, viewport, onMove }: Props) {
   // From the finger to the handle's middle, so that the handle does not jump.
   const grip = useRef({ x: 0, y: 0 });
 
-  const report = (finger: { absoluteX: number; absoluteY: number }, done: boolean) => {
+  const report = (
+    finger: { absoluteX: number; absoluteY: number },
+    done: boolean,
+  ) => {
     const x = finger.absoluteX + grip.current.x;
     const y = finger.absoluteY + grip.current.y;
     onMove?.(handle.id, positionAt({ x, y }, viewport), done);
@@ -34,7 +37,12 @@ export function GridHandle({ handle, viewport, onMove }: Props) {
 
   return (
     <GestureDetector gesture={drag}>
-      <View accessible role="img" aria-label={handle.label} style={[centredOn(point, DOT_TARGET), styles.handle]}>
+      <View
+        accessible
+        role="img"
+        aria-label={handle.label}
+        style={[centredOn(point, DOT_TARGET), styles.handle]}
+      >
         <MapDot kind="handle" />
       </View>
     </GestureDetector>

@@ -53,7 +53,11 @@ const PinButton = memo(function PinButton({
   );
 });
 
-export function GridLabel({ text, alert, ...point }: Point & { text: string; alert?: boolean }) {
+export function GridLabel({
+  text,
+  alert,
+  ...point
+}: Point & { text: string; alert?: boolean }) {
   return (
     <View style={[centredOn(point, LABEL_SIZE), styles.untouchable]}>
       <MapLabel text={text} alert={alert} />

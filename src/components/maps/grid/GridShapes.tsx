@@ -3,7 +3,12 @@ import { memo } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../../themes/theme';
 import type { PlacedArea } from '../areaLayout';
-import { metresPerPixel, projector, type Point, type Viewport } from '../camera';
+import {
+  metresPerPixel,
+  projector,
+  type Point,
+  type Viewport,
+} from '../camera';
 import { areaColors, OWN_DOT, useMapGround, verdictColor } from '../mapColors';
 import type { TrailPoint } from '../mapContent';
 import { trailDots, trailLegs } from '../trailLayout';
@@ -20,7 +25,11 @@ const ring = ({ x, y }: Point, radius: number) =>
 
 const triangle = ({ x, y }: Point) => `M${x} ${y - 5}l5 9h-10Z`;
 
-export const GridLines = memo(function GridLines({ viewport }: { viewport: Viewport }) {
+export const GridLines = memo(function GridLines({
+  viewport,
+}: {
+  viewport: Viewport;
+}) {
   const { minorLine, majorLine } = useMapGround();
   const origin = projector(viewport)({ lat: 0, lng: 0 });
   const { width, height } = viewport;
@@ -74,7 +83,10 @@ export const GridTrail = memo(function GridTrail(props: {
   const project = projector(props.viewport);
   const dots = trailDots(props.trail, props.viewport);
   const marks = (verdict: Verdict, draw: (point: Point) => string) =>
-    dots.filter(dot => dot.ping.verdict === verdict).map(draw).join('');
+    dots
+      .filter(dot => dot.ping.verdict === verdict)
+      .map(draw)
+      .join('');
 
   return (
     <>
@@ -90,14 +102,31 @@ export const GridTrail = memo(function GridTrail(props: {
           strokeDasharray={verdict === 'outside' ? '6 5' : undefined}
         />
       ))}
-      <Path d={marks('unknown', dot => ring(dot, 3.5))} fill="none" stroke={verdictColor(colors, 'unknown')} strokeWidth={1.5} />
-      <Path d={marks('inside', dot => ring(dot, 3))} fill={verdictColor(colors, 'inside')} />
-      <Path d={marks('outside', triangle)} fill={verdictColor(colors, 'outside')} />
+      <Path
+        d={marks('unknown', dot => ring(dot, 3.5))}
+        fill="none"
+        stroke={verdictColor(colors, 'unknown')}
+        strokeWidth={1.5}
+      />
+      <Path
+        d={marks('inside', dot => ring(dot, 3))}
+        fill={verdictColor(colors, 'inside')}
+      />
+      <Path
+        d={marks('outside', triangle)}
+        fill={verdictColor(colors, 'outside')}
+      />
     </>
   );
 });
 
-export function AccuracyRing({ fix, viewport }: { fix: Fix; viewport: Viewport }) {
+export function AccuracyRing({
+  fix,
+  viewport,
+}: {
+  fix: Fix;
+  viewport: Viewport;
+}) {
   const { x, y } = projector(viewport)(fix);
   return (
     <Circle

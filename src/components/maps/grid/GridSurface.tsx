@@ -23,15 +23,25 @@ export function GridSurface(props: SurfaceProps) {
   const { frame, panAndPinch, tap, pressPin } = useGridGestures(props);
   const project = projector(viewport);
 
-  const placed = useMemo(() => areasInView(areas ?? [], viewport), [areas, viewport]);
+  const placed = useMemo(
+    () => areasInView(areas ?? [], viewport),
+    [areas, viewport],
+  );
   const labels = useMemo(
-    () => placeLabels(placed).map(({ id, ...label }) => <GridLabel key={id} {...label} />),
+    () =>
+      placeLabels(placed).map(({ id, ...label }) => (
+        <GridLabel key={id} {...label} />
+      )),
     [placed],
   );
 
   return (
     <GestureDetector gesture={panAndPinch}>
-      <View ref={frame} testID="map-grid" style={[StyleSheet.absoluteFill, { backgroundColor: ground }]}>
+      <View
+        ref={frame}
+        testID="map-grid"
+        style={[StyleSheet.absoluteFill, { backgroundColor: ground }]}
+      >
         <GestureDetector gesture={tap}>
           <View collapsable={false} style={StyleSheet.absoluteFill}>
             <Svg width={viewport.width} height={viewport.height} aria-hidden>
@@ -42,7 +52,12 @@ export function GridSurface(props: SurfaceProps) {
             </Svg>
             {labels}
             {ownFix && (
-              <View accessible role="img" aria-label={t('ownPosition')} style={centredOn(project(ownFix), DOT_TARGET)}>
+              <View
+                accessible
+                role="img"
+                aria-label={t('ownPosition')}
+                style={centredOn(project(ownFix), DOT_TARGET)}
+              >
                 <MapDot kind="own" />
               </View>
             )}
@@ -51,11 +66,23 @@ export function GridSurface(props: SurfaceProps) {
         {pins.map(({ position, members, ...pin }) => {
           const { x, y } = project(position);
           return (
-            <GridPin key={pin.id} {...pin} x={Math.round(x)} y={Math.round(y)} count={members.length} onPress={pressPin} />
+            <GridPin
+              key={pin.id}
+              {...pin}
+              x={Math.round(x)}
+              y={Math.round(y)}
+              count={members.length}
+              onPress={pressPin}
+            />
           );
         })}
         {handles?.map(handle => (
-          <GridHandle key={handle.id} handle={handle} viewport={viewport} onMove={props.onHandleMove} />
+          <GridHandle
+            key={handle.id}
+            handle={handle}
+            viewport={viewport}
+            onMove={props.onHandleMove}
+          />
         ))}
         <ScaleBar viewport={viewport} insets={props.insets} />
       </View>

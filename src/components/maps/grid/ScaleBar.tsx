@@ -12,7 +12,12 @@ export function ScaleBar(props: { viewport: Viewport; insets: Insets }) {
   const { metres, pixels } = gridScale(props.viewport);
   const { left, bottom } = props.insets;
   return (
-    <View style={[styles.scale, { left: left + space.md, bottom: bottom + space.md }]}>
+    <View
+      style={[
+        styles.scale,
+        { left: left + space.md, bottom: bottom + space.md },
+      ]}
+    >
       <Text style={styles.length}>
         {metres < 1000
           ? t('metres', { length: metres })

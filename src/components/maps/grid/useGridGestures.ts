@@ -2,7 +2,13 @@ import { useLayoutEffect, useMemo, useRef } from 'react';
 import type { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useStableCallback } from '../../../hooks/useStableCallback';
-import { pannedBy, positionAt, zoomedAbout, type Camera, type Point } from '../camera';
+import {
+  pannedBy,
+  positionAt,
+  zoomedAbout,
+  type Camera,
+  type Point,
+} from '../camera';
 import type { SurfaceProps } from '../surface';
 import { useWheel } from './useWheel';
 
