@@ -1,0 +1,125 @@
+import type { Deduction, Figures } from '../schemas/line';
+import type { SegmentKind } from '../schemas/statement';
+import { MINUTE } from '../time/units';
+import { intersect, lengthOf, type Span, subtract } from './spans';
+
+export interface LostSpan extends Span {
+  kind: 'breach' | 'stale';
+  flagId: string;
+}
+
+/** What the evidence proves about a shift's scheduled time. */
+export interface JudgedTime {
+  startAt: number;
+  endAt: number;
+  /** Where the story ends for now: `endAt`, once the shift is over. */
+  knownUntil: number;
+  /** The paid window, within the schedule. Null with no clock-in. */
+  window: Span | null;
+  /** Both within the window. */
+  lost: LostSpan[];
+  unconfirmed: Span[];
+  verifiedMin: number;
+  deductedMin: number;
+  unconfirmedMin: number;
+}
+
+export interface Segment extends Span {
+  kind: SegmentKind;
+}
+
+export type Shortfall = Span &
+  Pick<Deduction, 'kind' | 'minutes' | 'sharedMin' | 'flagId'>;
+
+export const toMinutes = (length: number) => Math.round(length / MINUTE);
+
+/** Splits whole minutes in proportion to lengths, so that the parts add up. */
+function apportion(minutes: number, lengths: readonly number[]) {
+  const total = lengths.reduce((sum, length) => sum + length, 0);
+  let passed = 0;
+  let given = 0;
+  return lengths.map(length => {
+    passed += length;
+    const share = total ? Math.round((minutes * passed) / total) - given : 0;
+    given += share;
+    return share;
+  });
+}
+
+/** The scheduled time outside the paid window. */
+function edgesOf({ startAt, endAt, knownUntil, window }: JudgedTime) {
+  const edges = [
+    { kind: 'absent', from: startAt, to: window ? startAt : knownUntil },
+    { kind: 'late', from: startAt, to: window?.from ?? startAt },
+    { kind: 'left_early', from: window?.to ?? knownUntil, to: knownUntil },
+    { kind: 'remaining', from: knownUntil, to: endAt },
+  ] as const;
+  return edges.filter(edge => edge.from < edge.to);
+}
+
+function edgesWithMinutes(time: JudgedTime) {
+  const edges = edgesOf(time);
+  const shares = apportion(
+    toMinutes(time.endAt - time.startAt) - time.verifiedMin - time.deductedMin,
+    edges.map(edge => lengthOf([edge])),
+  );
+  return edges.map((edge, index) => ({ ...edge, minutes: shares[index] ?? 0 }));
+}
+
+/** Time under both a breach and a stale flag counts once, as the breach's. */
+const ownTime = (span: LostSpan, lost: readonly LostSpan[]) =>
+  subtract(
+    [span],
+    lost.filter(other => span.kind === 'stale' && other.kind === 'breach'),
+  );
+
+const byStart = (a: Span, b: Span) => a.from - b.from;
+
+export function figuresOf(time: JudgedTime): Figures {
+  const edges = edgesWithMinutes(time);
+  const minutesOf = (kind: SegmentKind) =>
+    edges.find(edge => edge.kind === kind)?.minutes ?? 0;
+  return {
+    scheduledMin: toMinutes(time.endAt - time.startAt),
+    lateMin: minutesOf('late'),
+    leftEarlyMin: minutesOf('left_early'),
+    absentMin: minutesOf('absent'),
+    deductedMin: time.deductedMin,
+    verifiedMin: time.verifiedMin,
+    remainingMin: minutesOf('remaining'),
+    unconfirmedMin: time.unconfirmedMin,
+  };
+}
+
+/** Each stretch that cost the guard time, in order. */
+export function shortfallsOf(time: JudgedTime): Shortfall[] {
+  const edges = edgesWithMinutes(time).flatMap(({ kind, ...edge }) =>
+    kind === 'remaining' || edge.minutes === 0
+      ? []
+      : [{ ...edge, kind, sharedMin: 0, flagId: null }],
+  );
+  const ownLengths = time.lost.map(span => lengthOf(ownTime(span, time.lost)));
+  const shares = apportion(time.deductedMin, ownLengths);
+  const flagged = time.lost.map((span, index) => ({
+    ...span,
+    minutes: shares[index] ?? 0,
+    sharedMin: toMinutes(lengthOf([span]) - (ownLengths[index] ?? 0)),
+  }));
+  return [...edges, ...flagged].sort(byStart);
+}
+
+export const verifiedSpans = ({ window, lost }: JudgedTime) =>
+  subtract(window ? [window] : [], lost);
+
+/** The schedule from start to end, with no gap and no overlap. */
+export function segmentsOf(time: JudgedTime): Segment[] {
+  const verified = verifiedSpans(time);
+  const as = (kind: SegmentKind, spans: Span[]) =>
+    spans.map(span => ({ ...span, kind }));
+  return [
+    ...edgesOf(time),
+    ...time.lost.flatMap(span => as(span.kind, ownTime(span, time.lost))),
+    ...as('unconfirmed', intersect(verified, time.unconfirmed)),
+    ...as('verified', subtract(verified, time.unconfirmed)),
+  ].sort(byStart);
+}

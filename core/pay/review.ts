@@ -1,0 +1,41 @@
+import type { Mark, ReviewReason } from '../schemas/line';
+import { figuresOf, type JudgedTime } from './account';
+
+export const LONG_UNCONFIRMED_MIN = 30;
+/** A clock-out this long after the end is more than a handover. */
+export const STAYED_PAST_END_MIN = 15;
+
+export interface ReviewFacts {
+  time: JudgedTime;
+  marks: readonly Mark[];
+  explained: boolean;
+  breachShrank: boolean;
+  /** The evidence changed after HR had ticked the line off or overridden it. */
+  changedSinceDecision: boolean;
+  minutesPastEnd: number;
+}
+
+/** Why a line needs a decision, and how many minutes hang on it. */
+export function reviewOf(facts: ReviewFacts) {
+  const figures = figuresOf(facts.time);
+  const longUnconfirmed = figures.unconfirmedMin >= LONG_UNCONFIRMED_MIN;
+  const tests: [ReviewReason, boolean][] = [
+    ['missed', facts.time.window === null],
+    ['late', figures.lateMin > 0],
+    ['cut_short', figures.leftEarlyMin > 0],
+    ['deducted', figures.deductedMin > 0],
+    ['long_unconfirmed', longUnconfirmed],
+    ['marked', facts.marks.length > 0],
+    ['explained', facts.explained],
+    ['breach_shrank', facts.breachShrank],
+    ['evidence_changed', facts.changedSinceDecision],
+  ];
+  return {
+    reasons: tests.filter(([, holds]) => holds).map(([reason]) => reason),
+    stakeMin:
+      figures.scheduledMin -
+      figures.verifiedMin +
+      (longUnconfirmed ? figures.unconfirmedMin : 0) +
+      (facts.marks.includes('stayed_past_end') ? facts.minutesPastEnd : 0),
+  };
+}

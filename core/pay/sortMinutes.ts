@@ -1,0 +1,82 @@
+import { DAY } from '../time/units';
+import { toMinutes } from './account';
+import { type BucketMinutes, bucketNumber, type DayType } from './buckets';
+import type { DayParts } from './dayParts';
+import type { Span } from './spans';
+
+const MINUTES_BEFORE_OVERTIME = 8 * 60;
+
+/** The 24 hours over which overtime is counted, and its paid minutes so far. */
+export interface WorkDay {
+  startAt: number;
+  paidMin: number;
+}
+
+export interface PaidShift {
+  startAt: number;
+  endAt: number;
+  paid: readonly Span[];
+  restDay: number | null;
+  dayTypeOn: (date: string) => DayType;
+}
+
+/**
+ * Sorts a shift's paid minutes into buckets. Take a guard's shifts in order,
+ * handing each the work day that the one before left.
+ */
+export function sortMinutes(
+  shift: PaidShift,
+  before: WorkDay | null,
+  dayPartAt: DayParts,
+): { buckets: BucketMinutes; workDay: WorkDay | null } {
+  const buckets: BucketMinutes = {};
+  if (shift.paid.length === 0) {
+    return { buckets, workDay: before };
+  }
+  const first =
+    before && shift.startAt < before.startAt + DAY
+      ? { ...before }
+      : { startAt: shift.startAt, paidMin: 0 };
+  // Only scheduled time starts a work day, and a shift lasts 24 h at most.
+  const turnsMidShift = first.startAt + DAY < shift.endAt;
+  const second = {
+    startAt: turnsMidShift ? first.startAt + DAY : Infinity,
+    paidMin: 0,
+  };
+
+  let elapsed = 0;
+  for (const span of shift.paid) {
+    for (let from = span.from; from < span.to;) {
+      const { date, weekday, night, until } = dayPartAt(from);
+      const workDay = from < second.startAt ? first : second;
+      const to = Math.min(
+        span.to,
+        until,
+        workDay === first ? second.startAt : Infinity,
+      );
+      // A paid minute that straddles an edge goes where its middle is.
+      const minutes = toMinutes(elapsed + to - from) - toMinutes(elapsed);
+      const regular = Math.min(
+        minutes,
+        Math.max(0, MINUTES_BEFORE_OVERTIME - workDay.paidMin),
+      );
+      const add = (overtime: boolean, count: number) => {
+        if (count > 0) {
+          const number = bucketNumber({
+            dayType: shift.dayTypeOn(date),
+            restDay: weekday === shift.restDay,
+            overtime,
+            night,
+          });
+          buckets[number] = (buckets[number] ?? 0) + count;
+        }
+      };
+      add(false, regular);
+      add(true, minutes - regular);
+      workDay.paidMin += minutes;
+      elapsed += to - from;
+      from = to;
+    }
+  }
+  return { buckets, workDay: turnsMidShift ? second : first };
+}
