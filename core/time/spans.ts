@@ -1,0 +1,51 @@
+/** A stretch of time that includes its start and excludes its end. */
+export interface Span {
+  from: number;
+  to: number;
+}
+
+export const totalMs = (spans: readonly Span[]) =>
+  spans.reduce((sum, span) => sum + span.to - span.from, 0);
+
+/** The part of each span within `bounds`; those with none are left out. */
+export const clipSpans = <S extends Span>(spans: readonly S[], bounds: Span) =>
+  spans
+    .map(span => ({
+      ...span,
+      from: Math.max(span.from, bounds.from),
+      to: Math.min(span.to, bounds.to),
+    }))
+    .filter(span => span.from < span.to);
+
+/** The same time, in order, with no spans that overlap or touch. */
+export function mergeSpans(spans: readonly Span[]): Span[] {
+  const merged: Span[] = [];
+  for (const { from, to } of [...spans].sort((a, b) => a.from - b.from)) {
+    const previous = merged[merged.length - 1];
+    if (previous && from <= previous.to) {
+      previous.to = Math.max(previous.to, to);
+    } else if (from < to) {
+      merged.push({ from, to });
+    }
+  }
+  return merged;
+}
+
+/** The time in `spans` that is not in `holes`, in order. */
+export function subtractSpans(
+  spans: readonly Span[],
+  holes: readonly Span[],
+): Span[] {
+  const mergedHoles = mergeSpans(holes);
+  return mergeSpans(spans).flatMap(span => {
+    const left: Span[] = [];
+    let { from } = span;
+    for (const hole of clipSpans(mergedHoles, span)) {
+      left.push({ from, to: hole.from });
+      from = hole.to;
+    }
+    return [...left, { from, to: span.to }].filter(
+      piece => piece.from < piece.to,
+    );
+  });
+}
