@@ -1,0 +1,10 @@
+import { View } from 'react-native';
+import { themedStyles } from '../../themes/theme';
+
+export function Divider() {
+  return <View style={useStyles().line} />;
+}
+
+const useStyles = themedStyles(colors => ({
+  line: { height: 1, backgroundColor: colors.line },
+}));

@@ -1,0 +1,89 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../themes/metrics';
+import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
+import { FailureNotice } from '../feedback/FailureNotice';
+import { Pending } from '../feedback/Pending';
+
+type Passed<Item> = Pick<
+  FlashListProps<Item>,
+  'getItemType' | 'extraData' | 'onEndReached'
+>;
+
+interface Props<Item> extends Passed<Item> {
+  /** Undefined until the first answer. */
+  items: readonly Item[] | undefined;
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement | null;
+  empty: EmptyStateProps;
+  /** Shown above any items that are still held. */
+  error?: unknown;
+  /** Pulling down, and the retry after an error. */
+  onRefresh?: () => void;
+  loadingMore?: boolean;
+  /** Scrolls with the list. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** No gap between items, for rows that draw their own lines. */
+  dense?: boolean;
+}
+
+const Gap = () => <View style={styles.gap} />;
+
+// New items at the top must push the list down, not hide above its edge.
+const STAY_AT_OFFSET = { disabled: true };
+
+export function DataList<Item>({
+  items,
+  keyOf,
+  renderItem,
+  empty,
+  error,
+  onRefresh,
+  loadingMore,
+  header,
+  footer,
+  dense,
+  ...passed
+}: Props<Item>) {
+  const placeholder = items ? <EmptyState {...empty} /> : <Pending />;
+  return (
+    <FlashList
+      {...passed}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => renderItem(item)}
+      ItemSeparatorComponent={dense ? undefined : Gap}
+      ListHeaderComponent={
+        header || error ? (
+          <View style={styles.header}>
+            {header}
+            <FailureNotice error={error} onRetry={onRefresh} />
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={error ? null : placeholder}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {loadingMore && <Pending />}
+          {footer}
+        </View>
+      }
+      onRefresh={onRefresh && (() => onRefresh())}
+      refreshing={false}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={STAY_AT_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      tabIndex={0}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg },
+  header: { gap: space.md, paddingBottom: space.md },
+  footer: { gap: space.md, paddingTop: space.md, paddingBottom: space.xl },
+  gap: { height: space.md },
+});

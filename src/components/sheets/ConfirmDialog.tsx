@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PillButton } from '../buttons/PillButton';
+import { FailureNotice } from '../feedback/FailureNotice';
+import { Txt } from '../text/Txt';
+import { Dialog } from './Dialog';
+
+export interface ConfirmDialogProps {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  disabled?: boolean;
+  /**
+   * The dialog waits for a promise, and closes unless it gives `false`.
+   * A rejection is shown inside the dialog, which stays open.
+   */
+  onConfirm: () => unknown;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  danger,
+  disabled,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmDialogProps) {
+  const { t } = useTranslation('common');
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<unknown>();
+
+  async function confirm() {
+    setBusy(true);
+    setError(undefined);
+    try {
+      if ((await onConfirm()) !== false) {
+        onClose();
+      }
+    } catch (failure) {
+      setError(failure);
+    } finally {
+      setBusy(false);
+    }
+  }
+
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      actions={
+        <>
+          <PillButton
+            variant="secondary"
+            label={cancelLabel ?? t('cancel')}
+            onPress={onClose}
+          />
+          <PillButton
+            variant={danger ? 'danger' : 'primary'}
+            label={confirmLabel}
+            busy={busy}
+            disabled={disabled}
+            onPress={confirm}
+          />
+        </>
+      }
+    >
+      {!!message && <Txt>{message}</Txt>}
+      {children}
+      <FailureNotice error={error} />
+    </Dialog>
+  );
+}

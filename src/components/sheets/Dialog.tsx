@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space } from '../../themes/metrics';
+import { themedStyles } from '../../themes/theme';
+import { Overlay } from './Overlay';
+import { PanelTitle } from './PanelTitle';
+
+export interface PanelProps {
+  title: string;
+  onClose: () => void;
+  /** A fixed, tall body that does not scroll, for a list that does. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+interface Props extends PanelProps {
+  /** Buttons, the main one last. */
+  actions?: ReactNode;
+}
+
+/** A panel in the middle that stays clear of the keyboard. Mount it to show it. */
+export function Dialog({ title, onClose, tall, actions, children }: Props) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Overlay label={title} onClose={onClose} closesOnScrim={!actions}>
+      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+        <View style={[styles.centre, { marginTop: top, marginBottom: bottom }]}>
+          <View style={[styles.panel, tall && styles.tall]}>
+            <PanelTitle title={title} onClose={onClose} />
+            {tall ? (
+              children
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.body}
+                tabIndex={0}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {actions && <View style={styles.actions}>{actions}</View>}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  layer: { flex: 1, pointerEvents: 'box-none' },
+  centre: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.md,
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    width: '100%',
+    maxWidth: 520,
+    flexShrink: 1,
+    paddingTop: space.xs,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.raised,
+    overflow: 'hidden',
+  },
+  tall: { height: 640 },
+  body: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    padding: space.lg,
+    paddingTop: space.sm,
+  },
+}));

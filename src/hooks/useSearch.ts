@@ -1,0 +1,30 @@
+import { useDeferredValue, useMemo } from 'react';
+
+/** "Peña" and "pena" are the same to someone searching. */
+const fold = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+/**
+ * The items that hold every word of the query, in any order.
+ * Declare `wordsOf` outside the component, so that items are folded only once.
+ */
+export function useSearch<Item>(
+  items: readonly Item[] | undefined,
+  wordsOf: (item: Item) => string,
+  query: string,
+) {
+  const settledQuery = useDeferredValue(query);
+  const texts = useMemo(
+    () => items?.map(item => fold(wordsOf(item))),
+    [items, wordsOf],
+  );
+  return useMemo(() => {
+    const words = fold(settledQuery).split(/[\s,]+/);
+    return items?.filter((_, index) =>
+      words.every(word => texts?.[index]?.includes(word)),
+    );
+  }, [items, texts, settledQuery]);
+}
