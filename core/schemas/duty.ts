@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { agencySchema } from './agency';
-import { instantSchema, NOTE_MAX_LENGTH, requiredText } from './fields';
+import {
+  idSchema,
+  instantSchema,
+  NOTE_MAX_LENGTH,
+  requiredText,
+} from './fields';
 import { postSchema } from './post';
 import { shiftSchema } from './shift';
 
@@ -33,5 +38,15 @@ export const endDutySchema = z.object({
   note: requiredText('Say why the duty is ended.', NOTE_MAX_LENGTH),
   /** Now, unless an earlier time is given. */
   at: instantSchema.optional(),
+  /**
+   * Also cuts this shift short and gives the guard a new one from then. A shift
+   * lasts at least an hour, so the new one starts no sooner than that.
+   */
+  moveTo: z
+    .object(
+      { postId: idSchema, endAt: instantSchema },
+      'Say to which post the guard moves, and until when.',
+    )
+    .optional(),
 });
 export type EndDuty = z.output<typeof endDutySchema>;
