@@ -1,10 +1,10 @@
-import NetInfo from '@react-native-community/netinfo';
 import { configureStore } from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query';
-import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { persistReducer, persistStore } from 'redux-persist';
 import { i18n } from '../i18n/i18n';
+import { inForeground } from '../services/device/appState';
+import { network } from '../services/device/network';
 import { storage } from '../services/device/storage';
 import { session } from '../services/session/session';
 import { api } from './api';
@@ -59,16 +59,17 @@ export function startStore() {
   store.subscribe(followLanguage);
   session.subscribe(clearCacheOnSignOut);
   setupListeners(store.dispatch, (dispatch, actions) => {
-    const focus = AppState.addEventListener('change', state =>
-      dispatch(state === 'active' ? actions.onFocus() : actions.onFocusLost()),
-    );
-    const stopNetwork = NetInfo.addEventListener(({ isConnected }) =>
-      dispatch(isConnected ? actions.onOnline() : actions.onOffline()),
-    );
-    return () => {
-      focus.remove();
-      stopNetwork();
-    };
+    const stops = [
+      inForeground.subscribe(() =>
+        dispatch(inForeground.get() ? actions.onFocus() : actions.onFocusLost()),
+      ),
+      network.link.subscribe(() =>
+        dispatch(
+          network.link.get().connected ? actions.onOnline() : actions.onOffline(),
+        ),
+      ),
+    ];
+    return () => stops.forEach(stop => stop());
   });
   return new Promise<void>(resolve => persistStore(store, null, resolve));
 }
