@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { parsePesos, toPesos } from '../money/pesos';
 import {
@@ -11,7 +12,7 @@ import {
   multiplierOf,
 } from './buckets';
 import { dayPartsIn } from './dayParts';
-import { payFor } from './money';
+import { payFor, shareOutPay } from './money';
 import { sortMinutes } from './sortMinutes';
 import { PUBLISHED_EXAMPLES } from './testing/publishedExamples';
 import { span } from './testing/times';
@@ -96,4 +97,26 @@ test('sums past the reach of binary fractions stay exact', () => {
   const line = { hourlyRate: 9_999_999, buckets: { 39: 1439 } };
   // 16 × 99,999.99 × 1,439 ÷ 60 × 5.577 = 214,008,058.599192
   expect(payFor(Array(16).fill(line)).totalPay).toBe(21_400_805_860);
+});
+
+test("the lines' shares add up to the guard's pay, and none is negative", () => {
+  const anyLine = fc.record({
+    hourlyRate: fc.integer({ min: 1, max: 50_000 }),
+    buckets: fc.dictionary(fc.nat(39).map(String), fc.nat(480), { maxKeys: 3 }),
+  });
+  fc.assert(
+    fc.property(fc.array(anyLine, { maxLength: 20 }), lines => {
+      const shares = shareOutPay(lines);
+      for (const figure of ['grossPay', 'premiumPay', 'totalPay'] as const) {
+        const amounts = shares.map(share => share[figure]);
+        expect(amounts.reduce((a, b) => a + b, 0)).toBe(payFor(lines)[figure]);
+        expect(Math.min(...amounts)).toBeGreaterThanOrEqual(0);
+      }
+      shares.forEach((share, index) => {
+        const alone = payFor([lines[index]]);
+        expect(Math.abs(share.grossPay - alone.grossPay)).toBeLessThan(2);
+      });
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });

@@ -105,7 +105,7 @@ export const lineSchema = figuresSchema.extend({
   paidMin: z.int(),
   hourlyRate: pesosSchema,
   buckets: z.array(bucketSchema),
-  /** A period is rounded once, so its lines can add up to a few centavos off. */
+  /** Its share of the guard's pay for the period, which is rounded once. */
   grossPay: pesosSchema,
   premiumPay: pesosSchema,
   totalPay: pesosSchema,
