@@ -1,0 +1,162 @@
+import type { ShiftFacts } from '../facts';
+import type { JudgedPing } from '../judgedPing';
+
+// The attendance rules read word for word, with every ping in view and no
+// state. It shares no code with the judge, so that each checks the other.
+
+const MIN = 60_000;
+
+export interface NaiveFlag {
+  kind: string;
+  openedAt: number;
+  closedAt: number | null;
+}
+
+export function naiveReading(
+  facts: ShiftFacts,
+  allPings: readonly JudgedPing[],
+  now: number,
+) {
+  const { startAt, endAt, clockInAt, clockOutAt, endedAt } = facts;
+  const flags: NaiveFlag[] = [];
+  const raise = (kind: string, openedAt: number, closedAt: number | null) =>
+    flags.push({ kind, openedAt, closedAt });
+
+  const closesAt = Math.min(
+    clockOutAt ?? Infinity,
+    endedAt ?? Infinity,
+    endAt + 60 * MIN,
+  );
+  const closedByHand = closesAt === clockOutAt || closesAt === endedAt;
+  const closed = clockInAt !== null && (closedByHand || now >= closesAt);
+  const close = closed ? closesAt : null;
+  const present = close ?? now;
+
+  const trail: JudgedPing[] = [];
+  if (clockInAt !== null) {
+    trail.push({ at: clockInAt, verdict: 'inside' });
+    for (const ping of allPings) {
+      const repeat = trail.some(other => other.at === ping.at);
+      if (ping.at > clockInAt && ping.at < closesAt && !repeat) {
+        trail.push(ping);
+      }
+    }
+    trail.sort((a, b) => a.at - b.at);
+  }
+  const after = (at: number) => trail.filter(ping => ping.at > at);
+  const nextInside = (at: number) =>
+    after(at).find(ping => ping.verdict === 'inside')?.at ?? close;
+  const stretchAfter = (inside: JudgedPing, verdict: string) =>
+    after(inside.at).filter(
+      ping =>
+        ping.verdict === verdict &&
+        ping.at < (nextInside(inside.at) ?? Infinity),
+    );
+  const stands = (ping: JudgedPing) => {
+    const next = after(ping.at)[0];
+    if (next?.verdict === 'outside' && next.at - ping.at <= 10 * MIN) {
+      return next.at - ping.at;
+    }
+    return Math.min(MIN, Math.max(0, (next?.at ?? present) - ping.at));
+  };
+
+  for (const inside of trail.filter(ping => ping.verdict === 'inside')) {
+    let run: JudgedPing[] = [];
+    for (const ping of stretchAfter(inside, 'outside')) {
+      const forgotten = ping.at - (run.at(-1)?.at ?? ping.at) > 10 * MIN;
+      run = forgotten ? [ping] : [...run, ping];
+      const stood = run.reduce((sum, each) => sum + stands(each), 0);
+      if (stood > facts.graceSec * 1000) {
+        raise('aor_breach', run[0]!.at, nextInside(ping.at));
+        break;
+      }
+    }
+    const unknown = stretchAfter(inside, 'unknown');
+    if (unknown.length > 0 && unknown.at(-1)!.at - unknown[0]!.at > 30 * MIN) {
+      raise('weak_location', unknown[0]!.at, nextInside(inside.at));
+    }
+  }
+
+  for (const ping of trail) {
+    const next = after(ping.at)[0];
+    if ((next?.at ?? present) - ping.at > 10 * MIN) {
+      raise('stale_location', ping.at, next?.at ?? close);
+    }
+  }
+
+  const overAt = now > endAt ? endAt : null;
+  if ((clockInAt ?? now) > startAt + 15 * MIN) {
+    raise('missed_clock_in', startAt + 15 * MIN, clockInAt ?? overAt);
+  }
+  if (close !== null && !closedByHand) {
+    raise('missed_clock_out', close, close);
+  }
+  if (clockInAt !== null && facts.newDevice) {
+    raise('new_device', clockInAt, clockInAt);
+  }
+
+  const mockedAt = [
+    ...facts.mockedEventsAt,
+    ...trail.filter(ping => ping.mocked).map(ping => ping.at),
+  ].sort((a, b) => a - b);
+  const nextReal = (at: number) =>
+    trail.find(ping => !ping.mocked && ping.at >= at)?.at;
+  mockedAt.forEach((at, index) => {
+    if (index === 0 || nextReal(mockedAt[index - 1]!) !== nextReal(at)) {
+      const to = nextReal(at) ?? (clockInAt === null ? overAt : close);
+      raise('mock_location', at, to === null ? null : Math.max(at, to));
+    }
+  });
+
+  // Between two neighbouring instants nothing changes, so each slice is
+  // wholly verified or wholly lost.
+  const from = Math.max(clockInAt ?? Infinity, startAt);
+  const to = Math.min(present, endAt);
+  const cuts = [from, to, ...trail.map(ping => ping.at)]
+    .filter(at => at >= from && at <= to)
+    .sort((a, b) => a - b);
+  let verifiedMs = 0;
+  let unconfirmedMs = 0;
+  cuts.slice(0, -1).forEach((at, index) => {
+    const lost = flags.some(
+      flag =>
+        ['aor_breach', 'stale_location'].includes(flag.kind) &&
+        flag.openedAt <= at &&
+        at < (flag.closedAt ?? Infinity),
+    );
+    const length = lost ? 0 : cuts[index + 1]! - at;
+    verifiedMs += length;
+    if (trail.findLast(ping => ping.at <= at)?.verdict === 'unknown') {
+      unconfirmedMs += length;
+    }
+  });
+  const rounded = (ms: number) => Math.floor((ms + MIN / 2) / MIN);
+
+  let status = overAt === null ? 'scheduled' : 'missed';
+  let liveState: string | null =
+    now >= startAt - 30 * MIN && overAt === null ? 'not_clocked_in' : null;
+  if (closed) {
+    [status, liveState] = ['completed', null];
+  } else if (clockInAt !== null) {
+    status = 'active';
+    const usable = trail.findLast(ping => ping.verdict !== 'unknown');
+    liveState = usable?.verdict === 'outside' ? 'outside' : 'on_post';
+    if (now - trail.at(-1)!.at > 10 * MIN) {
+      liveState = 'stale';
+    }
+  }
+
+  return {
+    status,
+    liveState,
+    flags: inFixedOrder(flags),
+    verifiedMin: rounded(verifiedMs),
+    deductedMin: rounded(Math.max(0, to - from)) - rounded(verifiedMs),
+    unconfirmedMin: rounded(unconfirmedMs),
+  };
+}
+
+export const inFixedOrder = (flags: readonly NaiveFlag[]) =>
+  flags
+    .map(({ kind, openedAt, closedAt }) => ({ kind, openedAt, closedAt }))
+    .sort((a, b) => a.openedAt - b.openedAt || a.kind.localeCompare(b.kind));
