@@ -3,12 +3,13 @@ import { isSimulated, simulatedPhone } from './simulatedPhone';
 
 const FIX_EVERY_MS = 1000;
 
+let sourceTime = 0;
+
 export const location = {
   watch(onFix, onTrouble) {
     if (!isSimulated()) {
       return () => {};
     }
-    let sourceTime = 0;
     const report = () => {
       const { position, accuracyM, mocked, locationOn } = simulatedPhone.get();
       if (!locationOn) {

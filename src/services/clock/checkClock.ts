@@ -1,0 +1,10 @@
+import { healthCalls } from '@guard/core/api/health';
+import { callApi } from '../api/callApi';
+import { isClockVerified } from './trustedTime';
+
+/** Asks for the server's smallest reply, for the time that it carries. */
+export async function checkClock(timeoutMs?: number) {
+  if (!isClockVerified()) {
+    await callApi(healthCalls.reachable, {}, { timeoutMs }).catch(() => {});
+  }
+}

@@ -1,0 +1,85 @@
+import { closeOf, shiftFacts, type ShiftFacts } from '@guard/core/judge/facts';
+import { savedAorSchema } from '@guard/core/schemas/aor';
+import type { MyShift } from '@guard/core/schemas/duty';
+import { CLOSE_CAUSES } from '@guard/core/schemas/shift';
+import { z } from 'zod';
+import type { UnsentEvent } from '../outbox/formats';
+
+export const dutyShiftSchema = z.object({
+  id: z.string(),
+  startAt: z.number(),
+  endAt: z.number(),
+  graceSec: z.number(),
+  clockInAt: z.number().nullable(),
+  closedAt: z.number().nullable(),
+  closedBy: z.enum(CLOSE_CAUSES).nullable(),
+  post: z.object({
+    id: z.string(),
+    name: z.string(),
+    client: z.string(),
+    aor: savedAorSchema,
+  }),
+});
+export type DutyShift = z.infer<typeof dutyShiftSchema>;
+
+const parseOrNull = (iso: string | null) => (iso ? Date.parse(iso) : null);
+
+/** Earliest first. */
+export function shiftsIn(reply: MyShift): DutyShift[] {
+  const { shift: present, recent, upcoming, posts, agency } = reply;
+  return [...recent, ...(present ? [present] : []), ...upcoming]
+    .flatMap(shift => {
+      const post = posts.find(({ id }) => id === shift.postId);
+      if (!post || shift.status === 'cancelled') {
+        return [];
+      }
+      const { id, name, client } = post;
+      return {
+        id: shift.id,
+        startAt: Date.parse(shift.startAt),
+        endAt: Date.parse(shift.endAt),
+        graceSec: shift.breachGraceSec ?? agency.breachGraceSec,
+        clockInAt: parseOrNull(shift.clockInAt),
+        closedAt: parseOrNull(shift.closedAt),
+        closedBy: shift.closedBy,
+        post: { id, name, client, aor: savedAorSchema.parse(post) },
+      };
+    })
+    .sort((a, b) => a.startAt - b.startAt);
+}
+
+export const factsOf = (shift: DutyShift): ShiftFacts =>
+  shiftFacts({
+    startAt: shift.startAt,
+    endAt: shift.endAt,
+    graceSec: shift.graceSec,
+    clockInAt: shift.clockInAt,
+    clockOutAt: shift.closedBy === 'clock_out' ? shift.closedAt : null,
+    endedAt: shift.closedBy === 'commander' ? shift.closedAt : null,
+  });
+
+/** Clocked in and not closed, by the server or by the passing of time. */
+export const isOpen = (shift: DutyShift, now: number) =>
+  shift.clockInAt !== null &&
+  shift.closedAt === null &&
+  now < closeOf(factsOf(shift)).at;
+
+/** The shift as the server will have it once it takes the event. */
+export function withEvent(
+  shift: DutyShift,
+  event: Omit<UnsentEvent, 'place'>,
+): DutyShift {
+  if (event.shiftId !== shift.id || event.mocked) {
+    return shift;
+  }
+  if (event.kind === 'clock_in') {
+    return { ...shift, clockInAt: shift.clockInAt ?? event.at };
+  }
+  const stands =
+    shift.clockInAt !== null &&
+    shift.closedBy !== 'clock_out' &&
+    event.at <= (shift.closedAt ?? Infinity);
+  return stands
+    ? { ...shift, closedAt: event.at, closedBy: 'clock_out' }
+    : shift;
+}

@@ -1,0 +1,29 @@
+import type { Aor } from '@guard/core/geofence/aor';
+import { isInAor, wayToBoundary } from '@guard/core/geofence/boundary';
+import { isAccurateEnough } from '@guard/core/geofence/verdict';
+import { FIX_MAX_AGE } from '../tracking/freshFixes';
+import type { Position } from '../tracking/position';
+
+export type Readiness =
+  | { kind: 'finding'; trouble: Position['trouble'] }
+  | { kind: 'weak'; accuracyM: number; neededM: number }
+  | { kind: 'outside'; distanceM: number; bearingDeg: number }
+  | { kind: 'ready' };
+
+/** By position alone: a mocked fix is let through, so that the server hears of it. */
+export function readinessAt(
+  aor: Aor,
+  accuracyLimitM: number,
+  { fix, trouble }: Position,
+  now: number,
+): Readiness {
+  if (!fix || fix.accuracyM <= 0 || Math.abs(now - fix.at) > FIX_MAX_AGE) {
+    return { kind: 'finding', trouble };
+  }
+  if (!isAccurateEnough(fix.accuracyM, accuracyLimitM)) {
+    return { kind: 'weak', accuracyM: fix.accuracyM, neededM: accuracyLimitM };
+  }
+  return isInAor(aor, fix)
+    ? { kind: 'ready' }
+    : { kind: 'outside', ...wayToBoundary(aor, fix) };
+}

@@ -1,0 +1,88 @@
+import { SECOND } from '@guard/core/time/units';
+import { checkClock } from '../clock/checkClock';
+import { doubtClockUntilNextReply } from '../clock/trustedTime';
+import { inForeground } from '../device/appState';
+import { network } from '../device/network';
+import { notifications } from '../device/notifications';
+import { onAnswer, openOutbox, sendNow } from '../outbox/outbox';
+import { startOutboxAlerts } from '../outbox/outboxAlerts';
+import { startPermissions } from '../permissions/permissions';
+import { sendAcknowledgement, startPrivacy } from '../permissions/privacy';
+import { session } from '../session/session';
+import { startPosition } from '../tracking/position';
+import { startTracker, trackingStore } from '../tracking/tracker';
+import { startTrackingAlerts } from '../tracking/trackingAlerts';
+import { startDutyStore } from './dutyStore';
+import { followAnswer, openRoster, refreshRoster } from './roster';
+import { startShiftAlerts } from './shiftAlerts';
+
+/** Only off duty with the app on screen. On duty, each ping's reply tells of changes. */
+const ROSTER_POLL = 30 * SECOND;
+
+let guardId: string | null | undefined;
+let poll: ReturnType<typeof setInterval> | undefined;
+
+const onDuty = () => trackingStore.get() !== null;
+
+function catchUp() {
+  if (guardId) {
+    sendNow();
+    void (onDuty() ? checkClock() : refreshRoster());
+    void sendAcknowledgement();
+  }
+}
+
+function followSession() {
+  const member = session.get()?.member;
+  const id = member?.role === 'guard' ? member.id : null;
+  if (id === guardId) {
+    return;
+  }
+  // One guard's shifts are never tracked into another's queue.
+  if (guardId) {
+    openRoster(null);
+  }
+  guardId = id;
+  openOutbox(id);
+  openRoster(id);
+  clearInterval(poll);
+  if (id) {
+    void refreshRoster();
+    void sendAcknowledgement();
+    poll = setInterval(() => {
+      if (inForeground.get() && !onDuty()) {
+        void refreshRoster();
+      }
+    }, ROSTER_POLL);
+  }
+}
+
+/** Call synchronously from the entry file: Android may start the app with no screen. */
+export function registerBackgroundWork() {
+  notifications.register();
+  network.start();
+}
+
+/** Call once, when storage is unlocked and the session restored. */
+export function startDutyServices() {
+  startPermissions();
+  startPrivacy();
+  startPosition();
+  startDutyStore();
+  startTracker();
+  startTrackingAlerts();
+  startShiftAlerts();
+  startOutboxAlerts();
+  onAnswer(followAnswer);
+  onAnswer(() => void sendAcknowledgement());
+
+  session.subscribe(followSession);
+  followSession();
+  network.link.subscribe(() => network.link.get().connected && catchUp());
+  inForeground.subscribe(() => {
+    if (inForeground.get()) {
+      doubtClockUntilNextReply();
+      catchUp();
+    }
+  });
+}

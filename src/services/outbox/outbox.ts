@@ -1,0 +1,219 @@
+import { MINUTE, SECOND } from '@guard/core/time/units';
+import { trustedNow } from '../clock/trustedTime';
+import { network } from '../device/network';
+import { createObservable, type Observable } from '../observable';
+import type {
+  QueuedEvent,
+  QueuedItem,
+  Rejection,
+  UnsentEvent,
+} from './formats';
+import { isStorageFull } from './keptStore';
+import { Queue, type Batch } from './queue';
+import { refusalIn, uploadEvent, uploadPings, type Receipt } from './upload';
+
+/** About 20 KB, which a weak signal still carries within the 20 s timeout. */
+const BATCH_PINGS = 100;
+const FIRST_BACKOFF = 2 * SECOND;
+const LONGEST_BACKOFF = MINUTE;
+/** An event that waited longer than this for its first try counts as queued. */
+const LIVE_FOR = 30 * SECOND;
+
+export interface OutboxState {
+  pingCount: number;
+  events: UnsentEvent[];
+  oldestAt: number | null;
+  sending: boolean;
+  /** The last try did not reach the server. */
+  stalled: boolean;
+  /** Some items are held in memory only, and a kill would lose them. */
+  storageFull: boolean;
+  /** Newest first. */
+  rejected: Rejection[];
+}
+
+export interface Answer extends Receipt {
+  memberId: string;
+  /** Null for pings. */
+  event: QueuedEvent | null;
+}
+
+const EMPTY: OutboxState = {
+  pingCount: 0,
+  events: [],
+  oldestAt: null,
+  sending: false,
+  stalled: false,
+  storageFull: false,
+  rejected: [],
+};
+
+const state = createObservable(EMPTY);
+const queues = new Map<string, Queue>();
+const answerListeners = new Set<(answer: Answer) => void>();
+
+let queue: Queue | null = null;
+let sending = false;
+let failures = 0;
+let retryAt = 0;
+let retryTimer: ReturnType<typeof setTimeout> | undefined;
+let liveEventId: string | null = null;
+
+/** The signed-in guard's unsent and rejected items. */
+export const outboxStore: Observable<OutboxState> = state;
+
+/** Listeners run before the answered items leave the queue. */
+export function onAnswer(listener: (answer: Answer) => void) {
+  answerListeners.add(listener);
+  return () => void answerListeners.delete(listener);
+}
+
+function publish() {
+  if (!queue) {
+    state.set(EMPTY);
+    return;
+  }
+  const { events, oldestAt } = queue.index;
+  state.set({
+    pingCount: queue.size - events.length,
+    events,
+    oldestAt,
+    sending,
+    stalled: failures > 0 && queue.size > 0,
+    storageFull: isStorageFull(),
+    rejected: queue.rejected,
+  });
+}
+
+const itemsOf = (batch: Batch): QueuedItem[] =>
+  'event' in batch ? [batch.event] : batch.pings;
+
+function upload({ memberId }: Queue, batch: Batch) {
+  if ('pings' in batch) {
+    return uploadPings(memberId, batch.pings);
+  }
+  const { event } = batch;
+  const live = event.id === liveEventId && trustedNow() - event.at < LIVE_FOR;
+  return uploadEvent(memberId, event, !live);
+}
+
+function settle(owner: Queue, batch: Batch, receipt: Receipt) {
+  const items = itemsOf(batch);
+  const event = 'event' in batch ? batch.event : null;
+  for (const { id, message } of receipt.refused) {
+    const item = items.find(sent => sent.id === id);
+    if (item) {
+      owner.reject({ ...item, message });
+    }
+  }
+  [...answerListeners].forEach(listener =>
+    listener({ ...receipt, memberId: owner.memberId, event }),
+  );
+  owner.removeOldest(items.length);
+}
+
+/** Sends in order, one request at a time. Throws when the rest must wait. */
+async function drain() {
+  let maxPings = BATCH_PINGS;
+  for (let owner = queue; owner; owner = queue) {
+    const batch = owner.nextBatch(maxPings);
+    if (!batch) {
+      return;
+    }
+    const items = itemsOf(batch);
+    const receipt = await upload(owner, batch).catch(error => {
+      const message = refusalIn(error);
+      if (message === null) {
+        throw error;
+      }
+      // One ping may have sunk the request, so it is halved until that one is alone.
+      return items.length > 1
+        ? null
+        : { refused: items.map(({ id }) => ({ id, message })) };
+    });
+    failures = 0;
+    if (receipt) {
+      settle(owner, batch, receipt);
+      maxPings = Math.min(BATCH_PINGS, maxPings * 2);
+    } else {
+      maxPings = Math.floor(items.length / 2);
+    }
+    publish();
+  }
+}
+
+/** The jitter keeps phones that lost one carrier from returning in step. */
+function backOff() {
+  const ceiling = Math.min(LONGEST_BACKOFF, FIRST_BACKOFF * 2 ** failures++);
+  const wait = ceiling * (0.5 + Math.random() / 2);
+  liveEventId = null;
+  retryAt = trustedNow() + wait;
+  retryTimer = setTimeout(sendNow, wait);
+}
+
+async function sendAll() {
+  sending = true;
+  publish();
+  try {
+    // An item may arrive between the drain's last look and this one.
+    while (queue?.size) {
+      await drain();
+    }
+  } catch {
+    backOff();
+  }
+  sending = false;
+  publish();
+}
+
+/** Tries at once, whatever the link is said to be and however long the backoff. */
+export function sendNow() {
+  clearTimeout(retryTimer);
+  retryAt = 0;
+  if (!sending && queue?.size) {
+    void sendAll();
+  }
+}
+
+/** Timers stall while an Android sleeps, so each fix calls this too. */
+export function sendIfDue() {
+  const wait = retryAt - trustedNow();
+  // A longer wait than any backoff means that the clock has been corrected.
+  if (wait <= 0 || wait > LONGEST_BACKOFF) {
+    sendNow();
+  }
+}
+
+/** Stores the items for the signed-in guard, and only then tries to send them. */
+export function enqueue(...items: QueuedItem[]) {
+  const owner = queue;
+  if (!owner) {
+    throw new Error('Only a signed-in guard can queue evidence.');
+  }
+  items.forEach(item => owner.add(item));
+  publish();
+  const event = items.find(item => item.kind !== 'ping');
+  if (event) {
+    liveEventId = network.link.get().connected ? event.id : null;
+    sendNow();
+  } else {
+    sendIfDue();
+  }
+}
+
+export function dismissRejected(id: string) {
+  queue?.dismiss(id);
+  publish();
+}
+
+/** Another guard's items stay on the phone, unsent, until that guard is back. */
+export function openOutbox(memberId: string | null) {
+  queue = null;
+  if (memberId) {
+    queue = queues.get(memberId) ?? new Queue(memberId, trustedNow);
+    queues.set(memberId, queue);
+  }
+  failures = 0;
+  publish();
+  sendNow();
+}

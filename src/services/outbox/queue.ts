@@ -1,0 +1,190 @@
+import { z } from 'zod';
+import { i18n } from '../../i18n/i18n';
+import { storedValue } from '../storedValue';
+import {
+  indexSchema,
+  itemFormat,
+  rejectionSchema,
+  type QueuedEvent,
+  type QueuedItem,
+  type QueuedPing,
+  type QueueIndex,
+  type Rejection,
+} from './formats';
+import { keptStore } from './keptStore';
+
+const REJECTIONS_KEPT = 50;
+/** Trimming rewrites the file, so it waits for a selfie or this many pings. */
+const TRIM_AFTER_PINGS = 200;
+
+export type Batch = { event: QueuedEvent } | { pings: QueuedPing[] };
+
+/**
+ * One guard's unsent items, a key each, with an index so that neither opening
+ * it nor adding to it reads what is already there. An item is written before
+ * the index names it and removed after the index drops it, so a kill between
+ * any two writes loses nothing.
+ */
+export class Queue {
+  index: QueueIndex;
+  rejected: Rejection[];
+  private readonly prefix: string;
+  private readonly savedIndex;
+  private readonly savedRejections;
+  private untrimmed = 0;
+
+  constructor(
+    readonly memberId: string,
+    private readonly now: () => number,
+  ) {
+    this.prefix = `item/${memberId}/`;
+    this.savedIndex = storedValue(keptStore, `index/${memberId}`, indexSchema);
+    this.savedRejections = storedValue(
+      keptStore,
+      `rejected/${memberId}`,
+      z.array(rejectionSchema),
+    );
+    this.rejected = this.savedRejections.read() ?? [];
+    this.index = { head: 0, tail: 0, oldestAt: null, events: [] };
+    this.recover();
+  }
+
+  get size() {
+    return this.index.tail - this.index.head;
+  }
+
+  add(item: QueuedItem) {
+    keptStore.set(this.prefix + this.index.tail, itemFormat.encode(item));
+    this.admit(item);
+    this.savedIndex.write(this.index);
+  }
+
+  /** The oldest event alone, or the oldest pings up to the next event. */
+  nextBatch(maxPings: number): Batch | null {
+    const pings: QueuedPing[] = [];
+    while (pings.length < Math.min(maxPings, this.size)) {
+      const item = this.itemAt(this.index.head + pings.length);
+      if (item?.kind === 'ping') {
+        pings.push(item);
+      } else if (pings.length > 0) {
+        break;
+      } else if (item) {
+        return { event: item };
+      } else {
+        this.setAsideDamaged();
+      }
+    }
+    return pings.length > 0 ? { pings } : null;
+  }
+
+  removeOldest(count: number) {
+    const { head: from, tail, events } = this.index;
+    const head = from + count;
+    const left = events.filter(event => event.place >= head);
+    const next = left[0]?.place === head ? left[0] : this.itemAt(head);
+    this.index = {
+      head,
+      tail,
+      oldestAt: head === tail ? null : (next?.at ?? this.index.oldestAt),
+      events: left.length === events.length ? events : left,
+    };
+    this.savedIndex.write(this.index);
+    for (let place = from; place < head; place++) {
+      keptStore.remove(this.prefix + place);
+    }
+    this.untrimmed += left.length < events.length ? TRIM_AFTER_PINGS : count;
+    if (this.size === 0 && this.untrimmed >= TRIM_AFTER_PINGS) {
+      this.untrimmed = 0;
+      keptStore.trim();
+    }
+  }
+
+  reject({ id, kind, at, message }: Omit<Rejection, 'count'>) {
+    const [latest, ...earlier] = this.rejected;
+    const continues =
+      kind === 'ping' && latest?.kind === kind && latest.message === message;
+    this.keepRejections(
+      continues
+        ? [{ ...latest, count: latest.count + 1 }, ...earlier]
+        : [
+            { id, kind, at, message, count: 1 },
+            ...this.rejected.filter(rejection => rejection.id !== id),
+          ],
+    );
+  }
+
+  dismiss(id: string) {
+    this.keepRejections(this.rejected.filter(rejection => rejection.id !== id));
+  }
+
+  private keepRejections(rejections: Rejection[]) {
+    this.rejected = rejections.slice(0, REJECTIONS_KEPT);
+    this.savedRejections.write(this.rejected);
+  }
+
+  private textAt(place: number) {
+    return keptStore.getString(this.prefix + place);
+  }
+
+  private itemAt(place: number) {
+    const text = this.textAt(place);
+    return text === undefined ? undefined : itemFormat.decode(text);
+  }
+
+  /** Moves the tail past the item that sits there. */
+  private admit(item: QueuedItem | undefined) {
+    const { head, tail: place, oldestAt } = this.index;
+    let { events } = this.index;
+    if (item && item.kind !== 'ping') {
+      const { id, shiftId, kind, at, mocked } = item;
+      events = [...events, { id, shiftId, kind, at, mocked, place }];
+    }
+    this.index = {
+      head,
+      tail: place + 1,
+      oldestAt: oldestAt ?? item?.at ?? null,
+      events,
+    };
+  }
+
+  /** What cannot be read is kept apart and reported, and never blocks the rest. */
+  private setAsideDamaged() {
+    const { head, events, oldestAt } = this.index;
+    const text = this.textAt(head);
+    if (text !== undefined) {
+      keptStore.set(`damaged/${this.memberId}/${head}`, text);
+    }
+    this.reject({
+      id: `damaged-${head}`,
+      kind: 'ping',
+      at: oldestAt ?? this.now(),
+      ...events.find(event => event.place === head),
+      message: i18n.t('tracking:unreadable'),
+    });
+    this.removeOldest(1);
+  }
+
+  private recover() {
+    const saved = this.savedIndex.read();
+    const places = saved
+      ? []
+      : keptStore
+          .getAllKeys()
+          .filter(key => key.startsWith(this.prefix))
+          .map(key => Number(key.slice(this.prefix.length)))
+          .sort((a, b) => a - b);
+    const first = places[0] ?? 0;
+    const last = places.at(-1) ?? -1;
+    this.index = saved ?? { ...this.index, head: first, tail: first };
+
+    while (this.index.tail <= last || this.textAt(this.index.tail)) {
+      this.admit(this.itemAt(this.index.tail));
+    }
+    for (let place = this.index.head - 1; this.textAt(place); place--) {
+      keptStore.remove(this.prefix + place);
+    }
+    if (this.index !== saved) {
+      this.savedIndex.write(this.index);
+    }
+  }
+}

@@ -1,0 +1,169 @@
+import { MINUTE, SECOND } from '@guard/core/time/units';
+import { v4 as uuid } from 'uuid';
+import { trustedNow, wasClockSetBack } from '../clock/trustedTime';
+import { inForeground } from '../device/appState';
+import { handset } from '../device/handset';
+import type { LocationTrouble } from '../device/location';
+import { isOpen } from '../duty/dutyShift';
+import { dutyStore } from '../duty/dutyStore';
+import type { Roster } from '../duty/roster';
+import { createObservable, type Observable } from '../observable';
+import { isStorageFull } from '../outbox/keptStore';
+import { enqueue, sendIfDue } from '../outbox/outbox';
+import { session } from '../session/session';
+import { PingSchedule } from './pingSchedule';
+import { holdPositionForDuty, positionStore, type TimedFix } from './position';
+import { saveTracks, ShiftTrack, type Outside } from './shiftTrack';
+
+const TICK = 5 * SECOND;
+/** Leaves the guard most of the ten minutes after which silence is deducted. */
+const SILENT_AFTER = 3 * MINUTE;
+
+export interface Tracking {
+  /** Of two open shifts, the one being paid for now. */
+  shiftId: string;
+  lastPingAt: number;
+  verifiedMin: number;
+  outside: Outside | null;
+  trouble: LocationTrouble | 'silent' | 'storage_full' | null;
+}
+
+/** One unbroken stretch of duty, which may span several shifts. */
+interface Watch {
+  memberId: string;
+  agency: Roster['agency'];
+  tracks: ShiftTrack[];
+  schedule: PingSchedule;
+  heardAt: number;
+  ticker: ReturnType<typeof setInterval>;
+}
+
+const state = createObservable<Tracking | null>(null);
+
+let watch: Watch | null = null;
+let lastFix: TimedFix | null = null;
+
+/** Null off duty. */
+export const trackingStore: Observable<Tracking | null> = state;
+
+/** Starts, continues or ends the watch, to match the shifts open at `now`. */
+function followShifts(now: number) {
+  const memberId = session.get()?.member.id;
+  const { agency, shifts } = dutyStore.get();
+  const open = shifts.filter(shift => isOpen(shift, now));
+  if (!memberId || !agency || open.length === 0 || !handset.canClockIn()) {
+    clearInterval(watch?.ticker);
+    watch = null;
+    return;
+  }
+  const before = watch?.tracks ?? [];
+  const tracks = open.map(shift => {
+    const track = before.find(
+      known =>
+        known.shift.id === shift.id &&
+        known.shift.clockInAt === shift.clockInAt,
+    );
+    return Object.assign(track ?? new ShiftTrack(memberId, shift, now), {
+      shift,
+    });
+  });
+  watch = watch
+    ? { ...watch, agency, tracks }
+    : {
+        memberId,
+        agency,
+        tracks,
+        schedule: new PingSchedule(Math.min(...tracks.map(t => t.lastPingAt))),
+        heardAt: now,
+        ticker: setInterval(step, TICK),
+      };
+}
+
+function ping({ memberId, agency, tracks }: Watch, fix: TimedFix) {
+  const takers = tracks.filter(track => track.takes(fix));
+  const details = {
+    kind: 'ping' as const,
+    batteryPct: handset.batteryPct(),
+    clockUnverified: wasClockSetBack(),
+  };
+  enqueue(
+    ...takers.map(({ shift }) => ({
+      ...fix,
+      ...details,
+      id: uuid(),
+      shiftId: shift.id,
+    })),
+  );
+  takers.forEach(track => track.add(fix, agency.accuracyLimitM));
+  saveTracks(memberId, tracks);
+}
+
+function urgentFix(current: Watch, fix: TimedFix, now: number) {
+  const crossings = current.tracks
+    .filter(track => track.takes(fix))
+    .map(track => track.observe(fix, current.agency.accuracyLimitM));
+  if (crossings.length === 0) {
+    return null;
+  }
+  const crossing =
+    crossings.find(each => each === 'returned') ?? crossings.find(Boolean);
+  return current.schedule.offer(fix, crossing ?? null, now);
+}
+
+function troubleOf({ heardAt }: Watch, now: number): Tracking['trouble'] {
+  if (now - heardAt > SILENT_AFTER) {
+    return positionStore.get().trouble ?? 'silent';
+  }
+  return (
+    positionStore.get().trouble ?? (isStorageFull() ? 'storage_full' : null)
+  );
+}
+
+const paidTrack = ({ tracks }: Watch, now: number) =>
+  tracks.filter(track => track.shift.startAt <= now).at(-1) ?? tracks[0];
+
+function publish(now: number) {
+  const track = watch && paidTrack(watch, now);
+  const next: Tracking | null =
+    watch && track
+      ? {
+          shiftId: track.shift.id,
+          lastPingAt: track.lastPingAt,
+          verifiedMin: track.verifiedMin(now),
+          outside: track.outside(now),
+          trouble: troubleOf(watch, now),
+        }
+      : null;
+  if (JSON.stringify(next) !== JSON.stringify(state.get())) {
+    state.set(next);
+  }
+}
+
+/** Runs on each fix, tick and change of shift, so none depends on the others. */
+function step() {
+  const now = trustedNow();
+  const { fix } = positionStore.get();
+  const newFix = fix === lastFix ? null : fix;
+  lastFix = fix;
+  followShifts(now);
+  if (watch) {
+    const { agency, schedule, tracks } = watch;
+    watch.heardAt = newFix ? now : watch.heardAt;
+    const outside = tracks.some(track => track.lastVerdict === 'outside');
+    const chosen =
+      (newFix && urgentFix(watch, newFix, now)) ??
+      schedule.due(now, agency.pingIntervalSec * SECOND, outside);
+    if (chosen) {
+      ping(watch, chosen);
+    }
+    sendIfDue();
+  }
+  holdPositionForDuty(watch !== null);
+  publish(now);
+}
+
+export function startTracker() {
+  dutyStore.subscribe(step);
+  positionStore.subscribe(step);
+  inForeground.subscribe(step);
+}

@@ -1,0 +1,138 @@
+import { MINUTE, SECOND } from '@guard/core/time/units';
+import { i18n } from '../../i18n/i18n';
+import { toPhoneTime, trustedNow } from '../clock/trustedTime';
+import { inForeground } from '../device/appState';
+import { notifications, type Notice } from '../device/notifications';
+import { dutyStore } from '../duty/dutyStore';
+import { permissionsStore } from '../permissions/permissions';
+import { sessionExpired } from '../session/session';
+import { trackingStore, type Tracking } from './tracker';
+
+/** How long past its time a ping may be before the system says that the app is gone. */
+const OVERDUE_AFTER = 3 * MINUTE;
+
+interface Warning extends Omit<Notice, 'id'> {
+  /** The guard is told again each time this changes. */
+  stage: string;
+}
+
+const stages = new Map<string, string | null>();
+let serviceRunning = false;
+let lastPingAt: number | null | undefined;
+
+function warn(id: string, warning: Warning | null) {
+  const stage = warning?.stage ?? null;
+  if (stages.get(id) === stage) {
+    return;
+  }
+  stages.set(id, stage);
+  if (warning) {
+    notifications.show({ id, title: warning.title, body: warning.body });
+    // A notification alone is silent when the guard has refused them.
+    notifications.vibrate();
+  } else {
+    notifications.cancel(id);
+  }
+}
+
+function outsideWarning({ shiftId, outside }: Tracking): Warning | null {
+  const shift = dutyStore.get().shifts.find(({ id }) => id === shiftId);
+  if (!outside || !shift) {
+    return null;
+  }
+  if (outside.mocked) {
+    return {
+      stage: 'mocked',
+      title: i18n.t('tracking:mocked.title'),
+      body: i18n.t('tracking:mocked.body'),
+    };
+  }
+  const now = trustedNow();
+  const post = shift.post.name;
+  const title = i18n.t('tracking:outside.title', {
+    distanceM: Math.max(1, Math.round(outside.distanceM)),
+  });
+  if (now < shift.startAt || now >= shift.endAt) {
+    const body = i18n.t('tracking:outside.unpaidBody', { post });
+    return { stage: 'unpaid', title, body };
+  }
+  if (outside.returnBy === null) {
+    const body = i18n.t('tracking:outside.breachBody', { post });
+    return { stage: 'breach', title, body };
+  }
+  const seconds = Math.max(0, Math.round((outside.returnBy - now) / SECOND));
+  return {
+    stage: seconds > 60 ? 'grace' : 'last minute',
+    title,
+    body: i18n.t('tracking:outside.body', { post, seconds }),
+  };
+}
+
+function troubleWarning({ trouble }: Tracking): Warning | null {
+  if (trouble === 'storage_full') {
+    return {
+      stage: trouble,
+      title: i18n.t('tracking:storageFull.title'),
+      body: i18n.t('tracking:storageFull.body'),
+    };
+  }
+  return (
+    trouble && {
+      stage: trouble,
+      title: i18n.t('tracking:trouble.title'),
+      body: i18n.t(`tracking:trouble.${trouble}`),
+    }
+  );
+}
+
+/** A killed app cannot speak, so each ping puts off a notice left with the system. */
+function putOffStoppedNotice(tracking: Tracking | null) {
+  const pingAt = tracking?.lastPingAt ?? null;
+  if (pingAt === lastPingAt) {
+    return;
+  }
+  lastPingAt = pingAt;
+  const notice = {
+    id: 'stopped',
+    title: i18n.t('tracking:trouble.title'),
+    body: i18n.t('tracking:trouble.closed'),
+  };
+  notifications.cancel(notice.id);
+  const { agency } = dutyStore.get();
+  if (tracking && agency) {
+    const dueAt = trustedNow() + agency.pingIntervalSec * SECOND;
+    notifications.schedule(notice, toPhoneTime(dueAt + OVERDUE_AFTER));
+  } else if (sessionExpired()) {
+    notifications.show(notice);
+  }
+}
+
+function syncService() {
+  const wanted =
+    trackingStore.get() !== null &&
+    permissionsStore.get()?.location === 'granted';
+  if (wanted && !serviceRunning && inForeground.get()) {
+    serviceRunning = true;
+    notifications.startService({
+      id: 'service',
+      title: i18n.t('tracking:service.title'),
+      body: i18n.t('tracking:service.body'),
+    });
+  } else if (!wanted && serviceRunning) {
+    serviceRunning = false;
+    notifications.stopService();
+  }
+}
+
+/** Keeps the app alive on duty, and warns the guard, who may have no signal. */
+export function startTrackingAlerts() {
+  trackingStore.subscribe(() => {
+    const tracking = trackingStore.get();
+    syncService();
+    warn('outside', tracking && outsideWarning(tracking));
+    warn('trouble', tracking && troubleWarning(tracking));
+    putOffStoppedNotice(tracking);
+  });
+  permissionsStore.subscribe(syncService);
+  inForeground.subscribe(syncService);
+}
