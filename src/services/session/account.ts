@@ -1,20 +1,34 @@
 import { agencyCalls } from '@guard/core/api/agency';
 import { authCalls } from '@guard/core/api/auth';
+import type { Session } from '@guard/core/schemas/session';
 import { callApi } from '../api/callApi';
 import {
+  beginSession,
   currentTokens,
   endSession,
   updateAgency,
   updateMember,
+  type Tokens,
 } from './session';
 
-/** Works with no signal too; the server's copy of the sign-in then runs out by itself. */
-export async function signOut() {
-  const refreshToken = currentTokens()?.refreshToken;
-  await endSession('signed_out');
-  if (refreshToken) {
+/** With no signal, the server's copy of the sign-in runs out by itself. */
+function revoke(tokens: Tokens | undefined) {
+  if (tokens) {
+    const { refreshToken } = tokens;
     callApi(authCalls.signOut, { body: { refreshToken } }).catch(() => {});
   }
+}
+
+/** Takes any call that answers with a session. It replaces whoever was signed in. */
+export async function signInWith(reply: Promise<Session>) {
+  const granted = await reply;
+  revoke(currentTokens());
+  await beginSession(granted);
+}
+
+export async function signOut() {
+  revoke(currentTokens());
+  await endSession('signed_out');
 }
 
 /** Catches up with a changed role, name or setting. With no signal, the stored ones stand. */

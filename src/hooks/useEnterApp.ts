@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
+import { SessionContext } from './useSession';
+
+/** Returns what a link's screen calls once it has signed someone in. */
+export function useEnterApp() {
+  const navigation = useNavigation();
+  const isSignedIn = useContext(SessionContext) !== null;
+  const [isDone, setDone] = useState(false);
+  useEffect(() => {
+    // The tabs exist only once the navigator has seen the session.
+    if (isDone && isSignedIn) {
+      navigation.reset({ routes: [{ name: 'Tabs' }] });
+    }
+  }, [isDone, isSignedIn, navigation]);
+  return () => setDone(true);
+}

@@ -1,0 +1,60 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TabParams } from '../constants/routes';
+import { useSession } from '../hooks/useSession';
+import { GuardTabs } from './GuardTabs';
+import { MoreScreen } from './MoreScreen';
+import { adminTabs } from './routes/admin';
+import { commandTabs } from './routes/command';
+import { timesheetTabs } from './routes/timesheets';
+import type { TabScreens } from './routes/types';
+import { StaffTabBar } from './StaffTabBar';
+import { BAR_OF_ROLE, TABS_OF_ROLE, type StaffRole } from './staffTabs';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const screens: TabScreens = {
+  ...commandTabs,
+  ...timesheetTabs,
+  ...adminTabs,
+  More: MoreScreen,
+};
+
+function StaffTabs({ role }: { role: StaffRole }) {
+  const { t } = useTranslation('app');
+  const tabBar = useCallback(
+    (props: BottomTabBarProps) => <StaffTabBar {...props} role={role} />,
+    [role],
+  );
+  const names = [...new Set([...TABS_OF_ROLE[role], ...BAR_OF_ROLE[role]])];
+  return (
+    <Tabs.Navigator
+      tabBar={tabBar}
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+    >
+      {names.map(name => {
+        const component = screens[name];
+        return (
+          component && (
+            <Tabs.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={{ title: t(`tab.${name}`) }}
+            />
+          )
+        );
+      })}
+    </Tabs.Navigator>
+  );
+}
+
+export function RoleTabs() {
+  const { role } = useSession().member;
+  return role === 'guard' ? <GuardTabs /> : <StaffTabs role={role} />;
+}

@@ -1,0 +1,66 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StackParams } from '../constants/routes';
+import { useObservable } from '../hooks/useObservable';
+import { SessionContext } from '../hooks/useSession';
+import { AcceptInviteScreen } from '../screens/sign-in/AcceptInviteScreen';
+import { SetUpScreen } from '../screens/sign-in/SetUpScreen';
+import { SignInScreen } from '../screens/sign-in/SignInScreen';
+import { hideSplash } from '../services/device/splash';
+import { session } from '../services/session/session';
+import { toNavigationTheme } from '../themes/navigationTheme';
+import { useTheme } from '../themes/theme';
+import { linking } from './linking';
+import { RoleTabs } from './RoleTabs';
+import { StackLayout, type StackLayoutProps } from './StackLayout';
+import { stackRoutes } from './stackRoutes';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const layout = ({ state, children }: StackLayoutProps) => (
+  <StackLayout state={state}>{children}</StackLayout>
+);
+
+export function RootStack() {
+  const { t } = useTranslation('app');
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  const signedIn = useObservable(session);
+  const member = signedIn?.member;
+  // No screen outlives the member, or the role, that it was opened for.
+  const owner = member ? `${member.id} ${member.role}` : 'nobody';
+
+  return (
+    <SessionContext value={signedIn}>
+      <NavigationContainer
+        theme={navigationTheme}
+        linking={linking}
+        documentTitle={{
+          formatter: options =>
+            [options?.title, t('name')].filter(Boolean).join(' · '),
+        }}
+        onReady={hideSplash}
+      >
+        <Stack.Navigator layout={layout} screenOptions={{ headerShown: false }}>
+          <Stack.Group navigationKey={owner}>
+            {member ? (
+              <Stack.Screen name="Tabs" component={RoleTabs} />
+            ) : (
+              <Stack.Screen name="SignIn" component={SignInScreen} />
+            )}
+            {stackRoutes
+              .filter(([, { roles }]) => member && roles.includes(member.role))
+              .map(([name, { component }]) => (
+                <Stack.Screen key={name} name={name} component={component} />
+              ))}
+          </Stack.Group>
+          {/* These open whoever is signed in, or nobody. */}
+          <Stack.Screen name="SetUp" component={SetUpScreen} />
+          <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </SessionContext>
+  );
+}

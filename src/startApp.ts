@@ -1,0 +1,22 @@
+import { startStore } from './redux/store';
+import { storage } from './services/device/storage';
+import { startDutyServices } from './services/duty/startDutyServices';
+import { syncSession } from './services/session/account';
+import { restoreSession } from './services/session/session';
+
+let starting: Promise<void> | undefined;
+
+async function start() {
+  await storage.unlock();
+  await restoreSession();
+  await startStore();
+  startDutyServices();
+  void syncSession();
+}
+
+/** Runs once and waits for no network. It can be tried again if the keychain refused. */
+export const startApp = () =>
+  (starting ??= start().catch(error => {
+    starting = undefined;
+    throw error;
+  }));

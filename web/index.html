@@ -1,0 +1,20 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover"
+    />
+    <!-- Invite links carry a secret in their address. -->
+    <meta name="referrer" content="no-referrer" />
+    <title>Guard Attendance</title>
+    <link rel="icon" href="../src/assets/logo.svg" />
+    <link rel="stylesheet" href="./page.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <div id="splash"><img src="../src/assets/logo.svg" alt="" /></div>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,70 @@
+import { transformAsync } from '@babel/core';
+import { fileURLToPath } from 'node:url';
+import { defineConfig, type Plugin } from 'vite';
+
+const fromRoot = (path: string) =>
+  fileURLToPath(new URL(`../${path}`, import.meta.url));
+
+/** Without this, animations freeze and a sheet's backdrop does nothing, with no error. */
+const worklets: Plugin = {
+  name: 'worklets',
+  transform: {
+    filter: {
+      id: {
+        include: /\.[jt]sx?$/,
+        exclude:
+          /node_modules\/(?!@gorhom|react-native-(reanimated|worklets|gesture-handler))/,
+      },
+      // Babel is slow, so it sees only the files that can hold a worklet.
+      code: /['"]worklet['"]|useAnimated|useDerivedValue|Gesture\./,
+    },
+    async handler(source, filename) {
+      const result = await transformAsync(source, {
+        filename,
+        cwd: fromRoot(''),
+        babelrc: false,
+        configFile: false,
+        parserOpts: { plugins: ['jsx'] },
+        plugins: [
+          [
+            'react-native-worklets/plugin',
+            { omitNativeOnlyData: true, substituteWebPlatformChecks: true },
+          ],
+        ],
+      });
+      return result?.code;
+    },
+  },
+};
+
+const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
+
+export default defineConfig(({ mode }) => ({
+  root: fromRoot('web'),
+  base: '/app/',
+  plugins: [worklets],
+  define: {
+    global: 'globalThis',
+    __DEV__: mode === 'development',
+  },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions: [
+      ...EXTENSIONS.map(end => `.web${end}`),
+      ...EXTENSIONS,
+      '.json',
+    ],
+  },
+  build: {
+    outDir: fromRoot('dist/app'),
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 4000,
+    rolldownOptions: {
+      // react-native-toast-message ships JSX in .js files.
+      moduleTypes: { '.js': 'jsx' },
+      // react-native-curved-bottom-bar re-exports a type as a value.
+      shimMissingExports: true,
+    },
+  },
+}));
