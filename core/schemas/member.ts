@@ -63,7 +63,8 @@ export type Member = z.infer<typeof memberSchema>;
 
 /** A rate and a rest day, in force from a date until the next such date. */
 export const payTermsSchema = z.object({
-  effectiveFrom: dateSchema,
+  /** Null for the first, which also covers all earlier dates. */
+  effectiveFrom: dateSchema.nullable(),
   hourlyRate: pesosSchema,
   restDay: weekdaySchema.nullable(),
 });

@@ -1,0 +1,92 @@
+import { healthCalls } from '@guard/core/api/health';
+import type { Api } from './api';
+import { createCallerLookup } from './auth/callers';
+import { registerAuthRoutes } from './auth/routes';
+import { createSessions } from './auth/sessions';
+import { createTokens } from './auth/tokens';
+import type { Database } from './db/database';
+import { claimPurpose } from './db/purpose';
+import { FEATURES } from './features';
+import { serveBrowserApp } from './http/browserApp';
+import { createHttp, type HttpOptions } from './http/createHttp';
+import { createRouter } from './http/route';
+import { loggable } from './http/sendError';
+import type { PhotoStore } from './photos/photoStore';
+import { createTicker } from './ticker';
+
+export const DEFAULT_RATE_LIMIT_PER_MIN = 600;
+
+/** Keeps what time alone brings visible well within two seconds. */
+const TICK_MS = 500;
+
+export interface AppOptions extends HttpOptions {
+  database: Database;
+  photos: PhotoStore;
+  fontsDir: string;
+  /** The built browser app. Without it only the API is served. */
+  appDir?: string;
+  /** The address in invite links; by default, the one the request came to. */
+  publicUrl?: string;
+  /** Turns on the simulated phone. A database is for demos or for real use, for good. */
+  demo?: boolean;
+  rateLimitPerMin?: number;
+}
+
+/** The whole server, not yet listening. Routes can be added until it is. */
+export async function buildApp(options: AppOptions) {
+  const { database, clock, photos, publicUrl, demo = false } = options;
+  await claimPurpose(database, demo ? 'demo' : 'real');
+
+  const http = await createHttp(options);
+  const tokens = await createTokens(http, database, clock);
+  const sessions = createSessions(tokens, clock);
+  const { route, calls } = createRouter(
+    http,
+    createCallerLookup(
+      { database, clock, tokens },
+      options.rateLimitPerMin ?? DEFAULT_RATE_LIMIT_PER_MIN,
+    ),
+  );
+  const ticker = createTicker();
+  http.addHook('onClose', ticker.stop);
+
+  const api: Api = {
+    route,
+    database,
+    clock,
+    photos,
+    fontsDir: options.fontsDir,
+    onTick: ticker.add,
+    originOf: request => publicUrl ?? `${request.protocol}://${request.host}`,
+  };
+  route(healthCalls.reachable, async () => {});
+  route(healthCalls.health, async () => {
+    await database.read.selectFrom('schemaVersions').selectAll().execute();
+    return { status: 'ok' as const, demo };
+  });
+  registerAuthRoutes(api, sessions);
+  FEATURES.forEach(register => register(api));
+  if (options.appDir) {
+    await serveBrowserApp(http, options.appDir);
+  }
+
+  return {
+    http,
+    api,
+    /** Every declared call that is served. */
+    calls,
+    /** Does now whatever the clock's time has made due. */
+    runDue: ticker.runDue,
+    /** Keeps doing so until `http` is closed. */
+    startTimer: () =>
+      ticker.start(TICK_MS, error =>
+        http.log.error({ error: loggable(error) }, 'Timed work failed'),
+      ),
+    /** Signs a member in without a password, for the demo and for tests. */
+    openSession: (memberId: string) =>
+      database.write(tx => sessions.open(tx, memberId)),
+    /** A fresh access token for a session, whatever the clock now says. */
+    accessTokenFor: sessions.accessTokenFor,
+  };
+}
+export type App = Awaited<ReturnType<typeof buildApp>>;

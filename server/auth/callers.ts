@@ -1,0 +1,77 @@
+import type { Role } from '@guard/core/schemas/role';
+import type { FastifyRequest } from 'fastify';
+import type { Clock } from '../clock';
+import type { Database } from '../db/database';
+import { notSignedIn, slowDown } from '../http/errors';
+import { createMinuteCounter } from '../http/rateLimit';
+import type { Tokens } from './tokens';
+
+/** The signed-in member, as the database has them at this request. */
+export interface Caller {
+  sessionId: string;
+  memberId: string;
+  agencyId: string;
+  role: Role;
+  rosterVersion: number;
+}
+
+const MAX_SESSIONS_PER_QUERY = 256;
+
+/**
+ * Nothing is cached, so a deactivation or a role change on any server holds
+ * from the next request. Requests that arrive together share one query.
+ */
+function lookUpTogether({ read }: Database) {
+  let open: { ids: string[]; found: Promise<Map<string, Caller>> } | undefined;
+
+  async function lookUp(ids: string[]) {
+    await new Promise(resolve => setImmediate(resolve));
+    open = open?.ids === ids ? undefined : open;
+    const callers = await read
+      .selectFrom('sessions')
+      .innerJoin('members', 'members.id', 'sessions.memberId')
+      .select([
+        'sessions.id as sessionId',
+        'memberId',
+        'agencyId',
+        'role',
+        'rosterVersion',
+      ])
+      .where('sessions.id', 'in', ids)
+      .where('active', '=', 1)
+      .execute();
+    return new Map(callers.map(caller => [caller.sessionId, caller]));
+  }
+
+  return (sessionId: string) => {
+    if (!open || open.ids.length >= MAX_SESSIONS_PER_QUERY) {
+      const ids: string[] = [];
+      open = { ids, found: lookUp(ids) };
+    }
+    open.ids.push(sessionId);
+    return open.found;
+  };
+}
+
+export function createCallerLookup(
+  parts: { database: Database; clock: Clock; tokens: Tokens },
+  rateLimitPerMin: number,
+) {
+  const lookUp = lookUpTogether(parts.database);
+  const requests = createMinuteCounter(parts.clock, rateLimitPerMin);
+
+  return async ({ headers }: FastifyRequest) => {
+    const token = /^bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+    const sessionId = token && parts.tokens.sessionOf(token);
+    const caller = sessionId && (await lookUp(sessionId)).get(sessionId);
+    if (!caller) {
+      throw notSignedIn();
+    }
+    const waitMs = requests.waitFor(caller.memberId);
+    if (waitMs > 0) {
+      throw slowDown('Too many requests.', waitMs);
+    }
+    requests.count(caller.memberId);
+    return caller;
+  };
+}

@@ -1,0 +1,23 @@
+import { sql, type SqlBool } from 'kysely';
+
+/** "Peña" and "PENA" fold to the same text. */
+const fold = (text: string) =>
+  text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+
+/** Short enough to fit in a paging cursor. */
+const SORT_NAME_LENGTH = 60;
+
+/** The columns by which a named record is ordered and found. */
+export const searchColumns = (name: string, ...others: (string | null)[]) => ({
+  sortName: [...fold(name)].slice(0, SORT_NAME_LENGTH).join(''),
+  searchText: fold([name, ...others].join(' ')),
+});
+
+/** True where `column` holds every typed word, each taken as plain text. */
+export function holdsWords(column: `${string}.searchText`, typed: string) {
+  const tests = fold(typed)
+    .split(/[\s,]+/)
+    .map(word => `%${word.replace(/[!%_]/g, '!$&')}%`)
+    .map(pattern => sql`${sql.ref(column)} like ${pattern} escape '!'`);
+  return sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
+}

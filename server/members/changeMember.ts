@@ -1,0 +1,143 @@
+import { parsePesos, toPesos } from '@guard/core/money/pesos';
+import type { AuditAction, AuditDetail } from '@guard/core/schemas/audit';
+import {
+  NEEDS_EMPLOYEE_NO,
+  NEEDS_RATE,
+  type MemberChange,
+} from '@guard/core/schemas/member';
+import { touchRosters, touchSetup } from '../agency/versions';
+import { detailsOf, recordAudit, type Actor } from '../audit/recordAudit';
+import { revokeInvite } from '../auth/links';
+import { endSessionsOf } from '../auth/sessions';
+import { toBit, type Db } from '../db/tables';
+import { refusal } from '../http/errors';
+import { cancelFutureShifts } from '../shifts/cancelShifts';
+import { guardChanged } from '../timesheets/payInputs';
+import { claimIdentity } from './identity';
+import {
+  FROM_THE_START,
+  loadPayTerms,
+  savePayTerms,
+  termsOn,
+} from './payTerms';
+import { membersOf, todayAt, type MemberRow } from './queries';
+
+const isActiveAs = (role: string, member: MemberRow) =>
+  member.role === role && member.active === 1;
+
+async function assertAnotherAdmin(tx: Db, member: MemberRow) {
+  const other = await membersOf(tx, member.agencyId)
+    .where('role', '=', 'admin')
+    .where('active', '=', 1)
+    .where('id', '!=', member.id)
+    .executeTakeFirst();
+  if (!other) {
+    throw refusal(
+      'last_admin',
+      'This is the only admin. Make someone else an admin first.',
+    );
+  }
+}
+
+/** Saves a new rate or rest day, and returns what changed. */
+async function changePayTerms(
+  tx: Db,
+  member: MemberRow,
+  change: MemberChange,
+  now: number,
+) {
+  const date =
+    change.effectiveFrom ?? (await todayAt(tx, member.agencyId, now));
+  const history = (await loadPayTerms(tx, [member.id])).get(member.id);
+  const { hourlyRate, restDay } = termsOn(history, date);
+  const typedRate = change.hourlyRate ?? undefined;
+  if (member.role === 'guard' && hourlyRate === null && !typedRate) {
+    throw refusal('invalid', NEEDS_RATE, 'hourlyRate');
+  }
+
+  const rateDetails = detailsOf(
+    { hourlyRate: typedRate },
+    { hourlyRate: hourlyRate === null ? null : toPesos(hourlyRate) },
+  );
+  if (typedRate && rateDetails.length > 0) {
+    const from = hourlyRate === null ? FROM_THE_START : date;
+    await savePayTerms(tx, member.id, from, {
+      hourlyRate: parsePesos(typedRate)!,
+    });
+  }
+  const restDayDetails = detailsOf({ restDay: change.restDay }, { restDay });
+  if (restDayDetails.length > 0) {
+    await savePayTerms(tx, member.id, date, { restDay: change.restDay });
+  }
+  const details = [...rateDetails, ...restDayDetails];
+  return details.length > 0
+    ? [...details, { field: 'effectiveFrom', to: date }]
+    : [];
+}
+
+export async function changeMember(
+  tx: Db,
+  actor: Actor,
+  before: MemberRow,
+  change: MemberChange,
+  now: number,
+) {
+  const {
+    role = before.role,
+    fullName = before.fullName,
+    email = before.email,
+    employeeNo = before.employeeNo,
+  } = change;
+  const active = toBit(change.active ?? before.active === 1);
+  const after = { ...before, role, fullName, email, employeeNo, active };
+  const { id, agencyId } = after;
+  const audit = (action: AuditAction, details?: AuditDetail[]) =>
+    recordAudit(tx, actor, {
+      at: now,
+      action,
+      subjectId: id,
+      subject: fullName,
+      details,
+    });
+
+  if (role === 'guard' && !employeeNo) {
+    throw refusal('invalid', NEEDS_EMPLOYEE_NO, 'employeeNo');
+  }
+  if (isActiveAs('admin', before) && !isActiveAs('admin', after)) {
+    await assertAnotherAdmin(tx, before);
+  }
+  await tx
+    .updateTable('members')
+    .set({ ...(await claimIdentity(tx, after)), role, active })
+    .where('id', '=', id)
+    .execute();
+
+  const details = detailsOf({ role, fullName, email, employeeNo }, before);
+  if (details.length > 0) {
+    await audit('member.changed', details);
+    await touchSetup(tx, agencyId);
+    await touchRosters(tx, [id]);
+  }
+  const payDetails = await changePayTerms(tx, after, change, now);
+  if (payDetails.length > 0) {
+    await audit('member.rate_changed', payDetails);
+  }
+  if (details.length + payDetails.length > 0) {
+    await guardChanged(tx, agencyId, id);
+  }
+
+  if (active !== before.active) {
+    await audit(active ? 'member.reactivated' : 'member.deactivated');
+    await endSessionsOf(tx, id);
+  }
+  // An invite that HR made for a guard must not open a promoted account.
+  if (!active || role !== before.role) {
+    await revokeInvite(tx, id);
+  }
+  if (isActiveAs('guard', before) && !isActiveAs('guard', after)) {
+    const reason = active
+      ? 'The member is no longer a guard.'
+      : 'The guard was deactivated.';
+    await cancelFutureShifts(tx, actor, id, reason, now);
+  }
+}

@@ -1,0 +1,71 @@
+import { chunksOf } from '../db/chunks';
+import type { Db } from '../db/tables';
+
+/** The date of a member's first rate and rest day, which cover all earlier dates. */
+export const FROM_THE_START = '0000-01-01';
+
+export interface Terms {
+  effectiveFrom: string;
+  /** Centavos; null for staff who were never given a rate. */
+  hourlyRate: number | null;
+  restDay: number | null;
+}
+
+const NO_TERMS: Terms = {
+  effectiveFrom: FROM_THE_START,
+  hourlyRate: null,
+  restDay: null,
+};
+
+/** Each member's rate and rest day from every date on which either changed, oldest first. */
+export async function loadPayTerms(db: Db, memberIds: readonly string[]) {
+  const histories = new Map(memberIds.map(id => [id, [NO_TERMS]]));
+  for (const ids of chunksOf([...histories.keys()])) {
+    const changes = await Promise.all(
+      (['rates', 'restDays'] as const).map(table =>
+        db.selectFrom(table).selectAll().where('memberId', 'in', ids).execute(),
+      ),
+    );
+    const inOrder = changes
+      .flat()
+      .sort(
+        (a, b) => Date.parse(a.effectiveFrom) - Date.parse(b.effectiveFrom),
+      );
+    for (const { memberId, ...change } of inOrder) {
+      const history = histories.get(memberId)!;
+      const latest = history.at(-1)!;
+      if (latest.effectiveFrom === change.effectiveFrom) {
+        history.pop();
+      }
+      history.push({ ...latest, ...change });
+    }
+  }
+  return histories;
+}
+
+export const termsOn = (history: Terms[] | undefined, date: string) =>
+  history?.findLast(terms => terms.effectiveFrom <= date) ?? NO_TERMS;
+
+/** Sets a rate, a rest day or both from a date. What is left undefined stays. */
+export async function savePayTerms(
+  tx: Db,
+  memberId: string,
+  effectiveFrom: string,
+  { hourlyRate, restDay }: { hourlyRate?: number; restDay?: number | null },
+) {
+  const key = ['memberId', 'effectiveFrom'] as const;
+  if (hourlyRate !== undefined) {
+    await tx
+      .insertInto('rates')
+      .values({ memberId, effectiveFrom, hourlyRate })
+      .onConflict(conflict => conflict.columns(key).doUpdateSet({ hourlyRate }))
+      .execute();
+  }
+  if (restDay !== undefined) {
+    await tx
+      .insertInto('restDays')
+      .values({ memberId, effectiveFrom, restDay })
+      .onConflict(conflict => conflict.columns(key).doUpdateSet({ restDay }))
+      .execute();
+  }
+}

@@ -1,0 +1,53 @@
+import { memberCalls } from '@guard/core/api/members';
+import type { Api } from '../api';
+import { detailsOf, recordAudit } from '../audit/recordAudit';
+import type { Db } from '../db/tables';
+import { found, notFound } from '../http/errors';
+import { PHOTO_BODY_LIMIT } from '../http/route';
+import { findManagedMember } from './access';
+import { findMember, loadFullMember } from './queries';
+
+async function selfieOf(_db: Db, _memberId: string, _eventId: string) {
+  return found<string>(undefined, 'clock-in', 'eventId');
+}
+
+export function registerReferencePhotoRoutes(api: Api) {
+  const { route, database, clock, photos } = api;
+
+  route(
+    memberCalls.setReferencePhoto,
+    async ({ params: { id }, body: { photoBase64, eventId }, caller }) => {
+      // Checked first as well, so that a refused request leaves no file.
+      await findManagedMember(database.read, caller, id);
+      const referencePhotoPath = photoBase64
+        ? await photos.save(Buffer.from(photoBase64, 'base64'))
+        : await selfieOf(database.read, id, eventId!);
+      return database.write(async tx => {
+        const member = await findManagedMember(tx, caller, id);
+        await tx
+          .updateTable('members')
+          .set({ referencePhotoPath })
+          .where('id', '=', id)
+          .execute();
+        await recordAudit(tx, caller, {
+          at: clock.now(),
+          action: 'member.photo_changed',
+          subjectId: id,
+          subject: member.fullName,
+          details: detailsOf({ fromClockIn: eventId !== undefined }),
+        });
+        return loadFullMember(tx, id, clock.now());
+      });
+    },
+    { bodyLimit: PHOTO_BODY_LIMIT },
+  );
+
+  route(memberCalls.referencePhoto, async ({ params: { id }, caller }) => {
+    if (caller.role === 'guard' && id !== caller.memberId) {
+      throw notFound('member');
+    }
+    const member = await findMember(database.read, caller.agencyId, id);
+    const path = found(member.referencePhotoPath ?? undefined, 'photo');
+    return { content: await photos.read(path) };
+  });
+}

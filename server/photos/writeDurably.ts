@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, resolve } from 'node:path';
+
+export async function syncToDisk(path: string) {
+  const handle = await open(path, 'r');
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+/** Creates a folder that only its owner can read, and that survives a power cut. */
+export async function makePrivateFolder(folder: string) {
+  const firstMade = await mkdir(folder, { recursive: true, mode: 0o700 });
+  if (firstMade) {
+    const existing = dirname(resolve(firstMade));
+    for (let made = resolve(folder); made !== existing; made = dirname(made)) {
+      await syncToDisk(dirname(made));
+    }
+  }
+}
+
+/** Has `write` fill a draft, so that `file` appears whole and on disk, or not at all. */
+export async function publishDurably(
+  file: string,
+  write: (draft: string) => Promise<unknown>,
+) {
+  await makePrivateFolder(dirname(file));
+  const draft = `${file}.${randomUUID()}.draft`;
+  try {
+    await write(draft);
+    await syncToDisk(draft);
+    await rename(draft, file);
+  } catch (error) {
+    await rm(draft, { force: true });
+    throw error;
+  }
+  await syncToDisk(dirname(file));
+}
+
+export const writeDurably = (file: string, content: Buffer) =>
+  publishDurably(file, draft => writeFile(draft, content, { mode: 0o600 }));

@@ -1,0 +1,47 @@
+import type { ShiftTimes } from '@guard/core/roster/repeat';
+import { formatInstant } from '@guard/core/time/calendar';
+import { loadAgency } from '../agency/queries';
+import type { Db } from '../db/tables';
+import { refusal } from '../http/errors';
+import { endingAfter, shiftsOf } from './queries';
+
+interface Proposal {
+  agencyId: string;
+  memberId: string;
+  /** In order of time, and at least one. */
+  times: ShiftTimes[];
+  exceptShiftId?: string | undefined;
+}
+
+/** The guard's shifts that overlap any of the times. One may end as the next starts. */
+export async function findClashes(db: Db, proposal: Proposal) {
+  const { agencyId, memberId, times, exceptShiftId } = proposal;
+  const nearby = await endingAfter(shiftsOf(db, agencyId), times[0]!.startAt)
+    .where('shifts.memberId', '=', memberId)
+    .where('shifts.startAt', '<', times.at(-1)!.endAt)
+    .where('shifts.status', '!=', 'cancelled')
+    .orderBy('shifts.startAt')
+    .execute();
+  return nearby.filter(
+    shift =>
+      shift.id !== exceptShiftId &&
+      times.some(
+        time => shift.startAt < time.endAt && time.startAt < shift.endAt,
+      ),
+  );
+}
+
+export async function assertNoClash(tx: Db, proposal: Proposal) {
+  const [clash] = await findClashes(tx, proposal);
+  if (clash) {
+    const { timezone } = await loadAgency(tx, proposal.agencyId);
+    const [from, to] = [clash.startAt, clash.endAt].map(instant =>
+      formatInstant(instant, timezone, 'ddd D MMM HH:mm'),
+    );
+    throw refusal(
+      'shift_clash',
+      `This overlaps ${clash.memberName}'s shift at ${clash.postName}, ${from} to ${to}.`,
+      'startAt',
+    );
+  }
+}

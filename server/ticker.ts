@@ -1,0 +1,42 @@
+/** Runs the registered tasks in turn, never two rounds at once. */
+export function createTicker() {
+  const tasks: (() => Promise<void>)[] = [];
+  let round: Promise<unknown> = Promise.resolve();
+  let timer: NodeJS.Timeout | undefined;
+
+  function runDue() {
+    const next = round.then(async () => {
+      for (const task of tasks) {
+        await task();
+      }
+    });
+    round = next.catch(() => {});
+    return next;
+  }
+
+  return {
+    add: (task: () => Promise<void>) => void tasks.push(task),
+    runDue,
+    /** A failure is reported once, not on every tick of a long outage. */
+    start(intervalMs: number, report: (error: unknown) => void) {
+      let failing = false;
+      timer = setTimeout(async () => {
+        try {
+          await runDue();
+          failing = false;
+        } catch (error) {
+          if (!failing) {
+            report(error);
+          }
+          failing = true;
+        }
+        timer?.refresh();
+      }, intervalMs);
+    },
+    async stop() {
+      clearTimeout(timer);
+      timer = undefined;
+      await round;
+    },
+  };
+}
