@@ -1,0 +1,6 @@
+import { fakePhone } from './fakePhone';
+
+export const getUniqueIdSync = () => fakePhone.deviceId;
+export const getBrand = () => fakePhone.brand;
+export const getBatteryLevelSync = () => fakePhone.battery;
+export const isLocationEnabledSync = () => fakePhone.locationOn;

@@ -1,0 +1,6 @@
+import { fakePhone } from './fakePhone';
+
+export default {
+  vibrate: () => void fakePhone.vibrations++,
+  cancel() {},
+};
