@@ -53,7 +53,7 @@ export async function createHttp({
       serverFactory: handler =>
         Object.assign(createTlsServer(tls, handler), timeouts),
     }),
-    logger: log ? { stream: log } : false,
+    logger: log ? { level: 'warn', stream: log } : false,
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: logger => logger,
     trustProxy: (_address, hop) => behindProxy === true && hop === 0,

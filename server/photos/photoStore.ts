@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { writeDurably } from './writeDurably';
+import { writeDurably } from '../storage/durableFiles';
 
 export interface PhotoStore {
   /** Returns the photo's path once it is on disk. Call it before the write job. */

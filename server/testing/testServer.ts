@@ -35,7 +35,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     photos: createPhotoStore(photosDir),
     fontsDir: fileURLToPath(new URL('../../src/assets/fonts', import.meta.url)),
     rateLimitPerMin: Infinity,
-    log: { write: line => line.includes('"error"') && console.error(line) },
+    log: { write: line => console.error(line) },
     ...options,
     clock,
     database,

@@ -1,0 +1,81 @@
+import { existsSync } from 'node:fs';
+import { createInvite, createSetUpLink } from '../auth/links';
+import { systemClock } from '../clock';
+import { claimPurpose } from '../db/purpose';
+import { backUp, restore } from '../storage/backup';
+import {
+  databaseFileIn,
+  existingDatabaseFile,
+  withStorage,
+} from '../storage/dataDir';
+import { moveToPostgres } from '../storage/moveToPostgres';
+import { originOf, type Settings } from './settings';
+
+// Each command returns what it prints.
+
+export const setUpLinkCommand = (settings: Settings) =>
+  withStorage(settings, async database => {
+    const { link } = await database.write(tx =>
+      createSetUpLink(tx, originOf(settings), systemClock.now()),
+    );
+    return link;
+  });
+
+export async function inviteLinkCommand(settings: Settings, email: string) {
+  if (!settings.databaseUrl) {
+    existingDatabaseFile(settings.dataDir);
+  }
+  const { link } = await withStorage(settings, database =>
+    database.write(async tx => {
+      const member = await tx
+        .selectFrom('members')
+        .select(['id', 'agencyId', 'fullName', 'active'])
+        .where('email', '=', email.trim().toLowerCase())
+        .executeTakeFirst();
+      if (!member) {
+        throw new Error(`No member has the e-mail address ${email}.`);
+      }
+      const operator = { agencyId: member.agencyId, memberId: null };
+      const now = systemClock.now();
+      return createInvite(tx, operator, member, originOf(settings), now);
+    }),
+  );
+  return link;
+}
+
+function assertEmbedded({ databaseUrl }: Settings) {
+  if (databaseUrl) {
+    throw new Error(
+      'DATABASE_URL is set. For PostgreSQL, use pg_dump and pg_restore, and copy the photos folder in DATA_DIR.',
+    );
+  }
+}
+
+export async function backupCommand(settings: Settings, folder: string) {
+  assertEmbedded(settings);
+  const { newPhotos } = await backUp(settings.dataDir, folder);
+  return `Backed up the database to ${folder}. New photos: ${newPhotos}.`;
+}
+
+export async function restoreCommand(settings: Settings, folder: string) {
+  assertEmbedded(settings);
+  const { photos } = await restore(folder, settings.dataDir);
+  return `Restored the database to ${settings.dataDir}. Photos: ${photos}.`;
+}
+
+export async function moveCommand({ dataDir, databaseUrl }: Settings) {
+  if (!databaseUrl) {
+    throw new Error('Set DATABASE_URL to the empty PostgreSQL database to fill.');
+  }
+  const { rows, keptAs } = await moveToPostgres(dataDir, databaseUrl);
+  return `Moved ${rows} rows to PostgreSQL. The old database is kept as ${keptAs}.`;
+}
+
+/** The demo has a folder of its own, and will not empty one that holds real data. */
+export async function demoSettings(settings: Settings) {
+  const dataDir = `${settings.dataDir}-demo`;
+  if (existsSync(databaseFileIn(dataDir))) {
+    await withStorage({ dataDir }, database => claimPurpose(database, 'demo'));
+  }
+  return { ...settings, dataDir, databaseUrl: undefined, demo: true };
+}
