@@ -11,6 +11,7 @@ export default defineConfig({
         },
       },
       './server/vitest.config.ts',
+      './server/vitest.postgres.config.ts',
       './e2e/vitest.config.mts',
     ],
   },

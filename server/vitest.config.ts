@@ -1,5 +1,7 @@
 import { defineProject } from 'vitest/config';
 
+export const timeouts = { testTimeout: 60_000, hookTimeout: 60_000 };
+
 export default defineProject({
-  test: { name: 'server', testTimeout: 60_000, hookTimeout: 60_000 },
+  test: { ...timeouts, name: 'server', exclude: ['**/*.postgres.test.ts'] },
 });

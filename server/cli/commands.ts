@@ -65,7 +65,9 @@ export async function restoreCommand(settings: Settings, folder: string) {
 
 export async function moveCommand({ dataDir, databaseUrl }: Settings) {
   if (!databaseUrl) {
-    throw new Error('Set DATABASE_URL to the empty PostgreSQL database to fill.');
+    throw new Error(
+      'Set DATABASE_URL to the empty PostgreSQL database to fill.',
+    );
   }
   const { rows, keptAs } = await moveToPostgres(dataDir, databaseUrl);
   return `Moved ${rows} rows to PostgreSQL. The old database is kept as ${keptAs}.`;

@@ -1,7 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { program } from 'commander';
 import { version } from '../../package.json';
-import { runDemo } from '../demo/runDemo';
 import {
   backupCommand,
   demoSettings,
@@ -13,11 +12,9 @@ import {
 import { readSettings, SETTINGS_HELP, type Settings } from './settings';
 import { startServer } from './startServer';
 
-// This file runs as server/cli/main.ts, or bundled as dist/cli.mjs.
-const packageRoot = fileURLToPath(
-  new URL(import.meta.url.endsWith('.ts') ? '../..' : '..', import.meta.url),
-);
-const settings = () => ({ ...readSettings(process.env), packageRoot });
+// This file runs as dist/cli.mjs, beside the browser app and the fonts.
+const distDir = fileURLToPath(new URL('.', import.meta.url));
+const settings = () => readSettings(process.env);
 
 const printing =
   (command: (settings: Settings, argument: string) => Promise<string>) =>
@@ -26,21 +23,29 @@ const printing =
 
 program
   .name('guard-attendance')
-  .description('GPS attendance, AOR checking and timesheets for security agencies.')
+  .description(
+    'GPS attendance, AOR checking and timesheets for security agencies.',
+  )
   .version(version)
-  .addHelpText('afterAll', `\nSettings, from the environment:\n${SETTINGS_HELP}`);
+  .addHelpText(
+    'afterAll',
+    `\nSettings, from the environment:\n${SETTINGS_HELP}`,
+  );
 
 program
   .command('serve')
   .description('serve the API and the browser app')
-  .action(async () => void (await startServer(settings())));
+  .action(async () => void (await startServer({ ...settings(), distDir })));
 
 program
   .command('demo')
-  .description('serve a sample agency with simulated guards, from DATA_DIR-demo')
+  .description(
+    'serve a sample agency with simulated guards, from DATA_DIR-demo',
+  )
   .option('--empty', 'start with the simulated phone but no agency', false)
   .action(async ({ empty }: { empty: boolean }) => {
-    const demo = await demoSettings(settings());
+    const demo = { ...(await demoSettings(settings())), distDir };
+    const { runDemo } = await import('../demo/runDemo');
     await runDemo({
       empty,
       dataDir: demo.dataDir,

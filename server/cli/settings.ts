@@ -42,7 +42,11 @@ const environmentSchema = z
       .stringbool('must be true or false')
       .default(false)
       .describe('true if one proxy in front provides TLS'),
-    RATE_LIMIT_PER_MIN: typedWholeNumber(1, 999_999_999, 'must be a number from 1 to 999999999')
+    RATE_LIMIT_PER_MIN: typedWholeNumber(
+      1,
+      999_999_999,
+      'must be a number from 1 to 999999999',
+    )
       .default(DEFAULT_RATE_LIMIT_PER_MIN)
       .describe('Requests a minute for each signed-in member (600)'),
   })

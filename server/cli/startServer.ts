@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { createSecureContext } from 'node:tls';
@@ -49,7 +49,10 @@ async function listen({ http }: App, { host, port }: Settings) {
 async function finishRequests({ http }: App) {
   // Phones keep their connections open, so each is closed as it falls idle.
   setInterval(() => http.server.closeIdleConnections(), 50).unref();
-  setTimeout(() => http.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+  setTimeout(
+    () => http.server.closeAllConnections(),
+    SHUTDOWN_GRACE_MS,
+  ).unref();
   await http.close();
 }
 
@@ -60,7 +63,8 @@ async function announce({ api: { database, clock } }: App, url: string) {
     .limit(1)
     .executeTakeFirst();
   const setUp =
-    !agency && (await database.write(tx => createSetUpLink(tx, url, clock.now())));
+    !agency &&
+    (await database.write(tx => createSetUpLink(tx, url, clock.now())));
   console.log(`Guard Attendance is running at ${url}/app/`);
   if (setUp) {
     console.log(`Create your agency with this one-time link:\n${setUp.link}`);
@@ -69,10 +73,9 @@ async function announce({ api: { database, clock } }: App, url: string) {
 
 /** Serves until SIGTERM or SIGINT. */
 export async function startServer(
-  settings: Settings & { packageRoot: string; demo?: boolean },
+  settings: Settings & { distDir: string; demo?: boolean },
   { clock = systemClock, prepare }: StartOptions = {},
 ) {
-  const appDir = join(settings.packageRoot, 'dist/app');
   const tls = readTls(settings);
   const database = await openStorage(settings);
   const app = await buildApp({
@@ -81,8 +84,8 @@ export async function startServer(
     database,
     tls,
     photos: createPhotoStore(photosIn(settings.dataDir)),
-    fontsDir: join(settings.packageRoot, 'src/assets/fonts'),
-    appDir: existsSync(appDir) ? appDir : undefined,
+    fontsDir: join(settings.distDir, 'fonts'),
+    appDir: join(settings.distDir, 'app'),
     log: process.stderr,
   });
   await prepare?.(app);

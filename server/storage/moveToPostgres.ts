@@ -18,11 +18,17 @@ function openAlone(file: string) {
     return source;
   } catch (cause) {
     source.close();
-    throw new Error('The database is in use. Stop the server first.', { cause });
+    throw new Error('The database is in use. Stop the server first.', {
+      cause,
+    });
   }
 }
 
-async function copyTable(source: Sqlite.Database, tx: AnyTables, table: string) {
+async function copyTable(
+  source: Sqlite.Database,
+  tx: AnyTables,
+  table: string,
+) {
   // Migrations put rows in a few tables.
   if (await tx.selectFrom(table).selectAll().limit(1).executeTakeFirst()) {
     await tx.deleteFrom(table).execute();
@@ -34,7 +40,9 @@ async function copyTable(source: Sqlite.Database, tx: AnyTables, table: string) 
     count += rows.length;
     rows = [];
   };
-  for (const row of source.prepare<[], Row>(`select * from "${table}"`).iterate()) {
+  for (const row of source
+    .prepare<[], Row>(`select * from "${table}"`)
+    .iterate()) {
     if (rows.push(row) === ROWS_PER_INSERT) {
       await flush();
     }
@@ -61,8 +69,12 @@ async function advanceSequences(tx: Db) {
 }
 
 async function copyAll(source: Sqlite.Database, tx: Db) {
-  if (await tx.selectFrom('agencies').select('id').limit(1).executeTakeFirst()) {
-    throw new Error('The PostgreSQL database already holds an agency. Use an empty one.');
+  if (
+    await tx.selectFrom('agencies').select('id').limit(1).executeTakeFirst()
+  ) {
+    throw new Error(
+      'The PostgreSQL database already holds an agency. Use an empty one.',
+    );
   }
   // In order of creation, so that a row's references are there before it.
   const tables = source

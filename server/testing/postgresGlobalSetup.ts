@@ -1,0 +1,14 @@
+import type { TestProject } from 'vitest/node';
+import { startPostgres } from './postgresServer';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    postgresUrl: string;
+  }
+}
+
+export default async function setUp(project: TestProject) {
+  const postgres = await startPostgres();
+  project.provide('postgresUrl', postgres.url);
+  return postgres.remove;
+}
