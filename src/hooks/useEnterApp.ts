@@ -3,15 +3,17 @@ import { useContext, useEffect, useState } from 'react';
 import { SessionContext } from './useSession';
 
 /** Returns what a link's screen calls once it has signed someone in. */
-export function useEnterApp() {
+export function useEnterApp(screen?: 'Settings') {
   const navigation = useNavigation();
   const isSignedIn = useContext(SessionContext) !== null;
   const [isDone, setDone] = useState(false);
   useEffect(() => {
     // The tabs exist only once the navigator has seen the session.
     if (isDone && isSignedIn) {
-      navigation.reset({ routes: [{ name: 'Tabs' }] });
+      navigation.reset({
+        routes: [{ name: 'Tabs', params: screen && { screen } }],
+      });
     }
-  }, [isDone, isSignedIn, navigation]);
+  }, [isDone, isSignedIn, navigation, screen]);
   return () => setDone(true);
 }

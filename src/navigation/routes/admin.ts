@@ -1,12 +1,55 @@
-import { ROLES } from '@guard/core/schemas/role';
+import { PAYROLL, ROLES } from '@guard/core/schemas/role';
+import { AdoptSelfieScreen } from '../../screens/guards/AdoptSelfieScreen';
+import { GuardsScreen } from '../../screens/guards/GuardsScreen';
+import { MemberDetailScreen } from '../../screens/guards/MemberDetailScreen';
+import { MemberFormScreen } from '../../screens/guards/MemberFormScreen';
+import { ReferenceSelfieScreen } from '../../screens/guards/ReferenceSelfieScreen';
 import { ChangePasswordScreen } from '../../screens/profile/ChangePasswordScreen';
 import { PrivacyNoticeScreen } from '../../screens/profile/PrivacyNoticeScreen';
 import { ProfileScreen } from '../../screens/profile/ProfileScreen';
+import { AgencySettingsScreen } from '../../screens/settings/AgencySettingsScreen';
+import { AuditTrailScreen } from '../../screens/settings/AuditTrailScreen';
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
+import { StaffScreen } from '../../screens/settings/StaffScreen';
 import type { StackRoutes, TabScreens } from './types';
 
-export const adminTabs = {} satisfies TabScreens;
+export const adminTabs = {
+  Guards: GuardsScreen,
+  Settings: SettingsScreen,
+} satisfies TabScreens;
 
 export const adminRoutes = {
+  MemberDetail: {
+    component: MemberDetailScreen,
+    path: 'members/:memberId',
+    roles: PAYROLL,
+  },
+  MemberForm: {
+    component: MemberFormScreen,
+    path: 'member-form',
+    roles: PAYROLL,
+  },
+  ReferenceSelfie: {
+    component: ReferenceSelfieScreen,
+    path: 'members/:memberId/selfie',
+    roles: PAYROLL,
+  },
+  AdoptSelfie: {
+    component: AdoptSelfieScreen,
+    path: 'members/:memberId/clock-in-selfies',
+    roles: PAYROLL,
+  },
+  AgencySettings: {
+    component: AgencySettingsScreen,
+    path: 'settings/agency',
+    roles: ['admin'],
+  },
+  Staff: { component: StaffScreen, path: 'settings/staff', roles: ['admin'] },
+  AuditTrail: {
+    component: AuditTrailScreen,
+    path: 'settings/audit',
+    roles: ['admin'],
+  },
   Profile: { component: ProfileScreen, path: 'profile', roles: ROLES },
   ChangePassword: {
     component: ChangePasswordScreen,

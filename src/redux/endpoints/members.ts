@@ -9,9 +9,11 @@ export const membersApi = api.injectEndpoints({
     members: pagedQuery(build, memberCalls.list, ['Members']),
     member: query(build, memberCalls.get, ['Members']),
     payTerms: query(build, memberCalls.payTerms, ['Members']),
+    deactivationEffect: query(build, memberCalls.deactivationEffect),
     createMember: mutation(build, memberCalls.create, ['Members']),
     updateMember: mutation(build, memberCalls.update, SHOWING_MEMBERS),
     deactivateMember: mutation(build, memberCalls.deactivate, SHOWING_MEMBERS),
+    inviteMember: mutation(build, memberCalls.invite),
     setReferencePhoto: mutation(build, memberCalls.setReferencePhoto, [
       'Members',
     ]),

@@ -29,7 +29,8 @@ export function SetUpScreen({ route }: ScreenProps<'SetUp'>) {
     defaultValues: { agencyName: '', fullName: '', email: '', password: '' },
     save: values =>
       signInWith(callApi(authCalls.setUp, { body: { ...values, token } })),
-    onSaved: useEnterApp(),
+    // Settings lists a new agency's first steps.
+    onSaved: useEnterApp('Settings'),
   });
 
   return (

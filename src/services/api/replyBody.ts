@@ -1,4 +1,5 @@
 import type { AxiosResponse } from 'axios';
+import { toBase64, toBinaryText } from '../base64';
 
 export interface DownloadedFile {
   base64: string;
@@ -7,16 +8,12 @@ export interface DownloadedFile {
   fileName: string | undefined;
 }
 
-/** One character per byte. */
-const toBinaryText = (data: ArrayBuffer) =>
-  Array.from(new Uint8Array(data), byte => String.fromCharCode(byte)).join('');
-
 /** Bytes rather than text, which would lose a CSV's byte-order mark. */
 export const readFile = ({
   data,
   headers,
 }: AxiosResponse<ArrayBuffer>): DownloadedFile => ({
-  base64: btoa(toBinaryText(data)),
+  base64: toBase64(data),
   contentType: String(headers['content-type']),
   fileName: /filename="([^"]+)"/.exec(headers['content-disposition'])?.[1],
 });

@@ -1,0 +1,3 @@
+import { MemberDirectory } from '../../components/members/MemberDirectory';
+
+export const GuardsScreen = () => <MemberDirectory kind="guard" />;

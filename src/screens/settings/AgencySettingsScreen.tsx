@@ -1,0 +1,144 @@
+import {
+  agencyChangeSchema,
+  CUT_OFFS,
+  PAY_PERIOD_TYPES,
+  type Agency,
+} from '@guard/core/schemas/agency';
+import { useNavigation } from '@react-navigation/native';
+import Building from 'lucide-react-native/icons/building';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Globe from 'lucide-react-native/icons/globe';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Radio from 'lucide-react-native/icons/radio';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { PillButton } from '../../components/buttons/PillButton';
+import { FailureNotice } from '../../components/feedback/FailureNotice';
+import { Pending } from '../../components/feedback/Pending';
+import { toast } from '../../components/feedback/toast';
+import { ScreenHeader } from '../../components/headers/ScreenHeader';
+import { ChoiceChips } from '../../components/inputs/Chips';
+import { FormField } from '../../components/inputs/FormField';
+import { FormTextField } from '../../components/inputs/FormTextField';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { Txt } from '../../components/text/Txt';
+import { useApiForm } from '../../hooks/useApiForm';
+import { agencyApi } from '../../redux/endpoints/agency';
+import { updateAgency } from '../../services/session/session';
+
+const NUMBER_FIELDS = [
+  { name: 'pingIntervalSec', icon: Radio },
+  { name: 'breachGraceSec', icon: Hourglass },
+  { name: 'accuracyLimitM', icon: Crosshair },
+] as const;
+
+export function AgencySettingsScreen() {
+  const { t } = useTranslation('settings');
+  const { data, error, refetch } = agencyApi.useAgencyQuery();
+  return data ? (
+    <AgencyForm agency={data} />
+  ) : (
+    <ScreenFrame header={<ScreenHeader back title={t('agency.title')} />}>
+      <Pending error={error} onRetry={refetch} />
+    </ScreenFrame>
+  );
+}
+
+function AgencyForm({ agency }: { agency: Agency }) {
+  const { t } = useTranslation(['settings', 'common']);
+  const navigation = useNavigation();
+  const [update] = agencyApi.useUpdateAgencyMutation();
+  const form = useApiForm({
+    schema: agencyChangeSchema,
+    defaultValues: {
+      ...agency,
+      pingIntervalSec: String(agency.pingIntervalSec),
+      breachGraceSec: String(agency.breachGraceSec),
+      accuracyLimitM: String(agency.accuracyLimitM),
+    },
+    save: body => update({ body }).unwrap(),
+    onSaved(saved) {
+      updateAgency(saved);
+      toast.success(t('agency.saved'));
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+  const payPeriod = useWatch({ control, name: 'payPeriod' });
+
+  return (
+    <ScreenFrame
+      header={<ScreenHeader back title={t('agency.title')} />}
+      footer={
+        <>
+          <FailureNotice error={form.failure} />
+          <PillButton
+            label={t('common:save')}
+            busy={form.saving}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <Txt tone="muted">{t('agency.intro')}</Txt>
+      {NUMBER_FIELDS.map(({ name, icon }) => (
+        <FormTextField
+          key={name}
+          control={control}
+          name={name}
+          label={t(`field.${name}`)}
+          hint={t(`hint.${name}`)}
+          icon={icon}
+          inputMode="numeric"
+        />
+      ))}
+      <FormField
+        control={control}
+        name="payPeriod"
+        render={field => (
+          <ChoiceChips
+            {...field}
+            label={t('field.payPeriod')}
+            hint={t('hint.payPeriod')}
+            choices={PAY_PERIOD_TYPES.map(value => ({
+              value,
+              label: t(`payPeriod.${value}`),
+            }))}
+          />
+        )}
+      />
+      {payPeriod === 'semi_monthly' && (
+        <FormField
+          control={control}
+          name="cutOff"
+          render={field => (
+            <ChoiceChips
+              {...field}
+              label={t('field.cutOff')}
+              choices={CUT_OFFS.map(value => ({
+                value,
+                label: t(`cutOff.${value}`),
+              }))}
+            />
+          )}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('field.name')}
+        icon={Building}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="timezone"
+        label={t('field.timezone')}
+        hint={t('hint.timezone')}
+        icon={Globe}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </ScreenFrame>
+  );
+}
