@@ -1,13 +1,14 @@
+import type { LiveState } from '@guard/core/schemas/live';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '../../themes/metrics';
 import { themedStyles, useTheme } from '../../themes/theme';
 import { fonts } from '../../themes/typography';
-import { stateTones, type GuardState } from './guardStates';
+import { stateTones } from './guardStates';
 import { StateGlyph } from './StateGlyph';
 
 interface Props {
-  state: GuardState;
+  state: LiveState;
   count: number;
   selected?: boolean;
 }

@@ -1,10 +1,10 @@
+import type { LiveState } from '@guard/core/schemas/live';
 import { memo } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../themes/theme';
-import type { GuardState } from './guardStates';
 
 interface Props {
-  state: GuardState;
+  state: LiveState;
   size?: number;
 }
 

@@ -1,19 +1,18 @@
+import type { LiveState } from '@guard/core/schemas/live';
 import type { Tone } from '../../themes/colors';
 
-export const STATES_WORST_FIRST = [
+export const STATES_WORST_FIRST: readonly LiveState[] = [
   'outside',
-  'not_clocked_in',
   'stale',
+  'not_clocked_in',
   'on_post',
-] as const;
-
-export type GuardState = (typeof STATES_WORST_FIRST)[number];
+];
 
 /** 0 for the worst state. */
-export const stateRank = (state: GuardState) =>
+export const stateRank = (state: LiveState) =>
   STATES_WORST_FIRST.indexOf(state);
 
-export const stateTones: Record<GuardState, Tone> = {
+export const stateTones: Record<LiveState, Tone> = {
   on_post: 'good',
   outside: 'bad',
   stale: 'neutral',

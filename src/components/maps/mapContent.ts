@@ -1,5 +1,5 @@
+import type { LiveState } from '@guard/core/schemas/live';
 import type { Aor, Fix, LatLng, Verdict } from '@guard/core/geofence/aor';
-import type { GuardState } from './guardStates';
 
 export type AreaTone = 'normal' | 'alert' | 'muted';
 
@@ -14,7 +14,7 @@ export interface MapArea {
 export interface MapMarker {
   id: string;
   position: LatLng;
-  state: GuardState;
+  state: LiveState;
   /** What a screen reader says: who, and in what state. */
   label: string;
   /** Drawn beneath the marker. */

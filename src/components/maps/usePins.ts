@@ -6,6 +6,8 @@ import { STATES_WORST_FIRST } from './guardStates';
 import type { MapMarker } from './mapContent';
 
 const OFF_SCREEN_MARGIN = 24;
+/** Further out, captions would hide one another. */
+const CAPTIONS_FROM_ZOOM = 16.5;
 
 /** The pins in view. */
 export function usePins(
@@ -33,8 +35,13 @@ export function usePins(
 
   return useMemo(() => {
     const project = projector(viewport);
-    return pins.filter(pin =>
-      isInView(project(pin.position), viewport, OFF_SCREEN_MARGIN),
-    );
+    const isClose = viewport.zoom >= CAPTIONS_FROM_ZOOM;
+    return pins
+      .filter(pin =>
+        isInView(project(pin.position), viewport, OFF_SCREEN_MARGIN),
+      )
+      .map(pin =>
+        isClose || pin.selected ? pin : { ...pin, caption: undefined },
+      );
   }, [pins, viewport]);
 }

@@ -1,7 +1,8 @@
+import type { LiveState } from '@guard/core/schemas/live';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle } from 'react-native-maps';
-import { stateRank, type GuardState } from '../guardStates';
+import { stateRank } from '../guardStates';
 import { OWN_DOT } from '../mapColors';
 import { MapDot } from '../MapDot';
 import { MapLabel } from '../MapLabel';
@@ -72,7 +73,7 @@ const GooglePin = memo(function GooglePin(pin: {
   id: string;
   lat: number;
   lng: number;
-  state: GuardState;
+  state: LiveState;
   label: string;
   caption?: string;
   count: number;

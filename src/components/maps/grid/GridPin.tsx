@@ -1,8 +1,8 @@
+import type { LiveState } from '@guard/core/schemas/live';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { LABEL_SIZE } from '../areaLayout';
 import type { Point } from '../camera';
-import type { GuardState } from '../guardStates';
 import { MapLabel } from '../MapLabel';
 import { PIN_TARGET, PinFace } from '../PinFace';
 import { centredOn } from './placement';
@@ -11,7 +11,7 @@ const CAPTION_DROP = 34;
 
 interface Props extends Point {
   id: string;
-  state: GuardState;
+  state: LiveState;
   label: string;
   caption?: string;
   count: number;

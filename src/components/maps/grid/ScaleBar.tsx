@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { space } from '../../../themes/metrics';
 import { themedStyles } from '../../../themes/theme';
 import { fonts } from '../../../themes/typography';
 import type { Insets, Viewport } from '../camera';
+import { distanceText } from '../distanceText';
 import { gridScale } from './gridScale';
 
 export function ScaleBar(props: { viewport: Viewport; insets: Insets }) {
-  const { t } = useTranslation('maps');
   const styles = useStyles();
   const { metres, pixels } = gridScale(props.viewport);
   const { left, bottom } = props.insets;
@@ -18,11 +17,7 @@ export function ScaleBar(props: { viewport: Viewport; insets: Insets }) {
         { left: left + space.md, bottom: bottom + space.md },
       ]}
     >
-      <Text style={styles.length}>
-        {metres < 1000
-          ? t('metres', { length: metres })
-          : t('kilometres', { length: metres / 1000 })}
-      </Text>
+      <Text style={styles.length}>{distanceText(metres)}</Text>
       <View style={[styles.bar, { width: pixels }]} />
     </View>
   );

@@ -1,0 +1,78 @@
+import type { Flag, FlagState } from '@guard/core/schemas/flag';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { flagsApi } from '../../redux/endpoints/flags';
+import { PillButton } from '../buttons/PillButton';
+import { toast } from '../feedback/toast';
+import { Row } from '../layout/Stack';
+import { NoteDialog } from '../sheets/NoteDialog';
+import { StillDeducting } from './FlagHandling';
+
+/** A change of state that waits for its note. */
+export interface FlagMove {
+  flag: Flag;
+  to: FlagState;
+}
+
+const NEXT_STATES: Record<FlagState, FlagState[]> = {
+  open: ['acknowledged', 'resolved'],
+  acknowledged: ['resolved'],
+  resolved: ['open'],
+};
+
+export function FlagActions(props: {
+  flag: Flag;
+  onMove: (move: FlagMove) => void;
+}) {
+  const { flag, onMove } = props;
+  const { t } = useTranslation('flags');
+  return (
+    <Row wrap>
+      {NEXT_STATES[flag.state].map(to => (
+        <PillButton
+          key={to}
+          variant={to === 'resolved' ? 'primary' : 'secondary'}
+          label={t(`moveTo.${to}`)}
+          spokenLabel={`${t(`moveTo.${to}`)}: ${t(`kind.${flag.kind}`)}, ${flag.memberName}`}
+          onPress={() => onMove({ flag, to })}
+          style={styles.action}
+        />
+      ))}
+    </Row>
+  );
+}
+
+export function FlagMoveDialog({
+  flag,
+  to,
+  onClose,
+}: FlagMove & { onClose: () => void }) {
+  const { t } = useTranslation('flags');
+  const [update] = flagsApi.useUpdateFlagMutation();
+
+  async function save(note: string) {
+    await update({
+      params: { id: flag.id },
+      body: { state: to, note },
+    }).unwrap();
+    toast.success(t(`moved.${to}`));
+  }
+
+  return (
+    <NoteDialog
+      title={t(`moveTitle.${to}`)}
+      message={`${t(`kind.${flag.kind}`)} · ${flag.memberName} · ${flag.postName}`}
+      fieldLabel={t('note')}
+      placeholder={t('notePlaceholder')}
+      initialNote={flag.note ?? ''}
+      optional={to !== 'resolved'}
+      confirmLabel={t(`moveTo.${to}`)}
+      onConfirm={save}
+      onClose={onClose}
+    >
+      {to === 'resolved' && <StillDeducting flag={flag} />}
+    </NoteDialog>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,60 @@
+import type { Flag } from '@guard/core/schemas/flag';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { iconSize } from '../../themes/metrics';
+import { useTheme } from '../../themes/theme';
+import { Card } from '../cards/Card';
+import { Row, Stack } from '../layout/Stack';
+import { Txt } from '../text/Txt';
+import { FlagActions, type FlagMove } from './FlagActions';
+import { FlagStateBadge, GpsErrorBadge } from './FlagBadges';
+import { FlagHandling } from './FlagHandling';
+import { flagLooks } from './flagKinds';
+import { FlagTiming } from './FlagTiming';
+
+interface Props {
+  flag: Flag;
+  onOpen?: (flagId: string) => void;
+  onMove?: (move: FlagMove) => void;
+}
+
+export const FlagCard = memo(function FlagCard({
+  flag,
+  onOpen,
+  onMove,
+}: Props) {
+  const { t } = useTranslation('flags');
+  const { colors } = useTheme();
+  const { icon: Icon, tone: kindTone } = flagLooks[flag.kind];
+  const isOver =
+    flag.state === 'resolved' && (flag.withdrawn || !!flag.closedAt);
+  const tone = isOver ? 'neutral' : kindTone;
+
+  return (
+    <Card
+      bar={tone}
+      onPress={onOpen && (() => onOpen(flag.id))}
+      footer={
+        onMove &&
+        flag.state !== 'resolved' && <FlagActions flag={flag} onMove={onMove} />
+      }
+    >
+      <Stack gap="xs">
+        <Row>
+          <Icon size={iconSize.medium} color={colors[tone].text} aria-hidden />
+          <Stack grow>
+            <Txt variant="label" tone={tone}>
+              {t(`kind.${flag.kind}`)}
+            </Txt>
+          </Stack>
+          <FlagStateBadge flag={flag} />
+        </Row>
+        <Txt variant="heading">{flag.memberName}</Txt>
+        <Txt tone="muted">{flag.postName}</Txt>
+        <FlagTiming flag={flag} />
+        <GpsErrorBadge flag={flag} />
+        <FlagHandling flag={flag} />
+      </Stack>
+    </Card>
+  );
+});

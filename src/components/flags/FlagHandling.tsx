@@ -1,0 +1,47 @@
+import { deducts } from '@guard/core/judge/flagKinds';
+import type { Flag } from '@guard/core/schemas/flag';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { Notice } from '../feedback/Notice';
+import { Txt } from '../text/Txt';
+
+/** What the guard said, and who acknowledged or resolved the flag, when and why. */
+export function FlagHandling({ flag }: { flag: Flag }) {
+  const { t } = useTranslation('flags');
+  const format = useFormat();
+  const step = (
+    key: 'acknowledgedBy' | 'resolvedBy',
+    name: string | null,
+    at: string | null,
+  ) =>
+    name !== null &&
+    at !== null && (
+      <Txt variant="caption" tone="muted">
+        {t(key, { name, when: format.dateTime(at) })}
+      </Txt>
+    );
+
+  return (
+    <>
+      {!!flag.explanation && (
+        <Txt>{t('guardSays', { words: flag.explanation })}</Txt>
+      )}
+      {step('acknowledgedBy', flag.acknowledgedByName, flag.acknowledgedAt)}
+      {step('resolvedBy', flag.resolvedByName, flag.resolvedAt)}
+      {!!flag.note && <Txt>{t('noteReads', { words: flag.note })}</Txt>}
+      {flag.state === 'resolved' && <StillDeducting flag={flag} />}
+    </>
+  );
+}
+
+/** Resolving a flag does not stop what raised it. */
+export function StillDeducting({ flag }: { flag: Flag }) {
+  const { t } = useTranslation('flags');
+  return (
+    deducts(flag.kind) &&
+    !flag.closedAt &&
+    !flag.withdrawn && (
+      <Notice tone="warn" message={t(`stillGoing.${flag.kind}`)} />
+    )
+  );
+}

@@ -1,0 +1,21 @@
+import type { FlagKind } from '@guard/core/judge/flagKinds';
+import type { LucideIcon } from 'lucide-react-native';
+import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import MapPinX from 'lucide-react-native/icons/map-pin-x';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserX from 'lucide-react-native/icons/user-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { Tone } from '../../themes/colors';
+
+/** Red says that a post is or was empty, amber that something needs a look. */
+export const flagLooks: Record<FlagKind, { icon: LucideIcon; tone: Tone }> = {
+  aor_breach: { icon: TriangleAlert, tone: 'bad' },
+  missed_clock_in: { icon: UserX, tone: 'bad' },
+  mock_location: { icon: MapPinX, tone: 'bad' },
+  stale_location: { icon: WifiOff, tone: 'warn' },
+  weak_location: { icon: LocateOff, tone: 'warn' },
+  missed_clock_out: { icon: AlarmClockOff, tone: 'warn' },
+  new_device: { icon: Smartphone, tone: 'warn' },
+};

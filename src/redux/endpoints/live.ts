@@ -1,0 +1,26 @@
+import { liveCalls } from '@guard/core/api/live';
+import { callApi } from '../../services/api/callApi';
+import { trustedNow } from '../../services/clock/trustedTime';
+import { api, settle } from '../api';
+import { withChanges, type LivePicture } from '../livePicture';
+import { cachedData, POLL_OPTIONS } from '../polling';
+
+async function fetchPicture(held?: LivePicture) {
+  const changes = await callApi(
+    liveCalls.get,
+    { query: { since: held?.cursor } },
+    held && POLL_OPTIONS,
+  );
+  return withChanges(held, changes, trustedNow());
+}
+
+export const liveApi = api.injectEndpoints({
+  endpoints: build => ({
+    livePicture: build.query<LivePicture, void>({
+      queryFn: (_, request) => settle(fetchPicture(cachedData(request))),
+      providesTags: ['Live', 'Shifts'],
+      // `withChanges` already keeps what did not change, without comparing it all.
+      structuralSharing: false,
+    }),
+  }),
+});

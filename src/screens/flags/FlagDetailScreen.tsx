@@ -1,0 +1,70 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '../../components/buttons/MenuRow';
+import { Notice } from '../../components/feedback/Notice';
+import { Pending } from '../../components/feedback/Pending';
+import {
+  FlagActions,
+  FlagMoveDialog,
+  type FlagMove,
+} from '../../components/flags/FlagActions';
+import { FlagCard } from '../../components/flags/FlagCard';
+import { FlagPlace, FlagSelfies } from '../../components/flags/FlagEvidence';
+import { ScreenHeader } from '../../components/headers/ScreenHeader';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { Txt } from '../../components/text/Txt';
+import type { ScreenProps } from '../../constants/routes';
+import { useCanCommand } from '../../hooks/useCanCommand';
+import { useRefetchOnFlagChange } from '../../hooks/useRefetchOnChange';
+import { flagsApi } from '../../redux/endpoints/flags';
+
+export function FlagDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'FlagDetail'>) {
+  const { t } = useTranslation('flags');
+  const canCommand = useCanCommand();
+  const [move, setMove] = useState<FlagMove>();
+  const query = flagsApi.useFlagQuery({ params: { id: route.params.flagId } });
+  useRefetchOnFlagChange(query);
+  const flag = query.currentData;
+
+  return (
+    <ScreenFrame
+      header={<ScreenHeader back title={t('detailTitle')} />}
+      footer={
+        flag &&
+        canCommand &&
+        !flag.withdrawn && <FlagActions flag={flag} onMove={setMove} />
+      }
+    >
+      {flag ? (
+        <>
+          <FlagCard flag={flag} />
+          <Txt tone="muted">
+            {flag.withdrawn ? t('withdrawnMeans') : t(`means.${flag.kind}`)}
+          </Txt>
+          {flag.possiblyGpsError && !flag.withdrawn && (
+            <Notice tone="warn" message={t('gpsErrorMeans')} />
+          )}
+          <FlagSelfies flag={flag} />
+          <FlagPlace key={flag.id} flag={flag} />
+          {canCommand && (
+            <MenuRow
+              icon={CalendarClock}
+              label={t('openShift')}
+              detail={t('openShiftDetail')}
+              onPress={() =>
+                navigation.navigate('ShiftForm', { shiftId: flag.shiftId })
+              }
+            />
+          )}
+        </>
+      ) : (
+        <Pending error={query.error} onRetry={query.refetch} />
+      )}
+      {move && <FlagMoveDialog {...move} onClose={() => setMove(undefined)} />}
+    </ScreenFrame>
+  );
+}
