@@ -1,0 +1,61 @@
+import type { PayPeriod } from '@guard/core/schemas/period';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import Rows from 'lucide-react-native/icons/rows-3';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ExportScope } from '../../services/timesheets/shareExport';
+import { MenuRow } from '../buttons/MenuRow';
+import { FailureNotice } from '../feedback/FailureNotice';
+import { Notice } from '../feedback/Notice';
+import { Sheet } from '../sheets/Sheet';
+import { Txt } from '../text/Txt';
+import { useExport } from './useExport';
+import { joined, useWording } from './useWording';
+
+interface Props {
+  period: PayPeriod;
+  /** One guard, post or client, with its name. */
+  only?: { scope: ExportScope; label: string };
+  onClose: () => void;
+}
+
+const FILES = [
+  { kind: 'guards', icon: FileSpreadsheet },
+  { kind: 'shifts', icon: Rows },
+  { kind: 'dtr', icon: FileText },
+] as const;
+
+export function ExportSheet({ period, only, onClose }: Props) {
+  const { t } = useTranslation('timesheets');
+  const { periodName } = useWording();
+  const { start, preparing, error } = useExport(period, only?.scope);
+  return (
+    <Sheet title={t('export.title')} onClose={onClose}>
+      <Txt tone="muted">
+        {joined(
+          periodName(period),
+          only ? t('export.only', { name: only.label }) : t('export.everyone'),
+        )}
+      </Txt>
+      {period.state === 'open' && (
+        <Notice tone="warn" message={t('export.draft')} />
+      )}
+      <View>
+        {FILES.map(({ kind, icon }) => (
+          <MenuRow
+            key={kind}
+            icon={icon}
+            label={t(`export.${kind}.name`)}
+            detail={t(
+              kind === preparing ? 'export.preparing' : `export.${kind}.detail`,
+            )}
+            disabled={!!preparing}
+            onPress={() => start(kind)}
+          />
+        ))}
+      </View>
+      <FailureNotice error={error} />
+    </Sheet>
+  );
+}

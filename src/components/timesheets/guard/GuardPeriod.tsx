@@ -1,0 +1,97 @@
+import type { TimesheetLine } from '@guard/core/schemas/line';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../../hooks/useFormat';
+import { space } from '../../../themes/metrics';
+import { Section } from '../../layout/Section';
+import { DataList } from '../../lists/DataList';
+import { ShiftTrailMap } from '../../maps/ShiftTrailMap';
+import { Sheet } from '../../sheets/Sheet';
+import { InPeriodZone } from '../InPeriodZone';
+import { OfflineNotice } from '../OfflineNotice';
+import { PeriodSwitcher } from '../PeriodSwitcher';
+import type { useGuardTimesheet } from '../useRecords';
+import { AdjustmentCard } from './AdjustmentCard';
+import { LineCard } from './LineCard';
+import { PeriodTotals } from './PeriodTotals';
+
+interface Props {
+  timesheet: ReturnType<typeof useGuardTimesheet>;
+  forHr: boolean;
+  onPeriodChange: (periodId: string) => void;
+  /** Under the totals. */
+  children?: ReactNode;
+}
+
+/** One guard's period: the same picture for the guard and for HR. */
+export function GuardPeriod({
+  timesheet: { data, error, offlineSince, refetch },
+  forHr,
+  onPeriodChange,
+  children,
+}: Props) {
+  const { t } = useTranslation('timesheets');
+  const [mapped, setMapped] = useState<TimesheetLine>();
+  const newestFirst = useMemo(() => data && [...data.lines].reverse(), [data]);
+  const isOpen = data?.period.state === 'open';
+
+  return (
+    <InPeriodZone period={data?.period}>
+      <DataList
+        items={newestFirst}
+        keyOf={line => line.id}
+        error={error}
+        onRefresh={refetch}
+        empty={{
+          icon: CalendarDays,
+          title: t('noShifts.title'),
+          message: t('noShifts.message'),
+        }}
+        header={
+          <>
+            {data && <PeriodSwitcher view={data} onChange={onPeriodChange} />}
+            <OfflineNotice savedAt={offlineSince} />
+            {data?.totals && <PeriodTotals totals={data.totals} />}
+            {children}
+          </>
+        }
+        renderItem={line => (
+          <LineCard
+            line={line}
+            forReview={forHr && isOpen}
+            onShowMap={() => setMapped(line)}
+          />
+        )}
+        footer={
+          !!data?.adjustments.length && (
+            <Section title={t('figure.adjustments')}>
+              {data.adjustments.map(adjustment => (
+                <AdjustmentCard
+                  key={adjustment.id}
+                  adjustment={adjustment}
+                  canRemove={forHr && isOpen}
+                />
+              ))}
+            </Section>
+          )
+        }
+      />
+      {mapped && <DayMap line={mapped} onClose={() => setMapped(undefined)} />}
+    </InPeriodZone>
+  );
+}
+
+function DayMap(props: { line: TimesheetLine; onClose: () => void }) {
+  const { shiftId, startAt } = props.line;
+  return (
+    <Sheet tall title={useFormat().day(startAt)} onClose={props.onClose}>
+      <ShiftTrailMap shiftId={shiftId} style={styles.map} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, margin: space.lg, marginTop: 0 },
+});

@@ -1,0 +1,63 @@
+import type { TimesheetRow } from '@guard/core/schemas/timesheet';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { iconSize, space } from '../../../themes/metrics';
+import { useTheme } from '../../../themes/theme';
+import { Tappable } from '../../buttons/Tappable';
+import { Card } from '../../cards/Card';
+import { Divider } from '../../layout/Divider';
+import { Txt } from '../../text/Txt';
+import { ValueRow } from '../../text/ValueRow';
+import { PaidHeadline, TimeFigures } from '../Figures';
+import { PayBreakdown } from '../PayBreakdown';
+import { isZeroPesos, signedPesos } from '../useWording';
+
+export function PeriodTotals({ totals }: { totals: TimesheetRow }) {
+  const { t } = useTranslation('timesheets');
+  const { colors } = useTheme();
+  const [isOpen, setOpen] = useState(false);
+  const Arrow = isOpen ? ChevronUp : ChevronDown;
+  return (
+    <Card>
+      <PaidHeadline {...totals} />
+      {!isZeroPesos(totals.adjustments) && (
+        <ValueRow
+          label={t('adjustment.onTop')}
+          value={signedPesos(totals.adjustments)}
+        />
+      )}
+      <Divider />
+      <TimeFigures
+        sums={totals}
+        show={['scheduledMin', 'verifiedMin', 'deductedMin']}
+      />
+      <Tappable
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={[styles.toggle, !isOpen && styles.last]}
+      >
+        <Txt variant="label" tone="good" style={styles.label}>
+          {t('howPayAddsUp')}
+        </Txt>
+        <Arrow size={iconSize.medium} color={colors.good.text} aria-hidden />
+      </Tappable>
+      {isOpen && (
+        <>
+          <PayBreakdown pay={totals} />
+          <Txt variant="caption" tone="muted">
+            {t('beforeContributions')}
+          </Txt>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { flexDirection: 'row', alignItems: 'center' },
+  last: { marginBottom: -space.md },
+  label: { flex: 1 },
+});

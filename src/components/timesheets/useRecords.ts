@@ -1,0 +1,51 @@
+import { useCallback, useMemo } from 'react';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import { timesheetsApi } from '../../redux/endpoints/timesheets';
+import { hasStatus } from '../../services/api/ApiError';
+import {
+  readShiftCopy,
+  readTimesheetCopy,
+} from '../../services/timesheets/offlineCopies';
+
+interface Fetched<Data> {
+  currentData?: Data;
+  error?: unknown;
+  refetch: () => unknown;
+}
+
+/** The server's answer; until it comes, or with no signal, the phone's copy. */
+function useWithCopy<Data>(
+  { currentData, error, refetch }: Fetched<Data>,
+  readCopy: () => { savedAt: number; data: Data } | undefined,
+) {
+  useRefetchOnReturn(refetch);
+  const isUnreachable = hasStatus(error, 0);
+  const needsCopy = isUnreachable || (!currentData && !error);
+  const copy = useMemo(
+    () => (needsCopy ? readCopy() : undefined),
+    [needsCopy, readCopy],
+  );
+  const offlineSince = isUnreachable ? copy?.savedAt : undefined;
+  return {
+    data: currentData ?? copy?.data,
+    error: offlineSince ? undefined : error,
+    /** When the copy on show was saved, if the server cannot be reached. */
+    offlineSince,
+    refetch,
+  };
+}
+
+export const useGuardTimesheet = (memberId: string, periodId?: string) =>
+  useWithCopy(
+    timesheetsApi.useGuardTimesheetQuery({ memberId, periodId }),
+    useCallback(
+      () => readTimesheetCopy(memberId, periodId),
+      [memberId, periodId],
+    ),
+  );
+
+export const useShiftRecord = (shiftId: string) =>
+  useWithCopy(
+    timesheetsApi.useShiftRecordQuery(shiftId),
+    useCallback(() => readShiftCopy(shiftId), [shiftId]),
+  );

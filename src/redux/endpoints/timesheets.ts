@@ -1,0 +1,80 @@
+import { evidenceCalls } from '@guard/core/api/evidence';
+import { flagCalls } from '@guard/core/api/flags';
+import { periodCalls } from '@guard/core/api/periods';
+import { timesheetCalls } from '@guard/core/api/timesheets';
+import {
+  keepShift,
+  keepTimesheet,
+} from '../../services/timesheets/offlineCopies';
+import {
+  fetchPeriodView,
+  findPeriodToClose,
+  type PeriodView,
+} from '../../services/timesheets/periodView';
+import {
+  fetchGuardTimesheet,
+  fetchShiftRecord,
+  type GuardTimesheet,
+  type ShiftRecord,
+} from '../../services/timesheets/records';
+import {
+  allPagesQuery,
+  api,
+  mutation,
+  pagedQuery,
+  query,
+  settle,
+  type Tag,
+} from '../api';
+
+const PAY: Tag[] = ['Timesheets', 'Periods', 'Holidays', 'Shifts', 'Members'];
+
+export const timesheetsApi = api.injectEndpoints({
+  endpoints: build => ({
+    periodToClose: build.query<string, void>({
+      queryFn: () => settle(findPeriodToClose()),
+    }),
+    periodView: build.query<PeriodView, string>({
+      queryFn: id => settle(fetchPeriodView(id)),
+      providesTags: ['Periods', 'Agency'],
+    }),
+    recentPeriods: query(build, periodCalls.list, ['Periods']),
+    lockCheck: query(build, periodCalls.lockCheck, PAY),
+    timesheetRows: pagedQuery(build, timesheetCalls.table, PAY),
+    timesheetTotals: query(build, timesheetCalls.totals, PAY),
+    timesheetPlaces: query(build, timesheetCalls.places, ['Posts', 'Shifts']),
+    guardTimesheet: build.query<
+      GuardTimesheet,
+      { memberId: string; periodId?: string }
+    >({
+      queryFn: ({ memberId, periodId }) =>
+        settle(
+          fetchGuardTimesheet(memberId, periodId).then(timesheet =>
+            keepTimesheet(memberId, timesheet),
+          ),
+        ),
+      providesTags: PAY,
+    }),
+    shiftRecord: build.query<ShiftRecord, string>({
+      queryFn: shiftId => settle(fetchShiftRecord(shiftId).then(keepShift)),
+      providesTags: PAY,
+    }),
+    statementEvents: allPagesQuery(build, evidenceCalls.events),
+    statementAttempts: allPagesQuery(build, evidenceCalls.attempts),
+    // Too long to fetch again after each decision, which amends it instead.
+    reviewList: allPagesQuery(build, timesheetCalls.review),
+
+    setReviewed: mutation(build, timesheetCalls.setReviewed, ['Timesheets']),
+    giveBack: mutation(build, timesheetCalls.giveBack, ['Timesheets']),
+    overrideMinutes: mutation(build, timesheetCalls.override, ['Timesheets']),
+    overrideTimes: mutation(build, timesheetCalls.overrideTimes, [
+      'Timesheets',
+    ]),
+    addAdjustment: mutation(build, timesheetCalls.adjust, ['Timesheets']),
+    removeAdjustment: mutation(build, timesheetCalls.removeAdjustment, [
+      'Timesheets',
+    ]),
+    lockPeriod: mutation(build, periodCalls.lock, ['Periods']),
+    explainFlag: mutation(build, flagCalls.explain, ['Timesheets', 'Flags']),
+  }),
+});

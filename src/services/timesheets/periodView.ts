@@ -1,0 +1,48 @@
+import { periodCalls } from '@guard/core/api/periods';
+import { timesheetCalls } from '@guard/core/api/timesheets';
+import { periodSchema, type PayPeriod } from '@guard/core/schemas/period';
+import { dateAt } from '@guard/core/time/calendar';
+import { z } from 'zod';
+import { callApi } from '../api/callApi';
+import { trustedNow } from '../clock/trustedTime';
+
+export const periodViewSchema = z.object({
+  period: periodSchema,
+  previous: periodSchema,
+  /** Null for the current period: later ones hold nothing yet. */
+  next: periodSchema.nullable(),
+});
+export type PeriodView = z.infer<typeof periodViewSchema>;
+
+const fetchPeriod = (id: string) =>
+  callApi(periodCalls.get, { params: { id } });
+
+async function fetchCurrentPeriod() {
+  const { items } = await callApi(periodCalls.list, { query: { limit: 1 } });
+  return periodSchema.parse(items[0]);
+}
+
+const hasEnded = ({ endDate, timezone }: PayPeriod) =>
+  endDate < dateAt(trustedNow(), timezone);
+
+/** A period between its neighbours; the current one if no id is given. */
+export async function fetchPeriodView(id?: string): Promise<PeriodView> {
+  const period = await (id ? fetchPeriod(id) : fetchCurrentPeriod());
+  const [previous, next] = await Promise.all([
+    fetchPeriod(period.previousId),
+    hasEnded(period) ? fetchPeriod(period.nextId) : null,
+  ]);
+  return { period, previous, next };
+}
+
+/** The last period while it has lines and waits for its lock, else the current one. */
+export async function findPeriodToClose() {
+  const { id, previousId } = await fetchCurrentPeriod();
+  if ((await fetchPeriod(previousId)).state === 'locked') {
+    return id;
+  }
+  const { items } = await callApi(timesheetCalls.lines, {
+    query: { period: previousId, limit: 1 },
+  });
+  return items.length > 0 ? previousId : id;
+}

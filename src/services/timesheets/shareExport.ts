@@ -1,0 +1,25 @@
+import { exportCalls, type ExportKind } from '@guard/core/api/exports';
+import { exportFileName } from '@guard/core/periods/exportFileName';
+import type { PayPeriod } from '@guard/core/schemas/period';
+import type { TimesheetFilter } from '@guard/core/schemas/timesheet';
+import { callApi } from '../api/callApi';
+import { shareFile } from '../device/shareFile';
+
+export type ExportScope = Omit<TimesheetFilter, 'period' | 'search'>;
+
+export async function shareExport(
+  kind: ExportKind,
+  period: PayPeriod,
+  scope: ExportScope = {},
+) {
+  const call = exportCalls[kind];
+  const { base64, fileName } = await callApi(call, {
+    query: { period: period.id, ...scope },
+  });
+  await shareFile({
+    // The server knows whether the period was locked a moment ago.
+    name: fileName ?? exportFileName(kind, period),
+    type: call.reply,
+    base64,
+  });
+}
