@@ -54,6 +54,7 @@ export function ConfirmDialog({
     <Dialog
       title={title}
       onClose={onClose}
+      notice={!!error && <FailureNotice error={error} />}
       actions={
         <>
           <PillButton
@@ -73,7 +74,6 @@ export function ConfirmDialog({
     >
       {!!message && <Txt>{message}</Txt>}
       {children}
-      <FailureNotice error={error} />
     </Dialog>
   );
 }

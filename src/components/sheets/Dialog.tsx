@@ -17,10 +17,12 @@ export interface PanelProps {
 interface Props extends PanelProps {
   /** Buttons, the main one last. */
   actions?: ReactNode;
+  /** Stays in view above the buttons, however far the body is scrolled. */
+  notice?: ReactNode;
 }
 
 /** A panel in the middle that stays clear of the keyboard. Mount it to show it. */
-export function Dialog({ title, onClose, tall, actions, children }: Props) {
+export function Dialog({ title, onClose, tall, actions, notice, children }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -40,6 +42,7 @@ export function Dialog({ title, onClose, tall, actions, children }: Props) {
                 {children}
               </ScrollView>
             )}
+            {!!notice && <View style={styles.notice}>{notice}</View>}
             {actions && <View style={styles.actions}>{actions}</View>}
           </View>
         </View>
@@ -70,6 +73,7 @@ const useStyles = themedStyles(colors => ({
   },
   tall: { height: 640 },
   body: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  notice: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

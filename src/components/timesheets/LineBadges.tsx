@@ -5,7 +5,7 @@ import type { Tone } from '../../themes/colors';
 import { Row } from '../layout/Stack';
 import { Badge, type BadgeProps } from '../text/Badge';
 
-const DEDUCTION_TONES = {
+export const DEDUCTION_TONES = {
   absent: 'bad',
   late: 'warn',
   breach: 'bad',

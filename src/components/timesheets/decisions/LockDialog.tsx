@@ -1,0 +1,129 @@
+import { displayPesos } from '@guard/core/money/pesos';
+import type { LockCheck, PayPeriod } from '@guard/core/schemas/period';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../../hooks/useFormat';
+import { timesheetsApi } from '../../../redux/endpoints/timesheets';
+import { Notice } from '../../feedback/Notice';
+import { Pending } from '../../feedback/Pending';
+import { toast } from '../../feedback/toast';
+import { Stack } from '../../layout/Stack';
+import { ConfirmDialog } from '../../sheets/ConfirmDialog';
+import { Txt } from '../../text/Txt';
+import { ValueRow } from '../../text/ValueRow';
+import { isZeroPesos, joined, signedPesos, useWording } from '../useWording';
+
+interface Props {
+  period: PayPeriod;
+  onClose: () => void;
+}
+
+export function LockDialog({ period, onClose }: Props) {
+  const { t } = useTranslation('timesheets');
+  const navigation = useNavigation();
+  const name = useWording().periodName(period);
+  const params = { id: period.id };
+  const checking = timesheetsApi.useLockCheckQuery({ params });
+  const { data: totals } = timesheetsApi.useTimesheetTotalsQuery({
+    query: { period: period.id },
+  });
+  const [lock] = timesheetsApi.useLockPeriodMutation();
+  const check = checking.currentData;
+
+  async function confirm() {
+    await lock({ params }).unwrap();
+    toast.success(t('lock.done', { period: name }));
+  }
+  const leaveTo = (label: string, go: () => void) => ({
+    label,
+    onPress() {
+      onClose();
+      go();
+    },
+  });
+
+  return (
+    <ConfirmDialog
+      title={t('lock.title', { period: name })}
+      confirmLabel={t(check?.unreviewedLines ? 'lock.anyway' : 'lock.confirm')}
+      disabled={!check?.canLock}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      {!check && <Pending error={checking.error} onRetry={checking.refetch} />}
+      {check && <Blockers check={check} />}
+      {!!check?.unreviewedLines && (
+        <Notice
+          tone="warn"
+          message={t('lock.unreviewed', { count: check.unreviewedLines })}
+          action={leaveTo(t('review.open'), () =>
+            navigation.navigate('NeedsReview', { periodId: period.id }),
+          )}
+        />
+      )}
+      {check?.incompleteHolidayYears.map(year => (
+        <Notice
+          key={year}
+          tone="warn"
+          message={t('lock.holidays', { year })}
+          action={leaveTo(t('holiday.title'), () =>
+            navigation.navigate('Holidays', { year: String(year) }),
+          )}
+        />
+      ))}
+      {check?.canLock && totals && (
+        <Stack gap="sm">
+          <ValueRow label={t('figure.guards')} value={String(totals.guards)} />
+          {!isZeroPesos(totals.adjustments) && (
+            <ValueRow
+              label={t('adjustment.onTop')}
+              value={signedPesos(totals.adjustments)}
+            />
+          )}
+          <ValueRow
+            strong
+            label={t('figure.totalPay')}
+            value={displayPesos(totals.totalPay)}
+          />
+        </Stack>
+      )}
+      {check?.canLock && <Txt tone="muted">{t('lock.effect')}</Txt>}
+    </ConfirmDialog>
+  );
+}
+
+function Blockers({ check }: { check: LockCheck }) {
+  const { t } = useTranslation('timesheets');
+  const format = useFormat();
+  const { ended, period, blockingShifts } = check;
+  const count = check.scheduledShifts + check.activeShifts;
+  const unlisted = count - blockingShifts.length;
+  if (!ended) {
+    return (
+      <Notice
+        tone="bad"
+        message={t('lock.notEnded', { date: format.day(period.endDate) })}
+      />
+    );
+  }
+  return count > 0 ? (
+    <Stack>
+      <Notice tone="bad" message={t('lock.openShifts', { count })} />
+      {blockingShifts.map(shift => (
+        <View key={shift.shiftId} accessible>
+          <Txt>{joined(shift.fullName, t(`status.${shift.status}`))}</Txt>
+          <Txt variant="caption" tone="muted">
+            {joined(
+              shift.postName,
+              t('lock.ends', { when: format.dateTime(shift.endAt) }),
+            )}
+          </Txt>
+        </View>
+      ))}
+      {unlisted > 0 && (
+        <Txt tone="muted">{t('lock.andMore', { number: unlisted })}</Txt>
+      )}
+    </Stack>
+  ) : null;
+}

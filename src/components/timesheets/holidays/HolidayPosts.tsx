@@ -1,0 +1,68 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { postsApi } from '../../../redux/endpoints/posts';
+import { PillButton } from '../../buttons/PillButton';
+import { FieldButton } from '../../inputs/FieldButton';
+import { PickerSheet } from '../../sheets/PickerSheet';
+
+interface Props {
+  /** Empty for all posts. */
+  value: string[];
+  onChange: (postIds: string[]) => void;
+  error?: string;
+}
+
+export function HolidayPosts({ value, onChange, error }: Props) {
+  const { t } = useTranslation('timesheets');
+  const [isOpen, setOpen] = useState(false);
+  const posts = postsApi.useAllPostsQuery({ query: {} }, { skip: !isOpen });
+  const choices = useMemo(
+    () =>
+      posts.data?.map(({ id, name, client }) => ({
+        value: id,
+        label: name,
+        detail: client,
+      })),
+    [posts.data],
+  );
+  const count = value.length;
+  return (
+    <>
+      <FieldButton
+        label={t('holiday.where')}
+        hint={t('holiday.whereHint')}
+        error={error}
+        icon={MapPin}
+        shown={count ? t('holiday.posts', { count }) : t('filter.everywhere')}
+        placeholder=""
+        onPress={() => setOpen(true)}
+      />
+      {count > 0 && (
+        <PillButton
+          variant="quiet"
+          label={t('holiday.applyEverywhere')}
+          onPress={() => onChange([])}
+        />
+      )}
+      {isOpen && (
+        <PickerSheet
+          multiple
+          title={t('holiday.where')}
+          choices={choices}
+          loadError={posts.error}
+          onRetry={posts.refetch}
+          isChosen={id => value.includes(id)}
+          onPick={id =>
+            onChange(
+              value.includes(id)
+                ? value.filter(each => each !== id)
+                : [...value, id],
+            )
+          }
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

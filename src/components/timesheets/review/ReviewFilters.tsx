@@ -1,0 +1,79 @@
+import Funnel from 'lucide-react-native/icons/funnel';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { ChoiceChips } from '../../inputs/Chips';
+import { PickerField } from '../../inputs/PickerField';
+import { SearchField } from '../../inputs/SearchField';
+import { CheckboxRow } from '../../inputs/ToggleRows';
+import { Row } from '../../layout/Stack';
+import type { ReviewList } from './useReviewList';
+
+export function ReviewFilters({ list }: { list: ReviewList }) {
+  const { t } = useTranslation('timesheets');
+  const isWide = useIsWide();
+  const { show, items = [], picked } = list;
+  const canDecide = show !== 'after_lock';
+  const topics = {
+    hideLabel: true,
+    label: t('review.topic'),
+    value: list.topic,
+    onChange: list.setTopic,
+    choices: [
+      { value: null, label: t('review.everything') },
+      ...list.topics.map(([topic, count]) => ({
+        value: topic,
+        label: `${t(`reason.${topic}`)} (${count})`,
+      })),
+    ],
+  };
+
+  return (
+    <>
+      <Row wrap gap="md">
+        {canDecide && (
+          <View style={styles.shrinks}>
+            <ChoiceChips
+              hideLabel
+              label={t('review.show')}
+              value={show}
+              onChange={list.setShow}
+              choices={(['unreviewed', 'reviewed'] as const).map(value => ({
+                value,
+                label: t(`review.${value}`),
+              }))}
+            />
+          </View>
+        )}
+        {!!list.listed?.length && (
+          <View style={styles.search}>
+            <SearchField
+              label={t('review.search')}
+              value={list.search}
+              onChange={list.setSearch}
+            />
+          </View>
+        )}
+      </Row>
+      {canDecide && items.length > 0 && (
+        <>
+          {isWide ? (
+            <ChoiceChips {...topics} />
+          ) : (
+            <PickerField {...topics} icon={Funnel} />
+          )}
+          <CheckboxRow
+            label={t('review.selectAll', { number: items.length })}
+            value={picked.length === items.length}
+            onChange={list.pickAll}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrinks: { flexShrink: 1 },
+  search: { flexGrow: 1, flexBasis: 260 },
+});

@@ -1,0 +1,90 @@
+import type { PayPeriod } from '@guard/core/schemas/period';
+import type { ReviewItem } from '@guard/core/schemas/statement';
+import { useMemo, useState } from 'react';
+import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
+import { useSearch } from '../../../hooks/useSearch';
+import { timesheetsApi } from '../../../redux/endpoints/timesheets';
+
+export type ReviewShow = 'unreviewed' | 'reviewed' | 'after_lock';
+
+/** Deducted lines are split by cause, because HR decides the two differently. */
+const topicsOf = ({ reviewReasons, deductions }: ReviewItem) => [
+  ...reviewReasons.filter(reason => reason !== 'deducted'),
+  ...new Set(
+    deductions.flatMap(({ kind }) =>
+      kind === 'breach' || kind === 'stale' ? [kind] : [],
+    ),
+  ),
+];
+export type Topic = ReturnType<typeof topicsOf>[number];
+
+const wordsOf = ({ fullName, employeeNo, postName, client }: ReviewItem) =>
+  [fullName, employeeNo, postName, client].join(' ');
+
+export function useReviewList(period: PayPeriod) {
+  const [chosenShow, setShow] = useState<ReviewShow>();
+  const [search, setSearch] = useState('');
+  const [chosenTopic, setTopic] = useState<Topic | null>(null);
+  const [pickedIds, setPickedIds] = useState<ReadonlySet<string>>(new Set());
+  const show =
+    period.state === 'locked' ? 'after_lock' : (chosenShow ?? 'unreviewed');
+
+  const { currentData, error, refetch } = timesheetsApi.useReviewListQuery({
+    query: { period: period.id, show },
+  });
+  useRefetchOnReturn(refetch);
+
+  // A decision amends its line in place, which takes it off this list.
+  const listed = useMemo(
+    () =>
+      currentData?.filter(
+        item =>
+          show === 'after_lock' || item.needsReview === (show === 'unreviewed'),
+      ),
+    [currentData, show],
+  );
+  const found = useSearch(listed, wordsOf, search);
+  const topics = useMemo(() => {
+    const counts = new Map<Topic, number>();
+    for (const each of found?.flatMap(topicsOf) ?? []) {
+      counts.set(each, (counts.get(each) ?? 0) + 1);
+    }
+    return [...counts].sort(([, a], [, b]) => b - a);
+  }, [found]);
+  const topic = topics.some(([each]) => each === chosenTopic)
+    ? chosenTopic
+    : null;
+  const items = useMemo(
+    () => found?.filter(item => !topic || topicsOf(item).includes(topic)),
+    [found, topic],
+  );
+
+  // Only what is on the list now can be acted on.
+  const picked = items?.filter(item => pickedIds.has(item.id)) ?? [];
+  const pickOnly = (lines: readonly { id: string }[] = []) =>
+    setPickedIds(new Set(lines.map(line => line.id)));
+
+  return {
+    show,
+    setShow(next: ReviewShow) {
+      pickOnly([]);
+      setShow(next);
+    },
+    search,
+    setSearch,
+    topics,
+    topic,
+    setTopic,
+    listed,
+    items,
+    error,
+    refetch,
+    picked,
+    pickedIds,
+    pickAll: (isOn: boolean) => pickOnly(isOn ? items : []),
+    pick: (item: ReviewItem, isOn: boolean) =>
+      pickOnly(isOn ? [...picked, item] : picked.filter(each => each !== item)),
+  };
+}
+
+export type ReviewList = ReturnType<typeof useReviewList>;

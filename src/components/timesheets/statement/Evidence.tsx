@@ -1,0 +1,66 @@
+import type { Statement } from '@guard/core/schemas/statement';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../../hooks/useFormat';
+import { translateMessage } from '../../../i18n/translateMessage';
+import { timesheetsApi } from '../../../redux/endpoints/timesheets';
+import { Card } from '../../cards/Card';
+import { FailureNotice } from '../../feedback/FailureNotice';
+import { SelfieComparison } from '../../flags/SelfieComparison';
+import { Section } from '../../layout/Section';
+import { ShiftTrailMap } from '../../maps/ShiftTrailMap';
+import { Txt } from '../../text/Txt';
+import { joined } from '../useWording';
+
+/** The trail, the selfies and any refused attempts. */
+export function Evidence({ statement }: { statement: Statement }) {
+  const { t } = useTranslation('timesheets');
+  const format = useFormat();
+  const { shiftId, memberId, clockInAt, refusedAttempts } = statement;
+  const ofShift = { params: { id: shiftId }, query: {} };
+  const events = timesheetsApi.useStatementEventsQuery(ofShift);
+  const attempts = timesheetsApi.useStatementAttemptsQuery(ofShift, {
+    skip: refusedAttempts === 0,
+  });
+
+  return (
+    <>
+      <Section title={t('section.trail')}>
+        {!clockInAt && <Txt tone="muted">{t('noClockInTrail')}</Txt>}
+        <ShiftTrailMap shiftId={shiftId} style={styles.map} />
+      </Section>
+      <FailureNotice error={events.error} onRetry={events.refetch} />
+      {!!events.currentData?.length && (
+        <Section title={t('section.selfies')}>
+          <SelfieComparison memberId={memberId} events={events.currentData} />
+        </Section>
+      )}
+      <FailureNotice error={attempts.error} onRetry={attempts.refetch} />
+      {!!attempts.currentData?.length && (
+        <Section title={t('mark.refused_attempts.name')}>
+          {attempts.currentData.map(attempt => (
+            <Card key={attempt.id} bar="warn">
+              <Txt variant="label">
+                {joined(
+                  t(`attempt.${attempt.kind}`),
+                  format.dateTime(attempt.at),
+                  attempt.memberId !== memberId && attempt.memberName,
+                )}
+              </Txt>
+              <Txt>{translateMessage(attempt.reason)}</Txt>
+              <Txt tone="muted">
+                {t(attempt.insideAor ? 'attempt.inside' : 'attempt.notInside')}
+              </Txt>
+              <SelfieComparison
+                memberId={attempt.memberId}
+                events={[attempt]}
+              />
+            </Card>
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ map: { height: 340 } });

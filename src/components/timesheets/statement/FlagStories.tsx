@@ -1,0 +1,153 @@
+import type { Flag } from '@guard/core/schemas/flag';
+import type { Deduction } from '@guard/core/schemas/line';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks/useFormat';
+import { timesheetsApi } from '../../../redux/endpoints/timesheets';
+import type { ShiftRecord } from '../../../services/timesheets/records';
+import { PillButton } from '../../buttons/PillButton';
+import { Card } from '../../cards/Card';
+import { toast } from '../../feedback/toast';
+import { Section } from '../../layout/Section';
+import { NoteDialog } from '../../sheets/NoteDialog';
+import { Badge } from '../../text/Badge';
+import { Txt } from '../../text/Txt';
+import { GiveBackDialog } from '../decisions/GiveBackDialog';
+import { returnableOf } from '../decisions/useDecisions';
+import { DEDUCTION_TONES } from '../LineBadges';
+import { Quote } from '../Quote';
+import { joined, useWording } from '../useWording';
+
+interface Props extends ShiftRecord {
+  forHr: boolean;
+}
+
+/** The flag behind a deduction. Lateness and absence go with a missed clock-in. */
+const flagOf = ({ kind, flagId }: Deduction, flags: Flag[]) =>
+  flags.find(flag =>
+    kind === 'late' || kind === 'absent'
+      ? flag.kind === 'missed_clock_in' && !flag.withdrawn
+      : flag.id === flagId,
+  );
+
+/** A sentence for each deduction and flag, with what people said about it. */
+export function FlagStories({ statement, flags, forHr }: Props) {
+  const { t } = useTranslation(['timesheets', 'flags']);
+  const format = useFormat();
+  const wording = useWording();
+  const [explaining, setExplaining] = useState<Flag>();
+  const [returningId, setReturningId] = useState<string>();
+  const { deductions, line, period } = statement;
+  const returnable =
+    forHr && line && period.state === 'open' ? returnableOf(line) : [];
+  const told = deductions.map(deduction => flagOf(deduction, flags));
+  const others = flags.filter(flag => !told.includes(flag));
+
+  const explainButton = (flag: Flag | undefined) =>
+    flag &&
+    !forHr &&
+    !flag.withdrawn && (
+      <PillButton
+        variant="secondary"
+        icon={MessageSquare}
+        label={t(flag.explanation ? 'explain.change' : 'explain.action')}
+        onPress={() => setExplaining(flag)}
+      />
+    );
+  const giveBackButton = ({ flagId }: Deduction) =>
+    returnable.some(each => each.flagId === flagId) && (
+      <PillButton
+        variant="secondary"
+        icon={Undo}
+        label={t('giveBack.action')}
+        onPress={() => setReturningId(flagId ?? undefined)}
+      />
+    );
+
+  return (
+    <>
+      {deductions.length > 0 && (
+        <Section title={t('section.deductions')}>
+          {deductions.map((deduction, index) => (
+            <Card
+              key={`${deduction.kind} ${deduction.from}`}
+              bar={
+                deduction.givenBack ? 'good' : DEDUCTION_TONES[deduction.kind]
+              }
+              footer={giveBackButton(deduction) || explainButton(told[index])}
+            >
+              <Txt>{wording.deduction(deduction)}</Txt>
+              {deduction.givenBack && (
+                <Badge tone="good" label={t('overridden.flags')} />
+              )}
+              <Remarks flag={told[index]} />
+            </Card>
+          ))}
+        </Section>
+      )}
+      {others.length > 0 && (
+        <Section title={t('section.otherFlags')}>
+          {others.map(flag => (
+            <Card key={flag.id} bar="neutral" footer={explainButton(flag)}>
+              <Txt variant="label">
+                {joined(t(`flags:kind.${flag.kind}`), format.time(flag.openedAt))}
+              </Txt>
+              <Txt tone="muted">
+                {t(flag.withdrawn ? 'flagWithdrawn' : 'flagCostsNothing')}
+              </Txt>
+              <Remarks flag={flag} />
+            </Card>
+          ))}
+        </Section>
+      )}
+      {explaining && (
+        <ExplainDialog
+          flag={explaining}
+          onClose={() => setExplaining(undefined)}
+        />
+      )}
+      {returningId && line && (
+        <GiveBackDialog
+          lines={[line]}
+          flagId={returningId}
+          onClose={() => setReturningId(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+function Remarks({ flag }: { flag: Flag | undefined }) {
+  const { t } = useTranslation('timesheets');
+  return flag ? (
+    <>
+      {flag.possiblyGpsError && !flag.withdrawn && (
+        <Badge tone="warn" label={t('possiblyGpsError')} />
+      )}
+      <Quote by={t('said.commander')} words={flag.note} />
+      <Quote by={t('said.guard')} words={flag.explanation} />
+    </>
+  ) : null;
+}
+
+function ExplainDialog({ flag, onClose }: { flag: Flag; onClose: () => void }) {
+  const { t } = useTranslation('timesheets');
+  const [explain] = timesheetsApi.useExplainFlagMutation();
+  async function send(explanation: string) {
+    await explain({ params: { id: flag.id }, body: { explanation } }).unwrap();
+    toast.success(t('explain.done'));
+  }
+  return (
+    <NoteDialog
+      title={t('explain.action')}
+      message={t('explain.intro')}
+      fieldLabel={t('explain.label')}
+      initialNote={flag.explanation ?? ''}
+      confirmLabel={t('explain.send')}
+      onConfirm={send}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { Mark } from '@guard/core/schemas/line';
+import type { Statement } from '@guard/core/schemas/statement';
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import ClockPlus from 'lucide-react-native/icons/clock-plus';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../feedback/Notice';
+import { Section } from '../../layout/Section';
+import { Quote } from '../Quote';
+
+const ICONS: Record<Mark, LucideIcon> = {
+  offline: CloudOff,
+  mock: MapPinOff,
+  new_phone: Smartphone,
+  doubtful_clock: ClockAlert,
+  auto_closed: TimerOff,
+  ended_by_commander: UserCheck,
+  stayed_past_end: ClockPlus,
+  refused_attempts: Ban,
+};
+
+export function Marks({ statement }: { statement: Statement }) {
+  const { t } = useTranslation('timesheets');
+  return statement.marks.length > 0 ? (
+    <Section title={t('section.marks')}>
+      {statement.marks.map(mark => (
+        <Notice
+          key={mark}
+          tone={mark === 'mock' ? 'warn' : 'neutral'}
+          icon={ICONS[mark]}
+          title={t(`mark.${mark}.name`)}
+          message={t(`mark.${mark}.meaning`)}
+        />
+      ))}
+      <Quote by={t('said.commander')} words={statement.endNote} />
+    </Section>
+  ) : null;
+}
