@@ -10,7 +10,7 @@ export type TabParams = {
   Posts: undefined;
   Roster: { postId?: string } | undefined;
   Guards: undefined;
-  Timesheets: undefined;
+  Timesheets: { periodId?: string } | undefined;
   Settings: undefined;
   More: undefined;
 };
@@ -42,7 +42,7 @@ export type StackParams = {
   GuardLines: { periodId: string; memberId: string };
   ShiftStatement: { shiftId: string };
   NeedsReview: { periodId: string };
-  Holidays: undefined;
+  Holidays: { year?: string } | undefined;
 
   AgencySettings: undefined;
   Staff: undefined;

@@ -16,7 +16,7 @@ interface Props<Value, Held> extends FieldProps {
   value: Held;
 }
 
-export function ChoiceChips<Value>({
+export function ChoiceChips<const Value>({
   choices,
   value,
   onChange,

@@ -22,7 +22,14 @@ interface Props extends PanelProps {
 }
 
 /** A panel in the middle that stays clear of the keyboard. Mount it to show it. */
-export function Dialog({ title, onClose, tall, actions, notice, children }: Props) {
+export function Dialog({
+  title,
+  onClose,
+  tall,
+  actions,
+  notice,
+  children,
+}: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (

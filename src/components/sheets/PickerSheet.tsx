@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSearch } from '../../hooks/useSearch';
 import { iconSize, space } from '../../themes/metrics';
 import { themedStyles, useTheme } from '../../themes/theme';
+import { PillButton } from '../buttons/PillButton';
 import { Tappable } from '../buttons/Tappable';
 import type { Choice } from '../inputs/Chips';
 import { SearchField } from '../inputs/SearchField';
@@ -24,6 +25,8 @@ export interface PickerChoices<Value> {
 
 interface Props<Value> extends PickerChoices<Value> {
   title: string;
+  /** Picking toggles a choice, and a button closes the sheet. */
+  multiple?: boolean;
   isChosen: (value: Value) => boolean;
   onPick: (value: Value) => void;
   onClose: () => void;
@@ -37,6 +40,7 @@ export function PickerSheet<Value>({
   choices,
   loadError,
   onRetry,
+  multiple,
   isChosen,
   onPick,
   onClose,
@@ -64,7 +68,7 @@ export function PickerSheet<Value>({
         }}
         renderItem={({ value, label, detail }) => (
           <Tappable
-            role="radio"
+            role={multiple ? 'checkbox' : 'radio'}
             aria-checked={isChosen(value)}
             onPress={() => onPick(value)}
             style={styles.choice}
@@ -87,6 +91,9 @@ export function PickerSheet<Value>({
           </Tappable>
         )}
       />
+      {multiple && (
+        <PillButton label={t('done')} onPress={onClose} style={styles.done} />
+      )}
     </Sheet>
   );
 }
@@ -101,5 +108,6 @@ const useStyles = themedStyles(colors => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
+  done: { margin: space.lg },
   words: { flex: 1 },
 }));

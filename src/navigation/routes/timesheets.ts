@@ -1,5 +1,30 @@
+import { PAYROLL } from '@guard/core/schemas/role';
+import { GuardLinesScreen } from '../../screens/timesheets/GuardLinesScreen';
+import { HolidaysScreen } from '../../screens/timesheets/HolidaysScreen';
+import { NeedsReviewScreen } from '../../screens/timesheets/NeedsReviewScreen';
+import { ShiftStatementScreen } from '../../screens/timesheets/ShiftStatementScreen';
+import { TimesheetsScreen } from '../../screens/timesheets/TimesheetsScreen';
 import type { StackRoutes, TabScreens } from './types';
 
-export const timesheetTabs = {} satisfies TabScreens;
+export const timesheetTabs = {
+  Timesheets: TimesheetsScreen,
+} satisfies TabScreens;
 
-export const timesheetRoutes = {} satisfies StackRoutes;
+export const timesheetRoutes = {
+  GuardLines: {
+    component: GuardLinesScreen,
+    path: 'periods/:periodId/guards/:memberId',
+    roles: PAYROLL,
+  },
+  NeedsReview: {
+    component: NeedsReviewScreen,
+    path: 'periods/:periodId/review',
+    roles: PAYROLL,
+  },
+  ShiftStatement: {
+    component: ShiftStatementScreen,
+    path: 'statements/:shiftId',
+    roles: [...PAYROLL, 'guard'],
+  },
+  Holidays: { component: HolidaysScreen, path: 'holidays', roles: PAYROLL },
+} satisfies StackRoutes;

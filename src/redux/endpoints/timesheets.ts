@@ -48,7 +48,7 @@ export const timesheetsApi = api.injectEndpoints({
       { memberId: string; periodId?: string }
     >({
       queryFn: ({ memberId, periodId }) =>
-        settle(
+        settle<GuardTimesheet>(
           fetchGuardTimesheet(memberId, periodId).then(timesheet =>
             keepTimesheet(memberId, timesheet),
           ),
@@ -56,11 +56,11 @@ export const timesheetsApi = api.injectEndpoints({
       providesTags: PAY,
     }),
     shiftRecord: build.query<ShiftRecord, string>({
-      queryFn: shiftId => settle(fetchShiftRecord(shiftId).then(keepShift)),
+      queryFn: shiftId =>
+        settle<ShiftRecord>(fetchShiftRecord(shiftId).then(keepShift)),
       providesTags: PAY,
     }),
-    statementEvents: allPagesQuery(build, evidenceCalls.events),
-    statementAttempts: allPagesQuery(build, evidenceCalls.attempts),
+    shiftAttempts: allPagesQuery(build, evidenceCalls.attempts),
     // Too long to fetch again after each decision, which amends it instead.
     reviewList: allPagesQuery(build, timesheetCalls.review),
 

@@ -7,7 +7,11 @@ import { z } from 'zod';
 
 const timeSchema = z.iso.time({ precision: -1, error: 'Enter the time.' });
 
-const typedOverrideMinSchema = typedWholeNumber(0, OVERRIDE_MAX_MIN, 'Enter whole minutes from 0 to 1,440.');
+const typedOverrideMinSchema = typedWholeNumber(
+  0,
+  OVERRIDE_MAX_MIN,
+  'Enter whole minutes from 0 to 1,440.',
+);
 
 const timesSchema = z.object({
   fromDate: dateSchema,

@@ -32,7 +32,8 @@ export function HolidayDialog({ holiday, onSaved, onClose }: Props) {
   const form = useApiForm({
     schema: newHolidaySchema,
     defaultValues: { date, name, kind, postIds },
-    save: body => (id ? change({ params: { id }, body }) : add({ body })).unwrap(),
+    save: body =>
+      (id ? change({ params: { id }, body }) : add({ body })).unwrap(),
     onSaved(saved) {
       toast.success(t('holiday.saved', { name: saved.name }));
       onSaved(saved);

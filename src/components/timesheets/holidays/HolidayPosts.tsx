@@ -16,7 +16,7 @@ interface Props {
 export function HolidayPosts({ value, onChange, error }: Props) {
   const { t } = useTranslation('timesheets');
   const [isOpen, setOpen] = useState(false);
-  const posts = postsApi.useAllPostsQuery({ query: {} }, { skip: !isOpen });
+  const posts = postsApi.usePostsQuery({ query: {} }, { skip: !isOpen });
   const choices = useMemo(
     () =>
       posts.data?.map(({ id, name, client }) => ({

@@ -78,7 +78,11 @@ export function ReviewCard({
             </Txt>
           </View>
           {isWide && <PaidOfScheduled item={item} />}
-          <ChevronRight size={iconSize.medium} color={colors.muted} aria-hidden />
+          <ChevronRight
+            size={iconSize.medium}
+            color={colors.muted}
+            aria-hidden
+          />
         </Tappable>
       </Row>
       <Row wrap gap="md" style={styles.body}>

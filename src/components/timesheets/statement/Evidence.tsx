@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { translateMessage } from '../../../i18n/translateMessage';
+import { evidenceApi } from '../../../redux/endpoints/evidence';
 import { timesheetsApi } from '../../../redux/endpoints/timesheets';
 import { Card } from '../../cards/Card';
 import { FailureNotice } from '../../feedback/FailureNotice';
@@ -18,8 +19,8 @@ export function Evidence({ statement }: { statement: Statement }) {
   const format = useFormat();
   const { shiftId, memberId, clockInAt, refusedAttempts } = statement;
   const ofShift = { params: { id: shiftId }, query: {} };
-  const events = timesheetsApi.useStatementEventsQuery(ofShift);
-  const attempts = timesheetsApi.useStatementAttemptsQuery(ofShift, {
+  const events = evidenceApi.useShiftEventsQuery(ofShift);
+  const attempts = timesheetsApi.useShiftAttemptsQuery(ofShift, {
     skip: refusedAttempts === 0,
   });
 

@@ -92,7 +92,10 @@ export function FlagStories({ statement, flags, forHr }: Props) {
           {others.map(flag => (
             <Card key={flag.id} bar="neutral" footer={explainButton(flag)}>
               <Txt variant="label">
-                {joined(t(`flags:kind.${flag.kind}`), format.time(flag.openedAt))}
+                {joined(
+                  t(`flags:kind.${flag.kind}`),
+                  format.time(flag.openedAt),
+                )}
               </Txt>
               <Txt tone="muted">
                 {t(flag.withdrawn ? 'flagWithdrawn' : 'flagCostsNothing')}

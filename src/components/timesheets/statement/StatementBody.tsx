@@ -51,7 +51,8 @@ export function StatementBody({ record, forHr, isOffline, onSettle }: Props) {
           onSettle={forHr ? onSettle : undefined}
         />
       )}
-      {forHr && line?.needsReview &&
+      {forHr &&
+        line?.needsReview &&
         line.reviewReasons.includes('evidence_changed') && (
           <Notice tone="warn" message={t('review.cameBack')} />
         )}
@@ -60,7 +61,10 @@ export function StatementBody({ record, forHr, isOffline, onSettle }: Props) {
           <ShiftSummary statement={statement} />
           <FlagStories {...record} forHr={forHr} />
           <Marks statement={statement} />
-          <OverrideHistory statement={statement} canClear={forHr && !isLocked} />
+          <OverrideHistory
+            statement={statement}
+            canClear={forHr && !isLocked}
+          />
           {line && line.paidMin > 0 && (
             <Section title={t('section.pay')}>
               <Card>

@@ -87,7 +87,10 @@ export function Timeline({ statement }: { statement: Statement }) {
 }
 
 const useStyles = themedStyles(colors => {
-  const notThere = { height: '20%', backgroundColor: colors.warn.fill } as const;
+  const notThere = {
+    height: '20%',
+    backgroundColor: colors.warn.fill,
+  } as const;
   const hollow = { height: '70%', borderWidth: 2 } as const;
   return {
     track: { height: 44, justifyContent: 'center' },

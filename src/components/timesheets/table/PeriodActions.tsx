@@ -103,7 +103,9 @@ export function PeriodActions({ check, place }: Props) {
             label={t('export.csv')}
             busy={!!payroll.preparing}
             // A filter must never shorten the payroll file unasked.
-            onPress={() => (place ? setPanel('export') : payroll.start('guards'))}
+            onPress={() =>
+              place ? setPanel('export') : payroll.start('guards')
+            }
           />
           <PillButton
             {...look(false)}
