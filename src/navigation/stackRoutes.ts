@@ -18,4 +18,4 @@ export const stackRoutes = Object.entries({
   ...commandRoutes,
   ...timesheetRoutes,
   ...adminRoutes,
-}) as [keyof StackParams, StackRoute][];
+}) as unknown as [keyof StackParams, StackRoute][];

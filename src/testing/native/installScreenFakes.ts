@@ -1,0 +1,35 @@
+// A Jest set-up file, for the native libraries that start-up and the screens use.
+
+jest.mock('react-native-config', () => ({
+  __esModule: true,
+  default: require('./appSurroundings').appSurroundings.settings,
+}));
+jest.mock('react-native-localize', () => ({
+  getLocales: () => [
+    { languageCode: require('./appSurroundings').appSurroundings.languageCode },
+  ],
+}));
+jest.mock('react-native-share', () => ({
+  async open(content: object) {
+    require('./appSurroundings').appSurroundings.shared.push(content);
+    return { success: true };
+  },
+}));
+jest.mock('react-native/Libraries/Linking/Linking', () => ({
+  __esModule: true,
+  default: {
+    getInitialURL: async () =>
+      require('./appSurroundings').appSurroundings.launchUrl,
+    addEventListener: () => ({ remove() {} }),
+    openURL: jest.fn(async () => {}),
+    openSettings: jest.fn(async () => {}),
+  },
+}));
+jest.mock('react-native-bootsplash', () => ({ hide: async () => {} }));
+jest.mock('react-native-get-random-values', () => ({}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// With no Maps key the app draws its own grid and mounts none of this.
+jest.mock('react-native-maps', () => ({}));

@@ -1,0 +1,87 @@
+import type { AgencyChange } from '@guard/core/schemas/agency';
+import { SECOND } from '@guard/core/time/units';
+import type * as TestServerModule from '../../server/testing/testServer';
+import { afterThisTest } from './cleanUp';
+import { appSurroundings, resetSurroundings } from './native/appSurroundings';
+import { fakePhone } from './native/fakePhone';
+
+declare const outsideJest: {
+  loadTestServer: () => typeof TestServerModule;
+  /** Resolves once Node has had a turn at real input and output. */
+  nextTurn: () => Promise<void>;
+};
+
+interface Options {
+  /** The true time at the start. */
+  now?: number;
+  settings?: AgencyChange;
+}
+
+/** A reply can lead to another request, so the line must stay quiet this many turns. */
+const QUIET_TURNS = 3;
+
+/**
+ * The real server with one agency, and a new phone that points at it. Timers
+ * are fake. `Date.now()` is the phone's clock, so `jest.setSystemTime` makes it
+ * wrong without moving the server's. `require` the app's modules afterwards.
+ */
+export async function startWorld({ now, settings }: Options = {}) {
+  const { startTestServer, TEST_START } = outsideJest.loadTestServer();
+  const start = now ?? TEST_START;
+  jest.useFakeTimers({ now: start, doNotFake: ['nextTick', 'queueMicrotask'] });
+  let origin = start - performance.now();
+  const clock = {
+    now: () => Math.round(origin + performance.now()),
+    set(instant: number) {
+      origin = instant - performance.now();
+    },
+  };
+
+  const server = await startTestServer({ clock });
+  const agency = await server.createAgency(settings);
+  const url = await server.listen();
+
+  /** Waits for every request under way, moving time by `stepMs` a turn. */
+  async function settle(stepMs = 0) {
+    for (let quiet = 0; quiet < QUIET_TURNS; quiet++) {
+      while (fakePhone.inFlight > 0) {
+        quiet = 0;
+        await outsideJest.nextTurn();
+      }
+      await outsideJest.nextTurn();
+      if (fakePhone.inFlight === 0) {
+        jest.advanceTimersByTime(stepMs);
+      }
+    }
+  }
+
+  /** Lets time run for both the phone and the server. */
+  async function pass(milliseconds: number, stepMs = 5 * SECOND) {
+    for (let left = milliseconds; left > 0; left -= stepMs) {
+      jest.advanceTimersByTime(Math.min(left, stepMs));
+      await settle();
+      await server.app.runDue();
+    }
+  }
+
+  /** Ends the app's process and keeps what is stored. The next `require` starts afresh. */
+  function killApp() {
+    fakePhone.kill();
+    jest.clearAllTimers();
+    jest.resetModules();
+  }
+
+  killApp();
+  fakePhone.reset();
+  resetSurroundings();
+  appSurroundings.settings.SERVER_URL = url;
+  afterThisTest(async () => {
+    killApp();
+    await settle();
+    await server.close();
+    jest.useRealTimers();
+  });
+
+  return { server, agency, url, now: clock.now, settle, pass, killApp };
+}
+export type World = Awaited<ReturnType<typeof startWorld>>;
