@@ -1,0 +1,22 @@
+import type { EventKind } from '@guard/core/schemas/attendanceEvent';
+import type { CheckResult } from '../../hooks/useBiometricCheck';
+import { i18n } from '../../i18n/i18n';
+import { translateMessage } from '../../i18n/translateMessage';
+import { toast } from '../feedback/toast';
+
+const t = i18n.getFixedT(null, 'duty', 'check');
+
+export function announceResult(result: CheckResult, kind: EventKind) {
+  switch (result.outcome) {
+    case 'confirmed':
+      return toast.success(t(`saved.${kind}`));
+    case 'queued':
+      return toast.success(t(`queued.${kind}`));
+    case 'already_recorded':
+      return toast.info(t('alreadyRecorded'));
+    case 'rejected':
+      return toast.error(translateMessage(result.message));
+    default:
+      return toast.error(t(`failure.${result.outcome}`));
+  }
+}

@@ -1,0 +1,98 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { Formatters } from '../../i18n/formatters';
+import { i18n } from '../../i18n/i18n';
+import { handset } from '../../services/device/handset';
+import type { DutyShift } from '../../services/duty/dutyStore';
+import type { ClockStep, NextStep } from '../../services/duty/nextStep';
+import type { GuidanceProps } from './Guidance';
+import { positionGuidance } from './positionWords';
+
+const t = i18n.getFixedT(null, 'duty', 'step');
+
+const FIXED = {
+  unavailable: { tone: 'warn', icon: CloudOff },
+  noShift: { tone: 'neutral', icon: CalendarCheck },
+  missed: { tone: 'bad', icon: CalendarX },
+  done: { tone: 'good', icon: CircleCheck },
+  ended: { tone: 'neutral', icon: CircleCheck },
+  autoClosed: { tone: 'warn', icon: Clock },
+  ready: { tone: 'good', icon: MapPinCheck },
+  timeToClockOut: { tone: 'warn', icon: LogOut },
+  browser: { tone: 'neutral', icon: Smartphone },
+} as const satisfies Record<string, Partial<GuidanceProps>>;
+
+const fixed = (name: keyof typeof FIXED): GuidanceProps => ({
+  ...FIXED[name],
+  title: t(`${name}.title`),
+  message: t(`${name}.message`),
+});
+
+const CLOSINGS = {
+  clock_out: 'done',
+  commander: 'ended',
+  auto: 'autoClosed',
+} as const;
+
+function clockGuidance({ kind, readiness }: ClockStep) {
+  if (!handset.canClockIn()) {
+    return fixed('browser');
+  }
+  const obstacle = readiness.kind !== 'ready' && positionGuidance(readiness);
+  switch (kind) {
+    case 'clock_in':
+      return obstacle || fixed('ready');
+    case 'clock_out':
+      return {
+        ...fixed('timeToClockOut'),
+        ...(obstacle && { message: `${obstacle.title}. ${obstacle.message}` }),
+      };
+    case 'on_duty':
+      return null;
+  }
+}
+
+/** Null where something else speaks: the spinner, or the On-Duty banner. */
+export function stepGuidance(
+  step: NextStep,
+  next: DutyShift | undefined,
+  now: number,
+  format: Formatters,
+): GuidanceProps | null {
+  switch (step.kind) {
+    case 'loading':
+      return null;
+    case 'unavailable':
+    case 'missed':
+      return fixed(step.kind);
+    case 'done':
+      return fixed(CLOSINGS[step.shift.closedBy ?? 'auto']);
+    case 'no_shift':
+      return {
+        ...fixed('noShift'),
+        ...(next && {
+          message: t('nextShift', {
+            day: format.day(next.startAt),
+            time: format.time(next.startAt),
+          }),
+        }),
+      };
+    case 'too_early':
+      return {
+        tone: 'neutral',
+        icon: Clock,
+        title: t('tooEarly.title', { time: format.time(step.opensAt) }),
+        message: t('tooEarly.message', {
+          wait: format.duration(step.opensAt - now),
+        }),
+      };
+    default:
+      return clockGuidance(step);
+  }
+}

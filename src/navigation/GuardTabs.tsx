@@ -1,0 +1,146 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import House from 'lucide-react-native/icons/house';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Tappable } from '../components/buttons/Tappable';
+import { ClockButton } from '../components/duty/ClockButton';
+import { Logo } from '../components/layout/Logo';
+import { Txt } from '../components/text/Txt';
+import { useObservable } from '../hooks/useObservable';
+import { FirstRunScreen } from '../screens/duty/FirstRunScreen';
+import { GuardHomeScreen } from '../screens/duty/GuardHomeScreen';
+import { MyTimesheetScreen } from '../screens/timesheets/MyTimesheetScreen';
+import { handset } from '../services/device/handset';
+import { privacyStore } from '../services/permissions/privacy';
+import { holdPosition } from '../services/tracking/position';
+import { contentWidth, iconSize } from '../themes/metrics';
+import { themedStyles, useTheme } from '../themes/theme';
+import { CurvedTabs, type CurvedTabProps } from './curvedTabs';
+
+const ICONS = { GuardHome: House, MyTimesheet: CalendarDays };
+
+const BAR_HEIGHT = 66;
+const NOTCH_WIDTH = 60;
+
+export function GuardTabs() {
+  const { acknowledged } = useObservable(privacyStore);
+  return handset.canClockIn() && !acknowledged ? <FirstRunScreen /> : <Tabs />;
+}
+
+function Tabs() {
+  const { t } = useTranslation('app');
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const [width, setWidth] = useState<number>();
+  // The library scales its sizes by the screen's, so the height is measured.
+  const [barHeight, setBarHeight] = useState(BAR_HEIGHT);
+
+  // Biometric Check opens above the tabs, so GPS is warm by its last step.
+  useEffect(() => (handset.canClockIn() ? holdPosition() : undefined), []);
+
+  return (
+    <View style={styles.ground}>
+      <View
+        style={[styles.column, { paddingBottom: bottom }]}
+        onLayout={({ nativeEvent }) =>
+          // A covered screen is laid out at zero.
+          setWidth(known => nativeEvent.layout.width || known)
+        }
+      >
+        <CurvedTabs.Navigator
+          initialRouteName="GuardHome"
+          width={width}
+          height={BAR_HEIGHT}
+          circleWidth={NOTCH_WIDTH}
+          bgColor={colors.tabBar}
+          screenOptions={{
+            headerShown: false,
+            sceneStyle: { paddingBottom: barHeight },
+          }}
+          renderCircle={() => (
+            <View
+              onLayout={({ nativeEvent }) =>
+                setBarHeight(known => nativeEvent.layout.height || known)
+              }
+              style={[styles.notch, { width: barHeight * 1.2 }]}
+            >
+              <View style={[styles.raised, { top: -barHeight * 0.5 }]}>
+                {handset.canClockIn() ? (
+                  <ClockButton size={Math.max(barHeight, BAR_HEIGHT)} />
+                ) : (
+                  <Logo size={barHeight * 0.9} />
+                )}
+              </View>
+            </View>
+          )}
+          tabBar={renderTab}
+        >
+          <CurvedTabs.Screen
+            name="GuardHome"
+            position="LEFT"
+            component={GuardHomeScreen}
+            options={{ title: t('tab.GuardHome') }}
+          />
+          <CurvedTabs.Screen
+            name="MyTimesheet"
+            position="RIGHT"
+            component={MyTimesheetScreen}
+            options={{ title: t('tab.MyTimesheet') }}
+          />
+        </CurvedTabs.Navigator>
+      </View>
+    </View>
+  );
+}
+
+const renderTab = (tab: CurvedTabProps) => <Tab {...tab} />;
+
+function Tab({ routeName: name, selectedTab, navigate }: CurvedTabProps) {
+  const selected = name === selectedTab;
+  const { t } = useTranslation('app');
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const Icon = ICONS[name];
+  return (
+    // The library has no wrapper around both tabs that could take this role.
+    <View role="tablist">
+      <Tappable
+        role="tab"
+        aria-label={t(`tab.${name}`)}
+        aria-selected={selected}
+        onPress={() => navigate(name)}
+        style={styles.tab}
+      >
+        <Icon
+          size={iconSize.large}
+          color={selected ? colors.good.text : colors.muted}
+          aria-hidden
+        />
+        <Txt
+          variant="caption"
+          tone={selected ? 'good' : 'muted'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+        >
+          {t(`tab.${name}`)}
+        </Txt>
+      </Tappable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  ground: { flex: 1, alignItems: 'center', backgroundColor: colors.ground },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: contentWidth.form,
+    backgroundColor: colors.tabBar,
+  },
+  notch: { alignItems: 'center' },
+  raised: { position: 'absolute' },
+  tab: { alignItems: 'center', justifyContent: 'center', gap: 2 },
+}));

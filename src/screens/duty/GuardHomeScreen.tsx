@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PillButton } from '../../components/buttons/PillButton';
+import {
+  DUTY_HEADER_HEIGHT,
+  DutyHeader,
+} from '../../components/duty/DutyHeader';
+import { DutyMap } from '../../components/duty/DutyMap';
+import { DutyShifts } from '../../components/duty/DutyShifts';
+import { DutyStatus } from '../../components/duty/DutyStatus';
+import { PhoneWarnings } from '../../components/duty/PhoneWarnings';
+import { UnsentWarnings } from '../../components/duty/UnsentWarnings';
+import { useNextStep } from '../../hooks/useNextStep';
+import { useNow } from '../../hooks/useNow';
+import { useObservable } from '../../hooks/useObservable';
+import { handset } from '../../services/device/handset';
+import { dutyStore } from '../../services/duty/dutyStore';
+import { upcomingShifts } from '../../services/duty/nextStep';
+import { refreshRoster } from '../../services/duty/roster';
+import { permissionsStore } from '../../services/permissions/permissions';
+import { trackingStore } from '../../services/tracking/tracker';
+import { space } from '../../themes/metrics';
+import { themedStyles } from '../../themes/theme';
+import { PermissionFix } from './PermissionFixScreen';
+
+export function GuardHomeScreen() {
+  const locationRefused = useObservable(
+    permissionsStore,
+    permissions => permissions !== null && permissions.location !== 'granted',
+  );
+  return handset.canClockIn() && locationRefused ? <PermissionFix /> : <Home />;
+}
+
+function Home() {
+  const { t } = useTranslation('duty');
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const now = useNow();
+  const step = useNextStep();
+  const tracking = useObservable(trackingStore);
+  const upcoming = upcomingShifts(useObservable(dutyStore), now);
+  const shift = 'shift' in step ? step.shift : undefined;
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function refresh() {
+    setRefreshing(true);
+    await refreshRoster();
+    setRefreshing(false);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.header, { top }]}>
+        <DutyHeader shift={shift} tracking={tracking} now={now} />
+      </View>
+      <DutyMap
+        post={(shift ?? upcoming[0])?.post}
+        topInset={top + DUTY_HEADER_HEIGHT}
+        style={styles.map}
+      />
+      <ScrollView
+        tabIndex={0}
+        style={styles.screen}
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl refreshing={refreshing} onRefresh={refresh} />
+        }
+      >
+        <DutyStatus
+          step={step}
+          next={upcoming[0]}
+          tracking={tracking}
+          now={now}
+        />
+        <UnsentWarnings />
+        {handset.canClockIn() && <PhoneWarnings onDuty={tracking !== null} />}
+        <DutyShifts step={step} upcoming={upcoming} now={now} />
+        {handset.canClockIn() && (
+          <PillButton
+            variant="quiet"
+            icon={Settings}
+            label={t('notice.checkPermissions')}
+            onPress={() => navigation.navigate('Permissions')}
+          />
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  header: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
+  // 35% of the screen, of which the tab bar is part.
+  map: { height: '38%' },
+  // The raised button stands over the end of the list.
+  content: { gap: space.lg, padding: space.lg, paddingBottom: 2 * space.xxl },
+}));
