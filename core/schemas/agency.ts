@@ -1,5 +1,5 @@
+import moment from 'moment-timezone';
 import { z } from 'zod';
-import { isTimeZone } from '../time/calendar';
 import { idSchema, requiredText } from './fields';
 import { typedWholeNumber } from './typedWholeNumber';
 
@@ -38,11 +38,18 @@ export const agencyNameSchema = requiredText("Enter the agency's name.");
 
 const NOT_A_ZONE = 'Enter a time zone by its name, like Asia/Manila.';
 
+/** Any IANA name, in any letter case, cleaned to its proper spelling. */
+const timeZoneSchema = requiredText(NOT_A_ZONE)
+  .transform(typed =>
+    moment.tz.names().find(name => name.toLowerCase() === typed.toLowerCase()),
+  )
+  .pipe(z.string(NOT_A_ZONE));
+
 /** A field left out keeps its value. */
 export const agencyChangeSchema = z
   .object({
     name: agencyNameSchema,
-    timezone: requiredText(NOT_A_ZONE).refine(isTimeZone, NOT_A_ZONE),
+    timezone: timeZoneSchema,
     pingIntervalSec: typedWholeNumber(
       15,
       300,

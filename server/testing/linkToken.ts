@@ -1,0 +1,1 @@
+export const tokenOf = (link: string) => /token=([\w-]+)/.exec(link)![1]!;
