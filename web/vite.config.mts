@@ -61,6 +61,8 @@ export default defineConfig(({ mode }) => ({
     reportCompressedSize: false,
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {
+      // Libraries' "use client" lines mean nothing to a browser-only app.
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
       // react-native-toast-message ships JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
       // react-native-curved-bottom-bar re-exports a type as a value.
