@@ -1,0 +1,3 @@
+import { buildBrowserAppIfNeeded } from '../../scripts/setup/build.mjs';
+
+export const setup = buildBrowserAppIfNeeded;
