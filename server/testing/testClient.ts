@@ -61,7 +61,8 @@ export function createTestClient(
       return response.rawPayload as TestReply<C>;
     }
     const reply = response.body ? response.json() : undefined;
-    deepStrictEqual(reply, declared.reply.parse(reply));
+    // The clone lets Jest pass a declaration from inside its sandbox.
+    deepStrictEqual(reply, structuredClone(declared.reply.parse(reply)));
     return reply;
   }
 
