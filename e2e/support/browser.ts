@@ -44,7 +44,7 @@ export async function openDevice(
     _persist: JSON.stringify({ version: 1, rehydrated: true }),
   });
   await device.addInitScript(
-    `localStorage['preferences/persist:preferences'] ??= ${JSON.stringify(preferences)}`,
+    `if (origin !== 'null') localStorage['preferences/persist:preferences'] ??= ${JSON.stringify(preferences)}`,
   );
   return device;
 }
