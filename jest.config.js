@@ -8,6 +8,7 @@ const untranspiled = [
   '@shopify',
   '@reduxjs',
   '@hookform',
+  'd3-',
   'immer',
   'kdbush',
   'lucide-react-native',

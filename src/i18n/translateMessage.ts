@@ -1,18 +1,28 @@
 import validation from './fil/validation.json';
 import { i18n } from './i18n';
 
-const NUMBER = /\d+(?:[,.]\d+)*/g;
+/** `{1}`, `{2}` and so on stand for the numbers and names in a sentence, in order. */
+const SLOT = /\{(\d)\}/g;
+
 const filipinoByEnglish = new Map<string, string>(Object.entries(validation));
 
-/** An entry may write `#` for each number, so that one serves every limit. */
-export function filipinoMessage(sentence: string) {
-  const numbers = [...(sentence.match(NUMBER) ?? [])];
-  return (
-    filipinoByEnglish.get(sentence) ??
-    filipinoByEnglish
-      .get(sentence.replace(NUMBER, '#'))
-      ?.replace(/#/g, () => numbers.shift() ?? '')
+const toPattern = (english: string) =>
+  new RegExp(
+    `^${english.replace(/[.*+?^$()|[\]\\]/g, '\\$&').replace(SLOT, '(.+?)')}$`,
   );
+
+export function filipinoMessage(sentence: string) {
+  const exact = filipinoByEnglish.get(sentence);
+  if (exact) {
+    return exact;
+  }
+  for (const [english, filipino] of filipinoByEnglish) {
+    const parts = english.includes('{1}') && toPattern(english).exec(sentence);
+    if (parts) {
+      return filipino.replace(SLOT, (_, slot) => parts[Number(slot)] ?? '');
+    }
+  }
+  return undefined;
 }
 
 /**
