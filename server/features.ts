@@ -1,6 +1,10 @@
 import { registerAgencyRoutes } from './agency/routes';
 import { registerAuditRoutes } from './audit/routes';
+import { registerDutyRoutes } from './duty/routes';
 import { registerEvidenceRoutes } from './evidence/routes';
+import { registerFlagRoutes } from './flags/routes';
+import { registerJudgingTimer } from './judging/timer';
+import { registerLiveRoutes } from './live/routes';
 import { registerMemberRoutes } from './members/routes';
 import { registerPostRoutes } from './posts/routes';
 import { registerShiftRoutes } from './shifts/routes';
@@ -12,7 +16,11 @@ export const FEATURES = [
   registerPostRoutes,
   registerShiftRoutes,
 
+  registerDutyRoutes,
   registerEvidenceRoutes,
+  registerFlagRoutes,
+  registerLiveRoutes,
+  registerJudgingTimer,
 
   registerTimesheetRoutes,
 

@@ -85,7 +85,7 @@ export const locationPingSchema = judgedReportSchema.extend({
 });
 export type LocationPing = z.infer<typeof locationPingSchema>;
 
-const trailPointSchema = locationPingSchema.omit({ shiftId: true }).extend({
+const trailPointSchema = locationPingSchema.extend({
   source: z.enum(['ping', 'clock_in', 'clock_out']),
   /** Metres beyond the AOR in force at the time; 0 inside it. */
   outsideM: z.number(),

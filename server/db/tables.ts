@@ -4,7 +4,7 @@ import type { PostType } from '@guard/core/schemas/post';
 import type { Role } from '@guard/core/schemas/role';
 import type { CloseCause, ShiftStatus } from '@guard/core/schemas/shift';
 import type { Generated, Kysely } from 'kysely';
-import type { EvidenceTables } from './evidenceTables';
+import type { EvidenceTables, JudgedShiftColumns } from './evidenceTables';
 import type { PayrollTables } from './payrollTables';
 
 // Instants are epoch milliseconds, dates `YYYY-MM-DD` and money centavos.
@@ -61,7 +61,7 @@ export interface PostsTable {
   createdAt: number;
 }
 
-export interface ShiftsTable {
+export interface ShiftsTable extends JudgedShiftColumns {
   /** What pings refer to: a uuid would take a third of each one's room. */
   key: Generated<number>;
   id: string;

@@ -1,9 +1,17 @@
 import type { Db } from '../db/tables';
+import { foldAfresh } from './fold';
+import { loadJudgedShifts } from './judgedShifts';
+import { settle, type Cause } from './settle';
 
-/** Judges shifts afresh after they were created, moved, reassigned or cancelled. */
+/** Judges shifts afresh after a change to anything but their pings. */
 export async function rejudgeShifts(
-  _tx: Db,
-  _agencyId: string,
-  _shiftIds: string[],
-  _now: number,
-) {}
+  tx: Db,
+  agencyId: string,
+  shiftIds: string[],
+  now: number,
+  cause: Cause = 'roster',
+) {
+  const shifts = await loadJudgedShifts(tx, 'id', shiftIds);
+  const own = shifts.filter(shift => shift.agencyId === agencyId);
+  await settle(tx, await foldAfresh(tx, own), now, cause);
+}

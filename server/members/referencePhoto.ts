@@ -7,8 +7,14 @@ import { PHOTO_BODY_LIMIT } from '../http/route';
 import { findManagedMember } from './access';
 import { findMember, loadFullMember } from './queries';
 
-async function selfieOf(_db: Db, _memberId: string, _eventId: string) {
-  return found<string>(undefined, 'clock-in', 'eventId');
+async function selfieOf(db: Db, memberId: string, eventId: string) {
+  const event = await db
+    .selectFrom('attendanceEvents')
+    .select('selfiePath')
+    .where('id', '=', eventId)
+    .where('memberId', '=', memberId)
+    .executeTakeFirst();
+  return found(event, 'clock-in', 'eventId').selfiePath;
 }
 
 export function registerReferencePhotoRoutes(api: Api) {
