@@ -4,7 +4,6 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
-import { space } from '../../../themes/metrics';
 import { Section } from '../../layout/Section';
 import { DataList } from '../../lists/DataList';
 import { ShiftTrailMap } from '../../maps/ShiftTrailMap';
@@ -86,12 +85,12 @@ export function GuardPeriod({
 function DayMap(props: { line: TimesheetLine; onClose: () => void }) {
   const { shiftId, startAt } = props.line;
   return (
-    <Sheet tall title={useFormat().day(startAt)} onClose={props.onClose}>
+    <Sheet title={useFormat().day(startAt)} onClose={props.onClose}>
       <ShiftTrailMap shiftId={shiftId} style={styles.map} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, margin: space.lg, marginTop: 0 },
+  map: { height: 380 },
 });

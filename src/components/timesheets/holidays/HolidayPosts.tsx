@@ -1,7 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { postsApi } from '../../../redux/endpoints/posts';
+import { usePostChoices } from '../../../hooks/usePostChoices';
 import { PillButton } from '../../buttons/PillButton';
 import { FieldButton } from '../../inputs/FieldButton';
 import { PickerSheet } from '../../sheets/PickerSheet';
@@ -16,16 +16,7 @@ interface Props {
 export function HolidayPosts({ value, onChange, error }: Props) {
   const { t } = useTranslation('timesheets');
   const [isOpen, setOpen] = useState(false);
-  const posts = postsApi.usePostsQuery({ query: {} }, { skip: !isOpen });
-  const choices = useMemo(
-    () =>
-      posts.data?.map(({ id, name, client }) => ({
-        value: id,
-        label: name,
-        detail: client,
-      })),
-    [posts.data],
-  );
+  const posts = usePostChoices();
   const count = value.length;
   return (
     <>
@@ -49,9 +40,7 @@ export function HolidayPosts({ value, onChange, error }: Props) {
         <PickerSheet
           multiple
           title={t('holiday.where')}
-          choices={choices}
-          loadError={posts.error}
-          onRetry={posts.refetch}
+          {...posts}
           isChosen={id => value.includes(id)}
           onPick={id =>
             onChange(
