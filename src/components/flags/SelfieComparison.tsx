@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useProtectedPhoto } from '../../hooks/useProtectedPhoto';
+import { useSession } from '../../hooks/useSession';
 import { membersApi } from '../../redux/endpoints/members';
 import {
   referencePhotoOf,
@@ -20,21 +21,24 @@ interface Props {
   events: readonly Pick<AttendanceEvent, 'id' | 'kind' | 'at'>[];
 }
 
-/** Selfies beside the guard's reference photo, for staff to compare by eye. */
+/** Selfies beside the guard's reference photo, to compare by eye. */
 export function SelfieComparison({ memberId, events }: Props) {
   const { t } = useTranslation('flags');
   const styles = useStyles();
   const format = useFormat();
-  const member = membersApi.useMemberQuery({ params: { id: memberId } });
-  if (!member.currentData) {
-    return <Pending error={member.error} onRetry={member.refetch} />;
+  const self = useSession().member;
+  // A guard may see their own photos, but may not look members up.
+  const lookup = membersApi.useMemberQuery(
+    { params: { id: memberId } },
+    { skip: memberId === self.id },
+  );
+  const member = memberId === self.id ? self : lookup.currentData;
+  if (!member) {
+    return <Pending error={lookup.error} onRetry={lookup.refetch} />;
   }
   return (
     <View style={styles.photos}>
-      <Photo
-        source={referencePhotoOf(member.currentData)}
-        caption={t('referencePhoto')}
-      />
+      <Photo source={referencePhotoOf(member)} caption={t('referencePhoto')} />
       {events.map(({ id, kind, at }) => (
         <Photo
           key={id}

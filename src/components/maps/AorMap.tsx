@@ -110,10 +110,21 @@ function MeasuredMap({
     }
   });
 
+  // A view that refitted itself during drawing would move under the finger.
+  const holdView = () => drawn.handles && moveTo(viewport);
+
   return (
     <>
       <MapSurface
         {...drawn}
+        onPress={position => {
+          holdView();
+          drawn.onPress?.(position);
+        }}
+        onHandleMove={(...move) => {
+          holdView();
+          drawn.onHandleMove?.(...move);
+        }}
         viewport={viewport}
         insets={insets}
         pins={pins}

@@ -1,9 +1,19 @@
-import { STAFF } from '@guard/core/schemas/role';
+import { OPERATIONS, STAFF } from '@guard/core/schemas/role';
 import { FlagDetailScreen } from '../../screens/flags/FlagDetailScreen';
 import { FlagsScreen } from '../../screens/flags/FlagsScreen';
+import { LiveMapScreen } from '../../screens/live/LiveMapScreen';
+import { PostFormScreen } from '../../screens/posts/PostFormScreen';
+import { PostsScreen } from '../../screens/posts/PostsScreen';
+import { RosterScreen } from '../../screens/roster/RosterScreen';
+import { ShiftFormScreen } from '../../screens/roster/ShiftFormScreen';
 import type { StackRoutes, TabScreens } from './types';
 
-export const commandTabs = { Flags: FlagsScreen } satisfies TabScreens;
+export const commandTabs = {
+  LiveMap: LiveMapScreen,
+  Flags: FlagsScreen,
+  Roster: RosterScreen,
+  Posts: PostsScreen,
+} satisfies TabScreens;
 
 export const commandRoutes = {
   FlagDetail: {
@@ -11,4 +21,6 @@ export const commandRoutes = {
     path: 'flags/:flagId',
     roles: STAFF,
   },
+  PostForm: { component: PostFormScreen, path: 'post', roles: OPERATIONS },
+  ShiftForm: { component: ShiftFormScreen, path: 'shift', roles: OPERATIONS },
 } satisfies StackRoutes;

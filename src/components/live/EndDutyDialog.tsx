@@ -1,0 +1,103 @@
+import { nextInstantAt } from '@guard/core/roster/nextInstantAt';
+import { SHIFT_MIN_LENGTH } from '@guard/core/roster/shiftLength';
+import type { LiveGuard } from '@guard/core/schemas/live';
+import { HOUR, MINUTE, toIso } from '@guard/core/time/units';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { usePostChoices } from '../../hooks/usePostChoices';
+import { shiftsApi } from '../../redux/endpoints/shifts';
+import { Notice } from '../feedback/Notice';
+import { toast } from '../feedback/toast';
+import { PickerField } from '../inputs/PickerField';
+import { SwitchRow } from '../inputs/ToggleRows';
+import { WallClockField } from '../inputs/WallClockField';
+import { NoteDialog } from '../sheets/NoteDialog';
+
+/** The old shift's end, or the first full hour that makes the new shift long enough. */
+const usualEnd = (guard: LiveGuard, handover: number) =>
+  Math.max(
+    Date.parse(guard.endAt),
+    Math.ceil((handover + SHIFT_MIN_LENGTH + MINUTE) / HOUR) * HOUR,
+  );
+
+export function EndDutyDialog({
+  guard,
+  onClose,
+}: {
+  guard: LiveGuard;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation('live');
+  const format = useFormat();
+  const posts = usePostChoices();
+  const [endDuty] = shiftsApi.useEndDutyMutation();
+  const now = useNow(MINUTE);
+  const handover = Math.max(now, Date.parse(guard.startAt) + SHIFT_MIN_LENGTH);
+
+  const [moves, setMoves] = useState(false);
+  const [postId, setPostId] = useState<string>();
+  const [until, setUntil] = useState(format.time(usualEnd(guard, handover)));
+  const endAt = until ? nextInstantAt(until, handover, format.zone) : undefined;
+  const moveTo =
+    moves && postId && endAt ? { postId, endAt: toIso(endAt) } : undefined;
+
+  async function end(note: string) {
+    await endDuty({
+      params: { id: guard.shiftId },
+      body: { note, moveTo },
+    }).unwrap();
+    toast.success(
+      t(moveTo ? 'end.moved' : 'end.done', { name: guard.fullName }),
+    );
+  }
+
+  return (
+    <NoteDialog
+      danger
+      title={t('end.action')}
+      message={t('end.message', { name: guard.fullName })}
+      fieldLabel={t('end.reason')}
+      confirmLabel={t(moves ? 'end.confirmMove' : 'end.action')}
+      disabled={moves && !moveTo}
+      onConfirm={end}
+      onClose={onClose}
+    >
+      <SwitchRow label={t('end.move')} value={moves} onChange={setMoves} />
+      {moves && (
+        <>
+          <PickerField
+            {...posts}
+            label={t('end.newPost')}
+            choices={posts.choices?.filter(
+              choice => choice.value !== guard.postId,
+            )}
+            value={postId}
+            onChange={setPostId}
+          />
+          <WallClockField
+            mode="time"
+            label={t('end.until')}
+            value={until}
+            onChange={setUntil}
+            hint={
+              endAt
+                ? t('endsOn', {
+                    day: format.day(endAt),
+                    length: format.duration(endAt - handover),
+                  })
+                : undefined
+            }
+          />
+          {handover > now && (
+            <Notice
+              tone="warn"
+              message={t('end.startsLater', { time: format.time(handover) })}
+            />
+          )}
+        </>
+      )}
+    </NoteDialog>
+  );
+}

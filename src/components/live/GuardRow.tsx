@@ -1,0 +1,49 @@
+import type { LiveGuard } from '@guard/core/schemas/live';
+import type { Post } from '@guard/core/schemas/post';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { iconSize, space } from '../../themes/metrics';
+import { useTheme } from '../../themes/theme';
+import { Tappable } from '../buttons/Tappable';
+import { StateGlyph } from '../maps/StateGlyph';
+import { Txt } from '../text/Txt';
+import { useGuardStatus } from './useGuardStatus';
+
+interface Props {
+  guard: LiveGuard;
+  post: Post;
+  onPress: (shiftId: string) => void;
+}
+
+export const GuardRow = memo(function GuardRow({
+  guard,
+  post,
+  onPress,
+}: Props) {
+  const { colors } = useTheme();
+  const { text, tone } = useGuardStatus(guard, post);
+  return (
+    <Tappable onPress={() => onPress(guard.shiftId)} style={styles.row}>
+      <StateGlyph state={guard.state} size={18} />
+      <View style={styles.words}>
+        <Txt>{guard.fullName}</Txt>
+        <Txt variant="caption" tone={tone === 'good' ? 'muted' : tone}>
+          {text}
+        </Txt>
+      </View>
+      <ChevronRight size={iconSize.medium} color={colors.muted} aria-hidden />
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+  },
+  words: { flex: 1 },
+});

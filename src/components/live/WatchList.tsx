@@ -1,0 +1,152 @@
+import type { LiveGuard } from '@guard/core/schemas/live';
+import type { Post } from '@guard/core/schemas/post';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { radius, space } from '../../themes/metrics';
+import { themedStyles, useTheme } from '../../themes/theme';
+import { Tappable } from '../buttons/Tappable';
+import type { EmptyStateProps } from '../feedback/EmptyState';
+import { DataList } from '../lists/DataList';
+import { Badge } from '../text/Badge';
+import { Txt } from '../text/Txt';
+import { GuardRow } from './GuardRow';
+import { manningTones, type Manning, type Watch } from './manning';
+
+interface Props {
+  watches: readonly Watch[];
+  empty: EmptyStateProps;
+  onPostPress: (postId: string) => void;
+  onGuardPress: (shiftId: string) => void;
+}
+
+/** A card is cut into slices, so a post with a hundred guards is drawn only where it shows. */
+interface Slice {
+  post: Post;
+  manning: Manning;
+  isLast: boolean;
+  guard?: LiveGuard;
+  onPost?: number;
+  expected?: number;
+}
+
+const slicesOf = ({ site: { post }, guards, ...watch }: Watch): Slice[] => [
+  { post, ...watch, isLast: guards.length === 0 },
+  ...guards.map((guard, index) => ({
+    post,
+    guard,
+    manning: watch.manning,
+    isLast: index === guards.length - 1,
+  })),
+];
+
+const keyOf = ({ post, guard }: Slice) => guard?.shiftId ?? post.id;
+const typeOf = ({ guard }: Slice) => (guard ? 'guard' : 'post');
+
+export const WatchList = memo(function WatchList({
+  watches,
+  empty,
+  ...presses
+}: Props) {
+  const slices = useMemo(() => watches.flatMap(slicesOf), [watches]);
+  return (
+    <DataList
+      dense
+      items={slices}
+      keyOf={keyOf}
+      getItemType={typeOf}
+      empty={empty}
+      renderItem={slice => <CardSlice {...slice} {...presses} />}
+    />
+  );
+});
+
+const CardSlice = memo(function CardSlice({
+  post,
+  guard,
+  manning,
+  isLast,
+  onPost,
+  expected,
+  onPostPress,
+  onGuardPress,
+}: Slice & Pick<Props, 'onPostPress' | 'onGuardPress'>) {
+  const { t } = useTranslation('live');
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const tone = manningTones[manning];
+  const isUnmanned = manning === 'unmanned';
+  return (
+    <View
+      style={[
+        styles.slice,
+        !guard && styles.first,
+        isLast && styles.last,
+        isUnmanned && styles.unmanned,
+      ]}
+    >
+      <View style={[styles.bar, { backgroundColor: colors[tone].fill }]} />
+      {guard ? (
+        <GuardRow guard={guard} post={post} onPress={onGuardPress} />
+      ) : (
+        <Tappable onPress={() => onPostPress(post.id)} style={styles.heading}>
+          <View style={styles.names}>
+            <Txt variant="label">{post.name}</Txt>
+            <Txt variant="caption" tone="muted" numberOfLines={1}>
+              {post.client}
+            </Txt>
+          </View>
+          <View style={isUnmanned && styles.alarm}>
+            <Badge
+              tone={tone}
+              icon={isUnmanned ? TriangleAlert : undefined}
+              label={t(`manning.${manning}`, { onPost, expected })}
+            />
+          </View>
+        </Tappable>
+      )}
+    </View>
+  );
+});
+
+const BAR_WIDTH = 5;
+
+const useStyles = themedStyles(colors => ({
+  slice: {
+    paddingLeft: BAR_WIDTH,
+    borderRightWidth: 1,
+    borderColor: colors.cardLine,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  first: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  last: {
+    marginBottom: space.sm,
+    paddingBottom: space.xs,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  unmanned: { backgroundColor: colors.bad.tint, borderColor: colors.bad.fill },
+  bar: { position: 'absolute', left: 0, top: 0, bottom: 0, width: BAR_WIDTH },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+  },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  alarm: {
+    borderWidth: 1,
+    borderColor: colors.bad.text,
+    borderRadius: radius.small,
+  },
+}));

@@ -1,0 +1,76 @@
+import type { LiveGuard } from '@guard/core/schemas/live';
+import type { Tone } from '../../themes/colors';
+import { stateRank } from '../maps/guardStates';
+import type { Site } from './sites';
+
+const WORST_FIRST = [
+  'unmanned',
+  'unconfirmed',
+  'short',
+  'vacant',
+  'due',
+  'manned',
+] as const;
+export type Manning = (typeof WORST_FIRST)[number];
+
+export const manningTones: Record<Manning, Tone> = {
+  unmanned: 'bad',
+  unconfirmed: 'warn',
+  short: 'warn',
+  vacant: 'neutral',
+  due: 'neutral',
+  manned: 'good',
+};
+
+export interface Watch {
+  site: Site;
+  manning: Manning;
+  onPost: number;
+  /** Those who should be there now. */
+  expected: number;
+  /** Worst first. */
+  guards: LiveGuard[];
+}
+
+/** Listed because the clock-in window is open, but not yet owed to the post. */
+export const isEarly = (guard: LiveGuard, now: number) =>
+  guard.state === 'not_clocked_in' && Date.parse(guard.startAt) > now;
+
+function watchOver(site: Site, guards: LiveGuard[], now: number): Watch {
+  const expected = guards.filter(guard => !isEarly(guard, now));
+  const onPost = expected.filter(guard => guard.state === 'on_post').length;
+  let manning: Manning;
+  if (expected.length === 0) {
+    manning = guards.length > 0 ? 'due' : 'vacant';
+  } else if (onPost > 0) {
+    manning = onPost < expected.length ? 'short' : 'manned';
+  } else {
+    // A silent guard may well be standing there.
+    manning = expected.some(guard => guard.state === 'stale')
+      ? 'unconfirmed'
+      : 'unmanned';
+  }
+  guards.sort(
+    (one, other) =>
+      stateRank(one.state) - stateRank(other.state) ||
+      Number(one.fullName > other.fullName) -
+        Number(one.fullName < other.fullName),
+  );
+  return { site, manning, onPost, expected: expected.length, guards };
+}
+
+/** Every post with its guards, worst first. */
+export function watchesOf(
+  sites: readonly Site[],
+  guards: readonly LiveGuard[],
+  now: number,
+) {
+  const byPost = new Map(sites.map(({ post }) => [post.id, [] as LiveGuard[]]));
+  guards.forEach(guard => byPost.get(guard.postId)?.push(guard));
+  return sites
+    .map(site => watchOver(site, byPost.get(site.post.id) ?? [], now))
+    .sort(
+      (one, other) =>
+        WORST_FIRST.indexOf(one.manning) - WORST_FIRST.indexOf(other.manning),
+    );
+}

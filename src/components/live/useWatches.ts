@@ -1,0 +1,81 @@
+import type { LiveGuard, LiveState } from '@guard/core/schemas/live';
+import type { Post } from '@guard/core/schemas/post';
+import { MINUTE } from '@guard/core/time/units';
+import { useMemo } from 'react';
+import { useNow } from '../../hooks/useNow';
+import { useSearch } from '../../hooks/useSearch';
+import { watchesOf, type Watch } from './manning';
+import { toSites } from './sites';
+
+/** How soon a post turns unmanned once its shift has started. */
+const LATENESS_STEP = MINUTE / 12;
+
+interface Entry {
+  post: Post;
+  guard?: LiveGuard;
+}
+
+const wordsOf = ({ post, guard }: Entry) =>
+  `${post.name} ${post.client} ${guard?.fullName ?? ''}`;
+
+const entriesOf = ({ site: { post }, guards }: Watch): Entry[] => [
+  { post },
+  ...guards.map(guard => ({ post, guard })),
+];
+
+/** Keeps some guards of each post. Its manning still speaks of them all. */
+const narrowed = (
+  watches: Watch[],
+  keepsGuard: (guard: LiveGuard) => boolean,
+  keepsEmptyPost: (post: Post) => boolean,
+) =>
+  watches
+    .map(watch => ({ ...watch, guards: watch.guards.filter(keepsGuard) }))
+    .filter(
+      ({ guards, site }) => guards.length > 0 || keepsEmptyPost(site.post),
+    );
+
+/** The posts worst first: `all` of them, and those `shown` under the search and the state filter. */
+export function useWatches(
+  posts: readonly Post[],
+  guards: readonly LiveGuard[],
+  search: string,
+  state: LiveState | undefined,
+) {
+  const now = useNow(LATENESS_STEP);
+  const sites = useMemo(() => toSites(posts), [posts]);
+  const all = useMemo(
+    () => watchesOf(sites, guards, now),
+    [sites, guards, now],
+  );
+
+  const isSearching = search.trim() !== '';
+  const entries = useMemo(
+    () => (isSearching ? all.flatMap(entriesOf) : undefined),
+    [all, isSearching],
+  );
+  const matches = useSearch(entries, wordsOf, search);
+
+  return useMemo(() => {
+    const matched = new Set(matches?.map(({ post, guard }) => guard ?? post));
+    const found = matches
+      ? narrowed(
+          all,
+          guard => matched.has(guard),
+          post => matched.has(post),
+        )
+      : all;
+    const counts = { on_post: 0, outside: 0, stale: 0, not_clocked_in: 0 };
+    found.forEach(watch =>
+      watch.guards.forEach(guard => counts[guard.state]++),
+    );
+    const shown = state
+      ? narrowed(
+          found,
+          guard => guard.state === state,
+          () => false,
+        )
+      : found;
+    return { all, shown, counts };
+  }, [all, matches, state]);
+}

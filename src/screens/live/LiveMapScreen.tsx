@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { Pending } from '../../components/feedback/Pending';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { LiveHeader } from '../../components/live/LiveHeader';
+import { useLivePicture } from '../../components/live/useLivePicture';
+import { space } from '../../themes/metrics';
+import { LiveBoard } from './LiveBoard';
+
+export function LiveMapScreen() {
+  const { posts, guards, error, refetch } = useLivePicture();
+  return posts && guards ? (
+    <LiveBoard posts={posts} guards={guards} />
+  ) : (
+    <ScreenFrame
+      scroll={false}
+      width="full"
+      header={<LiveHeader isSearching={false} />}
+    >
+      <View style={styles.waiting}>
+        <Pending error={error} onRetry={refetch} />
+      </View>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ waiting: { padding: space.lg } });

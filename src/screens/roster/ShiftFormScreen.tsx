@@ -1,0 +1,48 @@
+import { dateSchema } from '@guard/core/schemas/fields';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useTranslation } from 'react-i18next';
+import { Pending } from '../../components/feedback/Pending';
+import { ScreenHeader } from '../../components/headers/ScreenHeader';
+import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import type { ScreenProps } from '../../constants/routes';
+import { useFormat } from '../../hooks/useFormat';
+import { useFreshData } from '../../hooks/useFreshData';
+import { shiftsApi } from '../../redux/endpoints/shifts';
+import { trustedNow } from '../../services/clock/trustedTime';
+import { ShiftEditor } from './ShiftEditor';
+import { blankShift, valuesOf } from './shiftForm';
+
+export function ShiftFormScreen({
+  route,
+  navigation,
+}: ScreenProps<'ShiftForm'>) {
+  const { t } = useTranslation('roster');
+  const format = useFormat();
+  const { shiftId: id, ...start } = route.params ?? {};
+  const query = shiftsApi.useShiftQuery(id ? { params: { id } } : skipToken);
+  const shift = useFreshData(query);
+
+  if (id && !shift) {
+    return (
+      <ScreenFrame header={<ScreenHeader back title={t('edit')} />}>
+        <Pending error={query.error} onRetry={query.refetch} />
+      </ScreenFrame>
+    );
+  }
+  const date =
+    dateSchema.safeParse(start.date).data ?? format.dateOf(trustedNow());
+  return (
+    <ShiftEditor
+      key={id}
+      shift={shift}
+      initial={
+        shift ? valuesOf(shift, format.zone) : blankShift({ ...start, date })
+      }
+      onDone={() =>
+        navigation.canGoBack()
+          ? navigation.goBack()
+          : navigation.navigate('Tabs', { screen: 'Roster' })
+      }
+    />
+  );
+}
