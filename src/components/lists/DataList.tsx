@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../themes/metrics';
+import { space, TOUCH_TARGET } from '../../themes/metrics';
 import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
 import { FailureNotice } from '../feedback/FailureNotice';
 import { Pending } from '../feedback/Pending';
@@ -84,6 +84,7 @@ export function DataList<Item>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg },
   header: { gap: space.md, paddingBottom: space.md },
-  footer: { gap: space.md, paddingTop: space.md, paddingBottom: space.xl },
+  // The guard's raised button overlaps the end of a list.
+  footer: { gap: space.md, paddingTop: space.md, paddingBottom: TOUCH_TARGET },
   gap: { height: space.md },
 });

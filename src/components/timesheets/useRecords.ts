@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { timesheetsApi } from '../../redux/endpoints/timesheets';
@@ -11,6 +12,12 @@ interface Fetched<Data> {
   currentData?: Data;
   error?: unknown;
   refetch: () => unknown;
+}
+
+/** A covered screen must not spend a guard's mobile data. */
+function useFreshWhileShown() {
+  const isShown = useIsFocused();
+  return { refetchOnFocus: isShown, refetchOnReconnect: isShown };
 }
 
 /** The server's answer; until it comes, or with no signal, the phone's copy. */
@@ -37,7 +44,10 @@ function useWithCopy<Data>(
 
 export const useGuardTimesheet = (memberId: string, periodId?: string) =>
   useWithCopy(
-    timesheetsApi.useGuardTimesheetQuery({ memberId, periodId }),
+    timesheetsApi.useGuardTimesheetQuery(
+      { memberId, periodId },
+      useFreshWhileShown(),
+    ),
     useCallback(
       () => readTimesheetCopy(memberId, periodId),
       [memberId, periodId],
@@ -46,6 +56,6 @@ export const useGuardTimesheet = (memberId: string, periodId?: string) =>
 
 export const useShiftRecord = (shiftId: string) =>
   useWithCopy(
-    timesheetsApi.useShiftRecordQuery(shiftId),
+    timesheetsApi.useShiftRecordQuery(shiftId, useFreshWhileShown()),
     useCallback(() => readShiftCopy(shiftId), [shiftId]),
   );

@@ -4,6 +4,7 @@ import { PillButton } from '../../components/buttons/PillButton';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { GuardPeriod } from '../../components/timesheets/guard/GuardPeriod';
+import { ShiftsUnderWay } from '../../components/timesheets/guard/ShiftsUnderWay';
 import { useGuardTimesheet } from '../../components/timesheets/useRecords';
 import { useSession } from '../../hooks/useSession';
 
@@ -22,6 +23,7 @@ export function MyTimesheetScreen() {
         forHr={false}
         onPeriodChange={setPeriodId}
       >
+        {!timesheet.data?.next && <ShiftsUnderWay />}
         {isStranded && (
           <PillButton
             variant="secondary"
