@@ -67,7 +67,11 @@ export async function startWorld({ now, settings }: Options = {}) {
   /** Ends the app's process and keeps what is stored. The next `require` starts afresh. */
   function killApp() {
     fakePhone.kill();
+    // Clearing the timers also rewinds both clocks.
+    const [phoneTime, trueTime] = [Date.now(), clock.now()];
     jest.clearAllTimers();
+    jest.setSystemTime(phoneTime);
+    clock.set(trueTime);
     jest.resetModules();
   }
 

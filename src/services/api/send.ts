@@ -5,6 +5,7 @@ import {
   type CallReply,
   type FileReply,
 } from '@guard/core/api/call';
+import { pathOf } from '@guard/core/api/path';
 import { errorSchema } from '@guard/core/schemas/fields';
 import { SECOND } from '@guard/core/time/units';
 import axios, { type AxiosResponse } from 'axios';
@@ -41,7 +42,7 @@ const client = axios.create({
 
 async function exchange(
   call: Call,
-  { params = {}, query, body }: RequestParts,
+  { params, query, body }: RequestParts,
   { timeoutMs = DEFAULT_TIMEOUT, signal }: SendOptions,
   accessToken?: string,
 ) {
@@ -53,9 +54,7 @@ async function exchange(
     return await client.request({
       method: call.method,
       baseURL: config.serverUrl,
-      url: call.path.replace(/:(\w+)/g, (_, name: string) =>
-        encodeURIComponent(params[name] ?? ''),
-      ),
+      url: pathOf(call, params),
       params: query,
       // React Native would send an empty POST as a form, which the server refuses.
       data: body ?? (call.method === 'POST' ? {} : undefined),
