@@ -33,3 +33,4 @@ jest.mock(
 );
 // With no Maps key the app draws its own grid and mounts none of this.
 jest.mock('react-native-maps', () => ({}));
+jest.mock('react-native-vision-camera', () => require('./visionCamera'));
