@@ -27,7 +27,7 @@ export function FlagActions(props: {
   const { flag, onMove } = props;
   const { t } = useTranslation('flags');
   return (
-    <Row wrap>
+    <Row wrap style={styles.actions}>
       {NEXT_STATES[flag.state].map(to => (
         <PillButton
           key={to}
@@ -75,4 +75,7 @@ export function FlagMoveDialog({
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  actions: { width: '100%' },
+  action: { flexGrow: 1 },
+});

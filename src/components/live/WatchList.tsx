@@ -93,7 +93,7 @@ const CardSlice = memo(function CardSlice({
         <Tappable onPress={() => onPostPress(post.id)} style={styles.heading}>
           <View style={styles.names}>
             <Txt variant="label">{post.name}</Txt>
-            <Txt variant="caption" tone="muted" numberOfLines={1}>
+            <Txt variant="caption" tone="muted">
               {post.client}
             </Txt>
           </View>

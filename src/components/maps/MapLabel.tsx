@@ -10,10 +10,11 @@ interface Props {
   alert?: boolean;
 }
 
+/** For the eye only: a pin or the list beside the map says the same to a screen reader. */
 export const MapLabel = memo(function MapLabel({ text, alert }: Props) {
   const styles = useStyles();
   return (
-    <View style={styles.slot}>
+    <View aria-hidden style={styles.slot}>
       <Text
         numberOfLines={1}
         allowFontScaling={false}

@@ -7,23 +7,25 @@ import { fonts } from '../../themes/typography';
 import { stateTones } from './guardStates';
 import { StateGlyph } from './StateGlyph';
 
+const DIGIT_WIDTH = 8;
+
 interface Props {
   state: LiveState;
-  count: number;
+  tally?: string;
   selected?: boolean;
 }
 
 /** A guard's glyph, or a cluster's worst glyph and its size. */
 export const PinFace = memo(function PinFace({
   state,
-  count,
+  tally,
   selected,
 }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View style={styles.target}>
-      {count > 1 ? (
+    <View style={[styles.target, pinTarget(tally)]}>
+      {tally ? (
         <View
           style={[
             styles.cluster,
@@ -31,8 +33,8 @@ export const PinFace = memo(function PinFace({
           ]}
         >
           <StateGlyph state={state} size={14} />
-          <Text allowFontScaling={false} style={styles.count}>
-            {count}
+          <Text allowFontScaling={false} style={styles.tally}>
+            {tally}
           </Text>
         </View>
       ) : (
@@ -44,10 +46,13 @@ export const PinFace = memo(function PinFace({
   );
 });
 
-export const PIN_TARGET = { width: 68, height: TOUCH_TARGET };
+export const pinTarget = (tally = '') => ({
+  width: Math.max(TOUCH_TARGET, 38 + tally.length * DIGIT_WIDTH),
+  height: TOUCH_TARGET,
+});
 
 const useStyles = themedStyles(colors => ({
-  target: { ...PIN_TARGET, alignItems: 'center', justifyContent: 'center' },
+  target: { alignItems: 'center', justifyContent: 'center' },
   cluster: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -58,7 +63,7 @@ const useStyles = themedStyles(colors => ({
     borderWidth: 2,
     backgroundColor: colors.raised,
   },
-  count: { fontFamily: fonts.bold, fontSize: 13, color: colors.text },
+  tally: { fontFamily: fonts.bold, fontSize: 13, color: colors.text },
   selected: {
     padding: 7,
     borderRadius: radius.pill,

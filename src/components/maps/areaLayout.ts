@@ -3,19 +3,19 @@ import {
   isInView,
   projector,
   type Point,
+  type Size,
   type Viewport,
 } from './camera';
-import type { MapArea } from './mapContent';
+import type { MapArea, MapMarker } from './mapContent';
 
-export const LABEL_SIZE = { width: 168, height: 22 };
+export const LABEL_SIZE = { width: 200, height: 22 };
 
-const MAX_LABELS = 24;
-const LABEL_CHARACTER_WIDTH = 7.5;
+const LABEL_CHARACTER_WIDTH = 6.5;
 /** A label stays above the pin that stands on a small shape. */
 const PIN_CLEARANCE = 22;
 /** With more areas than this in view, those hidden under a pin are left out. */
 const CROWD = 60;
-const PIN_SIZE = 24;
+const PIN_BOX = { width: 48, height: 26 };
 
 export interface PlacedArea {
   area: MapArea;
@@ -44,40 +44,62 @@ export function areasInView(areas: readonly MapArea[], viewport: Viewport) {
       : [];
   });
   return placed.length > CROWD
-    ? placed.filter(({ width, height }) => Math.max(width, height) > PIN_SIZE)
+    ? placed.filter(
+        ({ width, height }) => Math.max(width, height) > PIN_BOX.height,
+      )
     : placed;
 }
 
-const widthOf = ({ text }: PlacedLabel) =>
-  Math.min(text.length * LABEL_CHARACTER_WIDTH + 16, LABEL_SIZE.width);
+type Box = Point & Size;
 
-const collide = (one: PlacedLabel, other: PlacedLabel) =>
-  Math.abs(one.x - other.x) < (widthOf(one) + widthOf(other)) / 2 &&
-  Math.abs(one.y - other.y) < LABEL_SIZE.height;
+const collide = (one: Box, other: Box) =>
+  Math.abs(one.x - other.x) < (one.width + other.width) / 2 &&
+  Math.abs(one.y - other.y) < (one.height + other.height) / 2;
 
-/** The middle of each label, above its shape. Where two collide, an alert wins. */
-export function placeLabels(areas: readonly PlacedArea[]) {
-  const wanted = areas
-    .flatMap(({ area, middle, height }): PlacedLabel | [] =>
-      area.label
-        ? {
-            id: area.id,
-            text: area.label,
-            alert: area.tone === 'alert',
-            x: middle.x,
-            y:
-              middle.y -
-              Math.max(height / 2 + 4, PIN_CLEARANCE) -
-              LABEL_SIZE.height / 2,
-          }
-        : [],
-    )
-    .sort((one, other) => Number(other.alert) - Number(one.alert));
-  const kept: PlacedLabel[] = [];
-  for (const label of wanted) {
-    if (kept.length < MAX_LABELS && !kept.some(each => collide(each, label))) {
-      kept.push(label);
+/** Above the shape, else below it, and never off the side of the view. */
+function spotsFor(
+  { middle, height }: PlacedArea,
+  text: string,
+  view: Size,
+): Box[] {
+  const width = Math.min(
+    text.length * LABEL_CHARACTER_WIDTH + 16,
+    LABEL_SIZE.width,
+  );
+  const x = Math.min(Math.max(middle.x, width / 2), view.width - width / 2);
+  const reach = Math.max(height / 2 + 4, PIN_CLEARANCE) + LABEL_SIZE.height / 2;
+  return [middle.y - reach, middle.y + reach]
+    .map(y => ({ x, y, width, height: LABEL_SIZE.height }))
+    .filter(spot => isInView(spot, view, -LABEL_SIZE.height / 2));
+}
+
+/** The middle of each label that has room. Alerts choose first, and none covers a pin. */
+export function placeLabels(
+  areas: readonly PlacedArea[],
+  pins: readonly MapMarker[],
+  viewport: Viewport,
+) {
+  const project = projector(viewport);
+  const taken: Box[] = pins.map(pin => ({
+    ...project(pin.position),
+    ...PIN_BOX,
+  }));
+  const isAlert = ({ area }: PlacedArea) => area.tone === 'alert';
+  const labels: PlacedLabel[] = [];
+  for (const placed of [
+    ...areas.filter(isAlert),
+    ...areas.filter(each => !isAlert(each)),
+  ]) {
+    const { id, label: text } = placed.area;
+    const spot =
+      text &&
+      spotsFor(placed, text, viewport).find(
+        box => !taken.some(other => collide(box, other)),
+      );
+    if (text && spot) {
+      taken.push(spot);
+      labels.push({ id, text, alert: isAlert(placed), x: spot.x, y: spot.y });
     }
   }
-  return kept;
+  return labels;
 }

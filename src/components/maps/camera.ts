@@ -38,7 +38,8 @@ export const TILE_SIZE = 256;
 
 const CLOSEST_FIT_ZOOM = 19;
 const LONE_POINT_ZOOM = 17.5;
-const FIT_MARGIN = 40;
+/** Room for a label above the content, and for the controls beside it. */
+const FIT_MARGIN = { x: 80, y: 46 };
 const MAX_LATITUDE = 85;
 const EQUATOR_M = 40_075_017;
 const RADIANS = Math.PI / 180;
@@ -148,11 +149,13 @@ export function cameraFitting(
   const [northWest, southEast] = cornersOf(boundsAround(positions));
   const from = toWorld(northWest);
   const to = toWorld(southEast);
-  const room = (length: number) =>
-    Math.max(length - 2 * FIT_MARGIN, length / 2, FIT_MARGIN);
+  const room = (length: number, margin: number) =>
+    Math.max(length - 2 * margin, length / 2, margin);
   const scale = Math.min(
-    room(size.width - insets.left - insets.right) / (to.x - from.x),
-    room(size.height - insets.top - insets.bottom) / (to.y - from.y),
+    room(size.width - insets.left - insets.right, FIT_MARGIN.x) /
+      (to.x - from.x),
+    room(size.height - insets.top - insets.bottom, FIT_MARGIN.y) /
+      (to.y - from.y),
   );
   return cameraPlacing(
     fromWorld({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 }),

@@ -1,14 +1,17 @@
+import type { LiveState } from '@guard/core/schemas/live';
 import Supercluster from 'supercluster';
 import { TILE_SIZE } from './camera';
 import { stateRank } from './guardStates';
 import type { MapMarker } from './mapContent';
 
 /** Keeps neighbouring pins a thumb apart. */
-const CLUSTER_RADIUS = 52;
+const CLUSTER_RADIUS = 68;
 
 /** A marker as drawn: one guard, or a cluster in its worst member's state. */
 export interface Pin extends MapMarker {
   members: readonly MapMarker[];
+  /** A cluster's size as "12", or as "1/12" when only some are in its state. */
+  tally?: string;
 }
 
 export const lonePin = (marker: MapMarker): Pin => ({
@@ -28,7 +31,7 @@ const worstOf = (members: MapMarker[]) =>
 export function clusterMarkers(
   markers: readonly MapMarker[],
   zoom: number,
-  describeCluster: (members: readonly MapMarker[]) => string,
+  describeCluster: (state: LiveState, tally: string) => string,
 ): Pin[] {
   const index = new Supercluster<MapMarker>({
     minZoom: zoom,
@@ -57,11 +60,18 @@ export function clusterMarkers(
         .getLeaves(properties.cluster_id, Infinity)
         .map(leaf => leaf.properties);
       const [lng = 0, lat = 0] = geometry.coordinates;
+      const { state } = worstOf(members);
+      const inState = members.filter(member => member.state === state).length;
+      const tally =
+        inState < members.length
+          ? `${inState}/${members.length}`
+          : `${inState}`;
       return {
         id: `cluster-${members[0]?.id}`,
         position: { lat, lng },
-        state: worstOf(members).state,
-        label: describeCluster(members),
+        state,
+        tally,
+        label: describeCluster(state, tally),
         members,
       };
     });

@@ -1,7 +1,7 @@
 import type { LiveState } from '@guard/core/schemas/live';
 import type { Tone } from '../../themes/colors';
 
-export const STATES_WORST_FIRST: readonly LiveState[] = [
+const STATES_WORST_FIRST: readonly LiveState[] = [
   'outside',
   'stale',
   'not_clocked_in',

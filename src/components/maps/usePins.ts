@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isInView, projector, type Viewport } from './camera';
 import { clusterMarkers, lonePin } from './clusters';
-import { STATES_WORST_FIRST } from './guardStates';
 import type { MapMarker } from './mapContent';
 
 const OFF_SCREEN_MARGIN = 24;
@@ -22,15 +21,13 @@ export function usePins(
     if (!markers || clusterZoom === null) {
       return markers?.map(lonePin) ?? [];
     }
-    const stateNames = STATES_WORST_FIRST.map(state => t(`state.${state}`));
+    const stateNames = t('state', { returnObjects: true });
     const guards = t('guards');
-    return clusterMarkers(markers, clusterZoom, members => {
-      const counts = STATES_WORST_FIRST.flatMap((state, rank) => {
-        const count = members.filter(member => member.state === state).length;
-        return count > 0 ? `${stateNames[rank]}: ${count}` : [];
-      });
-      return [`${members.length} ${guards}`, ...counts].join('. ');
-    });
+    return clusterMarkers(
+      markers,
+      clusterZoom,
+      (state, tally) => `${stateNames[state]}: ${tally} ${guards}`,
+    );
   }, [markers, clusterZoom, t]);
 
   return useMemo(() => {

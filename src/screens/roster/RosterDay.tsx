@@ -92,11 +92,19 @@ function Shifts({
         onPress={() => onOpen(shift)}
         style={[styles.shift, boxed && styles.boxed]}
       >
-        <Txt variant="caption" tone="muted">
-          {format.dateOf(shift.endAt) === format.dateOf(shift.startAt)
-            ? times
-            : t('intoNextDay', { times })}
-        </Txt>
+        <Row wrap gap="xs" style={styles.apart}>
+          <Txt variant="caption" tone="muted">
+            {format.dateOf(shift.endAt) === format.dateOf(shift.startAt)
+              ? times
+              : t('intoNextDay', { times })}
+          </Txt>
+          {shift.status !== 'scheduled' && (
+            <Badge
+              tone={STATUS_TONES[shift.status]}
+              label={t(`status.${shift.status}`)}
+            />
+          )}
+        </Row>
         <Txt
           variant="label"
           tone={isCancelled ? 'muted' : 'plain'}
@@ -104,12 +112,6 @@ function Shifts({
         >
           {shift.memberName}
         </Txt>
-        {shift.status !== 'scheduled' && (
-          <Badge
-            tone={STATUS_TONES[shift.status]}
-            label={t(`status.${shift.status}`)}
-          />
-        )}
       </Tappable>
     );
   });
@@ -149,5 +151,6 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.small,
     backgroundColor: colors.field,
   },
+  apart: { justifyContent: 'space-between' },
   struck: { textDecorationLine: 'line-through' },
 }));

@@ -20,14 +20,13 @@ export function GoogleContent(props: SurfaceProps) {
   const { t } = useTranslation('maps');
   return (
     <>
-      {areas && <GoogleAreas areas={areas} viewport={viewport} />}
+      {areas && <GoogleAreas areas={areas} pins={pins} viewport={viewport} />}
       {trail && <GoogleTrail trail={trail} viewport={viewport} />}
-      {pins.map(({ position, members, ...pin }) => (
+      {pins.map(({ position, members: _, ...pin }) => (
         <GooglePin
           key={pin.id}
           {...pin}
           {...position}
-          count={members.length}
           onPress={props.onPinPress}
         />
       ))}
@@ -76,7 +75,7 @@ const GooglePin = memo(function GooglePin(pin: {
   state: LiveState;
   label: string;
   caption?: string;
-  count: number;
+  tally?: string;
   selected?: boolean;
   onPress?: (id: string) => void;
 }) {
@@ -84,12 +83,12 @@ const GooglePin = memo(function GooglePin(pin: {
     <>
       <StillMarker
         position={pin}
-        look={`${pin.state} ${pin.count} ${pin.selected}`}
+        look={`${pin.state} ${pin.tally} ${pin.selected}`}
         zIndex={TOP_LAYER - 1 - stateRank(pin.state)}
         accessibilityLabel={pin.label}
         onPress={() => pin.onPress?.(pin.id)}
       >
-        <PinFace state={pin.state} count={pin.count} selected={pin.selected} />
+        <PinFace state={pin.state} tally={pin.tally} selected={pin.selected} />
       </StillMarker>
       {pin.caption && (
         <StillMarker position={pin} look={pin.caption} anchor={BENEATH_PIN}>

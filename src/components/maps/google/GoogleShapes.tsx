@@ -3,6 +3,7 @@ import { Circle, Polygon, Polyline } from 'react-native-maps';
 import { useTheme } from '../../../themes/theme';
 import { areasInView, placeLabels } from '../areaLayout';
 import { metresPerPixel, positionAt, type Viewport } from '../camera';
+import type { Pin } from '../clusters';
 import { areaColors, verdictColor } from '../mapColors';
 import type { MapArea, TrailPoint } from '../mapContent';
 import { MapLabel } from '../MapLabel';
@@ -15,6 +16,7 @@ const DOT_RADIUS = 3;
 
 export const GoogleAreas = memo(function GoogleAreas(props: {
   areas: readonly MapArea[];
+  pins: readonly Pin[];
   viewport: Viewport;
 }) {
   const { colors } = useTheme();
@@ -39,7 +41,7 @@ export const GoogleAreas = memo(function GoogleAreas(props: {
           />
         );
       })}
-      {placeLabels(placed).map(label => (
+      {placeLabels(placed, props.pins, props.viewport).map(label => (
         <StillMarker
           key={label.id}
           position={positionAt(label, props.viewport)}

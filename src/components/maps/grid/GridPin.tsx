@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { LABEL_SIZE } from '../areaLayout';
 import type { Point } from '../camera';
 import { MapLabel } from '../MapLabel';
-import { PIN_TARGET, PinFace } from '../PinFace';
+import { PinFace, pinTarget } from '../PinFace';
 import { centredOn } from './placement';
 
 const CAPTION_DROP = 34;
@@ -14,7 +14,7 @@ interface Props extends Point {
   state: LiveState;
   label: string;
   caption?: string;
-  count: number;
+  tally?: string;
   selected?: boolean;
   onPress?: (id: string) => void;
 }
@@ -23,7 +23,7 @@ interface Props extends Point {
 export const GridPin = memo(function GridPin({ x, y, caption, ...pin }: Props) {
   return (
     <>
-      <View style={centredOn({ x, y }, PIN_TARGET)}>
+      <View style={centredOn({ x, y }, pinTarget(pin.tally))}>
         <PinButton {...pin} />
       </View>
       {caption && <GridLabel x={x} y={y + CAPTION_DROP} text={caption} />}
@@ -53,7 +53,7 @@ const PinButton = memo(function PinButton({
   );
 });
 
-export function GridLabel({
+export const GridLabel = memo(function GridLabel({
   text,
   alert,
   ...point
@@ -63,7 +63,7 @@ export function GridLabel({
       <MapLabel text={text} alert={alert} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },

@@ -27,13 +27,6 @@ export function GridSurface(props: SurfaceProps) {
     () => areasInView(areas ?? [], viewport),
     [areas, viewport],
   );
-  const labels = useMemo(
-    () =>
-      placeLabels(placed).map(({ id, ...label }) => (
-        <GridLabel key={id} {...label} />
-      )),
-    [placed],
-  );
 
   return (
     <GestureDetector gesture={panAndPinch}>
@@ -50,7 +43,9 @@ export function GridSurface(props: SurfaceProps) {
               {trail && <GridTrail trail={trail} viewport={viewport} />}
               {ownFix && <AccuracyRing fix={ownFix} viewport={viewport} />}
             </Svg>
-            {labels}
+            {placeLabels(placed, pins, viewport).map(({ id, ...label }) => (
+              <GridLabel key={id} {...label} />
+            ))}
             {ownFix && (
               <View
                 accessible
@@ -63,7 +58,7 @@ export function GridSurface(props: SurfaceProps) {
             )}
           </View>
         </GestureDetector>
-        {pins.map(({ position, members, ...pin }) => {
+        {pins.map(({ position, members: _, ...pin }) => {
           const { x, y } = project(position);
           return (
             <GridPin
@@ -71,7 +66,6 @@ export function GridSurface(props: SurfaceProps) {
               {...pin}
               x={Math.round(x)}
               y={Math.round(y)}
-              count={members.length}
               onPress={pressPin}
             />
           );
