@@ -65,7 +65,7 @@ function readClock(): Clock {
 
 /** A flat battery can reset the date by years, until the network restores it. */
 const isPutRight = (setBack: number, jump: number) =>
-  setBack > DAY && jump >= setBack - DAY;
+  setBack > DAY && jump >= setBack - JUMP_TOLERANCE;
 
 /** The server's time, as near as the phone can tell. */
 export function trustedNow() {

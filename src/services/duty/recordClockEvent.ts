@@ -68,7 +68,10 @@ function submit(event: QueuedEvent) {
   });
 }
 
-function obstacleTo({ shiftId, kind }: ClockRequest): ClockOutcome | null {
+function obstacleTo(
+  { shiftId, kind }: ClockRequest,
+  at: number,
+): ClockOutcome | null {
   const shift = shiftOf(shiftId);
   if (!shift || !handset.canClockIn()) {
     return { outcome: 'not_open' };
@@ -80,9 +83,7 @@ function obstacleTo({ shiftId, kind }: ClockRequest): ClockOutcome | null {
   if (recorded) {
     return { outcome: 'already_recorded' };
   }
-  return eventDue(shift, trustedNow()) === kind
-    ? null
-    : { outcome: 'not_open' };
+  return eventDue(shift, at) === kind ? null : { outcome: 'not_open' };
 }
 
 function readyFix(shiftId: string): TimedFix | null {
@@ -99,8 +100,10 @@ function readyFix(shiftId: string): TimedFix | null {
 
 async function record(request: ClockRequest): Promise<ClockOutcome> {
   const fix = readyFix(request.shiftId);
+  const askedAt = performance.now();
   await checkClock(CLOCK_CHECK_WAIT);
-  const obstacle = obstacleTo(request);
+  const at = Math.round(trustedNow() - (performance.now() - askedAt));
+  const obstacle = obstacleTo(request, at);
   if (obstacle || !fix) {
     return obstacle ?? { outcome: 'no_fix' };
   }
@@ -109,7 +112,7 @@ async function record(request: ClockRequest): Promise<ClockOutcome> {
     ...fix,
     id: uuid(),
     // A corrected clock must not put a clock-out before its clock-in.
-    at: Math.max(trustedNow(), shiftOf(request.shiftId)?.clockInAt ?? 0),
+    at: Math.max(at, shiftOf(request.shiftId)?.clockInAt ?? 0),
     clockUnverified: !isClockVerified(),
     deviceId: handset.id(),
   });

@@ -191,14 +191,13 @@ export function enqueue(...items: QueuedItem[]) {
     throw new Error('Only a signed-in guard can queue evidence.');
   }
   items.forEach(item => owner.add(item));
-  publish();
   const event = items.find(item => item.kind !== 'ping');
   if (event) {
     liveEventId = network.link.get().connected ? event.id : null;
-    sendNow();
-  } else {
-    sendIfDue();
+    retryAt = 0;
   }
+  publish();
+  sendIfDue();
 }
 
 export function dismissRejected(id: string) {

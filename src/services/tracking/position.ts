@@ -16,8 +16,9 @@ const WATCHDOG_EVERY = 5 * SECOND;
 const PATIENCE = {
   /** A watch begun with location off never starts by itself. */
   troubled: 10 * SECOND,
-  /** Shorter than a fix stays fresh, since a still iPhone may stop reporting. */
-  running: 25 * SECOND,
+  /** A still iPhone may stop reporting, and a screen needs a fix under 30 s old. */
+  onScreen: 25 * SECOND,
+  running: 45 * SECOND,
   /** With no network to help it, a cold GPS needs this long undisturbed. */
   searching: 120 * SECOND,
 };
@@ -40,7 +41,7 @@ let screenHolds = 0;
 let heldForDuty = false;
 let stopWatch: (() => void) | null = null;
 let watchdog: ReturnType<typeof setInterval> | undefined;
-let phase: keyof typeof PATIENCE = 'searching';
+let phase: 'searching' | 'running' | 'troubled' = 'searching';
 let heardAt = 0;
 
 /** Kept in memory only. Nothing here records or sends a position. */
@@ -85,17 +86,19 @@ function restartWatch() {
   stopWatch = location.watch(takeFix, takeTrouble);
 }
 
+const onScreen = () => screenHolds > 0 && inForeground.get();
+
 function restartIfSilent() {
-  if (stopWatch && Math.abs(trustedNow() - heardAt) >= PATIENCE[phase]) {
+  const patience =
+    PATIENCE[phase === 'running' && onScreen() ? 'onScreen' : phase];
+  if (stopWatch && Math.abs(trustedNow() - heardAt) >= patience) {
     restartWatch();
   }
 }
 
 function syncWatch() {
   const grant = permissionsStore.get()?.location;
-  const wanted =
-    grant === 'granted' &&
-    (heldForDuty || (screenHolds > 0 && inForeground.get()));
+  const wanted = grant === 'granted' && (heldForDuty || onScreen());
   if (wanted && !stopWatch) {
     restartWatch();
     watchdog = setInterval(restartIfSilent, WATCHDOG_EVERY);

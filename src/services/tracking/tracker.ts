@@ -6,7 +6,7 @@ import { handset } from '../device/handset';
 import type { LocationTrouble } from '../device/location';
 import { isOpen } from '../duty/dutyShift';
 import { dutyStore } from '../duty/dutyStore';
-import type { Roster } from '../duty/roster';
+import { refreshRoster, type Roster } from '../duty/roster';
 import { createObservable, type Observable } from '../observable';
 import { isStorageFull } from '../outbox/keptStore';
 import { enqueue, sendIfDue } from '../outbox/outbox';
@@ -35,6 +35,7 @@ interface Watch {
   tracks: ShiftTrack[];
   schedule: PingSchedule;
   heardAt: number;
+  lastCheck: 'not made' | 'under way' | 'made';
   ticker: ReturnType<typeof setInterval>;
 }
 
@@ -45,6 +46,29 @@ let lastFix: TimedFix | null = null;
 
 /** Null off duty. */
 export const trackingStore: Observable<Tracking | null> = state;
+
+/**
+ * Before time alone ends the watch, the server is asked once: the shift may have
+ * been extended, or the phone's clock set forward. Android would not let the
+ * service start again from the background. No ping is made meanwhile.
+ */
+function awaitsLastCheck(now: number) {
+  const ending = watch;
+  const unclosed = dutyStore
+    .get()
+    .shifts.filter(shift => shift.clockInAt !== null && !shift.closedAt);
+  if (!ending || !unclosed.length || unclosed.some(s => isOpen(s, now))) {
+    return false;
+  }
+  if (ending.lastCheck === 'not made') {
+    ending.lastCheck = 'under way';
+    void refreshRoster().then(() => {
+      ending.lastCheck = 'made';
+      step();
+    });
+  }
+  return ending.lastCheck === 'under way';
+}
 
 /** Starts, continues or ends the watch, to match the shifts open at `now`. */
 function followShifts(now: number) {
@@ -68,13 +92,14 @@ function followShifts(now: number) {
     });
   });
   watch = watch
-    ? { ...watch, agency, tracks }
+    ? { ...watch, agency, tracks, lastCheck: 'not made' }
     : {
         memberId,
         agency,
         tracks,
         schedule: new PingSchedule(Math.min(...tracks.map(t => t.lastPingAt))),
         heardAt: now,
+        lastCheck: 'not made',
         ticker: setInterval(step, TICK),
       };
 }
@@ -145,6 +170,9 @@ function step() {
   const { fix } = positionStore.get();
   const newFix = fix === lastFix ? null : fix;
   lastFix = fix;
+  if (awaitsLastCheck(now)) {
+    return;
+  }
   followShifts(now);
   if (watch) {
     const { agency, schedule, tracks } = watch;
