@@ -52,7 +52,7 @@ const Count = memo(function Count(props: {
     <Tappable
       role="checkbox"
       aria-checked={isChosen}
-      aria-label={`${t(`state.${state}`)}: ${count}`}
+      aria-label={`${count} ${t(`state.${state}`)}`}
       onPress={() => props.onToggle(state)}
       style={[
         styles.count,
