@@ -7,18 +7,25 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { SessionContext } from '../../hooks/useSession';
 import { space } from '../../themes/metrics';
 import { IconButton } from '../buttons/IconButton';
-import { Txt } from '../text/Txt';
+import { Txt, type TxtProps } from '../text/Txt';
 import { ProfileButton } from './ProfileButton';
 
 interface Props {
   title: string;
   subtitle?: string;
+  subtitleTone?: TxtProps['tone'];
   /** A back arrow in place of the avatar, for screens above the tabs. */
   back?: boolean;
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, back, actions }: Props) {
+export function ScreenHeader({
+  title,
+  subtitle,
+  subtitleTone = 'muted',
+  back,
+  actions,
+}: Props) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const role = useContext(SessionContext)?.member.role;
@@ -37,7 +44,7 @@ export function ScreenHeader({ title, subtitle, back, actions }: Props) {
           {title}
         </Txt>
         {!!subtitle && (
-          <Txt variant="caption" tone="muted">
+          <Txt variant="caption" tone={subtitleTone}>
             {subtitle}
           </Txt>
         )}

@@ -18,6 +18,7 @@ export function Sheet(panel: PanelProps) {
 function PhoneSheet({ title, onClose, tall = false, children }: PanelProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const look = useSheetLook();
   const heading = <PanelTitle title={title} onClose={onClose} />;
   return (
     <Overlay label={title} onClose={onClose}>
@@ -28,13 +29,7 @@ function PhoneSheet({ title, onClose, tall = false, children }: PanelProps) {
         enableContentPanningGesture={!tall}
         snapPoints={tall ? TALL : undefined}
         topInset={top + space.xxl}
-        // The library's own parts announce themselves as sliders, in English.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        backgroundComponent={null}
-        handleComponent={Grip}
-        style={styles.sheet}
+        {...look}
       >
         {tall ? (
           <View style={[styles.fill, { paddingBottom: bottom }]}>
@@ -52,6 +47,19 @@ function PhoneSheet({ title, onClose, tall = false, children }: PanelProps) {
       </BottomSheet>
     </Overlay>
   );
+}
+
+/** Props that give any bottom sheet this app's look. */
+export function useSheetLook() {
+  return {
+    // The library's own parts announce themselves as sliders, in English.
+    accessible: false,
+    accessibilityRole: null,
+    accessibilityLabel: null,
+    backgroundComponent: null,
+    handleComponent: Grip,
+    style: useStyles().sheet,
+  };
 }
 
 function Grip() {

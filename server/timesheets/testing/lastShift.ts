@@ -1,8 +1,8 @@
 import { periodCalls } from '@guard/core/api/periods';
 import { timesheetCalls } from '@guard/core/api/timesheets';
-import { OUTSIDE, testPhone } from '../../server/evidence/testing/testPhone';
-import type { TestAgency } from '../../server/testing/testAgency';
-import { manila, type TestServer } from '../../server/testing/testServer';
+import { OUTSIDE, testPhone } from '../../evidence/testing/testPhone';
+import type { TestAgency } from '../../testing/testAgency';
+import { manila, type TestServer } from '../../testing/testServer';
 
 /** The last day of a period, and an ordinary Friday. */
 const at = (time: string) => manila(`2027-01-15 ${time}`);

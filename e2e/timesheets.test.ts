@@ -1,0 +1,339 @@
+import { readFile } from 'node:fs/promises';
+import { flagCalls } from '@guard/core/api/flags';
+import { holidayCalls } from '@guard/core/api/holidays';
+import { timesheetCalls } from '@guard/core/api/timesheets';
+import { parse } from 'csv-parse/sync';
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+import {
+  CUT_OFF_EVE,
+  workLastShift,
+} from '../server/timesheets/testing/lastShift';
+import { press, see, seeNo } from './support/see';
+import { siteForTest } from './support/site';
+
+async function cutOffDay() {
+  const site = await siteForTest({ now: CUT_OFF_EVE, demo: false });
+  const agency = await site.server.createAgency();
+  const day = await workLastShift(site.server, agency);
+  return {
+    ...day,
+    site,
+    agency,
+    openAsHr: (path: string) => site.open({ as: agency.hr, path }),
+    reviewPath: `periods/${day.period.id}/review`,
+  };
+}
+
+async function download(page: Page, button: string | RegExp) {
+  const started = page.waitForEvent('download');
+  await press(page, button);
+  const file = await started;
+  const bytes = await readFile(await file.path());
+  return { name: file.suggestedFilename(), bytes };
+}
+
+const rowsOf = (bytes: Buffer) =>
+  parse<Record<string, string>>(bytes, { bom: true, columns: true });
+
+const field = (page: Page, label: string) =>
+  page.getByLabel(label, { exact: true });
+
+/** The guards in the table, top to bottom. The list recycles its rows out of order. */
+const namesInTable = (page: Page) =>
+  page
+    .getByRole('rowgroup')
+    .getByRole('rowheader')
+    .evaluateAll(cells =>
+      cells
+        .map(cell => ({ cell, top: cell.getBoundingClientRect().top }))
+        .sort((a, b) => a.top - b.top)
+        .map(({ cell }) => cell.firstChild?.textContent),
+    );
+
+test('acceptance check 9: locked period', async () => {
+  const { openAsHr, wanderer } = await cutOffDay();
+  const openedEarlier = await openAsHr(`statements/${wanderer.shift.id}`);
+  await press(openedEarlier, 'Override');
+  await field(openedEarlier, 'Minutes to pay').fill('480');
+  await field(openedEarlier, 'Reason').fill('Sent on an errand');
+
+  const page = await openAsHr('timesheets');
+  await press(page, 'Lock period');
+  await see(page, '4 lines are not reviewed');
+  await press(page, 'Lock anyway');
+  await see(page, 'Locked and final');
+
+  await page.getByRole('row', { name: /Peña/ }).click();
+  await press(page, /7 h 50 min · ₱680.56/);
+  await see(page, 'This period is locked');
+  const override = page.getByRole('button', { name: 'Override', exact: true });
+  expect(await override.isDisabled()).toBe(true);
+
+  await press(openedEarlier, 'Save override');
+  const refusal = openedEarlier.getByRole('dialog').getByRole('alert');
+  expect(await refusal.innerText()).toMatch(/locked/);
+  expect(await field(openedEarlier, 'Reason').inputValue()).toBe(
+    'Sent on an errand',
+  );
+  expect((await wanderer.statement()).line).toMatchObject({
+    overrideMin: null,
+    paidMin: 470,
+  });
+});
+
+test('acceptance check 10: CSV export', async () => {
+  const { openAsHr, lock } = await cutOffDay();
+  const page = await openAsHr('timesheets');
+  await press(page, /^Next period/);
+  await see(page, 'No finished shifts in this period');
+  await press(page, 'Previous period, Jan 1–15');
+  await see(page, 'All 5 guards');
+
+  const draft = await download(page, 'Export CSV');
+  expect(draft.name).toBe('payroll-2027-01-01-to-2027-01-15-draft.csv');
+  expect([...draft.bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+  const rows = rowsOf(draft.bytes);
+  expect(
+    rows.map(row => [row.Name, row['Verified Hours'], row['Gross Pay']]),
+  ).toEqual([
+    ['Ana Sample', '8.00', '695.04'],
+    ['Carlo Sample', '7.58', '658.84'],
+    ['Dina Sample', '7.00', '608.16'],
+    ['Elmer Sample', '0.00', '0.00'],
+    ['Peña, José "Jun"', '7.83', '680.56'],
+  ]);
+  for (const row of rows) {
+    const onScreen = page.getByRole('row', { name: row.Name });
+    expect(await onScreen.innerText()).toContain(`₱${row['Gross Pay']}`);
+  }
+
+  await lock();
+  const final = await download(page, 'Export CSV');
+  expect(final.name).toBe('payroll-2027-01-01-to-2027-01-15.csv');
+});
+
+test('the table sorts, searches and filters, and only a filter narrows an export', async () => {
+  const { openAsHr } = await cutOffDay();
+  const page = await openAsHr('timesheets');
+  const names = () => expect.poll(() => namesInTable(page));
+
+  await press(page, 'Deducted');
+  await expect
+    .poll(async () => (await namesInTable(page)).slice(0, 3))
+    .toEqual(['Dina Sample', 'Carlo Sample', 'Peña, José "Jun"']);
+
+  await field(page, 'Search name or employee no.').fill(' PENA ');
+  await names().toEqual(['Peña, José "Jun"']);
+  expect(rowsOf((await download(page, 'Export CSV')).bytes)).toHaveLength(5);
+  await press(page, 'Clear search');
+
+  await press(page, /^Post or client/);
+  await page.getByRole('radio', { name: /^Banks/ }).click();
+  await names().toEqual(['Dina Sample', 'Elmer Sample']);
+  await press(page, 'Export CSV');
+  await see(page, 'Only Banks');
+  expect(rowsOf((await download(page, /^Shifts/)).bytes)).toHaveLength(2);
+  const dtr = await download(page, /^Daily Time Record/);
+  expect(dtr.bytes.subarray(0, 5).toString()).toBe('%PDF-');
+});
+
+test('HR closes a cut-off: bulk give-back, entered times, a tick and the lock', async () => {
+  const day = await cutOffDay();
+  const page = await day.openAsHr('timesheets');
+  await see(page, '4 lines need review');
+  await press(page, 'Review');
+
+  await page.getByRole('radio', { name: 'Phone silent (2)' }).click();
+  await page.getByRole('checkbox', { name: 'Select all 2' }).click();
+  await press(page, 'Give back');
+  await see(page, '2 flags, 1 h 25 min');
+  await press(page, 'Give back');
+  await see(page, 'Write a few words first.');
+  await field(page, 'Reason').fill('Carrier outage');
+  await press(page, 'Give back');
+  await see(page, '1 h 25 min given back.');
+
+  await press(page, /^Override: Elmer/);
+  await field(page, 'To time').fill('05:00');
+  await field(page, 'Reason').fill('Signed the logbook');
+  await press(page, 'Save override');
+  await page.getByRole('dialog').getByRole('alert').waitFor();
+  await field(page, 'To time').fill('13:00');
+  await see(page, 'Pays 7 h');
+  await press(page, 'Save override');
+  await seeNo(page, 'Elmer Sample');
+
+  await press(page, /^Mark reviewed: Peña/);
+  await press(page, 'Back to Timesheets');
+  await see(page, 'Ready to lock');
+  await press(page, 'Lock period');
+  await see(page, '₱3,373.84');
+  await press(page, 'Lock for good');
+  await see(page, 'Locked and final');
+
+  const paid = async ({ statement }: typeof day.steady) =>
+    (await statement()).line?.paidMin;
+  const { silent, alsoSilent, absent, wanderer } = day;
+  expect(
+    await Promise.all([silent, alsoSilent, absent, wanderer].map(paid)),
+  ).toEqual([480, 480, 420, 470]);
+  expect((await absent.statement()).line?.overrideFrom).toBe(
+    '2027-01-14T22:00:00.000Z',
+  );
+});
+
+test('a line whose evidence changes while HR reads it stays listed', async () => {
+  const { openAsHr, reviewPath, silent, site } = await cutOffDay();
+  const page = await openAsHr(reviewPath);
+  await see(page, 'from 10:00 to 10:25: 25 min deducted');
+  await site.settle();
+  const { startAt } = silent.shift;
+  await silent.phone.send([
+    silent.phone.ping(Date.parse(startAt) + 245 * 60_000),
+  ]);
+
+  await press(page, /^Mark reviewed: Carlo/);
+  await see(page, '1 line got new evidence meanwhile');
+  await see(page, 'from 10:05 to 10:25: 20 min deducted');
+  expect((await silent.statement()).line?.needsReview).toBe(true);
+});
+
+test('a guard explains a breach, HR gives it back, and the guard sees why', async () => {
+  const { site, agency, openAsHr, reviewPath, wanderer } = await cutOffDay();
+  const [breach] = (await wanderer.statement()).deductions;
+  await agency.commander.call(flagCalls.update, {
+    params: { id: breach?.flagId ?? '' },
+    body: { state: 'resolved', note: 'The client confirms it' },
+  });
+  const guard = await site.open({
+    as: wanderer.guard,
+    path: 'my-timesheet',
+    size: 'phone',
+    timezoneId: 'Asia/Dubai',
+  });
+  await press(guard, /^Previous period/);
+  await press(guard, /In 06:00 · Out 14:00/);
+  await see(guard, 'Outside the AOR from 10:00 to 10:10: 10 min deducted.');
+  await seeNo(guard, 'Give back');
+  await press(guard, 'Explain');
+  await field(guard, 'What happened?').fill('I chased a <b>snatcher</b>');
+  await press(guard, 'Send');
+  await see(guard, 'Explanation sent.');
+
+  const hr = await openAsHr(reviewPath);
+  await see(hr, 'I chased a <b>snatcher</b>');
+  await see(hr, 'The client confirms it');
+  await press(hr, /^Give back: Peña/);
+  await field(hr, 'Reason').fill('It was duty');
+  await press(hr, 'Give back');
+  await see(hr, '10 min given back.');
+
+  await guard.reload();
+  await see(guard, 'Paid time went from 7 h 50 min to 8 h.');
+  await see(guard, 'It was duty');
+  await see(guard, '₱695.04');
+});
+
+test('an override in minutes refuses bad input, and can be cleared', async () => {
+  const { openAsHr, wanderer } = await cutOffDay();
+  const page = await openAsHr(`statements/${wanderer.shift.id}`);
+  await press(page, 'Override');
+  await field(page, 'Minutes to pay').fill('7.5');
+  await press(page, 'Save override');
+  await see(page, 'Enter whole minutes from 0 to 1,440.');
+  await see(page, 'Give a reason.');
+
+  await field(page, 'Minutes to pay').fill(' 540 ');
+  await field(page, 'Reason').fill('Reliever was late');
+  await press(page, 'Save override');
+  await see(page, '1 h × 1.25');
+  await seeNo(page, 'Give back');
+
+  await press(page, 'Clear override');
+  await page.getByRole('dialog').waitFor();
+  await press(page, 'Clear override');
+  await see(page, 'Paid time went from 9 h to 7 h 50 min.');
+  expect((await wanderer.statement()).line?.overrideMin).toBeNull();
+});
+
+test('evidence after the lock is settled by an adjustment, which can be taken back', async () => {
+  const { openAsHr, agency, lock, uploadLate, period, silent } =
+    await cutOffDay();
+  await lock();
+  await uploadLate();
+  const page = await openAsHr(`timesheets?periodId=${period.id}`);
+  await see(page, '1 line got evidence after the lock');
+  await press(page, 'Review');
+  await see(page, 'paid 8 h, not 7 h 35 min: a difference of +₱36.20');
+  await press(page, 'Settle');
+  expect(await field(page, 'Amount').inputValue()).toBe('36.20');
+  await press(page, 'Save');
+  await see(page, 'Adjustment of +₱36.20 saved.');
+
+  const next = await openAsHr(
+    `periods/${period.nextId}/guards/${silent.guard.id}`,
+  );
+  await see(next, 'Evidence for the shift of Jan 15, 2027');
+  await press(next, 'Add adjustment');
+  await next.getByRole('radio', { name: 'Take off' }).click();
+  await field(next, 'Amount').fill('₱1,000');
+  await field(next, 'Reason').fill('Paid twice');
+  await press(next, 'Save');
+  await see(next, '−₱963.80');
+  await press(next, 'Take back');
+  await see(next, 'Take back −₱1,000.00?');
+  await press(next, 'Take back');
+  await see(next, 'Taken back');
+
+  const { items } = await agency.hr.call(timesheetCalls.table, {
+    query: { period: period.nextId },
+  });
+  expect(items).toMatchObject([{ adjustments: '36.20', totalPay: '0.00' }]);
+  expect((await silent.statement()).line?.paidMin).toBe(455);
+});
+
+test('the lock names what blocks it', async () => {
+  const { openAsHr, agency, steady, site } = await cutOffDay();
+  const startAt = site.server.clock.now() - 9 * 3_600_000;
+  await agency.addShift({
+    guard: steady.guard,
+    post: { id: steady.shift.postId },
+    startAt,
+    endAt: startAt + 12 * 3_600_000,
+  });
+  const page = await openAsHr('timesheets');
+  await press(page, 'Lock period');
+  await see(page, '1 shift is not over yet');
+  await see(page, 'Ana Sample · Not clocked in');
+  const confirm = page.getByRole('button', { name: 'Lock anyway' });
+  expect(await confirm.isDisabled()).toBe(true);
+});
+
+test('a local holiday raises the pay at its posts only', async () => {
+  const { openAsHr, agency, steady, alsoSilent } = await cutOffDay();
+  const page = await openAsHr('timesheets');
+  await press(page, 'Holidays');
+  await see(page, "Add each when its date is proclaimed: Eid'l Fitr");
+  await press(page, 'Add holiday');
+  await field(page, 'Name').fill('Sample City Day');
+  await field(page, 'Date').fill('2027-01-15');
+  await press(page, /^Applies to/);
+  await page.getByRole('checkbox', { name: /Sample Mall/ }).click();
+  await press(page, 'Done');
+  await press(page, 'Save');
+  await see(page, 'Fri · Special day · 1 post only');
+  expect((await alsoSilent.statement()).line?.premiumPay).toBe('0.00');
+  await press(page, 'Back');
+  await see(page, '₱903.55');
+
+  await press(page, 'Holidays');
+  await press(page, /Sample City Day/);
+  await press(page, 'Remove holiday');
+  await see(page, 'Remove Sample City Day?');
+  await press(page, 'Remove holiday');
+  await seeNo(page, '1 post only');
+  const { items } = await agency.hr.call(holidayCalls.list, { query: {} });
+  expect(items.map(({ name }) => name)).not.toContain('Sample City Day');
+  expect((await steady.statement()).line?.premiumPay).toBe('0.00');
+});
