@@ -16,6 +16,8 @@ module.exports = class ServerEnvironment extends ReactNativeEnvironment {
           '../../server/testing/testServer.ts',
           __filename,
         )),
+      loadLastShift: () =>
+        tsx.require('../../server/timesheets/testing/lastShift.ts', __filename),
       nextTurn: () => new Promise(setImmediate),
     };
   }

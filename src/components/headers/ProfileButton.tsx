@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
 import type { Tone } from '../../themes/colors';
 import { radius } from '../../themes/metrics';
@@ -13,11 +13,12 @@ export function ProfileButton({ dot }: { dot?: Tone }) {
   const { member } = useSession();
   return (
     <Tappable
-      aria-label={t('profile')}
       onPress={() => navigation.navigate('Profile')}
       style={styles.button}
     >
-      <Avatar name={member.fullName} dot={dot} />
+      <View role="img" aria-label={t('profile')}>
+        <Avatar name={member.fullName} dot={dot} />
+      </View>
     </Tappable>
   );
 }

@@ -60,9 +60,8 @@ function ToggleRow({
   return (
     <Tappable
       role={role}
-      aria-label={label}
+      aria-label={hideLabel ? label : undefined}
       aria-checked={value}
-      accessibilityHint={detail}
       disabled={disabled}
       onPress={() => onChange(!value)}
       style={[styles.row, role === 'switch' && styles.markLast]}

@@ -4,6 +4,8 @@ const defaults = () => ({
   languageCode: 'en',
   /** The link that the app was opened with. */
   launchUrl: null as string | null,
+  /** What was written through react-native-fs, by path. */
+  files: {} as Record<string, Buffer>,
   /** What was handed to the share sheet. */
   shared: [] as Record<string, any>[],
 });

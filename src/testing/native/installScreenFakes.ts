@@ -15,6 +15,13 @@ jest.mock('react-native-share', () => ({
     return { success: true };
   },
 }));
+jest.mock('react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  async writeFile(path: string, content: string, encoding: BufferEncoding) {
+    require('./appSurroundings').appSurroundings.files[path] =
+      require('node:buffer').Buffer.from(content, encoding);
+  },
+}));
 jest.mock('react-native/Libraries/Linking/Linking', () => ({
   __esModule: true,
   default: {
