@@ -3,23 +3,25 @@ import { flagsApi } from '../redux/endpoints/flags';
 import { useIsInView } from './useIsInView';
 
 interface Refetchable {
+  /** A skipped query, which throws if it is refetched. */
+  isUninitialized: boolean;
   isFetching: boolean;
   refetch: () => unknown;
 }
 
 /** Refetches when `version` changes, waiting until the screen is in view and any running fetch is over. */
 export function useRefetchOnChange(
-  { isFetching, refetch }: Refetchable,
+  { isUninitialized, isFetching, refetch }: Refetchable,
   version: string | undefined,
 ) {
-  const isInView = useIsInView();
+  const canFetch = useIsInView() && !isUninitialized && !isFetching;
   const fetched = useRef(version);
   useEffect(() => {
-    if (isInView && !isFetching && fetched.current !== version) {
+    if (canFetch && fetched.current !== version) {
       fetched.current = version;
       refetch();
     }
-  }, [isInView, isFetching, refetch, version]);
+  }, [canFetch, refetch, version]);
 }
 
 /** Keeps a query in step with the agency's flags. */

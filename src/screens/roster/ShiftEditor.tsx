@@ -2,6 +2,7 @@ import { repeatedTimes } from '@guard/core/roster/repeat';
 import type { Shift } from '@guard/core/schemas/shift';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PillButton } from '../../components/buttons/PillButton';
@@ -18,6 +19,7 @@ import { Txt } from '../../components/text/Txt';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useFormat } from '../../hooks/useFormat';
 import { usePostChoices } from '../../hooks/usePostChoices';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { CancelShift } from './CancelShift';
 import { ClashNotice } from './ClashNotice';
 import { RepeatFields } from './RepeatFields';
@@ -47,6 +49,16 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
       onDone();
     },
   });
+  // Leaves only once the form is clean, or it would ask about edits that no longer matter.
+  const [cancelledHere, setCancelledHere] = useState(false);
+  const leave = useStableCallback(onDone);
+  const isOver = cancelledHere && !form.formState.isDirty;
+  useEffect(() => {
+    if (isOver) {
+      leave();
+    }
+  }, [isOver, leave]);
+
   const { control } = form;
   const values = form.watch();
   const times = timesOf(values, format.zone, shift);
@@ -169,7 +181,7 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
           shift={shift}
           onCancelled={() => {
             form.reset();
-            onDone();
+            setCancelledHere(true);
           }}
         />
       )}

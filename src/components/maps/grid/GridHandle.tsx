@@ -1,6 +1,10 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  type PanGesture,
+} from 'react-native-gesture-handler';
 import { positionAt, projector, type Viewport } from '../camera';
 import type { MapContent, MapHandle } from '../mapContent';
 import { DOT_TARGET, MapDot } from '../MapDot';
@@ -9,10 +13,12 @@ import { centredOn } from './placement';
 interface Props {
   handle: MapHandle;
   viewport: Viewport;
+  /** The map's own pan, which must give way. */
+  mapPan: PanGesture;
   onMove: MapContent['onHandleMove'];
 }
 
-export function GridHandle({ handle, viewport, onMove }: Props) {
+export function GridHandle({ handle, viewport, mapPan, onMove }: Props) {
   const point = projector(viewport)(handle.position);
   // From the finger to the handle's middle, so that the handle does not jump.
   const grip = useRef({ x: 0, y: 0 });
@@ -29,6 +35,7 @@ export function GridHandle({ handle, viewport, onMove }: Props) {
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(1)
+    .blocksExternalGesture(mapPan)
     .onBegin(({ absoluteX, absoluteY }) => {
       grip.current = { x: point.x - absoluteX, y: point.y - absoluteY };
     })

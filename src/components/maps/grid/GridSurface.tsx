@@ -20,7 +20,7 @@ export function GridSurface(props: SurfaceProps) {
   const { viewport, areas, trail, ownFix, pins, handles } = props;
   const { t } = useTranslation('maps');
   const { ground } = useMapGround();
-  const { frame, panAndPinch, tap, pressPin } = useGridGestures(props);
+  const { frame, pan, panAndPinch, tap, pressPin } = useGridGestures(props);
   const project = projector(viewport);
 
   const placed = useMemo(
@@ -74,6 +74,7 @@ export function GridSurface(props: SurfaceProps) {
           <GridHandle
             key={handle.id}
             handle={handle}
+            mapPan={pan}
             viewport={viewport}
             onMove={props.onHandleMove}
           />

@@ -67,7 +67,7 @@ export function useGridGestures(props: SurfaceProps) {
       .runOnJS(true)
       .maxDistance(TAP_SLOP)
       .onStart(pressGround);
-    return { panAndPinch: Gesture.Simultaneous(pan, pinch), tap };
+    return { pan, panAndPinch: Gesture.Simultaneous(pan, pinch), tap };
   }, [move, zoom, pressGround]);
 
   return { frame, ...gestures, pressPin: props.onPinPress && pressPin };

@@ -1,0 +1,155 @@
+import { dutyCalls } from '@guard/core/api/duty';
+import { shiftCalls } from '@guard/core/api/shifts';
+import { offsetBy } from '@guard/core/geofence/distance';
+import { MINUTE, SECOND, toIso } from '@guard/core/time/units';
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+import { at } from '../server/evidence/testing/shiftForTest';
+import { OUTSIDE, testPhone } from '../server/evidence/testing/testPhone';
+import { POST_CENTER } from '../server/testing/testAgency';
+import { fill, openTab, pick } from './steps/operations';
+import { press, see, seeNo } from './support/see';
+import { agencySiteForTest } from './support/site';
+
+const pin = (page: Page, name: string) =>
+  page
+    .getByRole('group', { name: 'Map of posts and guards' })
+    .getByRole('button', { name });
+
+/** It is 08:00, and José has stood at the post since 06:00. */
+async function watchForTest(size: 'phone' | 'desk') {
+  const world = await agencySiteForTest();
+  const { site, server, agency, post, commander } = world;
+  const guard = await agency.addGuard({ fullName: 'José Peña' });
+  const shift = await agency.addShift({ guard, post, startAt: at('06:00') });
+  const phone = testPhone(server, guard, shift);
+  await phone.clockIn();
+  await phone.stay(at('06:01'), at('08:00'));
+  const page = await site.open({ as: commander, size });
+  await pin(page, 'José Peña, On post').waitFor();
+  const stepOut = () =>
+    phone.send([
+      phone.ping(server.clock.now(), { ...OUTSIDE, batteryPct: 12 }),
+    ]);
+  return { ...world, guard, shift, phone, page, stepOut };
+}
+
+test('a change reaches an open screen by itself, and only that change is sent', async () => {
+  const { site, agency, post, page, stepOut } = await watchForTest('phone');
+  await see(page, 'No rostered post is unmanned');
+  await agency.addShift({
+    guard: await agency.addGuard(),
+    post,
+    startAt: at('08:20'),
+  });
+  await see(page, 'Due at 08:20');
+
+  const changes = page.waitForResponse(
+    async reply =>
+      reply.url().includes('/live?') && (await reply.text()).includes('José'),
+  );
+  await stepOut();
+  expect(await (await changes).json()).toMatchObject({
+    full: false,
+    posts: [],
+    guards: [{ state: 'outside' }],
+  });
+  await see(page, '1 post is unmanned');
+
+  await pin(page, 'José Peña, Outside AOR').click();
+  const sheet = page.getByRole('region', { name: 'José Peña' });
+  await expect
+    .poll(() => sheet.innerText())
+    .toMatch(
+      /300 m outside.*Not a breach yet.*08:00.*±10 m.*12%.*121 inside.*1 outside.*No breaches/s,
+    );
+
+  await openTab(page, 'Posts');
+  await site.settle();
+  const asked: string[] = [];
+  page.on('request', request => asked.push(new URL(request.url()).pathname));
+  await site.pass(5 * SECOND, SECOND);
+  expect(asked).toContain('/flags/summary');
+  expect(asked).not.toContain('/live');
+});
+
+test('a lost connection says how old the picture is, and the screen catches up after it', async () => {
+  const { site, page, stepOut } = await watchForTest('desk');
+  await page.context().setOffline(true);
+  await stepOut();
+  await site.pass(3 * MINUTE + 10 * SECOND, MINUTE);
+  await see(page, 'Connection lost. Trying again.');
+  await see(page, 'This is how things stood at 08:00, 3 min ago.');
+  await pin(page, 'José Peña, On post').waitFor();
+
+  await page.context().setOffline(false);
+  await pin(page, 'José Peña, Outside AOR').waitFor();
+  await seeNo(page, 'Connection lost');
+});
+
+test('counts filter, search ignores accents, and a cluster opens to its guards', async () => {
+  const { agency, page } = await watchForTest('desk');
+  const center = offsetBy(POST_CENTER, 6000, 0);
+  const depot = await agency.addPost({
+    name: 'Taguig Depot',
+    client: 'Luzon Logistics',
+    center,
+  });
+  for (const fullName of ['Liza Ramos', 'Noel Garcia']) {
+    await agency.addShift({
+      guard: await agency.addGuard({ fullName }),
+      post: depot,
+      startAt: at('07:55'),
+    });
+  }
+  await pin(page, 'Not clocked in: 2 guards').waitFor();
+
+  const search = 'Guard, post or client';
+  await fill(page, search, ' PENA ');
+  await seeNo(page, 'Liza Ramos');
+  await see(page, 'José Peña');
+  await fill(page, search, 'luzon');
+  await see(page, 'Liza Ramos');
+  await seeNo(page, 'José Peña');
+  await fill(page, search, 'nobody');
+  await press(page, 'Show everyone');
+
+  await page.getByRole('checkbox', { name: '1 On post' }).click();
+  await seeNo(page, 'Liza Ramos');
+  await page.getByRole('checkbox', { name: '1 On post' }).click();
+
+  await pin(page, 'Not clocked in: 2 guards').click();
+  await pin(page, 'José Peña').waitFor({ state: 'detached' });
+  await pin(page, 'Not clocked in: 2 guards').click();
+  await press(page, /^Noel Garcia/);
+  await page.getByRole('region', { name: 'Noel Garcia' }).waitFor();
+});
+
+test('a commander extends a shift, then ends the duty and moves the guard at once', async () => {
+  const { agency, commander, guard, shift, page } = await watchForTest('phone');
+  await agency.addPost({ name: 'Ayala Bank' });
+  await press(page, /^José Peña On post until 14:00/);
+  await press(page, 'Extend shift');
+  await page.getByRole('radio', { name: '+2 h' }).click();
+  await press(page, 'Extend');
+  await see(page, '06:00–16:00');
+
+  await press(page, 'End duty');
+  await page.getByRole('switch', { name: 'Move to another post' }).click();
+  await pick(page, 'New post', 'Ayala Bank');
+  await press(page, 'End and move');
+  await fill(page, 'Reason', 'The bank has nobody.');
+  await press(page, 'End and move');
+  await see(page, 'José Peña is moved');
+  await see(page, 'Nobody on duty');
+
+  const ended = await commander.call(shiftCalls.get, {
+    params: { id: shift.id },
+  });
+  expect(ended).toMatchObject({ status: 'completed', closedBy: 'commander' });
+  expect((await guard.call(dutyCalls.myShift)).shift).toMatchObject({
+    postName: 'Ayala Bank',
+    startAt: ended.closedAt,
+    endAt: toIso(at('16:00')),
+  });
+});

@@ -1,0 +1,161 @@
+import { postCalls } from '@guard/core/api/posts';
+import { distanceM } from '@guard/core/geofence/distance';
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+import { POST_CENTER } from '../server/testing/testAgency';
+import {
+  createPost,
+  fill,
+  openTab,
+  pasteCoordinates,
+  startPost,
+} from './steps/operations';
+import { press, see, seeNo } from './support/see';
+import { agencySiteForTest } from './support/site';
+
+const drawingMap = (page: Page) =>
+  page.getByRole('group', { name: 'Map for drawing the AOR' });
+
+async function middleOf(page: Page, handle: string) {
+  const { x, y, width, height } = (await page
+    .getByRole('img', { name: handle })
+    .boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+async function drag(
+  page: Page,
+  from: { x: number; y: number },
+  by: { x: number; y: number },
+) {
+  await page.mouse.move(from.x, from.y);
+  await page.mouse.down();
+  await page.mouse.move(from.x + by.x, from.y + by.y, { steps: 6 });
+  await page.mouse.up();
+}
+
+async function editorForTest(size: 'phone' | 'desk') {
+  const world = await agencySiteForTest();
+  const page = await world.site.open({ as: world.commander, size });
+  const saved = async (search: string) =>
+    (await world.commander.call(postCalls.list, { query: { search } })).items;
+  return { ...world, page, saved };
+}
+
+test('acceptance check 8: polygon validation', async () => {
+  const { page, saved } = await editorForTest('phone');
+  const tap = (x: number, y: number) =>
+    drawingMap(page).click({ position: { x, y } });
+  await startPost(page, 'Bow Tie Mall');
+  await page.getByRole('radio', { name: 'Polygon' }).click();
+  await tap(90, 90);
+  await tap(260, 90);
+  await press(page, 'Save');
+  await see(page, 'A polygon needs at least 3 corners.');
+
+  await tap(90, 240);
+  await tap(260, 240);
+  await press(page, 'Save');
+  await see(page, 'The polygon must not cross or touch itself.');
+  expect(await saved('Bow Tie')).toEqual([]);
+
+  await press(page, 'Undo');
+  await seeNo(page, 'The polygon must not cross or touch itself.');
+  await press(page, 'Save');
+  await see(page, 'Bow Tie Mall is saved.');
+  expect(await saved('Bow Tie')).toMatchObject([
+    { shape: 'polygon', polygon: { length: 3 } },
+  ]);
+});
+
+test('a circle is pasted, dragged, undone and saved, on a map that pans and zooms', async () => {
+  const { page, saved } = await editorForTest('desk');
+  await startPost(page, 'Ayala Bank');
+  await pasteCoordinates(page, 'https://maps.app.goo.gl/AbC123');
+  await see(page, 'That link has no coordinates in it.');
+  await fill(page, 'Coordinates or map link', '14°33\'16.9"N 121°01\'27.8"E');
+  await press(page, 'Put on the map');
+
+  const radius = page.getByLabel('Radius in metres');
+  const reach = async () =>
+    (await middleOf(page, 'Edge of the circle')).x -
+    (await middleOf(page, 'Centre of the circle')).x;
+  const fitted = await reach();
+  await drag(page, await middleOf(page, 'Edge of the circle'), {
+    x: -0.8 * fitted,
+    y: 0,
+  });
+  await expect.poll(() => radius.inputValue()).toBe('20');
+  await see(page, 'This AOR is only 40 m across.');
+  await press(page, 'Undo');
+  await expect.poll(() => radius.inputValue()).toBe('100');
+
+  const centre = await middleOf(page, 'Centre of the circle');
+  await drag(page, { x: centre.x, y: centre.y + 100 }, { x: -120, y: 0 });
+  expect((await middleOf(page, 'Centre of the circle')).x).toBeLessThan(
+    centre.x - 60,
+  );
+  await page.mouse.wheel(0, 200);
+  await expect.poll(reach).toBeCloseTo(fitted / 2, 0);
+  await press(page, 'Re-centre the map');
+  await expect.poll(reach).toBeCloseTo(fitted, 0);
+
+  await radius.fill('5');
+  await press(page, 'Save');
+  await see(page, 'The radius must be a whole number from 20 to 2000 m.');
+  await radius.fill(' 1,200 m');
+  await press(page, 'Save');
+  await see(page, 'Ayala Bank is saved.');
+  const [post] = await saved('Ayala');
+  expect(post).toMatchObject({ shape: 'circle', radiusM: 1200 });
+  expect(
+    post?.shape === 'circle' && distanceM(post.center, POST_CENTER),
+  ).toBeLessThan(2);
+});
+
+test('two fingers pinch the map closer', async () => {
+  const { page, post } = await editorForTest('phone');
+  await openTab(page, 'Posts');
+  await press(page, new RegExp(`^${post.name}`));
+  const { x, y } = await middleOf(page, 'Centre of the circle');
+  const reach = async () => (await middleOf(page, 'Edge of the circle')).x - x;
+  const before = await reach();
+
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type: 'touchStart' | 'touchMove', apart: number) =>
+    screen.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [
+        { x, y: y - apart },
+        { x, y: y + apart },
+      ],
+    });
+  await touch('touchStart', 40);
+  for (let apart = 50; apart <= 120; apart += 10) {
+    await touch('touchMove', apart);
+  }
+  await screen.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+  await expect.poll(reach).toBeGreaterThan(1.5 * before);
+});
+
+test('a pasted outline becomes a post, which can be deactivated and brought back', async () => {
+  const { page, saved } = await editorForTest('desk');
+  await createPost(page, {
+    name: 'Villa Gate',
+    coordinates:
+      '14.551, 121.021\n14.551, 121.023\n14.553, 121.022\n14.551, 121.021',
+  });
+  await press(page, /^Villa Gate.*Polygon, 3 corners/);
+  await press(page, 'Deactivate this post');
+  await press(page, 'Deactivate');
+  await see(page, 'Villa Gate is deactivated.');
+  expect(await saved('Villa')).toMatchObject([{ active: false }]);
+
+  await press(page, 'Reactivate this post');
+  await press(page, 'Reactivate');
+  await see(page, 'Villa Gate is active again.');
+  expect(await saved('Villa')).toMatchObject([{ active: true }]);
+});
