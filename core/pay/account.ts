@@ -1,28 +1,8 @@
+import { roundToMinutes } from '../judge/minutes';
 import type { Deduction, Figures } from '../schemas/line';
 import type { SegmentKind } from '../schemas/statement';
-import { MINUTE } from '../time/units';
-import { intersect, lengthOf, type Span, subtract } from './spans';
-
-export interface LostSpan extends Span {
-  kind: 'breach' | 'stale';
-  flagId: string;
-}
-
-/** What the evidence proves about a shift's scheduled time. */
-export interface JudgedTime {
-  startAt: number;
-  endAt: number;
-  /** Where the story ends for now: `endAt`, once the shift is over. */
-  knownUntil: number;
-  /** The paid window, within the schedule. Null with no clock-in. */
-  window: Span | null;
-  /** Both within the window. */
-  lost: LostSpan[];
-  unconfirmed: Span[];
-  verifiedMin: number;
-  deductedMin: number;
-  unconfirmedMin: number;
-}
+import { totalMs, type Span, subtractSpans } from '../time/spans';
+import type { JudgedTime, LostSpan } from './judgedTime';
 
 export interface Segment extends Span {
   kind: SegmentKind;
@@ -31,7 +11,8 @@ export interface Segment extends Span {
 export type Shortfall = Span &
   Pick<Deduction, 'kind' | 'minutes' | 'sharedMin' | 'flagId'>;
 
-export const toMinutes = (length: number) => Math.round(length / MINUTE);
+export const scheduledMinutes = ({ startAt, endAt }: JudgedTime) =>
+  roundToMinutes(endAt - startAt);
 
 /** Splits whole minutes in proportion to lengths, so that the parts add up. */
 function apportion(minutes: number, lengths: readonly number[]) {
@@ -60,15 +41,15 @@ function edgesOf({ startAt, endAt, knownUntil, window }: JudgedTime) {
 function edgesWithMinutes(time: JudgedTime) {
   const edges = edgesOf(time);
   const shares = apportion(
-    toMinutes(time.endAt - time.startAt) - time.verifiedMin - time.deductedMin,
-    edges.map(edge => lengthOf([edge])),
+    scheduledMinutes(time) - time.verifiedMin - time.deductedMin,
+    edges.map(edge => totalMs([edge])),
   );
   return edges.map((edge, index) => ({ ...edge, minutes: shares[index] ?? 0 }));
 }
 
 /** Time under both a breach and a stale flag counts once, as the breach's. */
 const ownTime = (span: LostSpan, lost: readonly LostSpan[]) =>
-  subtract(
+  subtractSpans(
     [span],
     lost.filter(other => span.kind === 'stale' && other.kind === 'breach'),
   );
@@ -80,7 +61,7 @@ export function figuresOf(time: JudgedTime): Figures {
   const minutesOf = (kind: SegmentKind) =>
     edges.find(edge => edge.kind === kind)?.minutes ?? 0;
   return {
-    scheduledMin: toMinutes(time.endAt - time.startAt),
+    scheduledMin: scheduledMinutes(time),
     lateMin: minutesOf('late'),
     leftEarlyMin: minutesOf('left_early'),
     absentMin: minutesOf('absent'),
@@ -98,18 +79,18 @@ export function shortfallsOf(time: JudgedTime): Shortfall[] {
       ? []
       : [{ ...edge, kind, sharedMin: 0, flagId: null }],
   );
-  const ownLengths = time.lost.map(span => lengthOf(ownTime(span, time.lost)));
+  const ownLengths = time.lost.map(span => totalMs(ownTime(span, time.lost)));
   const shares = apportion(time.deductedMin, ownLengths);
   const flagged = time.lost.map((span, index) => ({
     ...span,
     minutes: shares[index] ?? 0,
-    sharedMin: toMinutes(lengthOf([span]) - (ownLengths[index] ?? 0)),
+    sharedMin: roundToMinutes(totalMs([span]) - (ownLengths[index] ?? 0)),
   }));
   return [...edges, ...flagged].sort(byStart);
 }
 
 export const verifiedSpans = ({ window, lost }: JudgedTime) =>
-  subtract(window ? [window] : [], lost);
+  subtractSpans(window ? [window] : [], lost);
 
 /** The schedule from start to end, with no gap and no overlap. */
 export function segmentsOf(time: JudgedTime): Segment[] {
@@ -119,7 +100,7 @@ export function segmentsOf(time: JudgedTime): Segment[] {
   return [
     ...edgesOf(time),
     ...time.lost.flatMap(span => as(span.kind, ownTime(span, time.lost))),
-    ...as('unconfirmed', intersect(verified, time.unconfirmed)),
-    ...as('verified', subtract(verified, time.unconfirmed)),
+    ...as('unconfirmed', time.unconfirmed),
+    ...as('verified', subtractSpans(verified, time.unconfirmed)),
   ].sort(byStart);
 }

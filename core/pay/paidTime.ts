@@ -1,6 +1,14 @@
+import { roundToMinutes } from '../judge/minutes';
+import {
+  clipSpans,
+  mergeSpans,
+  type Span,
+  subtractSpans,
+  totalMs,
+} from '../time/spans';
 import { MINUTE } from '../time/units';
-import { type JudgedTime, toMinutes, verifiedSpans } from './account';
-import { intersect, lengthOf, merge, type Span, subtract, take } from './spans';
+import { verifiedSpans } from './account';
+import type { JudgedTime } from './judgedTime';
 
 export type Override =
   | { kind: 'minutes'; minutes: number }
@@ -8,22 +16,32 @@ export type Override =
   /** The time that the flags covered when HR gave them back. */
   | { kind: 'flags'; spans: Span[] };
 
+/** The first `length` milliseconds of the spans, taken in the order given. */
+function take(spans: readonly Span[], length: number): Span[] {
+  let left = length;
+  return spans.flatMap(({ from, to }) => {
+    const taken = Math.min(left, to - from);
+    left -= taken;
+    return taken > 0 ? [{ from, to: from + taken }] : [];
+  });
+}
+
 /**
  * Makes `earned` exactly `minutes` long. More fills the lost time, then the
  * rest of the schedule, then runs on past its end; less comes off the end.
  */
 function lay(time: JudgedTime, earned: Span[], minutes: number) {
-  const extra = minutes * MINUTE - lengthOf(earned);
+  const extra = minutes * MINUTE - totalMs(earned);
   if (extra <= 0) {
     return take(earned, minutes * MINUTE);
   }
   const schedule = { from: time.startAt, to: time.endAt };
   const room = [
-    ...subtract(time.lost, earned),
-    ...subtract([schedule], [...earned, ...time.lost]),
+    ...subtractSpans(time.lost, earned),
+    ...subtractSpans([schedule], [...earned, ...time.lost]),
     { from: time.endAt, to: time.endAt + extra },
   ];
-  return merge([...earned, ...take(room, extra)]);
+  return mergeSpans([...earned, ...take(room, extra)]);
 }
 
 /** The very time that is paid. Its length is always whole minutes. */
@@ -35,19 +53,22 @@ export function paidSpans(time: JudgedTime, override: Override | null): Span[] {
     case 'minutes':
       return lay(time, verified, override.minutes);
     case 'times': {
-      const length = toMinutes(lengthOf([override])) * MINUTE;
-      return merge([{ from: override.from, to: override.from + length }]);
+      const length = roundToMinutes(totalMs([override])) * MINUTE;
+      return mergeSpans([{ from: override.from, to: override.from + length }]);
     }
     case 'flags': {
-      const givenBack = intersect(time.lost, override.spans);
-      const earned = merge([...verified, ...givenBack]);
-      return lay(time, earned, toMinutes(lengthOf(earned)));
+      const givenBack = override.spans.flatMap(span =>
+        clipSpans(time.lost, span),
+      );
+      const earned = mergeSpans([...verified, ...givenBack]);
+      return lay(time, earned, roundToMinutes(totalMs(earned)));
     }
   }
 }
 
 export const paidMinutes = (time: JudgedTime, override: Override | null) =>
-  toMinutes(lengthOf(paidSpans(time, override)));
+  roundToMinutes(totalMs(paidSpans(time, override)));
 
 export const isGivenBack = (span: Span, override: Override | null) =>
-  override?.kind === 'flags' && subtract([span], override.spans).length === 0;
+  override?.kind === 'flags' &&
+  subtractSpans([span], override.spans).length === 0;

@@ -1,5 +1,6 @@
 import type { Mark, ReviewReason } from '../schemas/line';
-import { figuresOf, type JudgedTime } from './account';
+import { figuresOf } from './account';
+import type { JudgedTime } from './judgedTime';
 
 export const LONG_UNCONFIRMED_MIN = 30;
 /** A clock-out this long after the end is more than a handover. */

@@ -13,7 +13,7 @@ import { dayPartsIn } from './dayParts';
 import { payFor } from './money';
 import { paidMinutes, paidSpans } from './paidTime';
 import { type PaidShift, sortMinutes, type WorkDay } from './sortMinutes';
-import type { Span } from './spans';
+import type { Span } from '../time/spans';
 import { anyJudgedTime, anyOverride, manila, span } from './testing/times';
 
 const worked = (time: Span, more: Partial<PaidShift> = {}): PaidShift => ({

@@ -1,8 +1,8 @@
+import { roundToMinutes } from '../judge/minutes';
+import type { Span } from '../time/spans';
 import { DAY } from '../time/units';
-import { toMinutes } from './account';
 import { type BucketMinutes, bucketNumber, type DayType } from './buckets';
 import type { DayParts } from './dayParts';
-import type { Span } from './spans';
 
 const MINUTES_BEFORE_OVERTIME = 8 * 60;
 
@@ -55,7 +55,8 @@ export function sortMinutes(
         workDay === first ? second.startAt : Infinity,
       );
       // A paid minute that straddles an edge goes where its middle is.
-      const minutes = toMinutes(elapsed + to - from) - toMinutes(elapsed);
+      const minutes =
+        roundToMinutes(elapsed + to - from) - roundToMinutes(elapsed);
       const regular = Math.min(
         minutes,
         Math.max(0, MINUTES_BEFORE_OVERTIME - workDay.paidMin),

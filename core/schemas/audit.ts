@@ -26,6 +26,7 @@ export const AUDIT_ACTIONS = [
   'line.override_cleared',
   'line.reviewed',
   'adjustment.created',
+  'adjustment.removed',
   'holiday.created',
   'holiday.changed',
   'holiday.removed',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { HOLIDAY_KINDS } from '../pay/buckets';
 import { dateSchema, idSchema, requiredText } from './fields';
 
-export const HOLIDAY_MAX_POSTS = 2000;
+export const HOLIDAY_MAX_POSTS = 1000;
 
 const kindSchema = z.enum(HOLIDAY_KINDS, 'Choose regular or special.');
 

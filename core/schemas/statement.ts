@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, pesosSchema } from './fields';
+import { flagKindSchema } from './flag';
 import {
   DEDUCTION_KINDS,
   deductionSchema,
@@ -9,6 +10,7 @@ import {
 } from './line';
 import { overrideStepSchema } from './override';
 import { periodSchema } from './period';
+import { SHIFT_STATUSES } from './shift';
 
 export const SEGMENT_KINDS = [
   ...DEDUCTION_KINDS,
@@ -23,7 +25,7 @@ const stretchSchema = z.object({ from: instantSchema, to: instantSchema });
 /** What was written about a flag, by the commander and by the guard. */
 export const flagNoteSchema = z.object({
   flagId: idSchema,
-  kind: z.string(),
+  kind: flagKindSchema,
   openedAt: instantSchema,
   note: z.string().nullable(),
   explanation: z.string().nullable(),
@@ -59,7 +61,7 @@ export const statementSchema = figuresSchema.extend({
   fullName: z.string(),
   postId: idSchema,
   postName: z.string(),
-  status: z.enum(['scheduled', 'active', 'completed', 'missed', 'cancelled']),
+  status: z.enum(SHIFT_STATUSES),
   startAt: instantSchema,
   endAt: instantSchema,
   clockInAt: instantSchema.nullable(),
@@ -70,6 +72,8 @@ export const statementSchema = figuresSchema.extend({
   deductions: z.array(deductionSchema),
   marks: z.array(z.enum(MARKS)),
   refusedAttempts: z.int(),
+  /** Pings that arrived for a shift with no clock-in; 0 for any other. */
+  strayPings: z.int(),
   notes: z.array(flagNoteSchema),
   endNote: z.string().nullable(),
   /** Null until the shift is over; the figures above are then running ones. */

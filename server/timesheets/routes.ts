@@ -1,3 +1,78 @@
+import { timesheetCalls } from '@guard/core/api/timesheets';
 import type { Api } from '../api';
+import type { Caller } from '../auth/callers';
+import { fetchPage, mapPage } from '../http/paging';
+import { memberInView } from './access';
+import { registerAdjustmentRoutes } from './adjustmentRoutes';
+import { presentLine, selectPricedLines } from './lines/readLines';
+import { registerOverrideRoutes } from './overrideRoutes';
+import { settledPeriod } from './pricing/settle';
+import { reviewList } from './reviewList';
+import { placesOf, presentRow, rowOrder, selectRows, totalsOf } from './rows';
+import { statementOf } from './statement';
 
-export function registerTimesheetRoutes(_api: Api) {}
+export function registerTimesheetRoutes(api: Api) {
+  const { route, database, clock } = api;
+  const db = database.read;
+
+  /** Prices what the query is about, and narrows a guard's to their own. */
+  async function prepared<Query extends { period: string; memberId?: string }>(
+    caller: Caller,
+    query: Query,
+  ) {
+    const memberId = memberInView(caller, query.memberId);
+    await settledPeriod(
+      database,
+      caller.agencyId,
+      query.period,
+      memberId ? [memberId] : undefined,
+    );
+    return { ...query, memberId };
+  }
+
+  route(timesheetCalls.table, async ({ caller, query }) => {
+    const rows = selectRows(db, await prepared(caller, query)).selectAll();
+    const order = {
+      by: rowOrder(query.sort),
+      descending: query.order === 'desc',
+    };
+    return mapPage(await fetchPage(rows, query, order), presentRow);
+  });
+
+  route(timesheetCalls.totals, async ({ caller, query }) =>
+    totalsOf(db, await prepared(caller, query)),
+  );
+
+  route(timesheetCalls.places, async ({ caller, query }) =>
+    placesOf(db, (await prepared(caller, query)).period),
+  );
+
+  route(timesheetCalls.lines, async ({ caller, query }) => {
+    const { period, memberId } = await prepared(caller, query);
+    const lines = selectPricedLines(db, period);
+    const page = await fetchPage(
+      memberId ? lines.where('line.memberId', '=', memberId) : lines,
+      query,
+      {
+        by: { memberId: 'text', startAt: 'integer' },
+      },
+    );
+    return mapPage(page, presentLine);
+  });
+
+  route(timesheetCalls.review, async ({ caller, query }) => {
+    const { period } = await settledPeriod(
+      database,
+      caller.agencyId,
+      query.period,
+    );
+    return reviewList(db, period, query);
+  });
+
+  route(timesheetCalls.statement, ({ caller, params }) =>
+    statementOf(database, caller, params.id, clock.now()),
+  );
+
+  registerOverrideRoutes(api);
+  registerAdjustmentRoutes(api);
+}

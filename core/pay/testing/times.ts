@@ -1,8 +1,14 @@
 import fc from 'fast-check';
 import { MINUTE, SECOND } from '../../time/units';
-import { type JudgedTime, type LostSpan, toMinutes } from '../account';
+import { roundToMinutes } from '../../judge/minutes';
+import type { JudgedTime, LostSpan } from '../judgedTime';
 import type { Override } from '../paidTime';
-import { lengthOf, merge, type Span, subtract } from '../spans';
+import {
+  totalMs,
+  mergeSpans,
+  type Span,
+  subtractSpans,
+} from '../../time/spans';
 
 /** "01-11 18:00" or "01-11 18:00:20", in Manila in 2027. */
 export const manila = (wallClock: string) =>
@@ -26,17 +32,17 @@ export function judged(
   unconfirmed: Span[] = [],
 ): JudgedTime {
   const present = window ? [window] : [];
-  const verifiedMin = toMinutes(lengthOf(subtract(present, lost)));
+  const verifiedMin = roundToMinutes(totalMs(subtractSpans(present, lost)));
   return {
     startAt: schedule.from,
     endAt: schedule.to,
     knownUntil: schedule.to,
     window,
     lost,
-    unconfirmed,
+    unconfirmed: subtractSpans(unconfirmed, lost),
     verifiedMin,
-    deductedMin: toMinutes(lengthOf(present)) - verifiedMin,
-    unconfirmedMin: toMinutes(lengthOf(subtract(unconfirmed, lost))),
+    deductedMin: roundToMinutes(totalMs(present)) - verifiedMin,
+    unconfirmedMin: roundToMinutes(totalMs(subtractSpans(unconfirmed, lost))),
   };
 }
 
@@ -49,7 +55,7 @@ const spanWithin = ({ from, to }: Span) =>
     }));
 
 const spansWithin = (window: Span) =>
-  fc.array(spanWithin(window), { maxLength: 2 }).map(merge);
+  fc.array(spanWithin(window), { maxLength: 2 }).map(mergeSpans);
 
 export const anyJudgedTime = (schedule: Span) =>
   fc

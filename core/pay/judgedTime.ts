@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import type { Assessment } from '../judge/assessShift';
+import type { ShiftFacts } from '../judge/facts';
+
+export const spanSchema = z.object({ from: z.number(), to: z.number() });
+
+const lostSpanSchema = spanSchema.extend({
+  kind: z.enum(['breach', 'stale']),
+  flagId: z.string().nullable(),
+});
+export type LostSpan = z.infer<typeof lostSpanSchema>;
+
+/** What the evidence proves about a shift's scheduled time. */
+export const judgedTimeSchema = z.object({
+  startAt: z.number(),
+  endAt: z.number(),
+  /** Where the story ends for now: `endAt`, once the shift is over. */
+  knownUntil: z.number(),
+  /** The paid window, which may be empty. Null with no clock-in. */
+  window: spanSchema.nullable(),
+  lost: z.array(lostSpanSchema),
+  /** Part of the verified time. */
+  unconfirmed: z.array(spanSchema),
+  verifiedMin: z.number(),
+  deductedMin: z.number(),
+  unconfirmedMin: z.number(),
+});
+export type JudgedTime = z.infer<typeof judgedTimeSchema>;
+
+export function judgedTimeOf(
+  { startAt, endAt, clockInAt }: ShiftFacts,
+  assessment: Assessment,
+  flags: readonly { id: string; kind: string; openedAt: number }[],
+  now: number,
+): JudgedTime {
+  const within = (instant: number) =>
+    Math.min(Math.max(instant, startAt), endAt);
+  const { status, verifiedMin, deductedMin, unconfirmedMin } = assessment;
+  const over = status === 'completed' || status === 'missed';
+  const arrival = clockInAt === null ? null : within(clockInAt);
+  const present = status === 'cancelled' ? startAt : within(now);
+  return {
+    startAt,
+    endAt,
+    // A phone's clock may run a little ahead of the server's.
+    knownUntil: over ? endAt : Math.max(present, arrival ?? startAt),
+    window:
+      assessment.window ??
+      (arrival === null ? null : { from: arrival, to: arrival }),
+    lost: assessment.lost.map(({ from, to, kind, openedAt }) => ({
+      from,
+      to,
+      kind: kind === 'aor_breach' ? 'breach' : 'stale',
+      flagId:
+        flags.find(flag => flag.kind === kind && flag.openedAt === openedAt)
+          ?.id ?? null,
+    })),
+    unconfirmed: assessment.unconfirmed,
+    verifiedMin,
+    deductedMin,
+    unconfirmedMin,
+  };
+}

@@ -1,0 +1,183 @@
+import { displayPesos } from '@guard/core/money/pesos';
+import type { TimesheetLine } from '@guard/core/schemas/line';
+import type { PayPeriod } from '@guard/core/schemas/period';
+import type { TimesheetRow } from '@guard/core/schemas/timesheet';
+import { formatInstant } from '@guard/core/time/calendar';
+import { bucketName } from '../wording';
+import { asHours } from './entries';
+import { AMBER, GREEN, INK, MUTED, PAGE, type Pen } from './pen';
+
+export interface Letterhead {
+  agencyName: string;
+  period: PayPeriod;
+  /** When the period was locked, or when this draft was made. */
+  asOf: number;
+}
+
+/** One guard's shifts for one client. */
+export interface TimeRecord {
+  client: string;
+  row: TimesheetRow;
+  lines: TimesheetLine[];
+}
+
+export const TABLE_TOP = 164;
+export const SIGNATURES_TOP = 706;
+
+const LABEL = { size: 6.5, weight: 'Medium', color: MUTED } as const;
+const BUCKET_STEP = 12;
+
+const longDate = (date: string) =>
+  formatInstant(Date.parse(date), 'UTC', 'D MMMM YYYY');
+
+const distinct = (values: string[]) => [...new Set(values)].join(', ');
+
+export function drawLetterhead(
+  pen: Pen,
+  { agencyName, period, asOf }: Letterhead,
+) {
+  const right = { align: 'right' } as const;
+  const stamp = formatInstant(asOf, period.timezone, 'D MMM YYYY, HH:mm');
+  const draft = period.state === 'open';
+  pen.text(agencyName, PAGE.left, 50, {
+    size: 11,
+    weight: 'Medium',
+    color: GREEN,
+    width: 330,
+  });
+  pen.text('Daily Time Record', PAGE.left, 74, { size: 20, weight: 'Bold' });
+  pen.text(draft ? 'DRAFT: NOT YET LOCKED' : 'FINAL', PAGE.left, 50, {
+    ...right,
+    size: 9,
+    weight: 'Bold',
+    color: draft ? AMBER : GREEN,
+  });
+  pen.text(
+    `${longDate(period.startDate)} to ${longDate(period.endDate)}`,
+    PAGE.left,
+    74,
+    {
+      ...right,
+      size: 10,
+      weight: 'Medium',
+    },
+  );
+  pen.rule(PAGE.left, 84, PAGE.width, GREEN, 1.5);
+  pen.text(
+    draft
+      ? `Draft of ${stamp}. Figures can change until the period is locked.`
+      : `Locked on ${stamp} by ${period.lockedByName}.`,
+    PAGE.left,
+    PAGE.bottom,
+    { size: 6.5, color: MUTED, width: 400 },
+  );
+}
+
+export function drawIdentity(pen: Pen, { client, row, lines }: TimeRecord) {
+  const field = (
+    label: string,
+    value: string,
+    x: number,
+    y: number,
+    width: number,
+  ) => {
+    pen.text(label, x, y, LABEL);
+    pen.text(value, x, y + 14, { size: 10.5, weight: 'Medium', width });
+  };
+  field('SECURITY GUARD', row.fullName, PAGE.left, 102, 250);
+  field('EMPLOYEE NO.', row.employeeNo ?? '–', 300, 102, 259);
+  field('CLIENT', client, PAGE.left, 135, 250);
+  field('POST', distinct(lines.map(line => line.postName)), 300, 135, 259);
+}
+
+export function drawPageNumber(pen: Pen, page: number, pages: number) {
+  pen.text(`Page ${page} of ${pages}`, PAGE.left, PAGE.bottom, {
+    size: 6.5,
+    color: MUTED,
+    align: 'right',
+  });
+}
+
+const bucketRows = (row: TimesheetRow) => Math.ceil(row.buckets.length / 2);
+
+export const heightOfSummary = (row: TimesheetRow) =>
+  48 + Math.max(4.5, bucketRows(row)) * BUCKET_STEP;
+
+export function drawSummary(
+  pen: Pen,
+  { row, lines }: TimeRecord,
+  period: PayPeriod,
+  top: number,
+) {
+  pen.text(
+    `Hours are h:mm, in ${period.timezone} time; +1 is the next day. Night, rest-day and holiday hours are part of the paid hours. * Entered by HR.`,
+    PAGE.left,
+    top + 12,
+    { size: 6.5, color: MUTED },
+  );
+  const y = top + 32;
+  pen.text('PAID HOURS BY RATE', PAGE.left, y, LABEL);
+  row.buckets.forEach((bucket, index) => {
+    const x = PAGE.left + Math.floor(index / bucketRows(row)) * 184;
+    const baseline = y + 2 + ((index % bucketRows(row)) + 1) * BUCKET_STEP;
+    pen.text(bucketName(bucket), x, baseline, { size: 7.5, width: 105 });
+    pen.text(`× ${bucket.multiplier}`, x + 108, baseline, {
+      size: 7.5,
+      color: MUTED,
+    });
+    pen.text(asHours(bucket.minutes), x, baseline, {
+      size: 7.5,
+      width: 168,
+      align: 'right',
+    });
+  });
+
+  const x = 415;
+  const width = PAGE.right - x;
+  const amount = (
+    label: string,
+    value: string,
+    baseline: number,
+    weight?: 'Bold',
+  ) => {
+    const size = weight ? 9.5 : 7.5;
+    pen.text(label, x, baseline, { size, weight });
+    pen.text(value, x + 50, baseline, {
+      size,
+      weight,
+      width: width - 50,
+      align: 'right',
+    });
+  };
+  pen.text('PAY', x, y, LABEL);
+  amount(
+    'Hourly rate',
+    distinct(lines.map(line => displayPesos(line.hourlyRate))),
+    y + 14,
+  );
+  amount('Gross pay', displayPesos(row.grossPay), y + 26);
+  amount('Premium pay', displayPesos(row.premiumPay), y + 38);
+  pen.rule(x, y + 43, width, INK);
+  amount('Total pay', displayPesos(row.totalPay), y + 56, 'Bold');
+}
+
+export function drawSignatures(pen: Pen, { row }: TimeRecord) {
+  const width = 158;
+  const y = SIGNATURES_TOP + 52;
+  pen.text(
+    'We certify that this is a true and correct record of the hours of duty.',
+    PAGE.left,
+    SIGNATURES_TOP + 10,
+  );
+  const signers = [
+    ['Security guard', row.fullName],
+    ['Detachment commander', 'Signature over printed name, and date'],
+    ["Client's representative", 'Signature over printed name, and date'],
+  ] as const;
+  signers.forEach(([role, caption], index) => {
+    const x = PAGE.left + (index * (PAGE.width - width)) / 2;
+    pen.rule(x, y, width, INK);
+    pen.text(role, x, y + 11, { weight: 'Medium' });
+    pen.text(caption, x, y + 22, { size: 6.5, color: MUTED, width });
+  });
+}

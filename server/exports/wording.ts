@@ -1,0 +1,33 @@
+import type { Bucket, DayType } from '@guard/core/pay/buckets';
+import type { Mark } from '@guard/core/schemas/line';
+
+// Exports go to clients and payroll systems, so they are always in English.
+
+const DAY_NAMES: Record<DayType, string> = {
+  ordinary: 'Ordinary',
+  special: 'Special Day',
+  double_special: 'Double Special',
+  regular_holiday: 'Regular Holiday',
+  double_holiday: 'Double Holiday',
+};
+
+export const bucketName = ({ dayType, restDay, overtime, night }: Bucket) =>
+  [
+    !(restDay && dayType === 'ordinary') && DAY_NAMES[dayType],
+    restDay && 'Rest Day',
+    night && 'Night',
+    overtime && 'OT',
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+export const MARK_NAMES: Record<Mark, string> = {
+  offline: 'Recorded offline',
+  mock: 'Mock location',
+  new_phone: 'New phone',
+  doubtful_clock: 'Phone clock unverified',
+  auto_closed: 'No clock-out',
+  ended_by_commander: 'Ended by commander',
+  stayed_past_end: 'Stayed past the end',
+  refused_attempts: 'Refused attempts',
+};

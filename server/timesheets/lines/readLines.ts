@@ -1,0 +1,144 @@
+import { toPesos } from '@guard/core/money/pesos';
+import { figuresOf, shortfallsOf } from '@guard/core/pay/account';
+import {
+  type BucketMinutes,
+  listBuckets,
+  MULTIPLIER_SCALE,
+  multiplierOf,
+} from '@guard/core/pay/buckets';
+import type { JudgedTime } from '@guard/core/pay/judgedTime';
+import type { Pay } from '@guard/core/pay/money';
+import { isGivenBack, type Override } from '@guard/core/pay/paidTime';
+import type { Deduction, TimesheetLine } from '@guard/core/schemas/line';
+import type { Span } from '@guard/core/time/spans';
+import { toIso, toIsoOrNull } from '@guard/core/time/units';
+import type { Database } from '../../db/database';
+import type { Db } from '../../db/tables';
+import { groupBy } from '../../db/groupBy';
+import { settledPeriod } from '../pricing/settle';
+import { totalMinutes } from '../pricing/sumRows';
+import { reviewOfEvidence, statusOf } from './evidence';
+import {
+  evidenceJson,
+  type LineRecord,
+  overrideOf,
+  pricingJson,
+} from './stored';
+
+/** Lines that count, each with its guard's name as the period has it. */
+export const selectPricedLines = (db: Db, periodId: string) =>
+  db
+    .selectFrom('timesheetLines as line')
+    .selectAll('line')
+    .select(({ selectFrom }) => {
+      const row = selectFrom('timesheetRows as row')
+        .whereRef('row.periodId', '=', 'line.periodId')
+        .whereRef('row.memberId', '=', 'line.memberId')
+        .where('scope', '=', 'all')
+        .where('scopeKey', '=', '');
+      return [
+        row.select('fullName').as('fullName'),
+        row.select('employeeNo').as('employeeNo'),
+      ];
+    })
+    .where('line.periodId', '=', periodId)
+    .where('standing', '=', 1)
+    .where('pricing', 'is not', null)
+    .$narrowType<{ pricing: string }>();
+
+export type PricedLine = LineRecord & {
+  pricing: string;
+  fullName: string | null;
+  employeeNo: string | null;
+};
+
+export const presentSpan = <Stretch extends Span>(span: Stretch) => ({
+  ...span,
+  from: toIso(span.from),
+  to: toIso(span.to),
+});
+
+export const presentBuckets = (buckets: BucketMinutes) =>
+  listBuckets(buckets).map(bucket => ({
+    ...bucket,
+    multiplier: multiplierOf(bucket) / MULTIPLIER_SCALE,
+  }));
+
+export const presentPay = ({ grossPay, premiumPay, totalPay }: Pay) => ({
+  grossPay: toPesos(grossPay),
+  premiumPay: toPesos(premiumPay),
+  totalPay: toPesos(totalPay),
+});
+
+export const presentDeductions = (
+  time: JudgedTime,
+  override: Override | null,
+): Deduction[] =>
+  shortfallsOf(time).map(shortfall => ({
+    ...presentSpan(shortfall),
+    givenBack: shortfall.flagId !== null && isGivenBack(shortfall, override),
+  }));
+
+export function presentLine(line: PricedLine): TimesheetLine {
+  const evidence = evidenceJson.read(line.evidence);
+  const { time } = evidence;
+  const { postName, client, terms, buckets, pay } = pricingJson.read(
+    line.pricing,
+  );
+  const override = overrideOf(line);
+  const times = override?.kind === 'times' ? presentSpan(override) : null;
+  const paidMin = totalMinutes(buckets);
+  return {
+    id: line.id,
+    shiftId: line.shiftId,
+    periodId: line.periodId,
+    memberId: line.memberId,
+    fullName: line.fullName ?? '',
+    employeeNo: line.employeeNo,
+    postId: line.postId,
+    postName,
+    client,
+    status: statusOf(evidence),
+    startAt: toIso(time.startAt),
+    endAt: toIso(time.endAt),
+    clockInAt: toIsoOrNull(evidence.clockInAt),
+    clockOutAt: toIsoOrNull(evidence.clockOutAt),
+    ...figuresOf(time),
+    deductions: presentDeductions(time, override),
+    marks: evidence.marks,
+    overrideMin: override && paidMin,
+    overrideReason: override?.reason ?? null,
+    overrideKind: override?.kind ?? null,
+    overrideFrom: times?.from ?? null,
+    overrideTo: times?.to ?? null,
+    paidMin,
+    hourlyRate: toPesos(terms.hourlyRate),
+    buckets: presentBuckets(buckets),
+    ...presentPay(pay),
+    reviewReasons: reviewOfEvidence(evidence, line.changedSinceDecision)
+      .reasons,
+    needsReview: line.review === 'unreviewed',
+    reviewedAt: toIsoOrNull(line.reviewedAt),
+    reviewedByName: line.reviewedByName,
+    revision: line.revision,
+  };
+}
+
+/** These lines as they now stand, priced. */
+export async function rereadLines(
+  database: Database,
+  lines: readonly LineRecord[],
+) {
+  const current: PricedLine[] = [];
+  for (const [periodId, group] of groupBy(lines, line => line.periodId)) {
+    const memberIds = [...new Set(group.map(line => line.memberId))];
+    await settledPeriod(database, group[0]!.agencyId, periodId, memberIds);
+    const ids = new Set(group.map(line => line.id));
+    const priced = await selectPricedLines(database.read, periodId)
+      .where('line.memberId', 'in', memberIds)
+      .where('line.id', 'in', [...ids])
+      .execute();
+    current.push(...priced);
+  }
+  return current;
+}

@@ -1,0 +1,42 @@
+import type { Db } from '../../db/tables';
+
+// A write only notes whose pay it may have changed. The pricing itself is done
+// a few guards at a time by whoever next reads or locks the period.
+
+/** Later periods are included, because a work day can run on into them. */
+export async function markStale(
+  tx: Db,
+  agencyId: string,
+  memberIds: readonly string[],
+  fromDate = '',
+) {
+  const members = [...new Set(memberIds)];
+  if (members.length === 0) {
+    return;
+  }
+  await tx
+    .insertInto('staleTimesheets')
+    .columns(['periodId', 'memberId'])
+    .expression(
+      tx
+        .selectFrom(['payPeriods', 'members'])
+        .select(['payPeriods.id as periodId', 'members.id as memberId'])
+        .where('payPeriods.agencyId', '=', agencyId)
+        .where('payPeriods.startDate', '>=', fromDate)
+        .where('lock', 'is', null)
+        .where('members.id', 'in', members),
+    )
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+/** Costs the same whatever the number of guards. */
+export async function markAllStale(tx: Db, periods: readonly { id: string }[]) {
+  for (const { id } of periods) {
+    await tx
+      .updateTable('payPeriods')
+      .set({ sweepCursor: '' })
+      .where('id', '=', id)
+      .execute();
+  }
+}

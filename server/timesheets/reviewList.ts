@@ -1,0 +1,51 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Period } from '@guard/core/periods/periodBook';
+import type { Page } from '@guard/core/schemas/fields';
+import type { ReviewItem } from '@guard/core/schemas/statement';
+import type { Db } from '../db/tables';
+import { fetchPage, type PageRequest } from '../http/paging';
+import { afterLockOf } from './afterLock';
+import { loadFlagNotes } from './flagNotes';
+import { presentLine, selectPricedLines } from './lines/readLines';
+import { evidenceJson } from './lines/stored';
+
+export async function reviewList(
+  db: Db,
+  period: Period,
+  {
+    show,
+    ...request
+  }: PageRequest & { show: 'unreviewed' | 'reviewed' | 'after_lock' },
+): Promise<Page<ReviewItem>> {
+  const lines = selectPricedLines(db, period.id);
+  const page = await fetchPage(
+    show === 'after_lock'
+      ? lines.where('evidenceAfterLock', 'is not', null)
+      : lines.where('review', '=', show),
+    request,
+    {
+      by: { stakeMin: 'integer', startAt: 'integer', id: 'text' },
+      descending: true,
+    },
+  );
+  const notesOf = await loadFlagNotes(
+    db,
+    page.items.map(line => line.shiftId),
+  );
+  const items: ReviewItem[] = [];
+  for (const line of page.items) {
+    const afterLock = await afterLockOf(db, period, line);
+    items.push({
+      ...presentLine(line),
+      stakeMin: line.stakeMin,
+      notes: notesOf(line.shiftId),
+      endNote: evidenceJson.read(line.evidence).endNote,
+      afterLock,
+    });
+    if (afterLock) {
+      // Each difference prices a guard's whole period twice.
+      await nextTurn();
+    }
+  }
+  return { items, nextCursor: page.nextCursor };
+}

@@ -1,0 +1,131 @@
+import { toPesos } from '@guard/core/money/pesos';
+import type {
+  TimesheetFilter,
+  TimesheetRow,
+  TimesheetSort,
+  TimesheetTotals,
+} from '@guard/core/schemas/timesheet';
+import type { TimesheetRowsTable } from '../db/payrollTables';
+import { holdsWords } from '../db/search';
+import type { Db } from '../db/tables';
+import { refusal } from '../http/errors';
+import type { PageOrder } from '../http/paging';
+import { presentBuckets, presentPay } from './lines/readLines';
+import { bucketsJson } from './lines/stored';
+import { clientKey } from './pricing/sumRows';
+
+type Scope = Pick<TimesheetRowsTable, 'scope'> & { scopeKey?: string };
+
+export function scopeOf({ postId, client }: TimesheetFilter): Scope {
+  if (postId && client) {
+    throw refusal(
+      'invalid',
+      'Filter by a post or by a client, not both.',
+      'client',
+    );
+  }
+  if (postId) {
+    return { scope: 'post', scopeKey: postId };
+  }
+  return client
+    ? { scope: 'client', scopeKey: clientKey(client) }
+    : { scope: 'all', scopeKey: '' };
+}
+
+export function selectRows(
+  db: Db,
+  filter: TimesheetFilter,
+  { scope, scopeKey } = scopeOf(filter),
+) {
+  const { period, memberId, search } = filter;
+  let rows = db
+    .selectFrom('timesheetRows')
+    .where('periodId', '=', period)
+    .where('scope', '=', scope);
+  if (scopeKey !== undefined) {
+    rows = rows.where('scopeKey', '=', scopeKey);
+  }
+  if (memberId) {
+    rows = rows.where('memberId', '=', memberId);
+  }
+  return search
+    ? rows.where(holdsWords('timesheetRows.searchText', search))
+    : rows;
+}
+
+export const BY_NAME = { sortName: 'text', memberId: 'text' } as const;
+
+export function rowOrder(sort: TimesheetSort): PageOrder['by'] {
+  switch (sort) {
+    case 'fullName':
+      return BY_NAME;
+    case 'employeeNo':
+      return { sortEmployeeNo: 'text', memberId: 'text' };
+    default:
+      return { [sort]: 'integer', ...BY_NAME };
+  }
+}
+
+const SUMMED = [
+  'lines',
+  'unreviewedLines',
+  'scheduledMin',
+  'verifiedMin',
+  'deductedMin',
+  'paidMin',
+  'grossPay',
+  'premiumPay',
+  'totalPay',
+  'adjustments',
+] as const;
+type Sums = Record<(typeof SUMMED)[number], number>;
+
+const presentSums = (sums: Sums) => ({
+  lines: sums.lines,
+  unreviewedLines: sums.unreviewedLines,
+  scheduledMin: sums.scheduledMin,
+  verifiedMin: sums.verifiedMin,
+  deductedMin: sums.deductedMin,
+  paidMin: sums.paidMin,
+  ...presentPay(sums),
+  adjustments: toPesos(sums.adjustments),
+});
+
+export const presentRow = (row: TimesheetRowsTable): TimesheetRow => ({
+  memberId: row.memberId,
+  fullName: row.fullName,
+  employeeNo: row.employeeNo,
+  ...presentSums(row),
+  overriddenLines: row.overriddenLines,
+  buckets: presentBuckets(bucketsJson.read(row.buckets)),
+});
+
+export async function totalsOf(
+  db: Db,
+  filter: TimesheetFilter,
+): Promise<TimesheetTotals> {
+  const totals = await selectRows(db, filter)
+    .select(({ fn, lit }) => [
+      fn.countAll<number>().as('guards'),
+      ...SUMMED.map(column =>
+        fn.coalesce(fn.sum<number>(column), lit(0)).as(column),
+      ),
+    ])
+    .executeTakeFirstOrThrow();
+  return { guards: totals.guards, ...presentSums(totals) };
+}
+
+export async function placesOf(db: Db, period: string) {
+  const placesIn = async (scope: 'post' | 'client') => {
+    const places = await selectRows(db, { period }, { scope })
+      .select(({ fn }) => ['scopeKey as id', fn.min('scopeName').as('name')])
+      .groupBy('scopeKey')
+      .execute();
+    const { compare } = new Intl.Collator('en', { numeric: true });
+    return places.sort((a, b) => compare(a.name, b.name));
+  };
+  return {
+    posts: await placesIn('post'),
+    clients: (await placesIn('client')).map(client => client.name),
+  };
+}
