@@ -1,9 +1,13 @@
+import { parseTimeOfDay } from '@guard/core/time/parseTimeOfDay';
+import Clock from 'lucide-react-native/icons/clock';
 import { useState, type CSSProperties } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TOUCH_TARGET } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 import { textVariants } from '../../themes/typography';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
+import { TextField } from './TextField';
 import type { WallClockProps } from './wallClock';
 
 const bare: CSSProperties = {
@@ -18,13 +22,44 @@ const bare: CSSProperties = {
   fontSize: textVariants.body.fontSize,
 };
 
-export function WallClockField({
-  mode,
-  value,
-  onChange,
-  disabled,
-  ...frame
-}: WallClockProps) {
+type Props = Omit<WallClockProps, 'mode'>;
+
+export function WallClockField({ mode, ...props }: WallClockProps) {
+  return mode === 'date' ? <DateInput {...props} /> : <TimeInput {...props} />;
+}
+
+/** Typed, because a browser's own time field shows AM and PM by its locale. */
+function TimeInput({ value, onChange, disabled, error, ...frame }: Props) {
+  const { t } = useTranslation('common');
+  const [typed, setTyped] = useState('');
+  const [isFocused, setFocused] = useState(false);
+  const isUnread = !isFocused && !value && typed.trim() !== '';
+  const showsTyped =
+    (parseTimeOfDay(typed) ?? '') === value && (isFocused || !value);
+  return (
+    <TextField
+      {...frame}
+      icon={Clock}
+      placeholder="18:00"
+      maxLength={12}
+      readOnly={disabled}
+      selectTextOnFocus
+      error={isUnread ? t('notATime') : error}
+      value={showsTyped ? typed : value}
+      onChangeText={text => {
+        setTyped(text);
+        onChange(parseTimeOfDay(text) ?? '');
+      }}
+      onFocus={() => {
+        setTyped(value || typed);
+        setFocused(true);
+      }}
+      onBlur={() => setFocused(false)}
+    />
+  );
+}
+
+function DateInput({ value, onChange, disabled, ...frame }: Props) {
   const field = useFieldStyles();
   const { name, colors } = useTheme();
   const [isFocused, setFocused] = useState(false);
@@ -39,11 +74,11 @@ export function WallClockField({
         ]}
       >
         <input
-          type={mode}
+          type="date"
           aria-label={frame.label}
           aria-invalid={!!frame.error}
           // Without a limit, browsers take years of six digits.
-          max={mode === 'date' ? '2099-12-31' : undefined}
+          max="2099-12-31"
           value={value}
           disabled={disabled}
           onChange={event => onChange(event.target.value)}

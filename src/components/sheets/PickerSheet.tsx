@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useSearch } from '../../hooks/useSearch';
 import { iconSize, space } from '../../themes/metrics';
 import { themedStyles, useTheme } from '../../themes/theme';
@@ -48,13 +49,20 @@ export function PickerSheet<Value>({
   const { t } = useTranslation('common');
   const styles = useStyles();
   const { colors } = useTheme();
+  // On a phone the keyboard would cover the choices.
+  const isWide = useIsWide();
   const [query, setQuery] = useState('');
   const matches = useSearch(choices, wordsOf, query);
 
   return (
     <Sheet title={title} onClose={onClose} tall>
       <View style={styles.search}>
-        <SearchField label={t('search')} value={query} onChange={setQuery} />
+        <SearchField
+          label={t('search')}
+          value={query}
+          onChange={setQuery}
+          autoFocus={isWide}
+        />
       </View>
       <DataList
         dense

@@ -1,10 +1,11 @@
 import { displayPesos } from '@guard/core/money/pesos';
 import type { TimesheetRow } from '@guard/core/schemas/timesheet';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { Row, Stack } from '../layout/Stack';
 import { Txt } from '../text/Txt';
+import { hoursAndMinutes } from './useWording';
 
 /** The two figures that everyone looks for first. */
 export function PaidHeadline(paid: Pick<TimesheetRow, 'paidMin' | 'totalPay'>) {
@@ -22,7 +23,7 @@ export function PaidHeadline(paid: Pick<TimesheetRow, 'paidMin' | 'totalPay'>) {
         <Txt variant="caption" tone="muted">
           {t('figure.totalPay')}
         </Txt>
-        <Txt variant="display" tone="good">
+        <Txt variant="display" tone={paid.paidMin > 0 ? 'good' : 'muted'}>
           {displayPesos(paid.totalPay)}
         </Txt>
       </Stack>
@@ -30,20 +31,24 @@ export function PaidHeadline(paid: Pick<TimesheetRow, 'paidMin' | 'totalPay'>) {
   );
 }
 
-type TimeFigure = 'scheduledMin' | 'verifiedMin' | 'deductedMin' | 'paidMin';
+const TIMES = [
+  'scheduledMin',
+  'verifiedMin',
+  'deductedMin',
+  'paidMin',
+] as const;
 
-interface TimeFiguresProps {
-  sums: Pick<TimesheetRow, TimeFigure>;
-  show: readonly TimeFigure[];
-}
-
-export function TimeFigures({ sums, show }: TimeFiguresProps) {
+/** The desk table's four time columns, side by side. */
+export function TimeFigures({
+  sums,
+}: {
+  sums: Pick<TimesheetRow, (typeof TIMES)[number]>;
+}) {
   const { t } = useTranslation('timesheets');
-  const format = useFormat();
   return (
-    <Row wrap style={styles.apart}>
-      {show.map(figure => (
-        <Stack key={figure} accessible style={styles.tight}>
+    <Row wrap gap="xs" style={styles.apart}>
+      {TIMES.map(figure => (
+        <View key={figure} accessible>
           <Txt variant="caption" tone="muted">
             {t(`figure.${figure}`)}
           </Txt>
@@ -51,9 +56,9 @@ export function TimeFigures({ sums, show }: TimeFiguresProps) {
             variant="label"
             tone={figure === 'deductedMin' && sums[figure] ? 'bad' : 'plain'}
           >
-            {format.minutes(sums[figure])}
+            {hoursAndMinutes(sums[figure])}
           </Txt>
-        </Stack>
+        </View>
       ))}
     </Row>
   );
@@ -61,5 +66,4 @@ export function TimeFigures({ sums, show }: TimeFiguresProps) {
 
 const styles = StyleSheet.create({
   apart: { justifyContent: 'space-between' },
-  tight: { gap: 0 },
 });

@@ -25,6 +25,9 @@ export function useWording() {
     periodName: ({ startDate, endDate }: PayPeriod) =>
       format.dateRange(startDate, endDate),
 
+    signedTime: (minutes: number) =>
+      `${minutes < 0 ? '−' : '+'} ${format.minutes(Math.abs(minutes))}`,
+
     deduction: ({ kind, from, to, minutes, sharedMin }: Deduction) =>
       [
         t(`deduction.${kind}`, {

@@ -5,9 +5,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { timesheetsApi } from '../../../redux/endpoints/timesheets';
 import { PillButton } from '../../buttons/PillButton';
 import { Card } from '../../cards/Card';
-import { Row } from '../../layout/Stack';
 import { ConfirmDialog } from '../../sheets/ConfirmDialog';
-import { Badge } from '../../text/Badge';
 import { Txt } from '../../text/Txt';
 import { joined, signedPesos } from '../useWording';
 
@@ -21,15 +19,14 @@ export function AdjustmentCard({ adjustment, canRemove }: Props) {
   const format = useFormat();
   const [remove] = timesheetsApi.useRemoveAdjustmentMutation();
   const [isAsking, setAsking] = useState(false);
-  const { id, active, reason, createdAt, createdByName } = adjustment;
+  const { id, reason, createdAt, createdByName } = adjustment;
   const amount = signedPesos(adjustment.amount);
   return (
     <>
       <Card
-        bar={active ? 'warn' : 'neutral'}
+        bar="warn"
         footer={
-          canRemove &&
-          active && (
+          canRemove && (
             <PillButton
               variant="secondary"
               label={t('adjustment.remove')}
@@ -38,12 +35,7 @@ export function AdjustmentCard({ adjustment, canRemove }: Props) {
           )
         }
       >
-        <Row wrap>
-          <Txt variant="heading" tone={active ? 'plain' : 'muted'}>
-            {amount}
-          </Txt>
-          {!active && <Badge label={t('adjustment.removed')} />}
-        </Row>
+        <Txt variant="heading">{amount}</Txt>
         <Txt>{reason}</Txt>
         <Txt variant="caption" tone="muted">
           {joined(createdByName, format.dateTime(createdAt))}

@@ -4,6 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useFormat } from '../../../hooks/useFormat';
 import { iconSize, space } from '../../../themes/metrics';
 import { useTheme } from '../../../themes/theme';
 import { Tappable } from '../../buttons/Tappable';
@@ -11,14 +12,26 @@ import { Card } from '../../cards/Card';
 import { Divider } from '../../layout/Divider';
 import { Txt } from '../../text/Txt';
 import { ValueRow } from '../../text/ValueRow';
-import { PaidHeadline, TimeFigures } from '../Figures';
+import { PaidHeadline } from '../Figures';
 import { PayBreakdown } from '../PayBreakdown';
-import { isZeroPesos, signedPesos } from '../useWording';
+import { isZeroPesos, signedPesos, useWording } from '../useWording';
 
 export function PeriodTotals({ totals }: { totals: TimesheetRow }) {
   const { t } = useTranslation('timesheets');
   const { colors } = useTheme();
   const [isOpen, setOpen] = useState(false);
+  const format = useFormat();
+  const { signedTime } = useWording();
+  const { scheduledMin, verifiedMin, deductedMin, paidMin } = totals;
+  // With the scheduled time, these add up to the paid time.
+  const steps = [
+    {
+      label: t('figure.lateOrAbsent'),
+      minutes: verifiedMin + deductedMin - scheduledMin,
+    },
+    { label: t('figure.deductedMin'), minutes: -deductedMin },
+    { label: t('section.history'), minutes: paidMin - verifiedMin },
+  ];
   const Arrow = isOpen ? ChevronUp : ChevronDown;
   return (
     <Card>
@@ -30,10 +43,15 @@ export function PeriodTotals({ totals }: { totals: TimesheetRow }) {
         />
       )}
       <Divider />
-      <TimeFigures
-        sums={totals}
-        show={['scheduledMin', 'verifiedMin', 'deductedMin']}
+      <ValueRow
+        label={t('figure.scheduledMin')}
+        value={format.minutes(scheduledMin)}
       />
+      {steps
+        .filter(({ minutes }) => minutes !== 0)
+        .map(({ label, minutes }) => (
+          <ValueRow key={label} label={label} value={signedTime(minutes)} />
+        ))}
       <Tappable
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}

@@ -148,10 +148,11 @@ function Story({ item }: { item: ReviewItem }) {
           key={`${deduction.kind} ${deduction.from}`}
           tone={deduction.givenBack ? 'muted' : 'plain'}
         >
-          {joined(
-            wording.deduction(deduction),
-            deduction.givenBack && t('overridden.flags'),
-          )}
+          {deduction.givenBack
+            ? t('deduction.givenBack', {
+                sentence: wording.deduction(deduction),
+              })
+            : wording.deduction(deduction)}
         </Txt>
       ))}
       <LineBadges line={item} withoutDeductions forReview />

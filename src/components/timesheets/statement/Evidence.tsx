@@ -7,6 +7,7 @@ import { evidenceApi } from '../../../redux/endpoints/evidence';
 import { timesheetsApi } from '../../../redux/endpoints/timesheets';
 import { Card } from '../../cards/Card';
 import { FailureNotice } from '../../feedback/FailureNotice';
+import { Notice } from '../../feedback/Notice';
 import { SelfieComparison } from '../../flags/SelfieComparison';
 import { Section } from '../../layout/Section';
 import { ShiftTrailMap } from '../../maps/ShiftTrailMap';
@@ -17,7 +18,8 @@ import { joined } from '../useWording';
 export function Evidence({ statement }: { statement: Statement }) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
-  const { shiftId, memberId, clockInAt, refusedAttempts } = statement;
+  const { shiftId, memberId, clockInAt, refusedAttempts, strayPings } =
+    statement;
   const ofShift = { params: { id: shiftId }, query: {} };
   const events = evidenceApi.useShiftEventsQuery(ofShift);
   const attempts = timesheetsApi.useShiftAttemptsQuery(ofShift, {
@@ -26,10 +28,17 @@ export function Evidence({ statement }: { statement: Statement }) {
 
   return (
     <>
-      <Section title={t('section.trail')}>
-        {!clockInAt && <Txt tone="muted">{t('noClockInTrail')}</Txt>}
-        <ShiftTrailMap shiftId={shiftId} style={styles.map} />
-      </Section>
+      {(clockInAt || strayPings > 0) && (
+        <Section title={t('section.trail')}>
+          {!clockInAt && (
+            <Notice
+              tone="warn"
+              message={t('strayPings', { count: strayPings })}
+            />
+          )}
+          <ShiftTrailMap shiftId={shiftId} style={styles.map} />
+        </Section>
+      )}
       <FailureNotice error={events.error} onRetry={events.refetch} />
       {!!events.currentData?.length && (
         <Section title={t('section.selfies')}>

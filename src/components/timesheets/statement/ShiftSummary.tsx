@@ -6,7 +6,7 @@ import { Divider } from '../../layout/Divider';
 import { Txt } from '../../text/Txt';
 import { ValueRow } from '../../text/ValueRow';
 import { PaidHeadline } from '../Figures';
-import { joined } from '../useWording';
+import { joined, useWording } from '../useWording';
 import { Timeline } from './Timeline';
 
 const TAKEN_OFF = [
@@ -23,8 +23,7 @@ export function ShiftSummary({ statement }: { statement: Statement }) {
   const format = useFormat();
   const { line, status, clockInAt, clockOutAt, verifiedMin } = statement;
   const byOverride = line ? line.paidMin - verifiedMin : 0;
-  const signed = (minutes: number) =>
-    `${minutes < 0 ? '−' : '+'} ${format.minutes(Math.abs(minutes))}`;
+  const { signedTime } = useWording();
 
   return (
     <Card>
@@ -46,7 +45,7 @@ export function ShiftSummary({ statement }: { statement: Statement }) {
         <ValueRow
           key={figure}
           label={t(`figure.${figure}`)}
-          value={signed(-statement[figure])}
+          value={signedTime(-statement[figure])}
         />
       ))}
       <ValueRow
@@ -58,7 +57,7 @@ export function ShiftSummary({ statement }: { statement: Statement }) {
         <>
           <ValueRow
             label={t(`overridden.${line.overrideKind}`)}
-            value={signed(byOverride)}
+            value={signedTime(byOverride)}
           />
           <ValueRow
             strong

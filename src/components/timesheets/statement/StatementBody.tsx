@@ -65,6 +65,16 @@ export function StatementBody({ record, forHr, isOffline, onSettle }: Props) {
             statement={statement}
             canClear={forHr && !isLocked}
           />
+          {forHr && line?.reviewedAt && !line.needsReview && (
+            <Txt variant="caption" tone="muted">
+              {t('review.by', {
+                name: line.reviewedByName,
+                when: format.dateTime(line.reviewedAt),
+              })}
+            </Txt>
+          )}
+        </Stack>
+        <Stack gap="xl" grow={isWide}>
           {line && line.paidMin > 0 && (
             <Section title={t('section.pay')}>
               <Card>
@@ -79,16 +89,6 @@ export function StatementBody({ record, forHr, isOffline, onSettle }: Props) {
               </Card>
             </Section>
           )}
-          {forHr && line?.reviewedAt && !line.needsReview && (
-            <Txt variant="caption" tone="muted">
-              {t('review.by', {
-                name: line.reviewedByName,
-                when: format.dateTime(line.reviewedAt),
-              })}
-            </Txt>
-          )}
-        </Stack>
-        <Stack gap="xl" grow={isWide}>
           {isOffline ? (
             <Txt tone="muted">{t('evidenceNeedsSignal')}</Txt>
           ) : (

@@ -32,10 +32,7 @@ export function SumsCard({ title, detail, sums, ...card }: Props) {
         </Stack>
         <Txt variant="heading">{displayPesos(sums.totalPay)}</Txt>
       </Row>
-      <TimeFigures
-        sums={sums}
-        show={['scheduledMin', 'verifiedMin', 'deductedMin', 'paidMin']}
-      />
+      <TimeFigures sums={sums} />
       {!isZeroPesos(sums.adjustments) && (
         <ValueRow
           label={t('adjustment.onTop')}
