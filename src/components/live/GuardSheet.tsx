@@ -1,8 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { View } from 'react-native';
-import { radius, space } from '../../themes/metrics';
-import { themedStyles } from '../../themes/theme';
 import { PANEL_PERCENT } from '../maps/MapAndPanel';
+import { useSheetLook } from '../sheets/Sheet';
 import { GuardDetails, type GuardDetailsProps } from './GuardDetails';
 
 const HEIGHTS = [`${PANEL_PERCENT}%`, '100%'];
@@ -15,12 +13,7 @@ export function GuardSheet(details: GuardDetailsProps) {
       enableDynamicSizing={false}
       enablePanDownToClose
       onClose={details.onClose}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      backgroundComponent={null}
-      handleComponent={Grip}
-      style={useStyles().sheet}
+      {...useSheetLook()}
     >
       <BottomSheetScrollView>
         <GuardDetails key={details.guard.shiftId} {...details} />
@@ -28,21 +21,3 @@ export function GuardSheet(details: GuardDetailsProps) {
     </BottomSheet>
   );
 }
-
-const Grip = () => <View style={useStyles().grip} />;
-
-const useStyles = themedStyles(colors => ({
-  sheet: {
-    backgroundColor: colors.raised,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-  },
-  grip: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginVertical: space.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.outline,
-  },
-}));

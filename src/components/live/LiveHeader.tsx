@@ -31,6 +31,7 @@ export const LiveHeader = memo(function LiveHeader({
               ? t('unmannedPosts', { count: unmanned })
               : t('noneUnmanned')
         }
+        subtitleTone={unmanned ? 'bad' : 'muted'}
         actions={
           onToggleSearch && (
             <IconButton

@@ -16,7 +16,7 @@ export function useGuardStatus(
 ): { text: string; tone: Tone } {
   const { t } = useTranslation('live');
   const format = useFormat();
-  const now = useNow(guard.state === 'on_post' ? MINUTE : SECOND);
+  const now = useNow(guard.state === 'on_post' ? MINUTE : 5 * SECOND);
   const since = (at: string | null) =>
     format.duration(at ? now - Date.parse(at) : 0);
 

@@ -10,6 +10,7 @@ import {
   type Insets,
   type Size,
 } from './camera';
+import { clusterStep } from './clusters';
 import { useMapGround } from './mapColors';
 import type { MapContent } from './mapContent';
 import { MapControls } from './MapControls';
@@ -103,7 +104,7 @@ function MeasuredMap({
       size,
       insets,
     );
-    if (Math.floor(closer.zoom) > Math.floor(viewport.zoom)) {
+    if (clusterStep(closer.zoom) > clusterStep(viewport.zoom)) {
       moveTo(closer);
     } else {
       onStackPress?.(members.map(member => member.id));

@@ -1,6 +1,7 @@
 import {
   aorCorners,
   isInView,
+  OVERSCAN,
   projector,
   type Point,
   type Size,
@@ -39,7 +40,7 @@ export function areasInView(areas: readonly MapArea[], viewport: Viewport) {
     const middle = { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
     const width = to.x - from.x;
     const height = to.y - from.y;
-    return isInView(middle, viewport, Math.max(width, height) / 2)
+    return isInView(middle, viewport, OVERSCAN + Math.max(width, height) / 2)
       ? { area, middle, width, height }
       : [];
   });
@@ -86,9 +87,10 @@ export function placeLabels(
   }));
   const isAlert = ({ area }: PlacedArea) => area.tone === 'alert';
   const labels: PlacedLabel[] = [];
+  const centred = areas.filter(({ middle }) => isInView(middle, viewport, 0));
   for (const placed of [
-    ...areas.filter(isAlert),
-    ...areas.filter(each => !isAlert(each)),
+    ...centred.filter(isAlert),
+    ...centred.filter(each => !isAlert(each)),
   ]) {
     const { id, label: text } = placed.area;
     const spot =

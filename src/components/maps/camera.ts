@@ -35,6 +35,8 @@ export interface Viewport extends Camera, Size {}
 export const MIN_ZOOM = 4;
 export const MAX_ZOOM = 20;
 export const TILE_SIZE = 256;
+/** How far beyond its edges a view is drawn, so that a pan can slide the drawing. */
+export const OVERSCAN = 64;
 
 const CLOSEST_FIT_ZOOM = 19;
 const LONE_POINT_ZOOM = 17.5;
@@ -87,7 +89,7 @@ export function positionAt(point: Point, viewport: Viewport): LatLng {
   });
 }
 
-export const isInView = ({ x, y }: Point, size: Size, margin: number) =>
+export const isInView = ({ x, y }: Point, size: Size, margin = OVERSCAN) =>
   x >= -margin &&
   x <= size.width + margin &&
   y >= -margin &&
@@ -135,8 +137,14 @@ const cornersOf = ({ north, west, south, east }: Bounds): [LatLng, LatLng] => [
   { lat: south, lng: east },
 ];
 
-/** The north-west and south-east corners of the box around an AOR. */
-export const aorCorners = (aor: Aor) => cornersOf(boundsOf(aor));
+const knownCorners = new WeakMap<Aor, [LatLng, LatLng]>();
+
+/** The north-west and south-east corners of an AOR's box. Every frame of a pan asks for every post's. */
+export function aorCorners(aor: Aor) {
+  const corners = knownCorners.get(aor) ?? cornersOf(boundsOf(aor));
+  knownCorners.set(aor, corners);
+  return corners;
+}
 
 export function cameraFitting(
   positions: readonly LatLng[],

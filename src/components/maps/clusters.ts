@@ -19,6 +19,9 @@ export const lonePin = (marker: MapMarker): Pin => ({
   members: [marker],
 });
 
+/** Clusters regroup at every half level of zoom. */
+export const clusterStep = (zoom: number) => Math.floor(zoom * 2) / 2;
+
 const worstOf = (members: MapMarker[]) =>
   members.reduce((worst, member) =>
     stateRank(member.state) < stateRank(worst.state) ? member : worst,
@@ -30,13 +33,14 @@ const worstOf = (members: MapMarker[]) =>
  */
 export function clusterMarkers(
   markers: readonly MapMarker[],
-  zoom: number,
+  step: number,
   describeCluster: (state: LiveState, tally: string) => string,
 ): Pin[] {
+  const zoom = Math.floor(step);
   const index = new Supercluster<MapMarker>({
     minZoom: zoom,
     maxZoom: zoom,
-    radius: CLUSTER_RADIUS,
+    radius: CLUSTER_RADIUS / 2 ** (step - zoom),
     extent: TILE_SIZE,
   }).load(
     markers

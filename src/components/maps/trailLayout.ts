@@ -41,7 +41,7 @@ export function trailDots(trail: readonly TrailPoint[], viewport: Viewport) {
   return trail.flatMap(ping => {
     const { x, y } = project(ping);
     const cell = `${ping.verdict} ${Math.round(x / DOT_SPACING)} ${Math.round(y / DOT_SPACING)}`;
-    if (taken.has(cell) || !isInView({ x, y }, viewport, DOT_SPACING)) {
+    if (taken.has(cell) || !isInView({ x, y }, viewport)) {
       return [];
     }
     taken.add(cell);

@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isInView, projector, type Viewport } from './camera';
-import { clusterMarkers, lonePin } from './clusters';
+import { clusterMarkers, clusterStep, lonePin } from './clusters';
 import type { MapMarker } from './mapContent';
 
-const OFF_SCREEN_MARGIN = 24;
 /** Further out, captions would hide one another. */
 const CAPTIONS_FROM_ZOOM = 16.5;
 
@@ -15,7 +14,7 @@ export function usePins(
   viewport: Viewport,
 ) {
   const { t } = useTranslation('maps');
-  const clusterZoom = clustered ? Math.floor(viewport.zoom) : null;
+  const clusterZoom = clustered ? clusterStep(viewport.zoom) : null;
 
   const pins = useMemo(() => {
     if (!markers || clusterZoom === null) {
@@ -34,9 +33,7 @@ export function usePins(
     const project = projector(viewport);
     const isClose = viewport.zoom >= CAPTIONS_FROM_ZOOM;
     return pins
-      .filter(pin =>
-        isInView(project(pin.position), viewport, OFF_SCREEN_MARGIN),
-      )
+      .filter(pin => isInView(project(pin.position), viewport))
       .map(pin =>
         isClose || pin.selected ? pin : { ...pin, caption: undefined },
       );

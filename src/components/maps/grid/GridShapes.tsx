@@ -5,6 +5,7 @@ import { useTheme } from '../../../themes/theme';
 import type { PlacedArea } from '../areaLayout';
 import {
   metresPerPixel,
+  OVERSCAN,
   projector,
   type Point,
   type Viewport,
@@ -32,15 +33,17 @@ export const GridLines = memo(function GridLines({
 }) {
   const { minorLine, majorLine } = useMapGround();
   const origin = projector(viewport)({ lat: 0, lng: 0 });
-  const { width, height } = viewport;
+  const right = viewport.width + OVERSCAN;
+  const bottom = viewport.height + OVERSCAN;
 
   function linesEvery(step: number) {
     let path = '';
-    for (let x = origin.x % step; x < width; x += step) {
-      path += `M${Math.round(x) + 0.5} 0V${height}`;
+    const first = (from: number) => ((from + OVERSCAN) % step) - OVERSCAN;
+    for (let x = first(origin.x); x < right; x += step) {
+      path += `M${Math.round(x) + 0.5} ${-OVERSCAN}V${bottom}`;
     }
-    for (let y = origin.y % step; y < height; y += step) {
-      path += `M0 ${Math.round(y) + 0.5}H${width}`;
+    for (let y = first(origin.y); y < bottom; y += step) {
+      path += `M${-OVERSCAN} ${Math.round(y) + 0.5}H${right}`;
     }
     return path;
   }

@@ -1,8 +1,9 @@
-import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import {
+  OVERSCAN,
   pannedBy,
   positionAt,
   zoomedAbout,
@@ -15,6 +16,9 @@ import { useWheel } from './useWheel';
 /** A finger that moves further than this is dragging, not tapping. */
 const TAP_SLOP = 8;
 
+const AT_REST: Point = { x: 0, y: 0 };
+
+/** A pan slides the drawing, and moves the camera only as it ends or runs out of overscan. */
 export function useGridGestures(props: SurfaceProps) {
   const frame = useRef<View>(null);
   // Several events can arrive between two renders; each builds on the last.
@@ -24,13 +28,33 @@ export function useGridGestures(props: SurfaceProps) {
   }, [props.viewport]);
   const dragging = useRef(false);
 
-  const move = useStableCallback((camera: Camera) => {
+  const [slide, setSlide] = useState(AT_REST);
+  const slid = useRef(slide);
+
+  function slideTo(point: Point) {
+    slid.current = point;
+    setSlide(point);
+  }
+  function move(camera: Camera) {
     viewport.current = { ...viewport.current, ...camera };
     props.onCameraChange(camera);
+  }
+  const endSlide = useStableCallback(() => {
+    if (slid.current !== AT_REST) {
+      move(pannedBy(slid.current, viewport.current));
+      slideTo(AT_REST);
+    }
   });
-  const zoom = useStableCallback((point: Point, steps: number) =>
-    move(zoomedAbout(point, steps, viewport.current)),
-  );
+  const slideBy = useStableCallback((x: number, y: number) => {
+    slideTo({ x: slid.current.x + x, y: slid.current.y + y });
+    if (Math.hypot(slid.current.x, slid.current.y) > OVERSCAN) {
+      endSlide();
+    }
+  });
+  const zoom = useStableCallback((point: Point, steps: number) => {
+    endSlide();
+    move(zoomedAbout(point, steps, viewport.current));
+  });
   const pressGround = useStableCallback((point: Point) =>
     props.onPress?.(positionAt(point, viewport.current)),
   );
@@ -50,10 +74,9 @@ export function useGridGestures(props: SurfaceProps) {
       .onStart(() => {
         dragging.current = true;
       })
-      .onChange(({ changeX, changeY }) =>
-        move(pannedBy({ x: changeX, y: changeY }, viewport.current)),
-      )
+      .onChange(({ changeX, changeY }) => slideBy(changeX, changeY))
       .onFinalize(() => {
+        endSlide();
         setTimeout(() => {
           dragging.current = false;
         });
@@ -68,7 +91,7 @@ export function useGridGestures(props: SurfaceProps) {
       .maxDistance(TAP_SLOP)
       .onStart(pressGround);
     return { pan, panAndPinch: Gesture.Simultaneous(pan, pinch), tap };
-  }, [move, zoom, pressGround]);
+  }, [slideBy, endSlide, zoom, pressGround]);
 
-  return { frame, ...gestures, pressPin: props.onPinPress && pressPin };
+  return { frame, slide, ...gestures, pressPin: props.onPinPress && pressPin };
 }

@@ -1,0 +1,93 @@
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  type PanGesture,
+  type TapGesture,
+} from 'react-native-gesture-handler';
+import Svg from 'react-native-svg';
+import { areasInView, placeLabels } from '../areaLayout';
+import { OVERSCAN, projector } from '../camera';
+import { DOT_TARGET, MapDot } from '../MapDot';
+import type { SurfaceProps } from '../surface';
+import { GridHandle } from './GridHandle';
+import { GridLabel, GridPin } from './GridPin';
+import { AccuracyRing, GridAreas, GridLines, GridTrail } from './GridShapes';
+import { centredOn } from './placement';
+
+interface Props extends SurfaceProps {
+  pan: PanGesture;
+  tap: TapGesture;
+}
+
+export const GridScene = memo(function GridScene(props: Props) {
+  const { viewport, areas, trail, ownFix, pins, handles } = props;
+  const { t } = useTranslation('maps');
+  const project = projector(viewport);
+  const placed = useMemo(
+    () => areasInView(areas ?? [], viewport),
+    [areas, viewport],
+  );
+  const width = viewport.width + 2 * OVERSCAN;
+  const height = viewport.height + 2 * OVERSCAN;
+
+  return (
+    <>
+      <GestureDetector gesture={props.tap}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <View aria-hidden style={styles.overscan}>
+            <Svg
+              width={width}
+              height={height}
+              viewBox={`${-OVERSCAN} ${-OVERSCAN} ${width} ${height}`}
+            >
+              <GridLines viewport={viewport} />
+              <GridAreas areas={placed} viewport={viewport} />
+              {trail && <GridTrail trail={trail} viewport={viewport} />}
+              {ownFix && <AccuracyRing fix={ownFix} viewport={viewport} />}
+            </Svg>
+          </View>
+          {placeLabels(placed, pins, viewport).map(({ id, ...label }) => (
+            <GridLabel key={id} {...label} />
+          ))}
+          {ownFix && (
+            <View
+              accessible
+              role="img"
+              aria-label={t('ownPosition')}
+              style={centredOn(project(ownFix), DOT_TARGET)}
+            >
+              <MapDot kind="own" />
+            </View>
+          )}
+        </View>
+      </GestureDetector>
+      {pins.map(({ position, members: _, ...pin }) => {
+        const { x, y } = project(position);
+        return (
+          <GridPin
+            key={pin.id}
+            {...pin}
+            x={Math.round(x)}
+            y={Math.round(y)}
+            onPress={props.onPinPress}
+          />
+        );
+      })}
+      {handles?.map(handle => (
+        <GridHandle
+          key={handle.id}
+          handle={handle}
+          viewport={viewport}
+          mapPan={props.pan}
+          onMove={props.onHandleMove}
+        />
+      ))}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  overscan: { position: 'absolute', left: -OVERSCAN, top: -OVERSCAN },
+});
