@@ -38,6 +38,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-// With no Maps key the app draws its own grid and mounts none of this.
-jest.mock('react-native-maps', () => ({}));
+jest.mock('react-native-maps', () => require('./googleMaps'));
 jest.mock('react-native-vision-camera', () => require('./visionCamera'));
