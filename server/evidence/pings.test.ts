@@ -11,7 +11,9 @@ test('the first of 100 queued pings is refused, and the rest and the clock-out a
   const { server, hr, params, phone, status } = await dutyForTest();
   await server.advanceTo(at('08:00'));
   const tooOld = phone.ping(at('07:59') - DAY);
-  expect(await phone.send([tooOld, ...phone.pings(at('06:01'), at('07:39'))])).toMatchObject({
+  expect(
+    await phone.send([tooOld, ...phone.pings(at('06:01'), at('07:39'))]),
+  ).toMatchObject({
     accepted: 99,
     rejected: [{ id: tooOld.id, code: 'too_old' }],
   });
@@ -30,7 +32,10 @@ test('a batch resent after a lost reply changes nothing, however late', async ()
   for (const wait of [0, 2 * DAY]) {
     await server.advance(wait);
     const before = await seen();
-    expect(await phone.send(batch)).toMatchObject({ accepted: 30, rejected: [] });
+    expect(await phone.send(batch)).toMatchObject({
+      accepted: 30,
+      rejected: [],
+    });
     expect(await seen()).toEqual(before);
   }
 });
@@ -39,15 +44,23 @@ test('of two pings at one time, the first to arrive stands', async () => {
   const { server, phone, live } = await dutyForTest();
   await server.advanceTo(at('06:01'));
   const first = phone.ping(at('06:01'), OUTSIDE);
-  expect(await phone.send([first, phone.ping(at('06:01'))])).toMatchObject({ accepted: 2 });
+  expect(await phone.send([first, phone.ping(at('06:01'))])).toMatchObject({
+    accepted: 2,
+  });
   await phone.send([phone.ping(at('06:01'))]);
-  expect(await live()).toMatchObject({ state: 'outside', lastPing: { id: first.id } });
+  expect(await live()).toMatchObject({
+    state: 'outside',
+    lastPing: { id: first.id },
+  });
 });
 
 test('each bad ping is rejected with its own reason, and the good one is kept', async () => {
   const world = await dutyForTest();
   const { phone, agency } = world;
-  const others = await agency.addShift({ ...world, guard: await agency.addGuard() });
+  const others = await agency.addShift({
+    ...world,
+    guard: await agency.addGuard(),
+  });
   const good = phone.ping(at('06:01'), { batteryPct: null, accuracyM: 1e300 });
   const { accepted, rejected } = await phone.send([
     null,
@@ -69,14 +82,18 @@ test('each bad ping is rejected with its own reason, and the good one is kept', 
     { code: 'before_shift' },
     { code: 'not_found' },
   ]);
-  expect(await world.live()).toMatchObject({ lastPing: { id: good.id, batteryPct: null } });
+  expect(await world.live()).toMatchObject({
+    lastPing: { id: good.id, batteryPct: null },
+  });
 });
 
 test('nothing dated after the clock-out is stored', async () => {
   const { server, phone } = await dutyForTest();
   await server.advanceTo(at('06:10'));
   await phone.clockOut({ at: at('06:05') });
-  expect(await phone.send([phone.ping(at('06:04')), phone.ping(at('06:06'))])).toMatchObject({
+  expect(
+    await phone.send([phone.ping(at('06:04')), phone.ping(at('06:06'))]),
+  ).toMatchObject({
     accepted: 1,
     rejected: [{ code: 'after_close' }],
   });
@@ -85,38 +102,72 @@ test('nothing dated after the clock-out is stored', async () => {
 test('an upload, and a shift, hold a limited number of pings', async () => {
   const { guard, phone } = await dutyForTest();
   const burst = (from: number, length: number) =>
-    Array.from({ length }, (_, index) => phone.ping(at('06:00') + from + index));
+    Array.from({ length }, (_, index) =>
+      phone.ping(at('06:00') + from + index),
+    );
   expect(await phone.send([])).toMatchObject({ accepted: 0, rejected: [] });
-  expect(await guard.refused(sendPings, { body: { pings: burst(1, 2001) } })).toMatchObject({ status: 422, field: 'pings' });
+  expect(
+    await guard.refused(sendPings, { body: { pings: burst(1, 2001) } }),
+  ).toMatchObject({ status: 422, field: 'pings' });
 
   for (let sent = 0; sent < MAX_PINGS_PER_SHIFT; sent += 2000) {
-    expect(await phone.send(burst(sent + 1, 2000))).toMatchObject({ accepted: 2000 });
+    expect(await phone.send(burst(sent + 1, 2000))).toMatchObject({
+      accepted: 2000,
+    });
   }
-  expect(await phone.send(burst(MAX_PINGS_PER_SHIFT, 2))).toMatchObject({ accepted: 1, rejected: [{ code: 'too_many' }] });
+  expect(await phone.send(burst(MAX_PINGS_PER_SHIFT, 2))).toMatchObject({
+    accepted: 1,
+    rejected: [{ code: 'too_many' }],
+  });
 });
 
 test('requests that arrive together each get their own answer', async () => {
   const world = await dutyForTest();
   const guard = await world.agency.addGuard();
-  const second = watchShift(world, guard, await world.agency.addShift({ ...world, guard }));
+  const second = watchShift(
+    world,
+    guard,
+    await world.agency.addShift({ ...world, guard }),
+  );
   await second.phone.clockIn();
   await world.server.advanceTo(at('06:02'));
 
   const replies = await Promise.all([
     world.phone.send([world.phone.ping(at('06:02'), OUTSIDE)]),
-    second.phone.send([world.phone.ping(at('06:01:30')), second.phone.ping(at('06:02'))]),
+    second.phone.send([
+      world.phone.ping(at('06:01:30')),
+      second.phone.ping(at('06:02')),
+    ]),
     world.phone.send([world.phone.ping(at('06:01'), OUTSIDE)]),
   ]);
-  expect(replies.map(({ accepted, rejected }) => [accepted, rejected.length])).toEqual([[1, 0], [1, 1], [1, 0]]);
-  expect(await world.live()).toMatchObject({ state: 'outside', outsideSince: toIso(at('06:01')) });
+  expect(
+    replies.map(({ accepted, rejected }) => [accepted, rejected.length]),
+  ).toEqual([
+    [1, 0],
+    [1, 1],
+    [1, 0],
+  ]);
+  expect(await world.live()).toMatchObject({
+    state: 'outside',
+    outsideSince: toIso(at('06:01')),
+  });
   expect(await second.live()).toMatchObject({ state: 'on_post' });
 });
 
 test('the trail gives back what was sent, with what counted and how far out', async () => {
   const { server, guard, hr, params, phone } = await dutyForTest();
   await server.advanceTo(at('06:05'));
-  const sent = phone.ping(at('06:01'), { lat: 14.5574114, lng: 121.0244, accuracyM: 12.34, clockUnverified: true });
-  await phone.send([phone.ping(at('05:59')), sent, phone.ping(at('06:02'), { mocked: true })]);
+  const sent = phone.ping(at('06:01'), {
+    lat: 14.5574114,
+    lng: 121.0244,
+    accuracyM: 12.34,
+    clockUnverified: true,
+  });
+  await phone.send([
+    phone.ping(at('05:59')),
+    sent,
+    phone.ping(at('06:02'), { mocked: true }),
+  ]);
 
   expect(await hr.call(trail, { params })).toMatchObject({
     aor: { shape: 'circle', radiusM: 100 },
@@ -128,6 +179,8 @@ test('the trail gives back what was sent, with what counted and how far out', as
     ],
   });
   const query = { from: sent.at, to: sent.at };
-  expect((await hr.call(trail, { params, query })).points).toMatchObject([{ id: sent.id }]);
+  expect((await hr.call(trail, { params, query })).points).toMatchObject([
+    { id: sent.id },
+  ]);
   expect((await guard.call(trail, { params })).points).toHaveLength(3);
 });

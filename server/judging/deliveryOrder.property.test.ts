@@ -42,19 +42,35 @@ test('no order, batching, repetition or delay changes flags or minutes', async (
       const { phone, flags, statement } = watchShift(world, guard, shift);
       const clockInAt = startAt + day.clockIn;
       const clockOutAt = day.clockOut === null ? null : startAt + day.clockOut;
-      const pings = day.pings.map((ping): JudgedPing => ({ ...ping, at: startAt + ping.at }));
+      const pings = day.pings.map((ping): JudgedPing => ({
+        ...ping,
+        at: startAt + ping.at,
+      }));
 
       const copies = pings.flatMap(ping => {
-        const sent = phone.ping(ping.at, { ...FIXES[ping.verdict], mocked: ping.mocked });
+        const sent = phone.ping(ping.at, {
+          ...FIXES[ping.verdict],
+          mocked: ping.mocked,
+        });
         const delays: number[] = day.pingDelays.next().value;
-        return delays.map(late => ({ sent, slot: Math.ceil((ping.at + late) / day.slotMs) }));
+        return delays.map(late => ({
+          sent,
+          slot: Math.ceil((ping.at + late) / day.slotMs),
+        }));
       });
-      const arrivals = Array.from(groupBy(copies, copy => copy.slot), ([slot, batch]) => ({
-        at: slot * day.slotMs,
-        send: (): Promise<unknown> => phone.send(batch.map(copy => copy.sent).reverse()),
-      }));
+      const arrivals = Array.from(
+        groupBy(copies, copy => copy.slot),
+        ([slot, batch]) => ({
+          at: slot * day.slotMs,
+          send: (): Promise<unknown> =>
+            phone.send(batch.map(copy => copy.sent).reverse()),
+        }),
+      );
       const inArrivesAt = clockInAt + day.eventDelays[0];
-      arrivals.push({ at: inArrivesAt, send: () => phone.clockIn({ at: clockInAt }) });
+      arrivals.push({
+        at: inArrivesAt,
+        send: () => phone.clockIn({ at: clockInAt }),
+      });
       if (clockOutAt !== null) {
         arrivals.push({
           at: Math.max(inArrivesAt, clockOutAt + day.eventDelays[1]),
@@ -68,14 +84,27 @@ test('no order, batching, repetition or delay changes flags or minutes', async (
       await server.advanceTo(startAt + 23 * HOUR);
 
       // What the phone's judge makes of the same evidence, taken in order.
-      const facts = shiftFacts({ ...times, graceSec: 120, clockInAt, clockOutAt });
+      const facts = shiftFacts({
+        ...times,
+        graceSec: 120,
+        clockInAt,
+        clockOutAt,
+      });
       const expected = assessShift(facts, pings, server.clock.now());
       const standing = (await flags())
         .filter(flag => !flag.withdrawn)
-        .map(({ kind, openedAt, closedAt }) => ({ kind, openedAt: Date.parse(openedAt), closedAt: Date.parse(closedAt!) }));
+        .map(({ kind, openedAt, closedAt }) => ({
+          kind,
+          openedAt: Date.parse(openedAt),
+          closedAt: Date.parse(closedAt!),
+        }));
       expect(inFixedOrder(standing)).toEqual(inFixedOrder(expected.flags));
       const { verifiedMin, deductedMin, unconfirmedMin } = expected;
-      expect((await statement()).line).toMatchObject({ verifiedMin, deductedMin, unconfirmedMin });
+      expect((await statement()).line).toMatchObject({
+        verifiedMin,
+        deductedMin,
+        unconfirmedMin,
+      });
     }),
     { seed: 1, numRuns: 30, endOnFailure: true },
   );

@@ -28,7 +28,10 @@ test('after days of downtime, one tick reaches the same flags and minutes', asyn
     }
     results.push([await flagLines(), (await statement()).line?.verifiedMin]);
   }
-  const expected = [['aor_breach 7140', 'stale_location 7020', 'missed_clock_out 0'], 421];
+  const expected = [
+    ['aor_breach 7140', 'stale_location 7020', 'missed_clock_out 0'],
+    421,
+  ];
   expect(results).toEqual([expected, expected]);
 });
 
@@ -42,12 +45,17 @@ test('one tick does all that is due, though it takes several jobs', async () => 
         postId: post.id,
         startAt: toIso(startAt),
         endAt: toIso(startAt + HOUR),
-        repeat: { weekdays: [1, 2, 3, 4, 5, 6, 7], until: toIso(startAt + 69 * DAY).slice(0, 10) },
+        repeat: {
+          weekdays: [1, 2, 3, 4, 5, 6, 7],
+          until: toIso(startAt + 69 * DAY).slice(0, 10),
+        },
       },
     });
   }
   await server.advance(211 * DAY);
-  expect(await commander.call(flagCalls.summary)).toMatchObject({ openCount: 210 });
+  expect(await commander.call(flagCalls.summary)).toMatchObject({
+    openCount: 210,
+  });
 });
 
 test('two servers raise a flag once, and the one whose clock lags does not undo it', async () => {
@@ -65,7 +73,9 @@ test('two servers raise a flag once, and the one whose clock lags does not undo 
   expect(await flags()).toEqual(raised);
 
   await viaOther.stay(at('06:04'), at('06:04'));
-  expect(await commander.call(liveCalls.get, { query: { since: cursor } })).toMatchObject({
+  expect(
+    await commander.call(liveCalls.get, { query: { since: cursor } }),
+  ).toMatchObject({
     full: false,
     guards: [{ state: 'on_post' }],
   });
@@ -76,10 +86,17 @@ test('a state written by another release is rebuilt from the evidence', async ()
   await phone.stay(at('06:01'), at('06:05'), OUTSIDE);
   const seen = async () => {
     const guard = await live();
-    return [await flags(), guard?.state, guard?.lastPing?.id, guard?.position?.at];
+    return [
+      await flags(),
+      guard?.state,
+      guard?.lastPing?.id,
+      guard?.position?.at,
+    ];
   };
   const before = await seen();
-  await server.database.write(tx => tx.updateTable('judgings').set({ version: 0, state: '{}' }).execute());
+  await server.database.write(tx =>
+    tx.updateTable('judgings').set({ version: 0, state: '{}' }).execute(),
+  );
 
   const restarted = await secondServer(server.database, server.clock.now());
   await restarted.advance(0);

@@ -33,25 +33,44 @@ test('a scheduled shift is on the map while its clock-in window is open', async 
 test('an open screen is sent only what changed', async () => {
   const world = await dutyForTest();
   const { server, agency, commander, shift, phone } = world;
-  const waiting = await agency.addShift({ ...world, guard: await agency.addGuard() });
+  const waiting = await agency.addShift({
+    ...world,
+    guard: await agency.addGuard(),
+  });
   const poll = openScreen(commander);
   expect(await poll()).toMatchObject({
     full: true,
     posts: [{ id: world.post.id }],
     guards: [{ state: 'on_post' }, { state: 'not_clocked_in' }],
   });
-  expect(await poll()).toMatchObject({ full: false, posts: [], guards: [], removedShiftIds: [] });
+  expect(await poll()).toMatchObject({
+    full: false,
+    posts: [],
+    guards: [],
+    removedShiftIds: [],
+  });
 
   await phone.stay(at('06:01'), at('06:01'), { ...OUTSIDE, batteryPct: 17 });
   expect((await poll()).guards).toMatchObject([
-    { shiftId: shift.id, state: 'outside', position: OUTSIDE, lastPing: { batteryPct: 17, insideAor: false } },
+    {
+      shiftId: shift.id,
+      state: 'outside',
+      position: OUTSIDE,
+      lastPing: { batteryPct: 17, insideAor: false },
+    },
   ]);
   await server.advanceTo(at('06:12'));
   expect((await poll()).guards).toMatchObject([{ state: 'stale' }]);
 
   await phone.clockOut();
-  await commander.call(shiftCalls.cancel, { params: { id: waiting.id }, body: {} });
-  expect(await poll()).toMatchObject({ guards: [], removedShiftIds: [shift.id, waiting.id] });
+  await commander.call(shiftCalls.cancel, {
+    params: { id: waiting.id },
+    body: {},
+  });
+  expect(await poll()).toMatchObject({
+    guards: [],
+    removedShiftIds: [shift.id, waiting.id],
+  });
   expect(await poll()).toMatchObject({ removedShiftIds: [] });
 });
 
@@ -60,7 +79,10 @@ test('an edited post resends everything, and a deactivated one stays while it is
   const poll = openScreen(commander);
   await poll();
   await commander.call(postCalls.deactivate, { params: { id: post.id } });
-  expect(await poll()).toMatchObject({ full: true, posts: [{ active: false }] });
+  expect(await poll()).toMatchObject({
+    full: true,
+    posts: [{ active: false }],
+  });
   await phone.clockOut();
   expect((await commander.call(liveCalls.get)).posts).toEqual([]);
 });
@@ -68,6 +90,11 @@ test('an edited post resends everything, and a deactivated one stays while it is
 test('another agency sees nobody, and a made-up cursor is refused', async () => {
   const { server } = await dutyForTest();
   const { commander } = await server.createAgency();
-  expect(await commander.call(liveCalls.get)).toMatchObject({ posts: [], guards: [] });
-  expect(await commander.refused(liveCalls.get, { query: { since: 'noon' } })).toMatchObject({ status: 422, field: 'since' });
+  expect(await commander.call(liveCalls.get)).toMatchObject({
+    posts: [],
+    guards: [],
+  });
+  expect(
+    await commander.refused(liveCalls.get, { query: { since: 'noon' } }),
+  ).toMatchObject({ status: 422, field: 'since' });
 });
