@@ -63,7 +63,7 @@ export function createTestClient(
     const reply = response.body ? response.json() : undefined;
     // The clone lets Jest pass a declaration from inside its sandbox.
     deepStrictEqual(reply, structuredClone(declared.reply.parse(reply)));
-    return reply;
+    return reply as TestReply<C>;
   }
 
   /** Makes a call that must fail. */
