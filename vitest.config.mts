@@ -10,6 +10,7 @@ export default defineConfig({
           testTimeout: 60_000,
         },
       },
+      './scripts/vitest.config.ts',
       './server/vitest.config.ts',
       './server/vitest.postgres.config.ts',
       './e2e/vitest.config.mts',
