@@ -12,6 +12,20 @@ const REMIND_BEFORE_START = 10 * MINUTE;
 
 let scheduled: string | undefined;
 
+const reminderId = (shift: DutyShift, edge: 'start' | 'end') =>
+  `${REMINDER}${shift.id}/${edge}`;
+
+/** Takes a reminder out of the tray once the guard has done what it asks. */
+function clearAnswered(before: DutyShift, { shifts }: Duty) {
+  const shift = shifts.find(({ id }) => id === before.id);
+  if (shift?.clockInAt && !before.clockInAt) {
+    notifications.cancel(reminderId(shift, 'start'));
+  }
+  if (shift?.closedAt && !before.closedAt) {
+    notifications.cancel(reminderId(shift, 'end'));
+  }
+}
+
 function remindersFor({ agency, shifts }: Duty) {
   const now = trustedNow();
   return shifts.flatMap(shift => {
@@ -23,10 +37,10 @@ function remindersFor({ agency, shifts }: Duty) {
     }
     const time = createFormatters(agency.timezone).time(shift[`${edge}At`]);
     return {
-      id: `${REMINDER}${shift.id}`,
+      id: reminderId(shift, edge),
       title: i18n.t(`tracking:reminder.${edge}Title`, { time }),
       body: i18n.t(`tracking:reminder.${edge}Body`, { post: shift.post.name }),
-      // Whole seconds, so that a slight change of offset reschedules nothing.
+      // Rounded, so that a slight change of offset reschedules nothing.
       phoneTime: Math.round(toPhoneTime(at) / 5000) * 5000,
     };
   });
@@ -67,6 +81,7 @@ export function startShiftAlerts() {
     previous.shifts
       .filter(shift => isOpen(shift, trustedNow()))
       .forEach(shift => announceChange(shift, duty));
+    previous.shifts.forEach(shift => clearAnswered(shift, duty));
     previous = duty;
     scheduleReminders();
   });
