@@ -28,8 +28,10 @@ export function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
   for (const weight of WEIGHTS) {
     doc.registerFont(weight, join(fontsDir, `NotoSans-${weight}.ttf`));
   }
-  const apply = ({ weight = 'Regular', size = 8, color = INK }: TextStyle) =>
-    doc.font(weight).fontSize(size).fillColor(color);
+  const withFont = ({ weight = 'Regular', size = 8 }: TextStyle) =>
+    doc.font(weight).fontSize(size);
+  const apply = (style: TextStyle) =>
+    withFont(style).fillColor(style.color ?? INK);
 
   function paragraph(
     value: string,
@@ -65,7 +67,7 @@ export function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
     },
     paragraph,
     heightOf: (value: string, style: TextStyle) =>
-      apply(style).heightOfString(value, { width: style.width }),
+      withFont(style).heightOfString(value, { width: style.width }),
     rule(x: number, y: number, width: number, color = RULE, thickness = 0.5) {
       doc
         .moveTo(x, y)
