@@ -110,12 +110,14 @@ test('a shift is reassigned, then cancelled', async () => {
   await press(page, new RegExp(who.guard));
   await pick(page, 'Guard', 'Liza Ramos');
   await press(page, 'Save');
-  await press(page, /^06:00–18:00 Liza Ramos/);
+  await press(page, 'Liza Ramos 06:00–18:00');
 
   await fill(page, 'Ends', '17:00');
   await press(page, 'Cancel this shift');
   await press(page, 'Cancel the shift');
-  await page.getByRole('button', { name: 'Cancelled Liza Ramos' }).waitFor();
+  await page
+    .getByRole('button', { name: 'Liza Ramos 06:00–18:00 Cancelled' })
+    .waitFor();
   expect(await shifts()).toMatchObject([
     { memberId: reliever.id, status: 'cancelled' },
   ]);

@@ -2,7 +2,7 @@ const PAIR = String.raw`(-?\d+\.\d+),[\s+]*(-?\d+\.\d+)`;
 
 /** Best first: the pin, then what was searched for, then the middle of the view. */
 const PLACES = [
-  /.*!3d(-?\d+\.\d+)!4d(-?\d+\.\d+)/,
+  /^.*!3d(-?\d+\.\d+)!4d(-?\d+\.\d+)/,
   new RegExp(`[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?${PAIR}`),
   new RegExp(`/(?:place|search)/${PAIR}`),
   new RegExp(`(?:@|^geo:|[?&](?:ll|center)=)${PAIR}`),

@@ -8,7 +8,9 @@ const nowToThe = (step: number) => Math.floor(trustedNow() / step) * step;
 export function useNow(step = SECOND) {
   const [now, setNow] = useState(() => nowToThe(step));
   useEffect(() => {
-    const timer = setInterval(() => setNow(nowToThe(step)), SECOND);
+    const tick = () => setNow(nowToThe(step));
+    tick();
+    const timer = setInterval(tick, SECOND);
     return () => clearInterval(timer);
   }, [step]);
   return now;

@@ -18,11 +18,7 @@ interface Props {
   onMove?: (move: FlagMove) => void;
 }
 
-export const FlagCard = memo(function FlagCard({
-  flag,
-  onOpen,
-  onMove,
-}: Props) {
+export const FlagCard = memo(function ({ flag, onOpen, onMove }: Props) {
   const { t } = useTranslation('flags');
   const { colors } = useTheme();
   const { icon: Icon, tone: kindTone } = flagLooks[flag.kind];

@@ -85,7 +85,7 @@ function Photo({ source, caption }: { source?: PhotoSource; caption: string }) {
 
 const useStyles = themedStyles(colors => ({
   photos: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  photo: { width: '47%', maxWidth: 190 },
+  photo: { flexBasis: 88, flexGrow: 1, maxWidth: 190 },
   frame: {
     aspectRatio: 3 / 4,
     justifyContent: 'center',

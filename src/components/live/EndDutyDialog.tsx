@@ -12,8 +12,8 @@ import { Notice } from '../feedback/Notice';
 import { toast } from '../feedback/toast';
 import { PickerField } from '../inputs/PickerField';
 import { SwitchRow } from '../inputs/ToggleRows';
-import { WallClockField } from '../inputs/WallClockField';
 import { NoteDialog } from '../sheets/NoteDialog';
+import { EndTimeField } from './EndTimeField';
 
 /** The old shift's end, or the first full hour that makes the new shift long enough. */
 const usualEnd = (guard: LiveGuard, handover: number) =>
@@ -76,19 +76,12 @@ export function EndDutyDialog({
             value={postId}
             onChange={setPostId}
           />
-          <WallClockField
-            mode="time"
+          <EndTimeField
             label={t('end.until')}
             value={until}
             onChange={setUntil}
-            hint={
-              endAt
-                ? t('endsOn', {
-                    day: format.day(endAt),
-                    length: format.duration(endAt - handover),
-                  })
-                : undefined
-            }
+            startAt={handover}
+            endAt={endAt}
           />
           {handover > now && (
             <Notice

@@ -7,8 +7,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { shiftsApi } from '../../redux/endpoints/shifts';
 import { toast } from '../feedback/toast';
 import { ChoiceChips } from '../inputs/Chips';
-import { WallClockField } from '../inputs/WallClockField';
 import { ConfirmDialog } from '../sheets/ConfirmDialog';
+import { EndTimeField } from './EndTimeField';
 
 const USUAL_HOURS = [1, 2, 4];
 
@@ -56,19 +56,12 @@ export function ExtendDialog({
         value={time}
         onChange={setTime}
       />
-      <WallClockField
-        mode="time"
+      <EndTimeField
         label={t('extend.newEnd')}
         value={time}
         onChange={setTime}
-        hint={
-          endAt
-            ? t('endsOn', {
-                day: format.day(endAt),
-                length: format.duration(endAt - Date.parse(guard.startAt)),
-              })
-            : undefined
-        }
+        startAt={Date.parse(guard.startAt)}
+        endAt={endAt}
       />
     </ConfirmDialog>
   );

@@ -16,11 +16,7 @@ interface Props {
   onPress: (shiftId: string) => void;
 }
 
-export const GuardRow = memo(function GuardRow({
-  guard,
-  post,
-  onPress,
-}: Props) {
+export const GuardRow = memo(function ({ guard, post, onPress }: Props) {
   const { colors } = useTheme();
   const { text, tone } = useGuardStatus(guard, post);
   return (

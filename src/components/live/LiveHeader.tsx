@@ -14,7 +14,7 @@ interface Props {
   onToggleSearch?: () => void;
 }
 
-export const LiveHeader = memo(function LiveHeader({
+export const LiveHeader = memo(function ({
   unmanned,
   isSearching,
   onToggleSearch,

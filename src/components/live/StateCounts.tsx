@@ -38,7 +38,7 @@ export function StateCounts({ counts, chosen, onToggle }: Props) {
   );
 }
 
-const Count = memo(function Count(props: {
+const Count = memo(function (props: {
   state: LiveState;
   count: number;
   isChosen: boolean;

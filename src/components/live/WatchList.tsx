@@ -44,11 +44,7 @@ const slicesOf = ({ site: { post }, guards, ...watch }: Watch): Slice[] => [
 const keyOf = ({ post, guard }: Slice) => guard?.shiftId ?? post.id;
 const typeOf = ({ guard }: Slice) => (guard ? 'guard' : 'post');
 
-export const WatchList = memo(function WatchList({
-  watches,
-  empty,
-  ...presses
-}: Props) {
+export const WatchList = memo(function ({ watches, empty, ...presses }: Props) {
   const slices = useMemo(() => watches.flatMap(slicesOf), [watches]);
   return (
     <DataList
@@ -62,7 +58,7 @@ export const WatchList = memo(function WatchList({
   );
 });
 
-const CardSlice = memo(function CardSlice({
+const CardSlice = memo(function ({
   post,
   guard,
   manning,

@@ -14,7 +14,7 @@ interface Props {
   onZoom?: (steps: number) => void;
 }
 
-export const MapControls = memo(function MapControls({
+export const MapControls = memo(function ({
   insets,
   onRecentre,
   onZoom,

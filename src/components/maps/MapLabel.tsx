@@ -11,7 +11,7 @@ interface Props {
 }
 
 /** For the eye only: a pin or the list beside the map says the same to a screen reader. */
-export const MapLabel = memo(function MapLabel({ text, alert }: Props) {
+export const MapLabel = memo(function ({ text, alert }: Props) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.slot}>

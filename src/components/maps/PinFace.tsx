@@ -16,11 +16,7 @@ interface Props {
 }
 
 /** A guard's glyph, or a cluster's worst glyph and its size. */
-export const PinFace = memo(function PinFace({
-  state,
-  tally,
-  selected,
-}: Props) {
+export const PinFace = memo(function ({ state, tally, selected }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (

@@ -9,10 +9,7 @@ interface Props {
 }
 
 /** A guard's state, told by shape as well as colour. */
-export const StateGlyph = memo(function StateGlyph({
-  state,
-  size = 16,
-}: Props) {
+export const StateGlyph = memo(function ({ state, size = 16 }: Props) {
   const { colors } = useTheme();
   const edge = { stroke: colors.ground, strokeWidth: 1.5 };
   return (

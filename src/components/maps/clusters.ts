@@ -4,8 +4,8 @@ import { TILE_SIZE } from './camera';
 import { stateRank } from './guardStates';
 import type { MapMarker } from './mapContent';
 
-/** Keeps neighbouring pins a thumb apart. */
-const CLUSTER_RADIUS = 68;
+/** Keeps neighbouring pins a thumb apart. A large agency's tallies make wider pins. */
+const clusterRadius = (guards: number) => (guards < 100 ? 48 : 68);
 
 /** A marker as drawn: one guard, or a cluster in its worst member's state. */
 export interface Pin extends MapMarker {
@@ -40,7 +40,7 @@ export function clusterMarkers(
   const index = new Supercluster<MapMarker>({
     minZoom: zoom,
     maxZoom: zoom,
-    radius: CLUSTER_RADIUS / 2 ** (step - zoom),
+    radius: clusterRadius(markers.length) / 2 ** (step - zoom),
     extent: TILE_SIZE,
   }).load(
     markers

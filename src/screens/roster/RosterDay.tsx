@@ -92,6 +92,13 @@ function Shifts({
         onPress={() => onOpen(shift)}
         style={[styles.shift, boxed && styles.boxed]}
       >
+        <Txt
+          variant="label"
+          tone={isCancelled ? 'muted' : 'plain'}
+          style={isCancelled && styles.struck}
+        >
+          {shift.memberName}
+        </Txt>
         <Row wrap gap="xs" style={styles.apart}>
           <Txt variant="caption" tone="muted">
             {format.dateOf(shift.endAt) === format.dateOf(shift.startAt)
@@ -105,13 +112,6 @@ function Shifts({
             />
           )}
         </Row>
-        <Txt
-          variant="label"
-          tone={isCancelled ? 'muted' : 'plain'}
-          style={isCancelled && styles.struck}
-        >
-          {shift.memberName}
-        </Txt>
       </Tappable>
     );
   });

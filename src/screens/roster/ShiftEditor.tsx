@@ -39,11 +39,13 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
   const format = useFormat();
   const posts = usePostChoices(shift?.postId);
   const guards = useGuardChoices(shift?.memberId);
-  const schema = shiftFormSchema(format.zone, shift);
+  // Edits are measured from the shift as the form first showed it.
+  const [opened] = useState(shift);
+  const schema = shiftFormSchema(format.zone, opened);
   const form = useApiForm({
     schema,
     defaultValues: initial,
-    save: useSaveShift(shift),
+    save: useSaveShift(opened),
     onSaved(count) {
       toast.success(t('saved', { count }));
       onDone();
@@ -61,7 +63,7 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
 
   const { control } = form;
   const values = form.watch();
-  const times = timesOf(values, format.zone, shift);
+  const times = timesOf(values, format.zone, opened);
   const isCancelled = shift?.status === 'cancelled';
   const plan = isCancelled ? undefined : schema.safeParse(values).data;
   const clashes = useClashes(plan, shift);

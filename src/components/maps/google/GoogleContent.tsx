@@ -68,7 +68,7 @@ export function GoogleContent(props: SurfaceProps) {
   );
 }
 
-const GooglePin = memo(function GooglePin(pin: {
+const GooglePin = memo(function (pin: {
   id: string;
   lat: number;
   lng: number;

@@ -14,7 +14,7 @@ import { StillMarker } from './StillMarker';
 const DASHES = [8, 6];
 const DOT_RADIUS = 3;
 
-export const GoogleAreas = memo(function GoogleAreas(props: {
+export const GoogleAreas = memo(function (props: {
   areas: readonly MapArea[];
   pins: readonly Pin[];
   viewport: Viewport;
@@ -55,7 +55,7 @@ export const GoogleAreas = memo(function GoogleAreas(props: {
   );
 });
 
-export const GoogleTrail = memo(function GoogleTrail(props: {
+export const GoogleTrail = memo(function (props: {
   trail: readonly TrailPoint[];
   viewport: Viewport;
 }) {

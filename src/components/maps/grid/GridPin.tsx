@@ -20,7 +20,7 @@ interface Props extends Point {
 }
 
 /** Takes only plain values, so a ping elsewhere does not redraw it. */
-export const GridPin = memo(function GridPin({ x, y, caption, ...pin }: Props) {
+export const GridPin = memo(function ({ x, y, caption, ...pin }: Props) {
   return (
     <>
       <View style={centredOn({ x, y }, pinTarget(pin.tally))}>
@@ -31,7 +31,7 @@ export const GridPin = memo(function GridPin({ x, y, caption, ...pin }: Props) {
   );
 });
 
-const PinButton = memo(function PinButton({
+const PinButton = memo(function ({
   id,
   label,
   onPress,
@@ -53,7 +53,7 @@ const PinButton = memo(function PinButton({
   );
 });
 
-export const GridLabel = memo(function GridLabel({
+export const GridLabel = memo(function ({
   text,
   alert,
   ...point

@@ -21,7 +21,7 @@ interface Props extends SurfaceProps {
   tap: TapGesture;
 }
 
-export const GridScene = memo(function GridScene(props: Props) {
+export const GridScene = memo(function (props: Props) {
   const { viewport, areas, trail, ownFix, pins, handles } = props;
   const { t } = useTranslation('maps');
   const project = projector(viewport);

@@ -26,11 +26,7 @@ const ring = ({ x, y }: Point, radius: number) =>
 
 const triangle = ({ x, y }: Point) => `M${x} ${y - 5}l5 9h-10Z`;
 
-export const GridLines = memo(function GridLines({
-  viewport,
-}: {
-  viewport: Viewport;
-}) {
+export const GridLines = memo(function ({ viewport }: { viewport: Viewport }) {
   const { minorLine, majorLine } = useMapGround();
   const origin = projector(viewport)({ lat: 0, lng: 0 });
   const right = viewport.width + OVERSCAN;
@@ -57,7 +53,7 @@ export const GridLines = memo(function GridLines({
   );
 });
 
-export const GridAreas = memo(function GridAreas(props: {
+export const GridAreas = memo(function (props: {
   areas: readonly PlacedArea[];
   viewport: Viewport;
 }) {
@@ -78,7 +74,7 @@ export const GridAreas = memo(function GridAreas(props: {
   ));
 });
 
-export const GridTrail = memo(function GridTrail(props: {
+export const GridTrail = memo(function (props: {
   trail: readonly TrailPoint[];
   viewport: Viewport;
 }) {
