@@ -249,8 +249,10 @@ test('an override in minutes refuses bad input, and can be cleared', async () =>
 
   await field(page, 'Minutes to pay').fill(' 540 ');
   await field(page, 'Reason').fill('Reliever was late');
+  await page.keyboard.press('Escape');
+  await press(page, 'Keep editing');
   await press(page, 'Save override');
-  await see(page, '1 h × 1.25');
+  await see(page, 'Overtime (×1.25)');
   await seeNo(page, 'Give back');
 
   await press(page, 'Clear override');

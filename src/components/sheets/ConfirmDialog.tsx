@@ -12,6 +12,7 @@ export interface ConfirmDialogProps {
   cancelLabel?: string;
   danger?: boolean;
   disabled?: boolean;
+  hasUnsaved?: boolean;
   /**
    * The dialog waits for a promise, and closes unless it gives `false`.
    * A rejection is shown inside the dialog, which stays open.
@@ -28,6 +29,7 @@ export function ConfirmDialog({
   cancelLabel,
   danger,
   disabled,
+  hasUnsaved,
   onConfirm,
   onClose,
   children,
@@ -54,6 +56,7 @@ export function ConfirmDialog({
     <Dialog
       title={title}
       onClose={onClose}
+      hasUnsaved={hasUnsaved}
       notice={!!error && <FailureNotice error={error} />}
       actions={
         <>

@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../themes/metrics';
 import { themedStyles } from '../../themes/theme';
+import { PillButton } from '../buttons/PillButton';
+import { Txt } from '../text/Txt';
 import { Overlay } from './Overlay';
 import { PanelTitle } from './PanelTitle';
 
@@ -19,6 +22,8 @@ interface Props extends PanelProps {
   actions?: ReactNode;
   /** Stays in view above the buttons, however far the body is scrolled. */
   notice?: ReactNode;
+  /** Makes Escape, Back and the close button ask first. */
+  hasUnsaved?: boolean;
 }
 
 /** A panel in the middle that stays clear of the keyboard. Mount it to show it. */
@@ -28,16 +33,34 @@ export function Dialog({
   tall,
   actions,
   notice,
+  hasUnsaved,
   children,
 }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { t } = useTranslation('app');
+  const [isAsking, setAsking] = useState(false);
+  const dismiss = () => (hasUnsaved ? setAsking(!isAsking) : onClose());
+  const question = (
+    <>
+      <Txt variant="label" role="alert" style={styles.question}>
+        {t('unsaved.title')}
+      </Txt>
+      <PillButton
+        variant="danger"
+        label={t('unsaved.discard')}
+        onPress={onClose}
+      />
+      <PillButton label={t('unsaved.keep')} onPress={() => setAsking(false)} />
+    </>
+  );
+
   return (
-    <Overlay label={title} onClose={onClose} closesOnScrim={!actions}>
+    <Overlay label={title} onClose={dismiss} closesOnScrim={!actions}>
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View style={[styles.centre, { marginTop: top, marginBottom: bottom }]}>
           <View style={[styles.panel, tall && styles.tall]}>
-            <PanelTitle title={title} onClose={onClose} />
+            <PanelTitle title={title} onClose={dismiss} />
             {tall ? (
               children
             ) : (
@@ -50,7 +73,11 @@ export function Dialog({
               </ScrollView>
             )}
             {!!notice && <View style={styles.notice}>{notice}</View>}
-            {actions && <View style={styles.actions}>{actions}</View>}
+            {actions && (
+              <View style={styles.actions}>
+                {isAsking ? question : actions}
+              </View>
+            )}
           </View>
         </View>
       </KeyboardAvoidingView>
@@ -86,7 +113,10 @@ const useStyles = themedStyles(colors => ({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: space.sm,
-    padding: space.lg,
-    paddingTop: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.line,
   },
+  question: { width: '100%' },
 }));

@@ -8,7 +8,12 @@ interface Props {
   title: string;
   saveLabel?: string;
   /** From `useApiForm`. */
-  form: { submit: () => void; saving: boolean; failure: string | undefined };
+  form: {
+    submit: () => void;
+    saving: boolean;
+    failure: string | undefined;
+    formState: { isDirty: boolean };
+  };
   onClose: () => void;
   children: ReactNode;
 }
@@ -18,6 +23,7 @@ export function FormDialog({ saveLabel, form, children, ...dialog }: Props) {
   return (
     <Dialog
       {...dialog}
+      hasUnsaved={form.formState.isDirty}
       notice={form.failure && <FailureNotice error={form.failure} />}
       actions={
         <>

@@ -33,7 +33,11 @@ export function NoteDialog({
   }
 
   return (
-    <ConfirmDialog {...dialog} onConfirm={confirm}>
+    <ConfirmDialog
+      {...dialog}
+      hasUnsaved={note !== initialNote}
+      onConfirm={confirm}
+    >
       {children}
       <TextField
         label={fieldLabel}

@@ -22,8 +22,8 @@ export function PayBreakdown({ pay }: { pay: Pay }) {
       {pay.buckets.map(bucket => (
         <ValueRow
           key={bucketNumber(bucket)}
-          label={wording.bucket(bucket)}
-          value={`${format.minutes(bucket.minutes)} × ${bucket.multiplier}`}
+          label={`${wording.bucket(bucket)} (×${bucket.multiplier})`}
+          value={format.minutes(bucket.minutes)}
         />
       ))}
       {pay.buckets.length > 0 && <Divider />}

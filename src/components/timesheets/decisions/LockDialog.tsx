@@ -46,6 +46,7 @@ export function LockDialog({ period, onClose }: Props) {
   return (
     <ConfirmDialog
       title={t('lock.title', { period: name })}
+      message={check?.canLock ? t('lock.effect') : undefined}
       confirmLabel={t(check?.unreviewedLines ? 'lock.anyway' : 'lock.confirm')}
       disabled={!check?.canLock}
       onConfirm={confirm}
@@ -88,7 +89,6 @@ export function LockDialog({ period, onClose }: Props) {
           />
         </Stack>
       )}
-      {check?.canLock && <Txt tone="muted">{t('lock.effect')}</Txt>}
     </ConfirmDialog>
   );
 }
