@@ -10,6 +10,7 @@ import {
   CUT_OFF_EVE,
   workLastShift,
 } from '../server/timesheets/testing/lastShift';
+import { SIZES } from './support/browser';
 import { press, see, seeNo } from './support/see';
 import { siteForTest } from './support/site';
 
@@ -341,4 +342,33 @@ test('a local holiday raises the pay at its posts only', async () => {
   const { items } = await agency.hr.call(holidayCalls.list, { query: {} });
   expect(items.map(({ name }) => name)).not.toContain('Sample City Day');
   expect((await steady.statement()).line?.premiumPay).toBe('0.00');
+});
+
+test('a long table pages as it scrolls, and keeps its place and few rows while covered', async () => {
+  const { openAsHr, agency, steady, site } = await cutOffDay();
+  const post = { id: steady.shift.postId };
+  for (let number = 100; number < 250; number++) {
+    const guard = await agency.addGuard({ fullName: `Sample ${number}` });
+    await agency.addShift({ guard, post, startAt: CUT_OFF_EVE });
+  }
+  const page = await openAsHr('timesheets');
+  await see(page, 'All 155 guards');
+  await page.getByRole('rowgroup').hover();
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 3000);
+      return namesInTable(page);
+    })
+    .toContain('Sample 249');
+
+  const lastRow = page.getByRole('row', { name: /Sample 249/ });
+  await lastRow.click();
+  await see(page, 'Add adjustment');
+  await site.settle();
+  expect(await page.locator('[role=row]').count()).toBeLessThan(60);
+
+  await press(page, 'Back');
+  await expect
+    .poll(async () => (await lastRow.boundingBox())?.y)
+    .toBeLessThan(SIZES.desk.height);
 });
