@@ -113,6 +113,25 @@ test('a circle is pasted, dragged, undone and saved, on a map that pans and zoom
   ).toBeLessThan(2);
 });
 
+test('a post starts from the commander’s own position, once location is allowed', async () => {
+  const { page, saved } = await editorForTest('phone');
+  await startPost(page, 'Cebu Port');
+  await press(page, 'My position');
+  await see(page, 'Your position could not be found.');
+
+  await page.context().grantPermissions(['geolocation']);
+  await page
+    .context()
+    .setGeolocation({ latitude: 10.2926, longitude: 123.9068, accuracy: 90 });
+  await press(page, 'My position');
+  await see(page, 'Your position is only good to 90 m.');
+  await press(page, 'Save');
+  await see(page, 'Cebu Port is saved.');
+  expect(await saved('Cebu')).toMatchObject([
+    { center: { lat: 10.2926, lng: 123.9068 }, radiusM: 100 },
+  ]);
+});
+
 test('two fingers pinch the map closer', async () => {
   const { page, post } = await editorForTest('phone');
   await openTab(page, 'Posts');

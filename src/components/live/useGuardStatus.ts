@@ -44,14 +44,18 @@ export function useGuardStatus(
         }),
       };
     case 'not_clocked_in':
-      return isEarly(guard, now)
-        ? {
-            tone: 'neutral',
-            text: t('status.due', { time: format.time(guard.startAt) }),
-          }
-        : {
-            tone: 'bad',
-            text: t('status.late', { length: since(guard.startAt) }),
-          };
+      if (isEarly(guard, now)) {
+        return {
+          tone: 'neutral',
+          text: t('status.due', { time: format.time(guard.startAt) }),
+        };
+      }
+      return {
+        tone: 'bad',
+        text:
+          now - Date.parse(guard.startAt) < MINUTE
+            ? t('status.dueNow')
+            : t('status.late', { length: since(guard.startAt) }),
+      };
   }
 }

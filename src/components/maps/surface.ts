@@ -2,6 +2,11 @@ import type { Camera, Insets, Viewport } from './camera';
 import type { Pin } from './clusters';
 import type { MapContent } from './mapContent';
 
+/** A pin as plain values, so that a memoised one is not redrawn by a ping elsewhere. */
+export interface PinProps extends Omit<Pin, 'position' | 'members'> {
+  onPress?: (id: string) => void;
+}
+
 /** What Google's map and the grid are both given. */
 export interface SurfaceProps extends Omit<
   MapContent,

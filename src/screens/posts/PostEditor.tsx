@@ -25,6 +25,7 @@ import { Stack } from '../../components/layout/Stack';
 import { MapAndPanel } from '../../components/maps/MapAndPanel';
 import { Txt } from '../../components/text/Txt';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useIsWide } from '../../hooks/useIsWide';
 import { translateMessage } from '../../i18n/translateMessage';
 import { postsApi } from '../../redux/endpoints/posts';
 import { space } from '../../themes/metrics';
@@ -66,7 +67,11 @@ export function PostEditor({
   const editor = useAorEditor(form);
   const { shape } = editor.draft;
   const { fault, narrowM } = adviceOn(editor.aor);
-  const refusal = (errors.polygon ?? errors.center)?.message;
+  // On a phone a field's own error may be scrolled out of sight.
+  const fieldError = useIsWide()
+    ? undefined
+    : (errors.radiusM ?? errors.name ?? errors.client);
+  const refusal = (errors.polygon ?? errors.center ?? fieldError)?.message;
 
   return (
     <ScreenFrame
@@ -86,7 +91,11 @@ export function PostEditor({
           <ChoiceChips
             label={t('shapeLabel')}
             hideLabel
-            hint={t(`howToDraw.${shape}`)}
+            hint={
+              editor.aor
+                ? t(`howToDraw.${shape}`)
+                : `${t('howToStart')} ${t(`howToDraw.${shape}`)}`
+            }
             choices={shapeSchema.options.map(value => ({
               value,
               label: t(`shape.${value}`),
@@ -158,7 +167,7 @@ export function PostEditor({
         <Stack gap="sm" style={styles.footer}>
           <FailureNotice
             error={
-              refusal ?? (fault && translateMessage(fault)) ?? form.failure
+              (fault && translateMessage(fault)) ?? refusal ?? form.failure
             }
           />
           <PillButton

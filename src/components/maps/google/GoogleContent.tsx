@@ -1,4 +1,4 @@
-import type { LiveState } from '@guard/core/schemas/live';
+import type { LatLng } from '@guard/core/geofence/aor';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle } from 'react-native-maps';
@@ -7,7 +7,7 @@ import { OWN_DOT } from '../mapColors';
 import { MapDot } from '../MapDot';
 import { MapLabel } from '../MapLabel';
 import { PinFace } from '../PinFace';
-import type { SurfaceProps } from '../surface';
+import type { PinProps, SurfaceProps } from '../surface';
 import { toCoordinate, toPosition } from './coordinates';
 import { GoogleAreas, GoogleTrail } from './GoogleShapes';
 import { StillMarker } from './StillMarker';
@@ -68,17 +68,7 @@ export function GoogleContent(props: SurfaceProps) {
   );
 }
 
-const GooglePin = memo(function (pin: {
-  id: string;
-  lat: number;
-  lng: number;
-  state: LiveState;
-  label: string;
-  caption?: string;
-  tally?: string;
-  selected?: boolean;
-  onPress?: (id: string) => void;
-}) {
+const GooglePin = memo(function (pin: PinProps & LatLng) {
   return (
     <>
       <StillMarker

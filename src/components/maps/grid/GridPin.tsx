@@ -1,26 +1,20 @@
-import type { LiveState } from '@guard/core/schemas/live';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { LABEL_SIZE } from '../areaLayout';
 import type { Point } from '../camera';
 import { MapLabel } from '../MapLabel';
 import { PinFace, pinTarget } from '../PinFace';
+import type { PinProps } from '../surface';
 import { centredOn } from './placement';
 
 const CAPTION_DROP = 34;
 
-interface Props extends Point {
-  id: string;
-  state: LiveState;
-  label: string;
-  caption?: string;
-  tally?: string;
-  selected?: boolean;
-  onPress?: (id: string) => void;
-}
-
-/** Takes only plain values, so a ping elsewhere does not redraw it. */
-export const GridPin = memo(function ({ x, y, caption, ...pin }: Props) {
+export const GridPin = memo(function ({
+  x,
+  y,
+  caption,
+  ...pin
+}: PinProps & Point) {
   return (
     <>
       <View style={centredOn({ x, y }, pinTarget(pin.tally))}>
@@ -31,12 +25,7 @@ export const GridPin = memo(function ({ x, y, caption, ...pin }: Props) {
   );
 });
 
-const PinButton = memo(function ({
-  id,
-  label,
-  onPress,
-  ...face
-}: Omit<Props, 'x' | 'y' | 'caption'>) {
+const PinButton = memo(function ({ id, label, onPress, ...face }: PinProps) {
   return onPress ? (
     <Pressable
       role="button"
