@@ -271,11 +271,13 @@ test('evidence after the lock is settled by an adjustment, which can be taken ba
   const page = await openAsHr(`timesheets?periodId=${period.id}`);
   await see(page, '1 line got evidence after the lock');
   await press(page, 'Review');
-  await see(page, 'paid 8 h, not 7 h 35 min: a difference of +₱36.20');
+  await see(page, 'paid 8 h, not 7 h 35 min: ₱36.20 more');
   await press(page, 'Settle');
   expect(await field(page, 'Amount').inputValue()).toBe('36.20');
   await press(page, 'Save');
-  await see(page, 'Adjustment of +₱36.20 saved.');
+  await see(page, 'It has been settled.');
+  await press(page, 'Back');
+  await see(page, 'Locked and final');
 
   const next = await openAsHr(
     `periods/${period.nextId}/guards/${silent.guard.id}`,

@@ -11,6 +11,7 @@ import type { Reply } from '../services/api/send';
 import { syncSession } from '../services/session/account';
 
 const TAGS = [
+  'Adjustments',
   'Agency',
   'Audit',
   'Flags',

@@ -8,14 +8,25 @@ import { Dialog, type PanelProps } from './Dialog';
 import { Overlay } from './Overlay';
 import { PanelTitle } from './PanelTitle';
 
+interface Props extends PanelProps {
+  /** Dragging the body then pans the map, not the sheet. */
+  holdsMap?: boolean;
+}
+
 const TALL = ['100%'];
 
 /** A bottom sheet on a phone and a dialog on a desk. Mount it to show it. */
-export function Sheet(panel: PanelProps) {
+export function Sheet(panel: Props) {
   return useIsWide() ? <Dialog {...panel} /> : <PhoneSheet {...panel} />;
 }
 
-function PhoneSheet({ title, onClose, tall = false, children }: PanelProps) {
+function PhoneSheet({
+  title,
+  onClose,
+  tall = false,
+  holdsMap,
+  children,
+}: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const look = useSheetLook();
@@ -26,7 +37,7 @@ function PhoneSheet({ title, onClose, tall = false, children }: PanelProps) {
         onClose={onClose}
         enablePanDownToClose
         enableDynamicSizing={!tall}
-        enableContentPanningGesture={!tall}
+        enableContentPanningGesture={!tall && !holdsMap}
         snapPoints={tall ? TALL : undefined}
         topInset={top + space.xxl}
         {...look}

@@ -3,7 +3,7 @@ import type { AfterLock } from '@guard/core/schemas/statement';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { Notice } from '../feedback/Notice';
-import { isZeroPesos, signedPesos } from './useWording';
+import { isZeroPesos, unsigned } from './useWording';
 
 interface Props {
   afterLock: AfterLock;
@@ -18,10 +18,10 @@ export function AfterLockNotice({ afterLock, paidMin, onSettle }: Props) {
   const { differencePay, settledPay, unsettledPay } = afterLock;
   const isSettled = isZeroPesos(unsettledPay);
   const sentences = [
-    t('afterLock.difference', {
+    t(Number(differencePay) < 0 ? 'afterLock.less' : 'afterLock.more', {
       would: format.minutes(afterLock.paidMin),
       paid: format.minutes(paidMin),
-      amount: signedPesos(differencePay),
+      amount: displayPesos(unsigned(differencePay)),
     }),
     !isZeroPesos(settledPay) &&
       t(isSettled ? 'afterLock.settled' : 'afterLock.partlySettled', {

@@ -8,6 +8,8 @@ import { useFormat } from '../../hooks/useFormat';
 export const signedPesos = (pesos: string) =>
   `${Number(pesos) > 0 ? '+' : ''}${displayPesos(pesos)}`;
 
+export const unsigned = (pesos: string) => pesos.replace('-', '');
+
 export const isZeroPesos = (pesos: string) => Number(pesos) === 0;
 
 /** "1,234:05", for columns of hours. */

@@ -28,6 +28,7 @@ import {
 } from '../api';
 
 const PAY: Tag[] = ['Timesheets', 'Periods', 'Holidays', 'Shifts', 'Members'];
+const ADJUSTED: Tag[] = ['Adjustments', 'Timesheets'];
 
 export const timesheetsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -62,7 +63,7 @@ export const timesheetsApi = api.injectEndpoints({
     }),
     shiftAttempts: allPagesQuery(build, evidenceCalls.attempts),
     // Too long to fetch again after each decision, which amends it instead.
-    reviewList: allPagesQuery(build, timesheetCalls.review),
+    reviewList: allPagesQuery(build, timesheetCalls.review, ['Adjustments']),
 
     setReviewed: mutation(build, timesheetCalls.setReviewed, ['Timesheets']),
     giveBack: mutation(build, timesheetCalls.giveBack, ['Timesheets']),
@@ -70,10 +71,12 @@ export const timesheetsApi = api.injectEndpoints({
     overrideTimes: mutation(build, timesheetCalls.overrideTimes, [
       'Timesheets',
     ]),
-    addAdjustment: mutation(build, timesheetCalls.adjust, ['Timesheets']),
-    removeAdjustment: mutation(build, timesheetCalls.removeAdjustment, [
-      'Timesheets',
-    ]),
+    addAdjustment: mutation(build, timesheetCalls.adjust, ADJUSTED),
+    removeAdjustment: mutation(
+      build,
+      timesheetCalls.removeAdjustment,
+      ADJUSTED,
+    ),
     lockPeriod: mutation(build, periodCalls.lock, ['Periods']),
     explainFlag: mutation(build, flagCalls.explain, ['Timesheets', 'Flags']),
   }),

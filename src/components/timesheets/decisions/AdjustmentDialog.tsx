@@ -13,7 +13,7 @@ import { FormTextField } from '../../inputs/FormTextField';
 import { Dialog } from '../../sheets/Dialog';
 import { FormDialog } from '../../sheets/FormDialog';
 import { Txt } from '../../text/Txt';
-import { signedPesos, useWording } from '../useWording';
+import { signedPesos, unsigned, useWording } from '../useWording';
 
 interface Props {
   guard: { memberId: string; fullName: string };
@@ -21,7 +21,6 @@ interface Props {
   about: PayPeriod;
   /** A locked line to settle, and the pesos still owed on it. */
   settles?: { lineId: string; amount: string; reason: string };
-  onSaved?: () => void;
   onClose: () => void;
 }
 
@@ -33,8 +32,6 @@ const formSchema = newAdjustmentSchema
     path: ['amount'],
     error: 'Remove the minus, or choose to take the amount off.',
   });
-
-const unsigned = (pesos: string) => pesos.replace('-', '');
 
 const RECENT_PERIODS = { query: { limit: 4 } };
 
@@ -61,7 +58,6 @@ function AdjustmentForm({
   guard,
   settles,
   periods,
-  onSaved,
   onClose,
 }: Props & { periods: PayPeriod[] }) {
   const { t } = useTranslation('timesheets');
@@ -87,7 +83,6 @@ function AdjustmentForm({
       }).unwrap(),
     onSaved({ amount }) {
       toast.success(t('adjustment.done', { amount: signedPesos(amount) }));
-      onSaved?.();
       onClose();
     },
   });

@@ -10,19 +10,18 @@ interface Props {
   line: TimesheetLine;
   period: PayPeriod;
   afterLock: AfterLock | null;
-  onSaved?: () => void;
   onClose: () => void;
 }
 
 /** An adjustment against one locked line, filled in with what is still owed. */
-export function SettleDialog({ line, period, afterLock, ...events }: Props) {
+export function SettleDialog({ line, period, afterLock, onClose }: Props) {
   const { t } = useTranslation('timesheets');
   const date = useFormat().date(line.startAt);
   const amount = afterLock?.unsettledPay ?? '0.00';
   const reason = isZeroPesos(amount) ? '' : t('afterLock.reason', { date });
   return (
     <AdjustmentDialog
-      {...events}
+      onClose={onClose}
       guard={line}
       about={period}
       settles={{ lineId: line.id, amount, reason }}

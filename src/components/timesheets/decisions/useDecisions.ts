@@ -35,7 +35,7 @@ export function useDecisions() {
     }
   }
 
-  /** Each batch shows as it is saved, so a retry sends only the rest. */
+  /** Each batch shows as it is saved, in case a later one fails. */
   async function inBatches<Item>(
     items: Item[],
     send: (batch: Item[]) => Promise<Page<TimesheetLine>>,

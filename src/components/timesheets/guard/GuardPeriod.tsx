@@ -85,7 +85,7 @@ export function GuardPeriod({
 function DayMap(props: { line: TimesheetLine; onClose: () => void }) {
   const { shiftId, startAt } = props.line;
   return (
-    <Sheet title={useFormat().day(startAt)} onClose={props.onClose}>
+    <Sheet holdsMap title={useFormat().day(startAt)} onClose={props.onClose}>
       <ShiftTrailMap shiftId={shiftId} style={styles.map} />
     </Sheet>
   );

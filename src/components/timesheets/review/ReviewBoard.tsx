@@ -93,7 +93,6 @@ export function ReviewBoard({ period, onFinished }: Props) {
           line={line}
           period={period}
           afterLock={line.afterLock}
-          onSaved={refetch}
           onClose={close}
         />
       )}

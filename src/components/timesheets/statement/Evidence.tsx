@@ -58,9 +58,9 @@ export function Evidence({ statement }: { statement: Statement }) {
                 )}
               </Txt>
               <Txt>{translateMessage(attempt.reason)}</Txt>
-              <Txt tone="muted">
-                {t(attempt.insideAor ? 'attempt.inside' : 'attempt.notInside')}
-              </Txt>
+              {attempt.insideAor && (
+                <Txt tone="muted">{t('attempt.inside')}</Txt>
+              )}
               <SelfieComparison
                 memberId={attempt.memberId}
                 events={[attempt]}

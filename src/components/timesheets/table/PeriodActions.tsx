@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { timesheetsApi } from '../../../redux/endpoints/timesheets';
 import type { Tone } from '../../../themes/colors';
 import { PillButton } from '../../buttons/PillButton';
 import { Card } from '../../cards/Card';
@@ -16,6 +17,7 @@ import { Txt } from '../../text/Txt';
 import { LockDialog } from '../decisions/LockDialog';
 import { ExportSheet } from '../ExportSheet';
 import { useExport } from '../useExport';
+import { isZeroPesos } from '../useWording';
 import type { Place } from './useTimesheetTable';
 
 const STAGE_TONES = {
@@ -27,9 +29,25 @@ const STAGE_TONES = {
   changed: 'warn',
 } satisfies Record<string, Tone>;
 
-function stageOf(check: LockCheck): keyof typeof STAGE_TONES {
+/** Lines whose evidence came after the lock, less those that are settled. */
+function useUnsettledLines({ period, linesChangedAfterLock }: LockCheck) {
+  const { currentData } = timesheetsApi.useReviewListQuery(
+    { query: { period: period.id, show: 'after_lock' } },
+    { skip: linesChangedAfterLock === 0 },
+  );
+  return (
+    currentData?.filter(
+      ({ afterLock }) => afterLock && !isZeroPesos(afterLock.unsettledPay),
+    ).length ?? linesChangedAfterLock
+  );
+}
+
+function stageOf(
+  check: LockCheck,
+  unsettledLines: number,
+): keyof typeof STAGE_TONES {
   if (check.period.state === 'locked') {
-    return check.linesChangedAfterLock > 0 ? 'changed' : 'locked';
+    return unsettledLines > 0 ? 'changed' : 'locked';
   }
   if (check.unreviewedLines > 0) {
     return 'review';
@@ -56,10 +74,10 @@ export function PeriodActions({ check, place }: Props) {
   const [panel, setPanel] = useState<'lock' | 'export'>();
   const close = () => setPanel(undefined);
 
-  const stage = stageOf(check);
+  const unsettledLines = useUnsettledLines(check);
+  const stage = stageOf(check, unsettledLines);
   const facts = {
-    count:
-      stage === 'changed' ? check.linesChangedAfterLock : check.unreviewedLines,
+    count: stage === 'changed' ? unsettledLines : check.unreviewedLines,
     date: format.day(period.endDate),
     name: period.lockedByName,
     when: period.lockedAt && format.dateTime(period.lockedAt),
@@ -80,7 +98,7 @@ export function PeriodActions({ check, place }: Props) {
           </Txt>
         </Stack>
         <Row wrap style={isWide ? styles.shrinks : styles.whole}>
-          {stage !== 'locked' && (
+          {(period.state === 'open' || check.linesChangedAfterLock > 0) && (
             <PillButton
               {...look(stage === 'review' || stage === 'changed')}
               label={t('review.open')}
