@@ -1,11 +1,5 @@
+import { fold, searchWords } from '@guard/core/text/search';
 import { useDeferredValue, useMemo } from 'react';
-
-/** "Peña" and "pena" are the same to someone searching. */
-const fold = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 
 /**
  * The items that hold every word of the query, in any order.
@@ -22,7 +16,7 @@ export function useSearch<Item>(
     [items, wordsOf],
   );
   return useMemo(() => {
-    const words = fold(settledQuery).split(/[\s,]+/);
+    const words = searchWords(settledQuery);
     return items?.filter((_, index) =>
       words.every(word => texts?.[index]?.includes(word)),
     );
