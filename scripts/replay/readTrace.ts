@@ -44,6 +44,7 @@ function findTable(file: Buffer) {
   for (const delimiter of DELIMITERS) {
     const rows = parse(file, {
       delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
       bom: true,
       info: true,
       relax_column_count: true,

@@ -1,15 +1,16 @@
-import { autoCloseAt } from '@guard/core/judge/facts';
+import { judgeShift } from '@guard/core/judge/judgeShift';
 import type { Api } from '../api';
 import type { Db } from '../db/tables';
 import { foldsOf } from './fold';
 import { loadJudgedShifts, type JudgedShift } from './judgedShifts';
 import { STATE_VERSION } from './judgingState';
-import { settle } from './settle';
+import { hasLine, settle } from './settle';
 
-// Uploads wait behind each job, so a job is kept to some tens of milliseconds.
+// Uploads wait behind each job, so its work is bounded, counted in pings read.
 const SHIFTS_PER_JOB = 200;
-const PINGS_READ_PER_JOB = 10_000;
-const TYPICAL_PINGS_PER_SHIFT = 720;
+const WORK_PER_JOB = 10_000;
+const WORK_OF_A_LINE = 300;
+const WORK_OF_A_REFOLD = 1000;
 
 const dueKeys = async (db: Db, now: number, limit: number) =>
   (
@@ -22,21 +23,22 @@ const dueKeys = async (db: Db, now: number, limit: number) =>
       .execute()
   ).map(row => row.shiftKey);
 
-/** Only a shift that closes, or whose state is unreadable, has its pings read. */
-function pingsToRead(shift: JudgedShift, now: number) {
-  if (!shift.state) {
-    return TYPICAL_PINGS_PER_SHIFT;
+/** Next to nothing, unless the shift ends now or its state is unreadable. */
+function workOf({ state }: JudgedShift, now: number) {
+  if (!state) {
+    return WORK_OF_A_REFOLD;
   }
-  return now >= autoCloseAt(shift) ? shift.state.storedPings : 0;
+  const { status } = judgeShift(state.facts, state.trail, now);
+  return hasLine(status) ? WORK_OF_A_LINE + state.storedPings : 0;
 }
 
 async function judgeSomeDue(tx: Db, now: number) {
   // Asked again under the write lock: another server may have got there first.
   const keys = await dueKeys(tx, now, SHIFTS_PER_JOB);
-  let budget = PINGS_READ_PER_JOB;
+  let budget = WORK_PER_JOB;
   const shifts = (await loadJudgedShifts(tx, 'key', keys)).filter(shift => {
     const fits = budget > 0;
-    budget -= pingsToRead(shift, now);
+    budget -= workOf(shift, now);
     return fits;
   });
   await settle(tx, await foldsOf(tx, shifts), now, 'time');

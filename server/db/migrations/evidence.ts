@@ -130,7 +130,6 @@ async function createFlags(tx: Db, words: DialectWords) {
     .addColumn('explanation', 'text')
     .addColumn('explainedAt', 'bigint')
     .execute();
-  await addIndex(tx, 'flags', ['shiftKey']);
   await addIndex(tx, 'flags', ['agencyId', 'raisedNo']);
 
   // Each filter of the list has an index that is already in the list's order.
@@ -147,6 +146,8 @@ async function createFlags(tx: Db, words: DialectWords) {
       .where(sql<SqlBool>`state <> 'resolved'`)
       .execute();
   }
+  // Made last, because SQLite takes the newest of equally good indexes.
+  await addIndex(tx, 'flags', ['shiftKey', 'agencyId', ...newest]);
 }
 
 export async function createEvidenceTables(tx: Db, words: DialectWords) {
