@@ -10,7 +10,7 @@ import { BY_NAME, presentRow, scopeOf, selectRows } from '../timesheets/rows';
 import type { TimeRecord } from './dtr/frame';
 
 // Each batch is a few milliseconds of work, and other requests run in between.
-const ROWS_PER_BATCH = 200;
+const ROWS_PER_BATCH = 100;
 const GUARDS_WITH_LINES_PER_BATCH = 10;
 
 async function* pagesOfRows(

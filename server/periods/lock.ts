@@ -40,7 +40,13 @@ async function unfinishedShifts(
   const { count } = await shifts
     .select(({ fn }) => fn.countAll<number>().as('count'))
     .executeTakeFirstOrThrow();
-  const first = await shifts
+  // Asking for keys alone keeps SQLite on the index by status, off the finished shifts.
+  const firstKeys = shifts
+    .select('key')
+    .orderBy('startAt')
+    .limit(BLOCKING_SHIFTS_LISTED);
+  const first = await db
+    .selectFrom('shifts')
     .innerJoin('members', 'members.id', 'shifts.memberId')
     .innerJoin('posts', 'posts.id', 'shifts.postId')
     .select([
@@ -50,8 +56,8 @@ async function unfinishedShifts(
       'startAt',
       'endAt',
     ])
+    .where('shifts.key', 'in', firstKeys)
     .orderBy('startAt')
-    .limit(BLOCKING_SHIFTS_LISTED)
     .execute();
   return {
     count,

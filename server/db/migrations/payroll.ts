@@ -135,18 +135,17 @@ async function createRowTables(tx: Db, words: DialectWords) {
     .addColumn('buckets', 'text', required)
     .addPrimaryKeyConstraint('timesheetRows_key', [
       'periodId',
+      'memberId',
       'scope',
       'scopeKey',
-      'sortName',
-      'memberId',
     ])
-    .modifyEnd(words.clustered)
     .execute();
   await addIndex(tx, 'timesheetRows', [
     'periodId',
-    'memberId',
     'scope',
     'scopeKey',
+    'sortName',
+    'memberId',
   ]);
 
   await tx.schema

@@ -21,7 +21,7 @@ export interface Entry {
 export const HOUR_COLUMNS: Record<string, (bucket: PaidBucket) => boolean> = {
   Paid: () => true,
   Regular: bucket => !bucket.overtime,
-  Overtime: bucket => bucket.overtime,
+  OT: bucket => bucket.overtime,
   Night: bucket => bucket.night,
   'Rest day': bucket => bucket.restDay,
   Holiday: bucket => bucket.dayType !== 'ordinary',

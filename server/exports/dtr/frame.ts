@@ -178,6 +178,11 @@ export function drawSignatures(pen: Pen, { row }: TimeRecord) {
     const x = PAGE.left + (index * (PAGE.width - width)) / 2;
     pen.rule(x, y, width, INK);
     pen.text(role, x, y + 11, { weight: 'Medium' });
-    pen.text(caption, x, y + 22, { size: 6.5, color: MUTED, width });
+    pen.paragraph(caption, x, y + 14, {
+      size: 6.5,
+      color: MUTED,
+      width,
+      height: 20,
+    });
   });
 }

@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 export const INK = '#111111';
 export const MUTED = '#5F5F5F';
@@ -22,6 +23,7 @@ export interface TextStyle {
 
 const ALIGNMENT = { left: 0, center: 0.5, right: 1 };
 const SMALLEST_SIZE = 6;
+const COMMON_LETTERS = 'aT1';
 
 /** The few strokes that the form is drawn with. */
 export function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
@@ -66,6 +68,24 @@ export function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
         });
     },
     paragraph,
+    /** A font reads its tables as it meets new letters, which is too much for one turn. */
+    async warmUp() {
+      for (const weight of WEIGHTS) {
+        for (const letter of COMMON_LETTERS) {
+          withFont({ weight }).widthOfString(`${letter}a`);
+          await nextTurn();
+        }
+      }
+    },
+    /** pdfkit keeps the layout of every word for good, and offers no way to limit that. */
+    forgetLayouts() {
+      for (const weight of WEIGHTS) {
+        const { _font } = withFont({ weight }) as unknown as {
+          _font: { layoutCache: object };
+        };
+        _font.layoutCache = Object.create(null);
+      }
+    },
     heightOf: (value: string, style: TextStyle) =>
       withFont(style).heightOfString(value, { width: style.width }),
     rule(x: number, y: number, width: number, color = RULE, thickness = 0.5) {

@@ -24,6 +24,7 @@ import {
 } from './table';
 
 const ROWS_TOP = TABLE_TOP + HEAD_HEIGHT;
+const RECORDS_PER_LAYOUT_CACHE = 1000;
 
 /** Usually one page. The last row always shares its page with the totals. */
 function paginate(pen: Pen, entries: Entry[], closingHeight: number) {
@@ -93,14 +94,18 @@ export async function* writeDtr(
     },
   });
   const pen = penFor(doc, fontsDir);
-  let empty = true;
+  await pen.warmUp();
+  let drawn = 0;
   for await (const record of records) {
-    empty = false;
+    drawn += 1;
+    if (drawn % RECORDS_PER_LAYOUT_CACHE === 0) {
+      pen.forgetLayouts();
+    }
     drawRecord(doc, pen, letterhead, record);
     yield doc.read() ?? Buffer.alloc(0);
     await nextTurn();
   }
-  if (empty) {
+  if (drawn === 0) {
     doc.addPage();
     drawLetterhead(pen, letterhead);
     pen.text('There are no shifts to record.', PAGE.left, 116, { size: 10 });

@@ -133,10 +133,12 @@ export async function rereadLines(
   for (const [periodId, group] of groupBy(lines, line => line.periodId)) {
     const memberIds = [...new Set(group.map(line => line.memberId))];
     await settledPeriod(database, group[0]!.agencyId, periodId, memberIds);
-    const ids = new Set(group.map(line => line.id));
     const priced = await selectPricedLines(database.read, periodId)
-      .where('line.memberId', 'in', memberIds)
-      .where('line.id', 'in', [...ids])
+      .where(
+        'line.id',
+        'in',
+        group.map(line => line.id),
+      )
       .execute();
     current.push(...priced);
   }

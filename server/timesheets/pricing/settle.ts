@@ -7,7 +7,7 @@ import { type Book, findPeriod } from '../../periods/periodAccess';
 import { priceGuards } from './priceGuards';
 
 /** Few enough that pings never wait long for the writer. */
-export const GUARDS_PER_JOB = 25;
+export const GUARDS_PER_JOB = 15;
 
 /** The open periods with stale pricing that `period` depends on, oldest first. */
 export async function unsettledPeriods(
