@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Assessment } from '../judge/assessShift';
 import type { ShiftFacts } from '../judge/facts';
+import { hasLine } from './hasLine';
 
 export const spanSchema = z.object({ from: z.number(), to: z.number() });
 
@@ -36,14 +37,13 @@ export function judgedTimeOf(
   const within = (instant: number) =>
     Math.min(Math.max(instant, startAt), endAt);
   const { status, verifiedMin, deductedMin, unconfirmedMin } = assessment;
-  const over = status === 'completed' || status === 'missed';
   const arrival = clockInAt === null ? null : within(clockInAt);
   const present = status === 'cancelled' ? startAt : within(now);
   return {
     startAt,
     endAt,
     // A phone's clock may run a little ahead of the server's.
-    knownUntil: over ? endAt : Math.max(present, arrival ?? startAt),
+    knownUntil: hasLine(status) ? endAt : Math.max(present, arrival ?? startAt),
     window:
       assessment.window ??
       (arrival === null ? null : { from: arrival, to: arrival }),

@@ -10,7 +10,7 @@ import { OVERRIDE_KINDS } from './line';
 
 export const OVERRIDE_MAX_MIN = 1440;
 /** The most flags to give back, or lines to tick off, in one call. */
-export const BULK_MAX_ITEMS = 100;
+export const BULK_MAX_ITEMS = 50;
 
 const MINUTES_RANGE = 'Enter whole minutes from 0 to 1,440.';
 const NO_REASON = 'Give a reason.';

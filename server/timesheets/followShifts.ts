@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { hasLine } from '@guard/core/pay/hasLine';
 import { chunksOf } from '../db/chunks';
 import { type Db, toBit } from '../db/tables';
 import { loadFindings } from '../judging/shiftFindings';
@@ -99,16 +100,16 @@ async function followSome(tx: Db, book: Book, shiftIds: string[], now: number) {
     .execute();
   const lineOf = new Map(lines.map(line => [line.shiftId, line]));
   const overIds = shifts
-    .filter(({ status }) => status === 'completed' || status === 'missed')
+    .filter(shift => hasLine(shift.status))
     .map(shift => shift.shiftId);
-  const findingsOf =
-    overIds.length > 0 ? await loadFindings(tx, overIds, now) : null;
+  const findingsOf = await loadFindings(tx, overIds, now);
 
   const added = [];
   const touched: { memberId: string; startAt: number }[] = [];
-  for (const { status: _status, ...shift } of shifts) {
-    const line = lineOf.get(shift.shiftId);
-    const findings = findingsOf?.get(shift.shiftId);
+  for (const { shiftId, agencyId, memberId, postId, startAt } of shifts) {
+    const shift = { shiftId, agencyId, memberId, postId, startAt };
+    const line = lineOf.get(shiftId);
+    const findings = findingsOf.get(shiftId);
     const evidence = findings && evidenceOf(findings, now);
     const period = book.at(shift.startAt);
     if (period.lock) {

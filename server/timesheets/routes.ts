@@ -8,7 +8,7 @@ import { presentLine, selectPricedLines } from './lines/readLines';
 import { registerOverrideRoutes } from './overrideRoutes';
 import { settledPeriod } from './pricing/settle';
 import { reviewList } from './reviewList';
-import { placesOf, presentRow, rowOrder, selectRows, totalsOf } from './rows';
+import { pageOfRows, placesOf, totalsOf } from './rows';
 import { statementOf } from './statement';
 
 export function registerTimesheetRoutes(api: Api) {
@@ -30,14 +30,9 @@ export function registerTimesheetRoutes(api: Api) {
     return { ...query, memberId };
   }
 
-  route(timesheetCalls.table, async ({ caller, query }) => {
-    const rows = selectRows(db, await prepared(caller, query)).selectAll();
-    const order = {
-      by: rowOrder(query.sort),
-      descending: query.order === 'desc',
-    };
-    return mapPage(await fetchPage(rows, query, order), presentRow);
-  });
+  route(timesheetCalls.table, async ({ caller, query }) =>
+    pageOfRows(db, await prepared(caller, query)),
+  );
 
   route(timesheetCalls.totals, async ({ caller, query }) =>
     totalsOf(db, await prepared(caller, query)),

@@ -7,9 +7,10 @@ import type {
 } from '@guard/core/schemas/timesheet';
 import type { TimesheetRowsTable } from '../db/payrollTables';
 import { holdsWords } from '../db/search';
+import { selectIn } from '../db/selectIn';
 import type { Db } from '../db/tables';
 import { refusal } from '../http/errors';
-import type { PageOrder } from '../http/paging';
+import { fetchPage, type PageOrder, type PageRequest } from '../http/paging';
 import { presentBuckets, presentPay } from './lines/readLines';
 import { bucketsJson } from './lines/stored';
 import { clientKey } from './pricing/sumRows';
@@ -55,7 +56,7 @@ export function selectRows(
 
 export const BY_NAME = { sortName: 'text', memberId: 'text' } as const;
 
-export function rowOrder(sort: TimesheetSort): PageOrder['by'] {
+function rowOrder(sort: TimesheetSort): PageOrder['by'] {
   switch (sort) {
     case 'fullName':
       return BY_NAME;
@@ -99,6 +100,28 @@ export const presentRow = (row: TimesheetRowsTable): TimesheetRow => ({
   overriddenLines: row.overriddenLines,
   buckets: presentBuckets(bucketsJson.read(row.buckets)),
 });
+
+/** Sorts ids alone and then reads the page, since sorting whole rows costs several times as much. */
+export async function pageOfRows(
+  db: Db,
+  query: TimesheetFilter &
+    PageRequest & { sort: TimesheetSort; order: 'asc' | 'desc' },
+) {
+  const { items, nextCursor } = await fetchPage(
+    selectRows(db, query).select('memberId'),
+    query,
+    {
+      by: rowOrder(query.sort),
+      descending: query.order === 'desc',
+    },
+  );
+  const memberIds = items.map(item => item.memberId);
+  const rows = await selectIn(memberIds, ids =>
+    selectRows(db, query).selectAll().where('memberId', 'in', ids),
+  );
+  const rowOf = new Map(rows.map(row => [row.memberId, presentRow(row)]));
+  return { items: memberIds.flatMap(id => rowOf.get(id) ?? []), nextCursor };
+}
 
 export async function totalsOf(
   db: Db,
