@@ -15,14 +15,15 @@ import { MyTimesheetScreen } from '../screens/timesheets/MyTimesheetScreen';
 import { handset } from '../services/device/handset';
 import { privacyStore } from '../services/permissions/privacy';
 import { holdPosition } from '../services/tracking/position';
-import { contentWidth, iconSize } from '../themes/metrics';
+import { contentWidth, iconSize, radius, space } from '../themes/metrics';
 import { themedStyles, useTheme } from '../themes/theme';
 import { CurvedTabs, type CurvedTabProps } from './curvedTabs';
 
 const ICONS = { GuardHome: House, MyTimesheet: CalendarDays };
 
-const BAR_HEIGHT = 66;
+const BAR_HEIGHT = 72;
 const NOTCH_WIDTH = 60;
+const SMALLEST_BUTTON = 60;
 
 export function GuardTabs() {
   const { acknowledged } = useObservable(privacyStore);
@@ -56,6 +57,8 @@ function Tabs() {
           height={BAR_HEIGHT}
           circleWidth={NOTCH_WIDTH}
           bgColor={colors.tabBar}
+          borderColor={colors.line}
+          borderWidth={1}
           screenOptions={{
             headerShown: false,
             sceneStyle: { paddingBottom: barHeight },
@@ -67,9 +70,11 @@ function Tabs() {
               }
               style={[styles.notch, { width: barHeight * 1.2 }]}
             >
-              <View style={[styles.raised, { top: -barHeight * 0.5 }]}>
+              <View style={[styles.raised, { bottom: barHeight * 0.42 }]}>
                 {handset.canClockIn() ? (
-                  <ClockButton size={Math.max(barHeight, BAR_HEIGHT)} />
+                  <ClockButton
+                    size={Math.max(barHeight * 0.95, SMALLEST_BUTTON)}
+                  />
                 ) : (
                   <Logo size={barHeight * 0.9} />
                 )}
@@ -141,6 +146,12 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.tabBar,
   },
   notch: { alignItems: 'center' },
-  raised: { position: 'absolute' },
+  // The rim keeps the button apart from whatever scrolls beneath it.
+  raised: {
+    position: 'absolute',
+    padding: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.ground,
+  },
   tab: { alignItems: 'center', justifyContent: 'center', gap: 2 },
 }));

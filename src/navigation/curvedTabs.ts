@@ -19,6 +19,8 @@ export const CurvedTabs = CurvedBottomBar as unknown as {
     height: number;
     circleWidth: number;
     bgColor: string;
+    borderColor: string;
+    borderWidth: number;
     screenOptions: BottomTabNavigationOptions;
     renderCircle: () => ReactElement;
     tabBar: (tab: CurvedTabProps) => ReactElement;

@@ -178,7 +178,7 @@ test('walking out before the last step blocks it until the guard is back', async
 
   fakePhone.set({ position: outsideBy(40) });
   await app.pass(5 * SECOND);
-  expect(app.screen.getByText('40 m outside your AOR')).toBeVisible();
+  expect(app.screen.getByText('40 m outside AOR')).toBeVisible();
   expect(confirm()).toBeDisabled();
 
   fakePhone.set({ position: CENTER });

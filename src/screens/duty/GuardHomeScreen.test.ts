@@ -35,7 +35,7 @@ test('acceptance check 2: clock-in outside the AOR', async () => {
 
   expect(button(app, 'Clock In, 300 m away')).toBeDisabled();
   expect(app.screen.getByText('300 m')).toBeVisible();
-  expect(app.screen.getByText('300 m outside your AOR')).toBeVisible();
+  expect(app.screen.getByText('300 m outside AOR')).toBeVisible();
   expect(app.screen.getByText('Go west to reach your post.')).toBeVisible();
 });
 
@@ -54,7 +54,7 @@ test('the way back to a polygon leads to its nearest edge', async () => {
     phone: { position: offsetBy(CENTER, 150, 75) },
   });
 
-  expect(app.screen.getByText('45 m outside your AOR')).toBeVisible();
+  expect(app.screen.getByText('45 m outside AOR')).toBeVisible();
   expect(app.screen.getByText('Go south to reach your post.')).toBeVisible();
 });
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -47,6 +47,14 @@ function Home() {
   const shift = 'shift' in step ? step.shift : undefined;
   const [refreshing, setRefreshing] = useState(false);
 
+  const list = useRef<ScrollView>(null);
+  const isOutside = Boolean(tracking?.outside);
+
+  // News is at the top, wherever the list was left.
+  useEffect(() => {
+    list.current?.scrollTo({ y: 0 });
+  }, [step.kind, isOutside]);
+
   async function refresh() {
     setRefreshing(true);
     await refreshRoster();
@@ -64,6 +72,7 @@ function Home() {
         style={styles.map}
       />
       <ScrollView
+        ref={list}
         tabIndex={0}
         style={styles.screen}
         contentContainerStyle={styles.content}
