@@ -14,17 +14,17 @@ export async function finishFirstRun(page: Page) {
 /** On a desk the controls are always in view; on a phone they are in a sheet. */
 export async function withControls(
   page: Page,
-  use: (controls: Locator) => Promise<void>,
+  operate: (controls: Locator) => Promise<void>,
 ) {
   const panel = page.getByRole('complementary', { name: NAME });
   await panel.waitFor();
   const opener = panel.getByRole('button', { name: NAME });
   if ((await opener.count()) === 0) {
-    return use(panel);
+    return operate(panel);
   }
   await opener.click();
   const sheet = page.getByRole('dialog', { name: NAME });
-  await use(sheet);
+  await operate(sheet);
   await sheet.getByRole('button', { name: 'Close' }).click();
   await sheet.waitFor({ state: 'detached' });
 }

@@ -60,7 +60,10 @@ export async function guardAtPost(options: Options = {}) {
 }
 
 export async function clock(app: LaunchedApp, way: 'In' | 'Out') {
-  await app.press(`Clock ${way}`);
+  // By its label: at a handover a second button shows the same words.
+  await app.after(() =>
+    app.fireEvent.press(app.screen.getByLabelText(`Clock ${way}`)),
+  );
   await app.press('Take selfie');
   await app.press(`Confirm Clock ${way}`);
 }
