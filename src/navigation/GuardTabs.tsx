@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Tappable } from '../components/buttons/Tappable';
 import { ClockButton } from '../components/duty/ClockButton';
@@ -15,12 +15,14 @@ import { MyTimesheetScreen } from '../screens/timesheets/MyTimesheetScreen';
 import { handset } from '../services/device/handset';
 import { privacyStore } from '../services/permissions/privacy';
 import { holdPosition } from '../services/tracking/position';
-import { contentWidth, iconSize, radius, space } from '../themes/metrics';
+import { iconSize, radius, space } from '../themes/metrics';
 import { themedStyles, useTheme } from '../themes/theme';
 import { CurvedTabs, type CurvedTabProps } from './curvedTabs';
 
 const ICONS = { GuardHome: House, MyTimesheet: CalendarDays };
 
+/** On a desk, the guard's tabs keep to a large phone's width. */
+const WIDEST = 520;
 const BAR_HEIGHT = 72;
 const NOTCH_WIDTH = 60;
 const SMALLEST_BUTTON = 60;
@@ -35,7 +37,7 @@ function Tabs() {
   const styles = useStyles();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const [width, setWidth] = useState<number>();
+  const width = Math.min(useWindowDimensions().width, WIDEST);
   // The library scales its sizes by the screen's, so the height is measured.
   const [barHeight, setBarHeight] = useState(BAR_HEIGHT);
 
@@ -44,14 +46,10 @@ function Tabs() {
 
   return (
     <View style={styles.ground}>
-      <View
-        style={[styles.column, { paddingBottom: bottom }]}
-        onLayout={({ nativeEvent }) =>
-          // A covered screen is laid out at zero.
-          setWidth(known => nativeEvent.layout.width || known)
-        }
-      >
+      <View style={[styles.column, { width, paddingBottom: bottom }]}>
         <CurvedTabs.Navigator
+          // The library reads its width only once.
+          key={width}
           initialRouteName="GuardHome"
           width={width}
           height={BAR_HEIGHT}
@@ -141,8 +139,6 @@ const useStyles = themedStyles(colors => ({
   ground: { flex: 1, alignItems: 'center', backgroundColor: colors.ground },
   column: {
     flex: 1,
-    width: '100%',
-    maxWidth: contentWidth.form,
     backgroundColor: colors.tabBar,
   },
   notch: { alignItems: 'center' },

@@ -15,7 +15,7 @@ export interface CurvedTabProps {
 export const CurvedTabs = CurvedBottomBar as unknown as {
   Navigator: ComponentType<{
     initialRouteName: GuardTab;
-    width: number | undefined;
+    width: number;
     height: number;
     circleWidth: number;
     bgColor: string;

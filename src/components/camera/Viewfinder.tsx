@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     minHeight: 220,
     overflow: 'hidden',
     borderRadius: radius.sheet,
-    backgroundColor: lightColors.neutral.fill,
+    backgroundColor: lightColors.field,
   },
   shutter: { minHeight: 56 },
 });

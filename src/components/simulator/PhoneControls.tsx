@@ -44,6 +44,7 @@ export function PhoneControls() {
           areas={post && [{ id: post.id, aor: post.aor }]}
           ownFix={position && { ...position, accuracyM: phone.accuracyM }}
           onPress={tapped => changeSimulatedPhone({ position: tapped })}
+          controls="recentre"
           style={styles.map}
         />
         <Txt variant="caption" tone="muted">
