@@ -4,14 +4,14 @@ import { shiftCalls } from '@guard/core/api/shifts';
 import { MINUTE, SECOND } from '@guard/core/time/units';
 import { launchApp } from '../../testing/launchApp';
 import { fakePhone } from '../../testing/native/fakePhone';
-import { CENTER, clock, guardAtPost, outsideBy } from './testing/guardAtPost';
+import { CENTER, clock, openGuardApp, outsideBy } from './testing/openGuardApp';
 
 const camera =
   (): typeof import('../../testing/native/visionCamera').fakeCamera =>
     require('react-native-vision-camera').fakeCamera;
 
 test('acceptance check 1: clock-in inside the AOR', async () => {
-  const { world, app, storedShift, storedEvents } = await guardAtPost();
+  const { world, app, storedShift, storedEvents } = await openGuardApp();
   expect(app.screen.getByText('Ready to clock in')).toBeVisible();
   camera().bytesPerPixel = 0.5;
 
@@ -38,7 +38,7 @@ test('acceptance check 1: clock-in inside the AOR', async () => {
 });
 
 test('acceptance check 5: biometric cancelled', async () => {
-  const { app, storedEvents } = await guardAtPost({
+  const { app, storedEvents } = await openGuardApp({
     phone: { biometric: 'cancelled' },
   });
 
@@ -53,7 +53,7 @@ test('acceptance check 5: biometric cancelled', async () => {
 });
 
 test('acceptance check 6: offline clock-in', async () => {
-  const { world, app, storedEvents } = await guardAtPost();
+  const { world, app, storedEvents } = await openGuardApp();
   await app.after(() => fakePhone.set({ radio: 'airplane' }));
   const before = world.now();
   await clock(app, 'In');
@@ -75,7 +75,9 @@ test('acceptance check 6: offline clock-in', async () => {
 });
 
 test('each failure gives its own message and saves nothing', async () => {
-  const { app, storedEvents } = await guardAtPost({ phone: { os: 'android' } });
+  const { app, storedEvents } = await openGuardApp({
+    phone: { os: 'android' },
+  });
   const expectToast = (name: RegExp) => {
     expect(app.screen.getAllByRole('alert', { name })).not.toEqual([]);
     expect(app.screen.queryByText('Biometric Check')).toBeNull();
@@ -111,7 +113,7 @@ test('each failure gives its own message and saves nothing', async () => {
 });
 
 test('a double tap at every step makes one prompt and one event', async () => {
-  const { app, storedEvents } = await guardAtPost();
+  const { app, storedEvents } = await openGuardApp();
   for (const name of ['Clock In', 'Take selfie', 'Confirm Clock In']) {
     const button = app.screen.getByRole('button', { name });
     await app.after(() => {
@@ -129,7 +131,7 @@ test('a double tap at every step makes one prompt and one event', async () => {
 });
 
 test('a weak fix can improve for two minutes without a new selfie', async () => {
-  const { app, storedEvents } = await guardAtPost();
+  const { app, storedEvents } = await openGuardApp();
   const confirm = () =>
     app.screen.getByRole('button', { name: 'Confirm Clock In' });
   await app.press('Clock In');
@@ -153,7 +155,7 @@ test('a weak fix can improve for two minutes without a new selfie', async () => 
 });
 
 test('after two minutes at any step the check starts again', async () => {
-  const { app, storedEvents } = await guardAtPost();
+  const { app, storedEvents } = await openGuardApp();
   await app.press('Clock In');
   await app.pass(2 * MINUTE + 2 * SECOND);
   await app.press('Start again');
@@ -170,7 +172,7 @@ test('after two minutes at any step the check starts again', async () => {
 });
 
 test('walking out before the last step blocks it until the guard is back', async () => {
-  const { app } = await guardAtPost();
+  const { app } = await openGuardApp();
   const confirm = () =>
     app.screen.getByRole('button', { name: 'Confirm Clock In' });
   await app.press('Clock In');
@@ -187,7 +189,7 @@ test('walking out before the last step blocks it until the guard is back', async
 });
 
 test('a mocked fix is sent and flagged, and the guard is told that it did not count', async () => {
-  const { world, app, storedShift, storedEvents } = await guardAtPost({
+  const { world, app, storedShift, storedEvents } = await openGuardApp({
     phone: { mocked: true },
   });
   expect(app.screen.getByText('A mock location is on')).toBeVisible();
@@ -203,7 +205,7 @@ test('a mocked fix is sent and flagged, and the guard is told that it did not co
 });
 
 test('an offline clock-in that the server refuses is shown with the reason', async () => {
-  const { world, app, shift } = await guardAtPost();
+  const { world, app, shift } = await openGuardApp();
   await app.after(() => fakePhone.set({ radio: 'airplane' }));
   await clock(app, 'In');
   await world.agency.commander.call(shiftCalls.cancel, {
@@ -220,7 +222,7 @@ test('an offline clock-in that the server refuses is shown with the reason', asy
 });
 
 test('an early clock-out says what will go unpaid', async () => {
-  const { app, storedShift } = await guardAtPost();
+  const { app, storedShift } = await openGuardApp();
   await clock(app, 'In');
   await app.press('Clock Out');
   await app.press('Take selfie');
@@ -236,7 +238,7 @@ test('an early clock-out says what will go unpaid', async () => {
 });
 
 test('a link to a step that is not due opens Home and no prompt', async () => {
-  const { world, app, shift } = await guardAtPost();
+  const { world, app, shift } = await openGuardApp();
   app.kill();
 
   const { screen } = await launchApp(world, {

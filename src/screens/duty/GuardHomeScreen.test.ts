@@ -8,10 +8,10 @@ import type { World } from '../../testing/world';
 import {
   CENTER,
   clock,
-  guardAtPost,
+  openGuardApp,
   manila,
   outsideBy,
-} from './testing/guardAtPost';
+} from './testing/openGuardApp';
 
 const button = ({ screen }: LaunchedApp, name: string) =>
   screen.getByRole('button', { name });
@@ -31,7 +31,7 @@ async function reopenAt(world: World, app: LaunchedApp, instant: number) {
 }
 
 test('acceptance check 2: clock-in outside the AOR', async () => {
-  const { app } = await guardAtPost({ phone: { position: outsideBy(300) } });
+  const { app } = await openGuardApp({ phone: { position: outsideBy(300) } });
 
   expect(button(app, 'Clock In, 300 m away')).toBeDisabled();
   expect(app.screen.getByText('300 m')).toBeVisible();
@@ -46,7 +46,7 @@ test('the way back to a polygon leads to its nearest edge', async () => {
     [200, 30],
     [-200, 30],
   ] as const;
-  const { app } = await guardAtPost({
+  const { app } = await openGuardApp({
     post: {
       shape: 'polygon',
       polygon: corners.map(([east, north]) => offsetBy(CENTER, east, north)),
@@ -59,7 +59,7 @@ test('the way back to a polygon leads to its nearest edge', async () => {
 });
 
 test('Home goes from too early, through each GPS trouble, to ready', async () => {
-  const { app } = await guardAtPost({
+  const { app } = await openGuardApp({
     startsIn: 31 * MINUTE,
     phone: { position: null },
   });
@@ -89,7 +89,7 @@ test('Home goes from too early, through each GPS trouble, to ready', async () =>
 });
 
 test('with no shift Home lists the next ones, and shows a roster change on reconnecting', async () => {
-  const { world, app, guard, post } = await guardAtPost({ startsIn: 3 * DAY });
+  const { world, app, guard, post } = await openGuardApp({ startsIn: 3 * DAY });
   expect(app.screen.getByText('No shift now')).toBeVisible();
   expect(
     app.screen.getByText('Your next is Thu, Jan 21 at 06:00.'),
@@ -104,7 +104,7 @@ test('with no shift Home lists the next ones, and shows a roster change on recon
 });
 
 test('a first start with no signal says so, and can be retried', async () => {
-  const { app } = await guardAtPost({ phone: { radio: 'portal' } });
+  const { app } = await openGuardApp({ phone: { radio: 'portal' } });
   expect(app.screen.getByText('Your shifts have not loaded')).toBeVisible();
 
   fakePhone.radio = 'online';
@@ -114,7 +114,7 @@ test('a first start with no signal says so, and can be retried', async () => {
 });
 
 test('a shift with no clock-in shows as missed', async () => {
-  const { world, app } = await guardAtPost();
+  const { world, app } = await openGuardApp();
 
   const later = await reopenAt(world, app, manila('2027-01-18 14:05'));
 
@@ -123,7 +123,7 @@ test('a shift with no clock-in shows as missed', async () => {
 });
 
 test('with no signal the banner counts down outside, then says that time is deducted', async () => {
-  const { app } = await guardAtPost();
+  const { app } = await openGuardApp();
   const { screen } = app;
   await clock(app, 'In');
   await move(app, { radio: 'airplane' });
@@ -148,7 +148,7 @@ test('with no signal the banner counts down outside, then says that time is dedu
 });
 
 test('the banner tells when tracking has stopped, and opens Permission Fix', async () => {
-  const { app } = await guardAtPost();
+  const { app } = await openGuardApp();
   await clock(app, 'In');
 
   await move(app, { position: null });
@@ -160,7 +160,7 @@ test('the banner tells when tracking has stopped, and opens Permission Fix', asy
 });
 
 test('a restart after midnight with no network shows the active shift and resumes tracking', async () => {
-  const { world, app } = await guardAtPost({
+  const { world, app } = await openGuardApp({
     now: manila('2027-01-18 19:00'),
     lasts: 12 * HOUR,
   });
@@ -177,7 +177,7 @@ test('a restart after midnight with no network shows the active shift and resume
 });
 
 test('at a handover both shifts can be clocked', async () => {
-  const { world, app, guard, post, storedShift } = await guardAtPost();
+  const { world, app, guard, post, storedShift } = await openGuardApp();
   await clock(app, 'In');
   const startAt = manila('2027-01-18 14:00');
   const next = await world.agency.addShift({ guard, post, startAt });
@@ -195,7 +195,7 @@ test('at a handover both shifts can be clocked', async () => {
 });
 
 test('a duty that the commander ends says so', async () => {
-  const { world, app, shift } = await guardAtPost();
+  const { world, app, shift } = await openGuardApp();
   await clock(app, 'In');
   await world.agency.commander.call(dutyCalls.end, {
     params: { id: shift.id },
@@ -208,7 +208,7 @@ test('a duty that the commander ends says so', async () => {
 });
 
 test('Home warns before unsent attendance is 24 hours old', async () => {
-  const { world, app } = await guardAtPost();
+  const { world, app } = await openGuardApp();
   await move(app, { radio: 'airplane' });
   await clock(app, 'In');
 

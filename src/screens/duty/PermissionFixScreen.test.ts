@@ -1,7 +1,7 @@
 import { authCalls } from '@guard/core/api/auth';
 import type { LaunchedApp } from '../../testing/launchApp';
 import { fakePhone, type PhoneSettings } from '../../testing/native/fakePhone';
-import { clock, guardAtPost } from './testing/guardAtPost';
+import { clock, openGuardApp } from './testing/openGuardApp';
 
 const grants = (
   change: Partial<PhoneSettings['permissions']>,
@@ -20,7 +20,7 @@ async function inSettings(app: LaunchedApp, change: Partial<PhoneSettings>) {
 }
 
 test('acceptance check 11: location permission denied', async () => {
-  const { app } = await guardAtPost({
+  const { app } = await openGuardApp({
     phone: { permissions: grants({ location: 'blocked' }) },
   });
   expect(app.screen.getByText('Permission Fix')).toBeVisible();
@@ -34,7 +34,7 @@ test('acceptance check 11: location permission denied', async () => {
 });
 
 test('approximate location counts as denied', async () => {
-  const { app } = await guardAtPost({
+  const { app } = await openGuardApp({
     phone: { os: 'android', approximateOnly: true },
   });
   expect(
@@ -47,7 +47,7 @@ test('approximate location counts as denied', async () => {
 });
 
 test('the first run shows the notice before it asks for anything, and records it', async () => {
-  const { app, guard } = await guardAtPost({
+  const { app, guard } = await openGuardApp({
     firstRun: true,
     phone: {
       os: 'android',
@@ -79,7 +79,7 @@ test('the first run shows the notice before it asks for anything, and records it
 });
 
 test('without background location a guard is warned, and may clock in', async () => {
-  const { app, storedShift } = await guardAtPost({
+  const { app, storedShift } = await openGuardApp({
     phone: { permissions: grants({ backgroundLocation: 'blocked' }) },
   });
 
@@ -90,7 +90,7 @@ test('without background location a guard is warned, and may clock in', async ()
 });
 
 test('Home says to contact HR as soon as the phone has no fingerprint', async () => {
-  const { app } = await guardAtPost();
+  const { app } = await openGuardApp();
   expect(app.screen.queryByText(/Contact HR/)).toBeNull();
 
   await inSettings(app, { biometric: 'not_enrolled' });
@@ -103,7 +103,7 @@ test.each([
   ['Redmi', /No restrictions/],
   ['TECNO', /Phone Master/],
 ])('a %s is shown its own battery steps', async (brand, step) => {
-  const { app } = await guardAtPost({
+  const { app } = await openGuardApp({
     phone: { os: 'android', brand, batteryLimited: true },
   });
 

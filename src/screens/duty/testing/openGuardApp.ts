@@ -29,7 +29,7 @@ interface Options {
 }
 
 /** A guard with a shift, standing at the post with the app open. */
-export async function guardAtPost(options: Options = {}) {
+export async function openGuardApp(options: Options = {}) {
   const { now = manila('2027-01-18 06:00'), startsIn = 0 } = options;
   const world = await startWorld({ now });
   const { agency } = world;
