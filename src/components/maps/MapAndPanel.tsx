@@ -32,17 +32,11 @@ export function MapAndPanel({ map, only, children }: Props) {
       >
         {map}
       </View>
-      <View
-        style={
-          isWide
-            ? styles.deskPanel
-            : only === 'map'
-              ? styles.hidden
-              : styles.phonePanel
-        }
-      >
-        {children}
-      </View>
+      {(isWide || only !== 'map') && (
+        <View style={isWide ? styles.deskPanel : styles.phonePanel}>
+          {children}
+        </View>
+      )}
     </View>
   );
 }

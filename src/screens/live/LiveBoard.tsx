@@ -122,16 +122,17 @@ export function LiveBoard({ posts, guards }: Pick<Live, 'posts' | 'guards'>) {
             <GuardDetails {...details} />
           </ScrollView>
         )}
-        <View
-          style={[styles.list, styles.belowCounts, details && styles.hidden]}
-        >
-          <WatchList
-            watches={shown}
-            empty={empty}
-            onPostPress={focusOn}
-            onGuardPress={focusOn}
-          />
-        </View>
+        {/* Unmounted, not hidden: a hidden list measures its rows at zero and draws them all. */}
+        {!details && (
+          <View style={[styles.list, styles.belowCounts]}>
+            <WatchList
+              watches={shown}
+              empty={empty}
+              onPostPress={focusOn}
+              onGuardPress={focusOn}
+            />
+          </View>
+        )}
       </MapAndPanel>
       {!isWide && details && <GuardSheet {...details} />}
     </ScreenFrame>
@@ -142,5 +143,4 @@ const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   list: { flex: 1 },
   belowCounts: { paddingTop: space.sm },
-  hidden: { display: 'none' },
 });
