@@ -1,3 +1,4 @@
+import { hasLine } from '@guard/core/pay/hasLine';
 import type { AuditAction } from '@guard/core/schemas/audit';
 import type { FlagChange, FlagState } from '@guard/core/schemas/flag';
 import type { Updateable } from 'kysely';
@@ -7,7 +8,6 @@ import type { FlagsTable } from '../db/evidenceTables';
 import type { Db } from '../db/tables';
 import { refusal } from '../http/errors';
 import { raiseCounters } from '../judging/changeCounters';
-import { hasLine } from '../judging/settle';
 import { nameShift } from '../shifts/queries';
 import { followShifts } from '../timesheets/followShifts';
 import type { FlagRow } from './queries';

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { judgeShift } from '@guard/core/judge/judgeShift';
-import type { ShiftStatus } from '@guard/core/schemas/shift';
+import { hasLine } from '@guard/core/pay/hasLine';
 import { SECOND } from '@guard/core/time/units';
 import { groupBy } from '../db/groupBy';
 import type { Db } from '../db/tables';
@@ -31,9 +31,6 @@ const hasSameFlags = ({ shift: { state }, judgement }: Ruling) =>
     judgeShift(state.facts, state.trail, state.judgedAt).flags,
     judgement.flags,
   );
-
-export const hasLine = (status: ShiftStatus) =>
-  status === 'completed' || status === 'missed';
 
 /**
  * Judges shifts at `now` and stores all that follows: state, status, flags and
