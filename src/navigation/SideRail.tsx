@@ -63,11 +63,12 @@ export function SideRail({ role, stack }: Props) {
         </Stack>
       </ScrollView>
       <Tappable
-        aria-label={t('common:profile')}
         onPress={() => navigation.navigate('Profile', undefined, { pop: true })}
         style={styles.profile}
       >
-        <Avatar name={member.fullName} size={36} />
+        <View role="img" aria-label={t('common:profile')}>
+          <Avatar name={member.fullName} size={36} />
+        </View>
         <Stack grow gap="xs">
           <Txt variant="caption" numberOfLines={1}>
             {member.fullName}

@@ -36,11 +36,13 @@ function Tab({
   const { colors } = useTheme();
   const Icon = TAB_ICONS[tab];
   const label = t(`tab.${tab}`);
+  const shownCount =
+    count && count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count;
   const inRail = place === 'rail';
   return (
     <Tappable
       role="tab"
-      aria-label={count ? t('openFlags', { count }) : label}
+      aria-label={count ? t('openFlags', { shownCount }) : label}
       aria-selected={selected}
       onPress={onPress}
       style={[styles[place], inRail && selected && styles.tinted]}
@@ -64,7 +66,7 @@ function Tab({
       {!!count && (
         <View style={[styles.badge, !inRail && styles.overIcon]}>
           <Txt variant="caption" allowFontScaling={false} style={styles.count}>
-            {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
+            {shownCount}
           </Txt>
         </View>
       )}

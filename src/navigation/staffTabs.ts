@@ -30,7 +30,7 @@ const PAYROLL_TABS = ['Timesheets', 'Guards'] as const;
 /** Every screen of a role, as the side rail lists them. The first opens on sign-in. */
 export const TABS_OF_ROLE: Record<StaffRole, readonly StaffTab[]> = {
   commander: OPERATIONS_TABS,
-  hr: PAYROLL_TABS,
+  hr: [...PAYROLL_TABS, 'LiveMap'],
   admin: [...OPERATIONS_TABS, ...PAYROLL_TABS, 'Settings'],
 };
 

@@ -14,8 +14,12 @@ export function storedFormat<Schema extends z.ZodType>(
       try {
         const stored = envelope.parse(JSON.parse(text ?? ''));
         return (stored as { value: z.output<Schema> }).value;
-      } catch {
-        return undefined;
+      } catch (error) {
+        if (error instanceof SyntaxError || error instanceof z.ZodError) {
+          return undefined;
+        }
+        // Any other fault is ours, and must not make good data look damaged.
+        throw error;
       }
     },
   };

@@ -20,6 +20,8 @@ const FRAME_MS = 20;
 export async function launchApp(world: World, { as, link }: Options = {}) {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: true });
   appSurroundings.launchUrl = link ?? null;
+  // Otherwise loading the library installs the fake timers anew, and resets the clocks.
+  process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
   const library: typeof TestingLibrary = require('@testing-library/react-native/pure');
   require('@testing-library/react-native/build/matchers/extend-expect');
   const { act, fireEvent, within } = library;

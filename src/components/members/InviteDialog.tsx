@@ -63,6 +63,7 @@ export function InviteDialog({ member, invite, onClose }: Props) {
         value={invite.link}
         readOnly
         multiline
+        numberOfLines={4}
         selectTextOnFocus
       />
       {outcome === 'shared' && way === 'copy' && (

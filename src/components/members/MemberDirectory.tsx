@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,7 +47,6 @@ export function MemberDirectory({ kind }: { kind: 'guard' | 'staff' }) {
           title={t(`${kind}.title`)}
           actions={
             <PillButton
-              icon={Plus}
               label={t('list.add')}
               spokenLabel={t(`${kind}.add`)}
               onPress={add}

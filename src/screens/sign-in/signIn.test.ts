@@ -6,6 +6,8 @@ import { startWorld } from '../../testing/world';
 
 const PASSWORD = 'sample password';
 
+const HR_TABS = ['Timesheets', 'Guards', 'Live Map'];
+
 const tabsOf = (app: LaunchedApp) =>
   app.screen.queryAllByRole('tab').map(tab => tab.props.accessibilityLabel);
 
@@ -30,11 +32,11 @@ test('sign-in shows each failure inline, then routes by role and survives a rest
 
   await app.after(() => fakePhone.set({ radio: 'online' }));
   await app.press('Sign in');
-  expect(tabsOf(app)).toEqual(['Timesheets', 'Guards']);
+  expect(tabsOf(app)).toEqual(HR_TABS);
 
   app.kill();
   fakePhone.set({ radio: 'airplane' });
-  expect(tabsOf(await launchApp(world))).toEqual(['Timesheets', 'Guards']);
+  expect(tabsOf(await launchApp(world))).toEqual(HR_TABS);
 });
 
 test('an invite is shared from one phone and opens the app on another', async () => {
