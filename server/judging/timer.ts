@@ -1,10 +1,11 @@
+import { hasLine } from '@guard/core/pay/hasLine';
 import { judgeShift } from '@guard/core/judge/judgeShift';
 import type { Api } from '../api';
 import type { Db } from '../db/tables';
 import { foldsOf } from './fold';
 import { loadJudgedShifts, type JudgedShift } from './judgedShifts';
 import { STATE_VERSION } from './judgingState';
-import { hasLine, settle } from './settle';
+import { settle } from './settle';
 
 // Uploads wait behind each job, so its work is bounded, counted in pings read.
 const SHIFTS_PER_JOB = 200;
