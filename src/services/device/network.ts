@@ -8,13 +8,15 @@ export interface Network {
   start: () => void;
 }
 
+// Its probe would call Google every minute, on the guard's mobile data. This
+// runs at import, because configuring drops the listeners added before it.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 const link = createObservable({ connected: true });
 
 export const network: Network = {
   link,
   start() {
-    // Its probe would call Google every minute, on the guard's mobile data.
-    NetInfo.configure({ reachabilityShouldRun: () => false });
     NetInfo.addEventListener(({ isConnected }) =>
       link.set({ connected: isConnected !== false }),
     );

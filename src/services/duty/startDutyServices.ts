@@ -60,11 +60,11 @@ function followSession() {
 /** Call synchronously from the entry file: Android may start the app with no screen. */
 export function registerBackgroundWork() {
   notifications.register();
-  network.start();
 }
 
 /** Call once, when storage is unlocked and the session restored. */
 export function startDutyServices() {
+  network.start();
   startPermissions();
   startPrivacy();
   startPosition();
