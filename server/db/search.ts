@@ -1,8 +1,5 @@
+import { fold, searchWords } from '@guard/core/text/search';
 import { sql, type SqlBool } from 'kysely';
-
-/** "Peña" and "PENA" fold to the same text. */
-const fold = (text: string) =>
-  text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
 
 /** Short enough to fit in a paging cursor. */
 const SORT_NAME_LENGTH = 60;
@@ -15,8 +12,7 @@ export const searchColumns = (name: string, ...others: (string | null)[]) => ({
 
 /** True where `column` holds every typed word, each taken as plain text. */
 export function holdsWords(column: `${string}.searchText`, typed: string) {
-  const tests = fold(typed)
-    .split(/[\s,]+/)
+  const tests = searchWords(typed)
     .map(word => `%${word.replace(/[!%_]/g, '!$&')}%`)
     .map(pattern => sql`${sql.ref(column)} like ${pattern} escape '!'`);
   return sql<SqlBool>`(${sql.join(tests, sql` and `)})`;

@@ -3,15 +3,14 @@ import helmet from '@fastify/helmet';
 import files from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from './errors';
+import { publicPage } from './route';
 
 const SELF = "'self'";
 
 /** Serves the built browser app under /app/. Only its replies carry browser headers. */
 export async function serveBrowserApp(http: FastifyInstance, folder: string) {
   for (const path of ['/', '/app']) {
-    http.get(path, { schema: { hide: true } }, (_request, reply) =>
-      reply.redirect('/app/'),
-    );
+    http.get(path, publicPage(), (_request, reply) => reply.redirect('/app/'));
   }
   await http.register(
     async scope => {
@@ -36,7 +35,7 @@ export async function serveBrowserApp(http: FastifyInstance, folder: string) {
       await scope.register(files, { root: resolve(folder), serve: false });
       scope.get<{ Params: { '*': string } }>(
         '/*',
-        { schema: { hide: true } },
+        publicPage(),
         (request, reply) => {
           const path = request.params['*'];
           if (path.includes('\0')) {

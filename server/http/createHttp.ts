@@ -9,7 +9,7 @@ import type { z } from 'zod';
 import { version } from '../../package.json';
 import type { Clock } from '../clock';
 import { notFound, refusal } from './errors';
-import { DEFAULT_BODY_LIMIT } from './route';
+import { DEFAULT_BODY_LIMIT, publicPage } from './route';
 import { sendError } from './sendError';
 import { validate } from './validate';
 
@@ -67,6 +67,11 @@ export async function createHttp({
     void stamp(reply);
     done();
   });
+  http.addHook('onRoute', ({ url, config }) => {
+    if (!config?.access) {
+      throw new Error(`The route ${url} has no access rule.`);
+    }
+  });
   http.setErrorHandler(sendError);
   http.setNotFoundHandler((request, reply) =>
     sendError(notFound('address'), request, reply),
@@ -113,8 +118,6 @@ export async function createHttp({
       },
     },
   });
-  http.get('/openapi.json', { schema: { hide: true } }, async () =>
-    http.swagger(),
-  );
+  http.get('/openapi.json', publicPage(), async () => http.swagger());
   return http;
 }

@@ -16,12 +16,19 @@ declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller | null;
   }
+  interface FastifyContextConfig {
+    access?: Call['access'];
+  }
 }
 
 export const KB = 1024;
 export const DEFAULT_BODY_LIMIT = 64 * KB;
 /** Fits a 2 MB photo in base64. */
 export const PHOTO_BODY_LIMIT = 3072 * KB;
+
+/** Options for a route that is open to all and is no part of the API. */
+export const publicPage = () =>
+  ({ schema: { hide: true }, config: { access: 'anyone' } }) as const;
 
 export interface FileContent {
   content: Buffer | Readable | string;
@@ -90,6 +97,7 @@ export function createRouter(
       method: call.method,
       url: call.path,
       schema: schemaOf(call),
+      config: { access: call.access },
       bodyLimit: options?.bodyLimit ?? DEFAULT_BODY_LIMIT,
       // Replies to writes are small, and a ping should pay for no extra hook.
       ...(!isRead && { compress: false }),

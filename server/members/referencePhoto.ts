@@ -2,10 +2,23 @@ import { memberCalls } from '@guard/core/api/members';
 import type { Api } from '../api';
 import { detailsOf, recordAudit } from '../audit/recordAudit';
 import type { Db } from '../db/tables';
-import { found, notFound } from '../http/errors';
+import { isJpeg } from '../evidence/jpeg';
+import { found, notFound, refusal } from '../http/errors';
 import { PHOTO_BODY_LIMIT } from '../http/route';
 import { findManagedMember } from './access';
 import { findMember, loadFullMember } from './queries';
+
+function decodePhoto(base64: string) {
+  const photo = Buffer.from(base64, 'base64');
+  if (!isJpeg(photo)) {
+    throw refusal(
+      'invalid',
+      'The photo is not a whole JPEG picture.',
+      'photoBase64',
+    );
+  }
+  return photo;
+}
 
 async function selfieOf(db: Db, memberId: string, eventId: string) {
   const event = await db
@@ -26,7 +39,7 @@ export function registerReferencePhotoRoutes(api: Api) {
       // Checked first as well, so that a refused request leaves no file.
       await findManagedMember(database.read, caller, id);
       const referencePhotoPath = photoBase64
-        ? await photos.save(Buffer.from(photoBase64, 'base64'))
+        ? await photos.save(decodePhoto(photoBase64))
         : await selfieOf(database.read, id, eventId!);
       return database.write(async tx => {
         const member = await findManagedMember(tx, caller, id);

@@ -13,12 +13,6 @@ import { createTestClient } from './testClient';
 /** The centre of a sample post's 100 m circle. */
 export const POST_CENTER = { lat: 14.5547, lng: 121.0244 };
 
-/** The start and end markers of a JPEG, which is all that the server checks. */
-export const SAMPLE_JPEG_BASE64 = Buffer.from(
-  'ffd8ffe000104a46494600010100000100010000ffd9',
-  'hex',
-).toString('base64');
-
 type MemberFields = Partial<CallInput<typeof memberCalls.create>['body']>;
 type PostFields = Partial<CallInput<typeof postCalls.create>['body']>;
 

@@ -1,5 +1,6 @@
 import { deepStrictEqual } from 'node:assert';
 import type { Call, CallInput, CallReply } from '@guard/core/api/call';
+import { pathOf } from '@guard/core/api/path';
 import type { ErrorBody } from '@guard/core/schemas/fields';
 import type { FastifyInstance, InjectOptions } from 'fastify';
 
@@ -14,9 +15,7 @@ export interface LooseInput {
 }
 
 export function urlOf(call: Call, { params, query }: LooseInput) {
-  const path = call.path.replace(/:(\w+)/g, (_, name: string) =>
-    encodeURIComponent(String(params?.[name])),
-  );
+  const path = pathOf(call, params);
   const search = new URLSearchParams(
     Object.entries(query ?? {})
       .filter(([, value]) => value !== undefined)

@@ -1,0 +1,111 @@
+import { authCalls } from '@guard/core/api/auth';
+import { flagCalls } from '@guard/core/api/flags';
+import { liveCalls } from '@guard/core/api/live';
+import { memberCalls } from '@guard/core/api/members';
+import { postCalls } from '@guard/core/api/posts';
+import { shiftCalls } from '@guard/core/api/shifts';
+import { HOUR, MINUTE, toIso } from '@guard/core/time/units';
+import { expect, test } from 'vitest';
+import { OUTSIDE, testPhone } from './evidence/testing/testPhone';
+import { outcomeOf, planDuty } from './testing/sampleDuties';
+import { agencyForTest, serverForTest } from './testing/serverForTest';
+import { createSharedStorage } from './testing/sharedStorage';
+import type { TestMember } from './testing/testAgency';
+import { TEST_START, type TestServer } from './testing/testServer';
+
+const via = (server: TestServer, member: TestMember) =>
+  server.client(member.accessToken());
+
+async function twoServers() {
+  const storage = await createSharedStorage();
+  const world = await agencyForTest(await storage.serverOptions());
+  const second = await serverForTest({
+    clock: world.server.clock,
+    ...(await storage.serverOptions()),
+  });
+  return { ...world, second };
+}
+
+/** Works a shift live. Every server gets each upload, and every timer runs, at once. */
+async function workShift(servers: TestServer[]) {
+  const [first] = servers as [TestServer];
+  const agency = await first.createAgency();
+  const duty = await planDuty(first, agency, TEST_START, 0);
+  for (const { call, body, reports } of duty.uploads) {
+    first.clock.set(Date.parse(reports.at(-1)!.at));
+    await Promise.all(servers.map(server => server.app.runDue()));
+    const replies = await Promise.all(
+      servers.map(server => via(server, duty.guard).send(call, { body })),
+    );
+    expect(replies.filter(reply => reply.statusCode >= 300)).toEqual([]);
+  }
+  const { items } = await agency.hr.call(flagCalls.list);
+  return { ...(await outcomeOf(agency, duty)), flagsOnRecord: items.length };
+}
+
+test('two servers give the same flags and minutes as one, with none doubled', async () => {
+  const { server, second } = await twoServers();
+  const outcome = await workShift([server, second]);
+  expect(outcome).toEqual(await workShift([await serverForTest()]));
+  expect(outcome).toMatchObject({ verifiedMin: 89, flagsOnRecord: 2 });
+});
+
+test('a live map on one sees uploads and redrawn AORs from the other', async () => {
+  const { server, second, agency, commander, guard, post } = await twoServers();
+  const phone = testPhone(
+    server,
+    guard,
+    await agency.addShift({ guard, post }),
+  );
+  await phone.clockIn();
+  let since: string | undefined;
+  async function poll() {
+    const live = await via(second, commander).call(liveCalls.get, {
+      query: { since },
+    });
+    since = live.cursor;
+    return live.guards.map(each => each.state);
+  }
+  expect(await poll()).toEqual(['on_post']);
+
+  await phone.stay(TEST_START + MINUTE, TEST_START + MINUTE, OUTSIDE);
+  expect(await poll()).toEqual(['outside']);
+
+  await via(second, commander).call(postCalls.update, {
+    params: { id: post.id },
+    body: { radiusM: 1000 },
+  });
+  await phone.stay(TEST_START + 2 * MINUTE, TEST_START + 2 * MINUTE, OUTSIDE);
+  expect(await poll()).toEqual(['on_post']);
+});
+
+test('a role change or deactivation on one holds at once on the other', async () => {
+  const { second, admin, commander } = await twoServers();
+  const params = { id: commander.id };
+  await via(second, commander).call(authCalls.me);
+  await admin.call(memberCalls.update, { params, body: { role: 'hr' } });
+  expect((await via(second, commander).refused(postCalls.create)).status).toBe(
+    403,
+  );
+  await admin.call(memberCalls.deactivate, { params });
+  expect((await via(second, commander).refused(authCalls.me)).status).toBe(401);
+});
+
+test('of overlapping shifts saved on both at once, exactly one succeeds', async () => {
+  const { server, second, commander, guard, post } = await twoServers();
+  for (let day = 1; day <= 10; day += 1) {
+    const startAt = TEST_START + day * 24 * HOUR;
+    const body = {
+      postId: post.id,
+      memberId: guard.id,
+      startAt: toIso(startAt),
+      endAt: toIso(startAt + HOUR),
+    };
+    const replies = await Promise.all(
+      [server, second].map(each =>
+        via(each, commander).send(shiftCalls.create, { body }),
+      ),
+    );
+    expect(replies.map(reply => reply.statusCode).sort()).toEqual([201, 422]);
+  }
+});
