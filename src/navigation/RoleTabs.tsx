@@ -11,13 +11,12 @@ import { MoreScreen } from './MoreScreen';
 import { adminTabs } from './routes/admin';
 import { commandTabs } from './routes/command';
 import { timesheetTabs } from './routes/timesheets';
-import type { TabScreens } from './routes/types';
 import { StaffTabBar } from './StaffTabBar';
 import { BAR_OF_ROLE, TABS_OF_ROLE, type StaffRole } from './staffTabs';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-const screens: TabScreens = {
+const screens = {
   ...commandTabs,
   ...timesheetTabs,
   ...adminTabs,
@@ -37,19 +36,14 @@ function StaffTabs({ role }: { role: StaffRole }) {
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
     >
-      {names.map(name => {
-        const component = screens[name];
-        return (
-          component && (
-            <Tabs.Screen
-              key={name}
-              name={name}
-              component={component}
-              options={{ title: t(`tab.${name}`) }}
-            />
-          )
-        );
-      })}
+      {names.map(name => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={screens[name]}
+          options={{ title: t(`tab.${name}`) }}
+        />
+      ))}
     </Tabs.Navigator>
   );
 }
