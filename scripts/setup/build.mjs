@@ -50,8 +50,10 @@ export function buildBrowserAppIfNeeded() {
   ]);
   if (!stamp.isCurrent) {
     console.error('Building the browser app.');
+    // A test runner's NODE_ENV would otherwise bundle React's development build.
     runSetupCommand(
       'npx vite build --config web/vite.config.mts --logLevel error',
+      { NODE_ENV: 'production' },
     );
     stamp.save();
   }

@@ -10,14 +10,15 @@ export const installStamp = () =>
  * Runs a set-up command. Its output goes to stderr, so that stdout stays the
  * product's own, such as a printed link.
  * @param {string} command
+ * @param {Record<string, string>} [env]
  */
-export function runSetupCommand(command) {
+export function runSetupCommand(command, env = {}) {
   const { status } = spawnSync(command, {
     cwd: ROOT,
     shell: true,
     stdio: ['ignore', 2, 2],
     // `npm run -s` would otherwise hide why an install failed.
-    env: { ...process.env, npm_config_loglevel: 'error' },
+    env: { ...process.env, npm_config_loglevel: 'error', ...env },
   });
   if (status !== 0) {
     console.error(`Set-up stopped: "${command}" failed.`);
