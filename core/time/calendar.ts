@@ -3,8 +3,6 @@ import { DAY, MINUTE, toIso } from './units';
 
 // Dates are `YYYY-MM-DD` and instants epoch milliseconds. `zone` is the agency's.
 
-export const isTimeZone = (zone: string) => moment.tz.zone(zone) !== null;
-
 export const addDays = (date: string, days: number) =>
   toIso(Date.parse(date) + days * DAY).slice(0, 10);
 

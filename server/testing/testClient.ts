@@ -29,12 +29,16 @@ export function createTestClient(
   accessToken: () => string | undefined,
 ) {
   /** Sends anything, and returns whatever comes back. */
-  function send(call: Call, input: LooseInput = {}, more: InjectOptions = {}) {
+  function send(
+    declared: Call,
+    input: LooseInput = {},
+    more: InjectOptions = {},
+  ) {
     const token = accessToken();
     const hasBody = input.body !== undefined;
     return http.inject({
-      method: call.method,
-      url: urlOf(call, input),
+      method: declared.method,
+      url: urlOf(declared, input),
       ...(hasBody && { payload: JSON.stringify(input.body) }),
       ...more,
       headers: {
