@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 import { program } from 'commander';
 import { version } from '../../package.json';
