@@ -11,11 +11,16 @@ export const weekdayOf = (date: string) => new Date(date).getUTCDay() || 7;
 
 export const mondayOf = (date: string) => addDays(date, 1 - weekdayOf(date));
 
-export function dateAt(instant: number, zone: string) {
+/** What the zone's clocks show, as `YYYY-MM-DD HH:mm`. */
+export function wallClockAt(instant: number, zone: string) {
   // The zone's own table is many times faster than building a moment.
   const minutesWest = moment.tz.zone(zone)?.utcOffset(instant) ?? 0;
-  return toIso(instant - minutesWest * MINUTE).slice(0, 10);
+  const shown = toIso(instant - minutesWest * MINUTE);
+  return `${shown.slice(0, 10)} ${shown.slice(11, 16)}`;
 }
+
+export const dateAt = (instant: number, zone: string) =>
+  wallClockAt(instant, zone).slice(0, 10);
 
 /** The instant at which the zone's clocks show `time` (`HH:mm`) on `date`. */
 export function instantAt(date: string, time: string, zone: string) {

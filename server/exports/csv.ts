@@ -2,7 +2,7 @@ import { BUCKETS, bucketNumber } from '@guard/core/pay/buckets';
 import type { PaidBucket, TimesheetLine } from '@guard/core/schemas/line';
 import type { PayPeriod } from '@guard/core/schemas/period';
 import type { TimesheetRow } from '@guard/core/schemas/timesheet';
-import { formatInstant } from '@guard/core/time/calendar';
+import { wallClockAt } from '@guard/core/time/calendar';
 import { stringify } from 'csv-stringify/sync';
 import { bucketName, MARK_NAMES } from './wording';
 
@@ -78,8 +78,7 @@ export function shiftsCsv(
   lines: AsyncIterable<TimesheetLine[]>,
 ) {
   const time = (instant: string | null) =>
-    instant &&
-    formatInstant(Date.parse(instant), period.timezone, 'YYYY-MM-DD HH:mm');
+    instant && wallClockAt(Date.parse(instant), period.timezone);
   return writeCsv(
     {
       'Employee No': line => text(line.employeeNo),

@@ -1,6 +1,6 @@
 import type { PaidBucket, TimesheetLine } from '@guard/core/schemas/line';
 import type { PayPeriod } from '@guard/core/schemas/period';
-import { addDays, dateAt, formatInstant } from '@guard/core/time/calendar';
+import { addDays, dateAt, wallClockAt } from '@guard/core/time/calendar';
 import { DAY } from '@guard/core/time/units';
 import { MARK_NAMES } from '../wording';
 
@@ -78,7 +78,7 @@ function remarksOf(line: TimesheetLine) {
 function entryOf(line: TimesheetLine, zone: string): Entry {
   const date = dateAt(Date.parse(line.startAt), zone);
   const clock = (instant: string) =>
-    formatInstant(Date.parse(instant), zone, 'HH:mm');
+    wallClockAt(Date.parse(instant), zone).slice(-5);
   const clockAndDay = (instant: string | null) => {
     if (instant === null) {
       return '–';

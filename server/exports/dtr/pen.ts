@@ -1,5 +1,6 @@
 import { join } from 'node:path';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { giveWay } from '../../giveWay';
+import type { StampingDocument } from './stampingDocument';
 
 export const INK = '#111111';
 export const MUTED = '#5F5F5F';
@@ -18,6 +19,8 @@ export interface TextStyle {
   weight?: (typeof WEIGHTS)[number];
   color?: string;
   width?: number;
+  /** Where a paragraph is cut. */
+  height?: number;
   align?: 'left' | 'center' | 'right';
 }
 
@@ -25,8 +28,14 @@ const ALIGNMENT = { left: 0, center: 0.5, right: 1 };
 const SMALLEST_SIZE = 6;
 const COMMON_LETTERS = 'aT1';
 
+const keyOf = (
+  kind: string,
+  value: string,
+  { size, weight, color, width, height, align }: TextStyle,
+) => `${kind} ${size} ${weight} ${color} ${width} ${height} ${align} ${value}`;
+
 /** The few strokes that the form is drawn with. */
-export function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
+export function penFor(doc: StampingDocument, fontsDir: string) {
   for (const weight of WEIGHTS) {
     doc.registerFont(weight, join(fontsDir, `NotoSans-${weight}.ttf`));
   }
@@ -35,45 +44,48 @@ export function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
   const apply = (style: TextStyle) =>
     withFont(style).fillColor(style.color ?? INK);
 
-  function paragraph(
-    value: string,
-    x: number,
-    y: number,
-    style: TextStyle & { height?: number },
-  ) {
+  function drawParagraph(value: string, y: number, style: TextStyle) {
     const { width, height } = style;
-    apply(style).text(value, x, y, { width, height, ellipsis: true });
+    apply(style).text(value, 0, y, { width, height, ellipsis: true });
+  }
+
+  function drawLine(value: string, style: TextStyle) {
+    const { size = 8, width = PAGE.width, align = 'left' } = style;
+    const line = value.replace(/\s+/g, ' ');
+    const natural = apply(style).widthOfString(line);
+    const scale = Math.min(1, width / natural);
+    if (size * scale < SMALLEST_SIZE) {
+      drawParagraph(line, -11, { ...style, size: SMALLEST_SIZE, height: 18 });
+      return;
+    }
+    doc
+      .fontSize(size * scale)
+      .text(line, (width - natural * scale) * ALIGNMENT[align], 0, {
+        lineBreak: false,
+        baseline: 'alphabetic',
+      });
   }
 
   return {
     /** One line on the baseline `y`. Text too long for its width is set smaller, then cut. */
     text(value: string, x: number, y: number, style: TextStyle = {}) {
-      const { size = 8, width = PAGE.width, align = 'left' } = style;
-      if (!value) {
-        return;
+      if (value) {
+        doc.stamp(keyOf('line', value, style), x, y, () =>
+          drawLine(value, style),
+        );
       }
-      const line = value.replace(/\s+/g, ' ');
-      const natural = apply(style).widthOfString(line);
-      const scale = Math.min(1, width / natural);
-      if (size * scale < SMALLEST_SIZE) {
-        const smallest = { ...style, size: SMALLEST_SIZE };
-        paragraph(line, x, y - 11, { ...smallest, height: 18 });
-        return;
-      }
-      doc
-        .fontSize(size * scale)
-        .text(line, x + (width - natural * scale) * ALIGNMENT[align], y, {
-          lineBreak: false,
-          baseline: 'alphabetic',
-        });
     },
-    paragraph,
+    paragraph(value: string, x: number, y: number, style: TextStyle) {
+      doc.stamp(keyOf('paragraph', value, style), x, y, () =>
+        drawParagraph(value, 0, style),
+      );
+    },
     /** A font reads its tables as it meets new letters, which is too much for one turn. */
     async warmUp() {
       for (const weight of WEIGHTS) {
         for (const letter of COMMON_LETTERS) {
           withFont({ weight }).widthOfString(`${letter}a`);
-          await nextTurn();
+          await giveWay();
         }
       }
     },
@@ -89,11 +101,9 @@ export function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
     heightOf: (value: string, style: TextStyle) =>
       withFont(style).heightOfString(value, { width: style.width }),
     rule(x: number, y: number, width: number, color = RULE, thickness = 0.5) {
-      doc
-        .moveTo(x, y)
-        .lineTo(x + width, y)
-        .lineWidth(thickness)
-        .stroke(color);
+      doc.stamp(`rule ${width} ${color} ${thickness}`, x, y, () =>
+        doc.moveTo(0, 0).lineTo(width, 0).lineWidth(thickness).stroke(color),
+      );
     },
     band(y: number, height: number, color = TINT) {
       doc.rect(PAGE.left, y, PAGE.width, height).fill(color);

@@ -1,5 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import PDFDocument from 'pdfkit';
+import { giveWay } from '../../giveWay';
 import { entriesOf, type Entry, hoursOf } from './entries';
 import {
   drawIdentity,
@@ -14,6 +13,7 @@ import {
   type TimeRecord,
 } from './frame';
 import { PAGE, type Pen, penFor } from './pen';
+import { StampingDocument } from './stampingDocument';
 import {
   drawEntry,
   drawHead,
@@ -81,7 +81,7 @@ export async function* writeDtr(
   fontsDir: string,
 ): AsyncGenerator<Buffer> {
   const { agencyName, period, asOf } = letterhead;
-  const doc = new PDFDocument({
+  const doc = new StampingDocument({
     size: 'A4',
     margin: 0,
     autoFirstPage: false,
@@ -103,7 +103,7 @@ export async function* writeDtr(
     }
     drawRecord(doc, pen, letterhead, record);
     yield doc.read() ?? Buffer.alloc(0);
-    await nextTurn();
+    await giveWay();
   }
   if (drawn === 0) {
     doc.addPage();
