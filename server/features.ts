@@ -11,6 +11,7 @@ import { registerMemberRoutes } from './members/routes';
 import { registerPeriodRoutes } from './periods/routes';
 import { registerPostRoutes } from './posts/routes';
 import { registerShiftRoutes } from './shifts/routes';
+import { registerPricingTimer } from './timesheets/pricing/priceAhead';
 import { registerTimesheetRoutes } from './timesheets/routes';
 
 export const FEATURES = [
@@ -27,6 +28,7 @@ export const FEATURES = [
 
   registerPeriodRoutes,
   registerTimesheetRoutes,
+  registerPricingTimer,
   registerHolidayRoutes,
   registerExportRoutes,
 

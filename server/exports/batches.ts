@@ -1,8 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { TimesheetFilter } from '@guard/core/schemas/timesheet';
 import type { TimesheetRowsTable } from '../db/payrollTables';
 import type { Db } from '../db/tables';
-import { fetchPage } from '../http/paging';
+import { eachPage } from '../http/paging';
 import { groupBy } from '../db/groupBy';
 import { presentLine, selectPricedLines } from '../timesheets/lines/readLines';
 import { clientKey } from '../timesheets/pricing/sumRows';
@@ -13,7 +12,7 @@ import type { TimeRecord } from './dtr/frame';
 const ROWS_PER_BATCH = 100;
 const GUARDS_WITH_LINES_PER_BATCH = 10;
 
-async function* pagesOfRows(
+function pagesOfRows(
   db: Db,
   filter: TimesheetFilter,
   limit: number,
@@ -24,15 +23,7 @@ async function* pagesOfRows(
     scope.scopeKey === undefined
       ? ({ scopeKey: 'text', ...BY_NAME } as const)
       : BY_NAME;
-  let cursor: string | undefined;
-  do {
-    const page = await fetchPage(rows, { cursor, limit }, { by });
-    if (page.items.length > 0) {
-      yield page.items;
-    }
-    cursor = page.nextCursor ?? undefined;
-    await nextTurn();
-  } while (cursor);
+  return eachPage(rows, limit, { by });
 }
 
 /** Each row with the lines that it sums. */

@@ -1,5 +1,6 @@
 import type { Page } from '@guard/core/schemas/fields';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { giveWay } from '../giveWay';
 import { refusal } from './errors';
 
 export interface PageRequest {
@@ -54,6 +55,23 @@ export async function fetchPage<Schema, Table extends keyof Schema, Row>(
         ? Buffer.from(position.join('\0')).toString('base64url')
         : null,
   };
+}
+
+/** Every page in turn, with other requests served in between. */
+export async function* eachPage<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  limit: number,
+  order: PageOrder,
+) {
+  let cursor: string | undefined;
+  do {
+    const page = await fetchPage(query, { cursor, limit }, order);
+    if (page.items.length > 0) {
+      yield page.items;
+    }
+    cursor = page.nextCursor ?? undefined;
+    await giveWay();
+  } while (cursor);
 }
 
 export const mapPage = <Row, Item>(

@@ -11,6 +11,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Caller } from '../auth/callers';
 import { notAllowed } from './errors';
+import { JsonStream } from './jsonStream';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -44,7 +45,7 @@ export type RouteInput<C extends Call> = CallParsed<C> & {
 
 type RouteOutput<C extends Call> = C['reply'] extends FileReply
   ? FileContent
-  : CallReply<C>;
+  : CallReply<C> | JsonStream<CallReply<C>>;
 
 /** Serves a declared call: its access rule, validation and OpenAPI entry. */
 export type Route = <C extends Call>(
@@ -110,6 +111,11 @@ export function createRouter(
         const { params, query, body, caller } = request;
         const input = { params, query, body, caller, request, reply };
         const output = await handler(input as RouteInput<typeof call>);
+        if (output instanceof JsonStream) {
+          return reply
+            .type('application/json; charset=utf-8')
+            .send(output.open());
+        }
         if (typeof call.reply !== 'string') {
           return output;
         }

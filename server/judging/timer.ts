@@ -2,13 +2,14 @@ import { hasLine } from '@guard/core/pay/hasLine';
 import { judgeShift } from '@guard/core/judge/judgeShift';
 import type { Api } from '../api';
 import type { Db } from '../db/tables';
+import { giveWay } from '../giveWay';
 import { foldsOf } from './fold';
 import { loadJudgedShifts, type JudgedShift } from './judgedShifts';
 import { STATE_VERSION } from './judgingState';
 import { settle } from './settle';
 
 // Uploads wait behind each job, so its work is bounded, counted in pings read.
-const SHIFTS_PER_JOB = 200;
+const SHIFTS_PER_JOB = 50;
 const WORK_PER_JOB = 10_000;
 const WORK_OF_A_LINE = 300;
 const WORK_OF_A_REFOLD = 1000;
@@ -67,6 +68,7 @@ export function registerJudgingTimer({ onTick, database, clock }: Api) {
       await database.write(tx =>
         judgeSomeDue(tx, Math.max(startedAt, clock.now())),
       );
+      await giveWay();
     }
   });
 }

@@ -1,15 +1,16 @@
-import { setImmediate } from 'node:timers/promises';
 import { excursionAt, judgeShift } from '@guard/core/judge/judgeShift';
 import type { LiveGuard } from '@guard/core/schemas/live';
 import { toIso, toIsoOrNull } from '@guard/core/time/units';
 import type { InferResult } from 'kysely';
 import type { Db } from '../db/tables';
 import { toLocationPing } from '../evidence/pingRows';
+import { eachPage } from '../http/paging';
 import { readState } from '../judging/judgingState';
 import { ON_MAP } from '../judging/saveJudgings';
 
 /** Uploads get their turn between two reads of this many. */
-const GUARDS_PER_READ = 500;
+export const ROWS_PER_READ = 250;
+const REMOVED_MAX_ITEMS = 500;
 
 const judgingsOf = (db: Db, agencyId: string) =>
   db
@@ -61,20 +62,15 @@ function toLiveGuard(row: Row): LiveGuard | null {
 }
 
 /** The guards on the map of whom there is news after `seenNo`. */
-export async function loadLiveGuards(db: Db, agencyId: string, seenNo: number) {
-  const guards: LiveGuard[] = [];
-  for (let afterKey = 0; ; await setImmediate()) {
-    const rows = await onMap(db, agencyId)
-      .where('liveNo', '>', seenNo)
-      .where('shiftKey', '>', afterKey)
-      .orderBy('shiftKey')
-      .limit(GUARDS_PER_READ)
-      .execute();
-    guards.push(...rows.map(toLiveGuard).filter(guard => guard !== null));
-    if (rows.length < GUARDS_PER_READ) {
-      return guards;
-    }
-    afterKey = rows.at(-1)!.shiftKey;
+export async function* liveGuardBatches(
+  db: Db,
+  agencyId: string,
+  seenNo: number,
+) {
+  const withNews = onMap(db, agencyId).where('liveNo', '>', seenNo);
+  const order = { by: { shiftKey: 'integer' } } as const;
+  for await (const rows of eachPage(withNews, ROWS_PER_READ, order)) {
+    yield rows.map(toLiveGuard).filter(guard => guard !== null);
   }
 }
 
@@ -84,7 +80,7 @@ export async function loadRemovedIds(db: Db, agencyId: string, seenNo: number) {
     .select('shifts.id')
     .where('leftMapNo', '>', seenNo)
     .where('leftMapNo', '<', ON_MAP)
-    .limit(GUARDS_PER_READ)
+    .limit(REMOVED_MAX_ITEMS)
     .execute();
-  return rows.length < GUARDS_PER_READ ? rows.map(row => row.id) : null;
+  return rows.length < REMOVED_MAX_ITEMS ? rows.map(row => row.id) : null;
 }

@@ -1,40 +1,64 @@
 import { liveCalls } from '@guard/core/api/live';
+import type { Live } from '@guard/core/schemas/live';
 import type { Api } from '../api';
+import type { Db } from '../db/tables';
+import { JsonStream } from '../http/jsonStream';
+import { eachPage } from '../http/paging';
 import { readCounters, readSince } from '../judging/changeCounters';
 import { postsOf, toPost } from '../posts/queries';
-import { loadLiveGuards, loadRemovedIds } from './liveGuards';
+import { liveGuardBatches, loadRemovedIds, ROWS_PER_READ } from './liveGuards';
+
+function wholePicture(db: Db, agencyId: string, cursor: string) {
+  const manned = new Set<string>();
+  async function* guards() {
+    for await (const batch of liveGuardBatches(db, agencyId, 0)) {
+      batch.forEach(guard => manned.add(guard.postId));
+      yield batch;
+    }
+  }
+  async function* posts() {
+    for await (const batch of eachPage(postsOf(db, agencyId), ROWS_PER_READ, {
+      by: { sortName: 'text', id: 'text' },
+    })) {
+      yield batch
+        .filter(post => post.active || manned.has(post.id))
+        .map(toPost);
+    }
+  }
+  return new JsonStream<Live>({
+    full: true,
+    // Before the posts, which depend on them.
+    guards: guards(),
+    posts: posts(),
+    removedShiftIds: [],
+    cursor,
+  });
+}
 
 export function registerLiveRoutes({ route, database: { read } }: Api) {
   route(liveCalls.get, async ({ query, caller: { agencyId } }) => {
     const { liveNo, setupVersion } = await readCounters(read, agencyId);
     const [seenNo = Infinity, seenSetup] = readSince(query.since);
     const cursor = `${liveNo}.${setupVersion}`;
-
-    // Posts and names rarely change; when one does, everything is sent again.
-    if (seenSetup === setupVersion && seenNo <= liveNo) {
-      const hasNews = seenNo < liveNo;
-      const removedShiftIds = hasNews
-        ? await loadRemovedIds(read, agencyId, seenNo)
-        : [];
-      if (removedShiftIds) {
-        const guards = hasNews
-          ? await loadLiveGuards(read, agencyId, seenNo)
-          : [];
-        return { full: false, posts: [], guards, removedShiftIds, cursor };
-      }
-    }
-
-    const guards = await loadLiveGuards(read, agencyId, 0);
-    const manned = new Set(guards.map(guard => guard.postId));
-    const posts = await postsOf(read, agencyId).orderBy('sortName').execute();
-    return {
-      full: true,
-      posts: posts
-        .filter(post => post.active || manned.has(post.id))
-        .map(toPost),
-      guards,
+    const noNews = {
+      full: false,
+      posts: [],
+      guards: [],
       removedShiftIds: [],
       cursor,
     };
+
+    // Posts and names rarely change; when one does, everything is sent again.
+    if (seenSetup === setupVersion && seenNo <= liveNo) {
+      if (seenNo === liveNo) {
+        return noNews;
+      }
+      const removedShiftIds = await loadRemovedIds(read, agencyId, seenNo);
+      if (removedShiftIds) {
+        const guards = liveGuardBatches(read, agencyId, seenNo);
+        return new JsonStream<Live>({ ...noNews, guards, removedShiftIds });
+      }
+    }
+    return wholePicture(read, agencyId, cursor);
   });
 }

@@ -8,6 +8,7 @@ import { recordAudit } from '../audit/recordAudit';
 import type { Caller } from '../auth/callers';
 import type { Database } from '../db/database';
 import type { Db } from '../db/tables';
+import { giveWay } from '../giveWay';
 import { checkYear } from '../holidays/queries';
 import { refusal } from '../http/errors';
 import { nameOf } from '../timesheets/access';
@@ -183,7 +184,7 @@ export async function lockPeriod(
   periodId: string,
   now: number,
 ) {
-  for (let locked = false; !locked;) {
+  for (let locked = false; !locked; await giveWay()) {
     locked = await database.write(tx => tryToLock(tx, caller, periodId, now));
   }
 }

@@ -45,8 +45,9 @@ export function registerShiftRoutes({ route, database, clock }: Api) {
       const ids = await createShifts(tx, caller, body, clock.now());
       const shifts = await shiftsOf(tx, caller.agencyId)
         .where('shifts.id', 'in', ids)
-        .orderBy('shifts.startAt')
         .execute();
+      // Sorted here: to sort them itself, SQLite would read all the agency's shifts.
+      shifts.sort((a, b) => a.startAt - b.startAt);
       return wholePage(shifts.map(toShift));
     }),
   );

@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Period } from '@guard/core/periods/periodBook';
 import type { Page } from '@guard/core/schemas/fields';
 import type { ReviewItem } from '@guard/core/schemas/statement';
 import type { Db } from '../db/tables';
+import { giveWay } from '../giveWay';
 import { fetchPage, type PageRequest } from '../http/paging';
 import { afterLockOf } from './afterLock';
 import { loadFlagNotes } from './flagNotes';
@@ -44,7 +44,7 @@ export async function reviewList(
     });
     if (afterLock) {
       // Each difference prices a guard's whole period twice.
-      await nextTurn();
+      await giveWay();
     }
   }
   return { items, nextCursor: page.nextCursor };

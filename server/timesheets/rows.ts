@@ -10,7 +10,12 @@ import { holdsWords } from '../db/search';
 import { selectIn } from '../db/selectIn';
 import type { Db } from '../db/tables';
 import { refusal } from '../http/errors';
-import { fetchPage, type PageOrder, type PageRequest } from '../http/paging';
+import {
+  eachPage,
+  fetchPage,
+  type PageOrder,
+  type PageRequest,
+} from '../http/paging';
 import { presentBuckets, presentPay } from './lines/readLines';
 import { bucketsJson } from './lines/stored';
 import { clientKey } from './pricing/sumRows';
@@ -138,13 +143,23 @@ export async function totalsOf(
   return { guards: totals.guards, ...presentSums(totals) };
 }
 
+const PLACES_PER_READ = 100;
+const { compare } = new Intl.Collator('en', { numeric: true });
+
 export async function placesOf(db: Db, period: string) {
   const placesIn = async (scope: 'post' | 'client') => {
-    const places = await selectRows(db, { period }, { scope })
-      .select(({ fn }) => ['scopeKey as id', fn.min('scopeName').as('name')])
-      .groupBy('scopeKey')
-      .execute();
-    const { compare } = new Intl.Collator('en', { numeric: true });
+    const named = selectRows(db, { period }, { scope })
+      .select(({ fn }) => fn.min('scopeName').as('name'))
+      .select('scopeKey')
+      .groupBy('scopeKey');
+    const places: { id: string; name: string }[] = [];
+    for await (const page of eachPage(named, PLACES_PER_READ, {
+      by: { scopeKey: 'text' },
+    })) {
+      places.push(
+        ...page.map(({ scopeKey, name }) => ({ id: scopeKey, name })),
+      );
+    }
     return places.sort((a, b) => compare(a.name, b.name));
   };
   return {

@@ -2,12 +2,29 @@ import type { Period } from '@guard/core/periods/periodBook';
 import { chunksOf } from '../../db/chunks';
 import type { Database } from '../../db/database';
 import type { Db } from '../../db/tables';
+import { giveWay } from '../../giveWay';
 import { fetchPage } from '../../http/paging';
 import { type Book, findPeriod } from '../../periods/periodAccess';
 import { priceGuards } from './priceGuards';
 
 /** Few enough that pings never wait long for the writer. */
 export const GUARDS_PER_JOB = 15;
+
+/** Oldest first, and of every agency. */
+export const openStalePeriods = (db: Db, memberIds?: string[]) =>
+  db
+    .selectFrom('payPeriods')
+    .select(['id', 'agencyId', 'startDate', 'sweepCursor'])
+    .where('lock', 'is', null)
+    .where(({ eb, exists, selectFrom }) => {
+      const stale = selectFrom('staleTimesheets')
+        .select('memberId')
+        .whereRef('periodId', '=', 'payPeriods.id');
+      return eb('sweepCursor', 'is not', null).or(
+        exists(memberIds ? stale.where('memberId', 'in', memberIds) : stale),
+      );
+    })
+    .orderBy('startDate');
 
 /** The open periods with stale pricing that `period` depends on, oldest first. */
 export async function unsettledPeriods(
@@ -19,21 +36,9 @@ export async function unsettledPeriods(
   if (period.lock) {
     return [];
   }
-  return db
-    .selectFrom('payPeriods')
-    .select(['id', 'startDate', 'sweepCursor'])
+  return openStalePeriods(db, memberIds)
     .where('agencyId', '=', book.agency.id)
     .where('startDate', '<=', period.startDate)
-    .where('lock', 'is', null)
-    .where(({ eb, exists, selectFrom }) => {
-      const stale = selectFrom('staleTimesheets')
-        .select('memberId')
-        .whereRef('periodId', '=', 'payPeriods.id');
-      return eb('sweepCursor', 'is not', null).or(
-        exists(memberIds ? stale.where('memberId', 'in', memberIds) : stale),
-      );
-    })
-    .orderBy('startDate')
     .execute();
 }
 
@@ -109,7 +114,7 @@ export async function settledPeriod(
   );
 
   if (!memberIds) {
-    for (let settled = due.length === 0; !settled;) {
+    for (let settled = due.length === 0; !settled; await giveWay()) {
       settled = await inJob(settleSome);
     }
     return current;

@@ -1,7 +1,7 @@
 import type { Db } from '../../db/tables';
 
 // A write only notes whose pay it may have changed. The pricing itself is done
-// a few guards at a time by whoever next reads or locks the period.
+// a few guards at a time by the timer, or by whoever reads or locks the period first.
 
 /** Later periods are included, because a work day can run on into them. */
 export async function markStale(
