@@ -44,10 +44,11 @@ export function registerShiftRoutes({ route, database, clock }: Api) {
     database.write(async tx => {
       const ids = await createShifts(tx, caller, body, clock.now());
       const shifts = await shiftsOf(tx, caller.agencyId)
+        // Without the guard, SQLite would look through all the agency's shifts.
+        .where('shifts.memberId', '=', body.memberId)
         .where('shifts.id', 'in', ids)
+        .orderBy('shifts.startAt')
         .execute();
-      // Sorted here: to sort them itself, SQLite would read all the agency's shifts.
-      shifts.sort((a, b) => a.startAt - b.startAt);
       return wholePage(shifts.map(toShift));
     }),
   );

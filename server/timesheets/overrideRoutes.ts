@@ -2,6 +2,7 @@ import { timesheetCalls } from '@guard/core/api/timesheets';
 import { OVERRIDE_MAX_MIN } from '@guard/core/schemas/override';
 import { clipSpans, mergeSpans, type Span } from '@guard/core/time/spans';
 import { DAY, MINUTE } from '@guard/core/time/units';
+import { sql } from 'kysely';
 import type { Api } from '../api';
 import type { Caller } from '../auth/callers';
 import type { Db } from '../db/tables';
@@ -60,7 +61,8 @@ async function findShiftsOfFlags(tx: Db, agencyId: string, flagIds: string[]) {
     .innerJoin('shifts', 'shifts.key', 'flags.shiftKey')
     .select(['flags.id', 'shifts.id as shiftId', 'shifts.status'])
     .where('flags.id', 'in', flagIds)
-    .where('shifts.agencyId', '=', agencyId)
+    // As an expression, or SQLite would look through all the agency's flags.
+    .where(sql`${sql.ref('flags.agencyId')} || ''`, '=', agencyId)
     .execute();
   if (flags.length < new Set(flagIds).size) {
     throw notFound('flag', 'flagIds');

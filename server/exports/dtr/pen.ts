@@ -26,7 +26,13 @@ export interface TextStyle {
 
 const ALIGNMENT = { left: 0, center: 0.5, right: 1 };
 const SMALLEST_SIZE = 6;
-const COMMON_LETTERS = 'aT1';
+const PLAIN = /^[ -~ñÑ₱×–−…]*$/;
+
+/** What pdfkit holds of a font, and does not declare. */
+interface EmbeddedFont {
+  font: { layout(word: string, features?: Record<string, boolean>): unknown };
+  layoutCache: object;
+}
 
 const keyOf = (
   kind: string,
@@ -41,6 +47,8 @@ export function penFor(doc: StampingDocument, fontsDir: string) {
   }
   const withFont = ({ weight = 'Regular', size = 8 }: TextStyle) =>
     doc.font(weight).fontSize(size);
+  const embedded = (weight: TextStyle['weight']) =>
+    (withFont({ weight }) as unknown as { _font: EmbeddedFont })._font;
   const apply = (style: TextStyle) =>
     withFont(style).fillColor(style.color ?? INK);
 
@@ -80,22 +88,20 @@ export function penFor(doc: StampingDocument, fontsDir: string) {
         drawParagraph(value, 0, style),
       );
     },
-    /** A font reads its tables as it meets new letters, which is too much for one turn. */
-    async warmUp() {
+    /** Placing accents takes most of a font's time, so plain words are spared it. */
+    async loadFonts() {
       for (const weight of WEIGHTS) {
-        for (const letter of COMMON_LETTERS) {
-          withFont({ weight }).widthOfString(`${letter}a`);
-          await giveWay();
-        }
+        const { font } = embedded(weight);
+        const layout = font.layout.bind(font);
+        font.layout = word =>
+          layout(word, PLAIN.test(word) ? { mark: false, mkmk: false } : {});
+        await giveWay();
       }
     },
     /** pdfkit keeps the layout of every word for good, and offers no way to limit that. */
     forgetLayouts() {
       for (const weight of WEIGHTS) {
-        const { _font } = withFont({ weight }) as unknown as {
-          _font: { layoutCache: object };
-        };
-        _font.layoutCache = Object.create(null);
+        embedded(weight).layoutCache = Object.create(null);
       }
     },
     heightOf: (value: string, style: TextStyle) =>

@@ -34,12 +34,17 @@ export class StampingDocument extends PDFDocument {
 
   /** pdfkit calls this as it finishes each page. */
   override flushPages() {
+    const { page } = this;
     if (this.operators.length > 0) {
       // A stamp may use a font that nothing else on this page has asked for.
-      const { fonts } = this.page;
+      const { fonts } = page;
       Object.assign(fonts, Object.assign(this.fontsInUse, fonts));
-      this.page.write(Buffer.from(this.operators.splice(0).join('\n'), 'latin1'));
+      page.write(Buffer.from(this.operators.splice(0).join('\n'), 'latin1'));
     }
     super.flushPages();
+    if (page) {
+      // Every page's dictionary is kept to the end, though only its number is needed.
+      Object.assign(page.dictionary, { data: {} });
+    }
   }
 }

@@ -94,7 +94,7 @@ export async function* writeDtr(
     },
   });
   const pen = penFor(doc, fontsDir);
-  await pen.warmUp();
+  await pen.loadFonts();
   let drawn = 0;
   for await (const record of records) {
     drawn += 1;

@@ -134,6 +134,8 @@ export async function rereadLines(
     const memberIds = [...new Set(group.map(line => line.memberId))];
     await settledPeriod(database, group[0]!.agencyId, periodId, memberIds);
     const priced = await selectPricedLines(database.read, periodId)
+      // Without the guards, SQLite would look through the whole period.
+      .where('line.memberId', 'in', memberIds)
       .where(
         'line.id',
         'in',
