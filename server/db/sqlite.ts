@@ -35,6 +35,8 @@ export function openSqlite(file: string) {
   const writer = new Sqlite(file);
   writer.pragma('journal_mode = WAL');
   writer.pragma('synchronous = FULL');
+  // A shift's pages are rewritten every minute, so a longer log copies far fewer.
+  writer.pragma('wal_autocheckpoint = 16000');
   writer.pragma('foreign_keys = ON');
   writer.pragma('temp_store = MEMORY');
   return openDatabase({

@@ -1,5 +1,6 @@
 import type { Server } from 'node:http';
 import { createServer as createTlsServer } from 'node:https';
+import { setImmediate } from 'node:timers/promises';
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import { SERVER_TIME_HEADER } from '@guard/core/api/call';
@@ -32,6 +33,18 @@ function parseJson(text: string): unknown {
   } catch {
     throw refusal('malformed', 'The body is not valid JSON.');
   }
+}
+
+/** Large bodies are parsed one per turn of the event loop, so small ones get by. */
+function createJsonParser() {
+  let turn: Promise<void> = Promise.resolve();
+  return async (_request: unknown, text: string) => {
+    if (text.length > DEFAULT_BODY_LIMIT) {
+      turn = turn.then(() => setImmediate());
+      await turn;
+    }
+    return parseJson(text);
+  };
 }
 
 /** Fastify with this API's conventions, and no routes but its OpenAPI document. */
@@ -82,7 +95,7 @@ export async function createHttp({
   http.addContentTypeParser(
     'application/json',
     { parseAs: 'string' },
-    async (_request: unknown, text: string) => parseJson(text),
+    createJsonParser(),
   );
   // Some clients label a request that has no body as a form.
   http.addContentTypeParser(

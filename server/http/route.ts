@@ -109,7 +109,8 @@ export function createRouter(
           void reply.header('cache-control', 'no-store');
         }
         const { params, query, body, caller } = request;
-        const input = { params, query, body, caller, request, reply };
+        // The access hook and the validator have given these the call's types.
+        const input: unknown = { params, query, body, caller, request, reply };
         const output = await handler(input as RouteInput<typeof call>);
         if (output instanceof JsonStream) {
           return reply
