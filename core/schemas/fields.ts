@@ -10,11 +10,22 @@ const inYearRange = (value: string) => value.startsWith('20');
 export const idSchema = z.guid('That is not a valid id.').toLowerCase();
 export const idParams = z.object({ id: idSchema });
 
-export const instantSchema = z.iso
-  .datetime({
-    offset: true,
-    error: 'Give the time with its offset, like 2027-01-16T07:00:00+08:00.',
-  })
+const NOT_AN_INSTANT =
+  'Give the time with its offset, like 2027-01-16T07:00:00+08:00.';
+
+/** ISO 8601 also allows a time with no seconds, and `+0800` or `+08`. */
+const spellOut = (instant: string) =>
+  instant
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(
+      /(:\d\d(?:\.\d+)?[+-]\d\d)(\d\d)?$/,
+      (_, upToHours: string, minutes = '00') => `${upToHours}:${minutes}`,
+    );
+
+export const instantSchema = z
+  .string(NOT_AN_INSTANT)
+  .overwrite(spellOut)
+  .check(z.iso.datetime({ offset: true, error: NOT_AN_INSTANT }))
   .refine(inYearRange, YEAR_RANGE);
 
 export const dateSchema = z.iso
