@@ -1,8 +1,10 @@
 import type { ShiftTimes } from '@guard/core/roster/repeat';
 import { formatInstant } from '@guard/core/time/calendar';
+import { DAY } from '@guard/core/time/units';
 import { loadAgency } from '../agency/queries';
 import type { Db } from '../db/tables';
 import { refusal } from '../http/errors';
+import { overrideOf } from '../timesheets/lines/stored';
 import { endingAfter, shiftsOf } from './queries';
 
 interface Proposal {
@@ -31,6 +33,35 @@ export async function findClashes(db: Db, proposal: Proposal) {
   );
 }
 
+/** An override given as times can pay beyond its own shift's schedule. */
+async function assertNotPaidAlready(tx: Db, proposal: Proposal) {
+  const { memberId, times, exceptShiftId } = proposal;
+  const lines = await tx
+    .selectFrom('shifts')
+    .innerJoin('timesheetLines', 'timesheetLines.shiftId', 'shifts.id')
+    .select(['shiftId', 'override'])
+    .where('shifts.memberId', '=', memberId)
+    .where('shifts.startAt', '>', times[0]!.startAt - 2 * DAY)
+    .where('shifts.startAt', '<', times.at(-1)!.endAt + DAY)
+    .where('standing', '=', 1)
+    .execute();
+  const isPaid = lines
+    .filter(line => line.shiftId !== exceptShiftId)
+    .map(overrideOf)
+    .some(
+      paid =>
+        paid?.kind === 'times' &&
+        times.some(time => paid.from < time.endAt && time.startAt < paid.to),
+    );
+  if (isPaid) {
+    throw refusal(
+      'shift_clash',
+      'Some of this time is already paid by an override. Ask HR to change it first.',
+      'startAt',
+    );
+  }
+}
+
 export async function assertNoClash(tx: Db, proposal: Proposal) {
   const [clash] = await findClashes(tx, proposal);
   if (clash) {
@@ -44,4 +75,5 @@ export async function assertNoClash(tx: Db, proposal: Proposal) {
       'startAt',
     );
   }
+  await assertNotPaidAlready(tx, proposal);
 }
