@@ -1,5 +1,6 @@
+import { PHOTO_MAX_BASE64_LENGTH } from '@guard/core/schemas/photo';
 import type { z } from 'zod';
-import { refusal } from './errors';
+import { ApiError, refusal } from './errors';
 
 /** For the few checks that carry no sentence of their own. */
 const plainMessage: z.core.$ZodErrorMap = ({ path }) =>
@@ -7,7 +8,7 @@ const plainMessage: z.core.$ZodErrorMap = ({ path }) =>
     ? `"${path.join('.')}" is missing or not valid.`
     : 'Send a JSON object with the fields that this call takes.';
 
-/** The cleaned value, or a 422 for its first fault. */
+/** The cleaned value, or a 422 for its first fault; a photo too large is a 413. */
 export function validate<Schema extends z.ZodType>(
   schema: Schema,
   value: unknown,
@@ -16,6 +17,9 @@ export function validate<Schema extends z.ZodType>(
   if (result.success) {
     return result.data;
   }
-  const { message, path } = result.error.issues[0]!;
-  throw refusal('invalid', message, path.join('.') || undefined);
+  const issue = result.error.issues[0]!;
+  const field = issue.path.join('.') || undefined;
+  throw issue.code === 'too_big' && issue.maximum === PHOTO_MAX_BASE64_LENGTH
+    ? new ApiError(413, 'too_large', issue.message, field)
+    : refusal('invalid', issue.message, field);
 }

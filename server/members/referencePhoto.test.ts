@@ -41,7 +41,7 @@ test.each([
   ['nothing', undefined, 422],
   ['text', 'aGVsbG8=', 422],
   ['a JPEG cut short', sampleSelfie().slice(0, 100), 422],
-  ['more than 2 MB', `/9j/${'A'.repeat(2_900_000)}`, 422],
+  ['more than 2 MB', `/9j/${'A'.repeat(2_900_000)}`, 413],
   ['far more', `/9j/${'A'.repeat(4_000_000)}`, 413],
 ])('%s is refused as a photo', async (_name, photoBase64, status) => {
   const { hr, guard } = await shiftForTest();
