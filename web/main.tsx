@@ -20,5 +20,8 @@ registerBackgroundWork();
 z.config({ jitless: true });
 followPreferences();
 void chooseApp().then(app =>
-  createRoot(document.getElementById('root')!).render(app),
+  createRoot(document.getElementById('root')!, {
+    // A crash that the boundary catches is still an error of the page.
+    onCaughtError: error => reportError(error),
+  }).render(app),
 );

@@ -43,7 +43,12 @@ export function RootStack() {
         }}
         onReady={hideSplash}
       >
-        <Stack.Navigator layout={layout} screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          layout={layout}
+          screenOptions={{ headerShown: false }}
+          // A link opened while signed out is followed after sign-in.
+          UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        >
           <Stack.Group navigationKey={owner}>
             {member ? (
               <Stack.Screen name="Tabs" component={RoleTabs} />

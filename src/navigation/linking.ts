@@ -1,4 +1,7 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { APP_SCHEME, INVITE_PATH, WEB_ROOT } from '../constants/links';
 import type { StackParams, TabParams } from '../constants/routes';
@@ -30,7 +33,20 @@ export const linking: LinkingOptions<StackParams> = {
       SetUp: 'setup',
       AcceptInvite: INVITE_PATH,
       Tabs: { screens: tabPaths },
-      ...Object.fromEntries(stackRoutes.map(([name, { path }]) => [name, path])),
+      ...Object.fromEntries(
+        stackRoutes.map(([name, { path }]) => [name, path]),
+      ),
     },
+  },
+  getStateFromPath(path, options) {
+    const state = getStateFromPath(path, options);
+    const top = state?.routes.at(-1);
+    const tab = stackRoutes.find(([name]) => name === top?.name)?.[1].tab;
+    return top && tab
+      ? {
+          index: 1,
+          routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }, top],
+        }
+      : state;
   },
 };

@@ -1,6 +1,6 @@
 import type { Role } from '@guard/core/schemas/role';
 import type { ComponentType } from 'react';
-import type { StackParams } from '../constants/routes';
+import type { StackParams, TabParams } from '../constants/routes';
 import { adminRoutes } from './routes/admin';
 import { commandRoutes } from './routes/command';
 import { dutyRoutes } from './routes/duty';
@@ -10,6 +10,7 @@ interface StackRoute {
   component: ComponentType;
   path: string;
   roles: readonly Role[];
+  tab?: keyof TabParams;
 }
 
 /** Each area has checked its components against their own params. */

@@ -2,19 +2,39 @@ import type { AuditEntry, AuditValue } from '@guard/core/schemas/audit';
 import { instantSchema } from '@guard/core/schemas/fields';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useFormat } from '../../hooks/useFormat';
 import { Card } from '../cards/Card';
 import { Stack } from '../layout/Stack';
 import { Txt } from '../text/Txt';
+
+/** Fields stored as a code, and where each code's words are. */
+const WORDS_OF_FIELD: Record<string, string> = {
+  role: 'app:role',
+  type: 'posts:type',
+  state: 'flags:state',
+  kind: 'timesheets:holiday',
+  payPeriod: 'settings:payPeriod',
+  cutOff: 'settings:cutOff',
+};
 
 export const AuditEntryCard = memo(({ entry }: { entry: AuditEntry }) => {
   const { t } = useTranslation('audit');
   const format = useFormat();
   const dateAndTime = (at: string) => `${format.date(at)}, ${format.time(at)}`;
 
-  function show(value: AuditValue) {
+  function show(field: string, value: AuditValue) {
     if (typeof value === 'boolean') {
       return t(value ? 'yes' : 'no');
+    }
+    if (field === 'restDay' && typeof value === 'number') {
+      return format.weekdayName(value);
+    }
+    if (field in WORDS_OF_FIELD && typeof value === 'string') {
+      return t(`${WORDS_OF_FIELD[field]}.${value}`, value);
+    }
+    if (z.iso.date().safeParse(value).success) {
+      return format.date(String(value));
     }
     const instant = instantSchema.safeParse(value);
     return instant.success
@@ -41,8 +61,8 @@ export const AuditEntryCard = memo(({ entry }: { entry: AuditEntry }) => {
             <Txt key={field} variant="caption">
               {t(from === undefined ? 'set' : 'changed', {
                 field: t(`field.${field}`, field),
-                from: show(from ?? null),
-                to: show(to),
+                from: show(field, from ?? null),
+                to: show(field, to),
               })}
             </Txt>
           ))}

@@ -20,7 +20,18 @@ export const commandRoutes = {
     component: FlagDetailScreen,
     path: 'flags/:flagId',
     roles: STAFF,
+    tab: 'Flags',
   },
-  PostForm: { component: PostFormScreen, path: 'post', roles: OPERATIONS },
-  ShiftForm: { component: ShiftFormScreen, path: 'shift', roles: OPERATIONS },
+  PostForm: {
+    component: PostFormScreen,
+    path: 'post',
+    roles: OPERATIONS,
+    tab: 'Posts',
+  },
+  ShiftForm: {
+    component: ShiftFormScreen,
+    path: 'shift',
+    roles: OPERATIONS,
+    tab: 'Roster',
+  },
 } satisfies StackRoutes;

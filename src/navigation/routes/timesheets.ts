@@ -15,16 +15,24 @@ export const timesheetRoutes = {
     component: GuardLinesScreen,
     path: 'periods/:periodId/guards/:memberId',
     roles: PAYROLL,
+    tab: 'Timesheets',
   },
   NeedsReview: {
     component: NeedsReviewScreen,
     path: 'periods/:periodId/review',
     roles: PAYROLL,
+    tab: 'Timesheets',
   },
   ShiftStatement: {
     component: ShiftStatementScreen,
     path: 'statements/:shiftId',
     roles: [...PAYROLL, 'guard'],
+    tab: 'Timesheets',
   },
-  Holidays: { component: HolidaysScreen, path: 'holidays', roles: PAYROLL },
+  Holidays: {
+    component: HolidaysScreen,
+    path: 'holidays',
+    roles: PAYROLL,
+    tab: 'Timesheets',
+  },
 } satisfies StackRoutes;

@@ -1,6 +1,10 @@
 import type { Role } from '@guard/core/schemas/role';
 import type { ComponentType } from 'react';
-import type { ScreenProps, StackParams, TabParams } from '../../constants/routes';
+import type {
+  ScreenProps,
+  StackParams,
+  TabParams,
+} from '../../constants/routes';
 
 /** The signed-in screens of one area that open above the tabs. */
 export type StackRoutes = {
@@ -9,6 +13,8 @@ export type StackRoutes = {
     /** Under `/app/`. Params that it does not name go in the query. */
     path: string;
     roles: readonly Role[];
+    /** The tab that lies beneath it when it is opened by its address. */
+    tab?: keyof TabParams;
   };
 };
 

@@ -3,6 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
+import { heightPercentageToDP } from 'react-native-responsive-screen';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PillButton } from '../../components/buttons/PillButton';
 import {
@@ -105,8 +106,7 @@ function Home() {
 const useStyles = themedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   header: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
-  // 35% of the screen, of which the tab bar is part.
-  map: { height: '38%' },
+  map: { height: heightPercentageToDP(35) },
   // The raised button stands over the end of the list.
   content: { gap: space.lg, padding: space.lg, paddingBottom: 2 * space.xxl },
 }));
