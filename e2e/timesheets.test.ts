@@ -1,9 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { flagCalls } from '@guard/core/api/flags';
 import { holidayCalls } from '@guard/core/api/holidays';
 import { timesheetCalls } from '@guard/core/api/timesheets';
 import { HOUR, MINUTE } from '@guard/core/time/units';
-import { parse } from 'csv-parse/sync';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import {
@@ -11,6 +9,7 @@ import {
   workLastShift,
 } from '../server/timesheets/testing/lastShift';
 import { SIZES } from './support/browser';
+import { download, rowsOf } from './support/download';
 import { press, see, seeNo } from './support/see';
 import { siteForTest } from './support/site';
 
@@ -26,17 +25,6 @@ async function cutOffDay() {
     reviewPath: `periods/${day.period.id}/review`,
   };
 }
-
-async function download(page: Page, button: string | RegExp) {
-  const started = page.waitForEvent('download');
-  await press(page, button);
-  const file = await started;
-  const bytes = await readFile(await file.path());
-  return { name: file.suggestedFilename(), bytes };
-}
-
-const rowsOf = (bytes: Buffer) =>
-  parse<Record<string, string>>(bytes, { bom: true, columns: true });
 
 const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true });

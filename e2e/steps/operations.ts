@@ -1,11 +1,11 @@
 import type { Page } from 'playwright-core';
 import { press, see } from '../support/see';
 
-// What a commander does, in English, at any window size.
+// What staff do, in English, at any window size.
 
 export const openTab = (
   page: Page,
-  name: 'Live Map' | 'Flags' | 'Roster' | 'Posts',
+  name: 'Live Map' | 'Flags' | 'Roster' | 'Posts' | 'Guards' | 'Settings',
 ) => page.getByRole('tab', { name }).click();
 
 /** The topmost field with this label. */
