@@ -145,6 +145,7 @@ test('settings are checked, saved and audited, and the last admin stays one', as
 
   await press(page, /^Audit trail/);
   await see(page, 'Ping interval (s): from 60 to 30');
+  await see(page, /^Role: Guard$/);
   await page.goBack();
 
   await press(page, /^Staff/);
