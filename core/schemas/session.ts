@@ -1,6 +1,9 @@
 import { z } from 'zod';
+import { MINUTE } from '../time/units';
 import { agencyNameSchema, agencySchema } from './agency';
 import { emailSchema, fullNameSchema, memberSchema } from './member';
+
+export const ACCESS_TOKEN_LIFE = 15 * MINUTE;
 
 export const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_LENGTH = 200;

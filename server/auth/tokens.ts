@@ -1,14 +1,13 @@
 import { createHmac } from 'node:crypto';
 import jwt from '@fastify/jwt';
-import { MINUTE, SECOND } from '@guard/core/time/units';
+import { ACCESS_TOKEN_LIFE } from '@guard/core/schemas/session';
+import { SECOND } from '@guard/core/time/units';
 import type { FastifyInstance } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';
 import { settleFact } from '../db/installation';
 import { randomSecret } from './secrets';
-
-const ACCESS_TOKEN_LIFE = 15 * MINUTE;
 
 /** No role or agency: those are looked up on each request, and the token stays small. */
 interface Claims {

@@ -54,12 +54,21 @@ describe('an expired access token', () => {
 
     expect(members.map(member => member.id)).toEqual(Array(6).fill(hr.id));
     expect(sentTo('/auth/refresh')).toBe(1);
+    expect(sentTo('/me')).toBe(6);
+  });
+
+  test('is refreshed after a 401 when the phone took it for fresh', async () => {
+    const { world, callApi, hr } = await signedInAsHr();
+    world.server.clock.set(world.now() + PAST_TOKEN_LIFE);
+
+    expect((await callApi(authCalls.me, {})).id).toBe(hr.id);
+    expect(sentTo('/me')).toBe(2);
   });
 
   test('is refreshed again when the first reply was lost', async () => {
     const { callApi, session, hr } = await signedInAsHr();
     jest.advanceTimersByTime(PAST_TOKEN_LIFE);
-    whenSending('/me', () => fakePhone.set({ radio: 'replies_lost' }));
+    fakePhone.set({ radio: 'replies_lost' });
 
     await expect(callApi(authCalls.me, {})).rejects.toMatchObject({
       status: 0,
@@ -101,7 +110,7 @@ describe('an expired access token', () => {
   test('is never retried as whoever signed in meanwhile', async () => {
     const { world, callApi, session, beginSession } = await signedInAsHr();
     const { admin } = world.agency;
-    jest.advanceTimersByTime(PAST_TOKEN_LIFE);
+    world.server.clock.set(world.now() + PAST_TOKEN_LIFE);
     whenSending('/auth/refresh', () => void beginSession(admin.session));
 
     await expect(callApi(authCalls.me, {})).rejects.toMatchObject({

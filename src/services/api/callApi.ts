@@ -1,5 +1,8 @@
 import { authCalls } from '@guard/core/api/auth';
 import type { Call, CallInput } from '@guard/core/api/call';
+import { ACCESS_TOKEN_LIFE } from '@guard/core/schemas/session';
+import { SECOND } from '@guard/core/time/units';
+import { trustedNow } from '../clock/trustedTime';
 import {
   beginSession,
   currentTokens,
@@ -14,6 +17,9 @@ export interface CallOptions extends SendOptions {
   /** Fails with a 401 instead of sending, unless this member is signed in. */
   asMemberId?: string;
 }
+
+/** Just short of expiry, since a refused ping or selfie is paid for twice. */
+const RENEW_AFTER = ACCESS_TOKEN_LIFE - 20 * SECOND;
 
 const renewals = new WeakMap<Tokens, Promise<void>>();
 
@@ -64,6 +70,10 @@ export async function callApi<C extends Call>(
   }
   // Fixed now, so that a retry never goes out as whoever signs in meanwhile.
   const memberId = options.asMemberId ?? session.get()?.member.id;
+  const held = tokensOf(memberId);
+  if (trustedNow() - held.receivedAt >= RENEW_AFTER) {
+    await renewOnce(held);
+  }
   const tokens = tokensOf(memberId);
   try {
     return await send(call, input, options, tokens.accessToken);

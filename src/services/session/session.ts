@@ -2,6 +2,7 @@ import type { Agency } from '@guard/core/schemas/agency';
 import type { Member } from '@guard/core/schemas/member';
 import { sessionSchema, type Session } from '@guard/core/schemas/session';
 import { z } from 'zod';
+import { trustedNow } from '../clock/trustedTime';
 import { secrets } from '../device/secrets';
 import { storage } from '../device/storage';
 import { createObservable, type Observable } from '../observable';
@@ -12,7 +13,7 @@ export type SignedIn = z.infer<typeof signedInSchema>;
 
 const tokensSchema = sessionSchema
   .pick({ accessToken: true, refreshToken: true })
-  .extend({ memberId: z.string() });
+  .extend({ memberId: z.string(), receivedAt: z.number() });
 export type Tokens = z.infer<typeof tokensSchema>;
 
 const tokensFormat = storedFormat(tokensSchema);
@@ -64,7 +65,12 @@ export async function beginSession(reply: Session) {
     state.set(null);
     storage.cache.clearAll();
   }
-  tokens = { accessToken, refreshToken, memberId: member.id };
+  tokens = {
+    accessToken,
+    refreshToken,
+    memberId: member.id,
+    receivedAt: trustedNow(),
+  };
   expired = false;
   publish({ member, agency });
   await secrets
