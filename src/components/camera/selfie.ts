@@ -7,7 +7,7 @@ export interface SelfieCameraProps {
 }
 
 const LONG_SIDE = 720;
-const MAX_BYTES = 100_000;
+export const SELFIE_MAX_BYTES = 100_000;
 const QUALITIES = [75, 60, 45, 30, 15];
 
 /** Enough to tell a face, and small enough to upload on one bar of signal. */
@@ -24,7 +24,7 @@ export async function fitJpeg(encode: (quality: number) => Promise<string>) {
   let jpeg = '';
   for (const quality of QUALITIES) {
     jpeg = await encode(quality);
-    if ((jpeg.length * 3) / 4 <= MAX_BYTES) {
+    if ((jpeg.length * 3) / 4 <= SELFIE_MAX_BYTES) {
       break;
     }
   }

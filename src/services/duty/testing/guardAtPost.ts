@@ -113,13 +113,16 @@ export async function guardAtPost(options: Options = {}) {
         duty.app.trustedNow(),
       ),
     /** The last step of Biometric Check, after `warmUpMs` with the screen open. */
-    async clock(kind: EventKind, { shiftId = shift.id, warmUpMs = 0 } = {}) {
+    async clock(
+      kind: EventKind,
+      { shiftId = shift.id, warmUpMs = 0, selfieBase64 = sampleSelfie() } = {},
+    ) {
       const release = duty.app.holdPosition();
       jest.advanceTimersByTime(warmUpMs);
       let outcome:
         Awaited<ReturnType<typeof duty.app.recordClockEvent>> | undefined;
       void duty.app
-        .recordClockEvent({ shiftId, kind, selfieBase64: sampleSelfie() })
+        .recordClockEvent({ shiftId, kind, selfieBase64 })
         .then(result => (outcome = result));
       await world.settle();
       while (!outcome) {
