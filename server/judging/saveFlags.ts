@@ -23,21 +23,19 @@ const judgedColumns = (shift: JudgedShift, flag: JudgedFlag) => ({
 });
 
 function planFlags({ shift, judgement }: Ruling, standing: StandingFlag[]) {
-  const { kept, raised, withdrawn } = matchFlags(standing, judgement.flags);
+  // A flag, with what was written on it, stays with the guard it was about.
+  const own = standing.filter(flag => flag.memberId === shift.memberId);
+  const inherited = standing.filter(flag => !own.includes(flag));
+  const { kept, raised, withdrawn } = matchFlags(own, judgement.flags);
   const edits = new Map<number, Updateable<FlagsTable>>();
   for (const { flag, judged } of kept) {
     const columns = judgedColumns(shift, judged);
     const names = Object.keys(columns) as (keyof typeof columns)[];
     if (names.some(name => columns[name] !== flag[name])) {
-      const isReassigned = flag.memberId !== shift.memberId;
-      edits.set(flag.key, {
-        ...columns,
-        // One guard's words must not appear as another's.
-        ...(isReassigned && { explanation: null, explainedAt: null }),
-      });
+      edits.set(flag.key, columns);
     }
   }
-  for (const { key, openedAt } of withdrawn) {
+  for (const { key, openedAt } of [...withdrawn, ...inherited]) {
     edits.set(key, { withdrawn: 1, state: 'resolved', closedAt: openedAt });
   }
   return { shift, edits, raised };

@@ -19,6 +19,8 @@ export async function loadFlagNotes(db: Db, shiftIds: string[]) {
             'explanation',
           ])
           .where('shifts.id', 'in', shiftIds)
+          // The shift may once have been another guard's.
+          .whereRef('flags.memberId', '=', 'shifts.memberId')
           .where(eb =>
             eb('note', 'is not', null).or('explanation', 'is not', null),
           )
