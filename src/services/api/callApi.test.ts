@@ -3,12 +3,13 @@ import { auditCalls } from '@guard/core/api/audit';
 import { authCalls } from '@guard/core/api/auth';
 import { memberCalls } from '@guard/core/api/members';
 import { MINUTE, SECOND } from '@guard/core/time/units';
+import { sampleSelfie } from '../../../server/evidence/sampleSelfie';
 import { appSurroundings } from '../../testing/native/appSurroundings';
 import { fakePhone } from '../../testing/native/fakePhone';
 import { startWorld } from '../../testing/world';
 
 const PAST_TOKEN_LIFE = 16 * MINUTE;
-const JPEG = Buffer.from('ffd8ffe0000080fffe7fffd9', 'hex').toString('base64');
+const JPEG = sampleSelfie();
 
 async function loadClient() {
   const { storage } =
