@@ -1,3 +1,4 @@
+import { MINUTE } from '@guard/core/time/units';
 import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +43,10 @@ export function OnDutyBanner({ shift, tracking, readiness, now }: Props) {
   }
 
   const figures = {
-    elapsed: format.duration(now - (shift.clockInAt ?? now)),
+    // Rounded like verified minutes, which must never read as more than this.
+    elapsed: format.minutes(
+      Math.max(0, Math.round((now - (shift.clockInAt ?? now)) / MINUTE)),
+    ),
     verified: format.minutes(tracking.verifiedMin),
     lastPing: format.time(tracking.lastPingAt),
   };
