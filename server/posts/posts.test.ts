@@ -114,3 +114,20 @@ test('posts are found by name or client', async () => {
       .items,
   ).toEqual([post]);
 });
+
+test('corners sent without a shape redraw a circle, and are never ignored', async () => {
+  const { commander, post } = await agencyForTest();
+  const params = { id: post.id };
+  expect(
+    await commander.call(postCalls.update, {
+      params,
+      body: { polygon: [a, b, c] },
+    }),
+  ).toMatchObject({ shape: 'polygon', polygon: [a, b, c] });
+  expect(
+    await commander.refused(postCalls.update, {
+      params,
+      body: { radiusM: 80 },
+    }),
+  ).toMatchObject({ status: 422, field: 'center' });
+});

@@ -78,7 +78,12 @@ export async function changePost(
   now: number,
 ) {
   const { id, agencyId } = before;
-  const merged = { ...before, ...change };
+  // New corners alone, or a new centre alone, say which shape is meant.
+  const isPolygon = Boolean(change.polygon);
+  const isCircle = Boolean(change.center ?? change.radiusM);
+  const drawn = isPolygon ? 'polygon' : 'circle';
+  const shape = isPolygon === isCircle ? before.shape : drawn;
+  const merged = { ...before, shape, ...change };
   const after = { ...merged, ...validate(aorSchema, merged) } as Post;
   const columns = columnsOf(after);
   const audit = (action: AuditAction, details?: AuditDetail[]) =>
