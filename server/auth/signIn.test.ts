@@ -62,11 +62,9 @@ describe('a set-up link', () => {
       await server
         .client()
         .refused(authCalls.acceptInvite, { body: { token, password } }),
-      await server
-        .client()
-        .refused(authCalls.setUp, {
-          body: { ...founding, token: tokenOf(invite.link) },
-        }),
+      await server.client().refused(authCalls.setUp, {
+        body: { ...founding, token: tokenOf(invite.link) },
+      }),
     ];
     expect(refusals.map(({ code }) => code)).toEqual([
       'dead_link',
@@ -87,11 +85,9 @@ describe('an invite', () => {
         })
       ).link;
     const accept = (link: string) =>
-      world.server
-        .client()
-        .send(authCalls.acceptInvite, {
-          body: { token: tokenOf(link), password },
-        });
+      world.server.client().send(authCalls.acceptInvite, {
+        body: { token: tokenOf(link), password },
+      });
     return { ...world, invite, accept };
   }
 

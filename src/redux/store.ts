@@ -61,11 +61,15 @@ export function startStore() {
   setupListeners(store.dispatch, (dispatch, actions) => {
     const stops = [
       inForeground.subscribe(() =>
-        dispatch(inForeground.get() ? actions.onFocus() : actions.onFocusLost()),
+        dispatch(
+          inForeground.get() ? actions.onFocus() : actions.onFocusLost(),
+        ),
       ),
       network.link.subscribe(() =>
         dispatch(
-          network.link.get().connected ? actions.onOnline() : actions.onOffline(),
+          network.link.get().connected
+            ? actions.onOnline()
+            : actions.onOffline(),
         ),
       ),
     ];
