@@ -4,7 +4,7 @@ import { GuardsScreen } from '../../screens/guards/GuardsScreen';
 import { MemberDetailScreen } from '../../screens/guards/MemberDetailScreen';
 import { MemberFormScreen } from '../../screens/guards/MemberFormScreen';
 import { ReferenceSelfieScreen } from '../../screens/guards/ReferenceSelfieScreen';
-import { ChangePasswordScreen } from '../../screens/profile/ChangePasswordScreen';
+import { NewPasswordScreen } from '../../screens/profile/NewPasswordScreen';
 import { PrivacyNoticeScreen } from '../../screens/profile/PrivacyNoticeScreen';
 import { ProfileScreen } from '../../screens/profile/ProfileScreen';
 import { AgencySettingsScreen } from '../../screens/settings/AgencySettingsScreen';
@@ -63,7 +63,7 @@ export const adminRoutes = {
   },
   Profile: { component: ProfileScreen, path: 'profile', roles: ROLES },
   ChangePassword: {
-    component: ChangePasswordScreen,
+    component: NewPasswordScreen,
     path: 'profile/password',
     roles: ROLES,
   },

@@ -10,7 +10,7 @@ import { CheckboxRow } from '../../components/inputs/ToggleRows';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import {
   PERMISSION_ORDER,
-  requestAllPermissions,
+  askForEachPermission,
 } from '../../services/permissions/permissions';
 import { acknowledgePrivacy } from '../../services/permissions/privacy';
 
@@ -24,7 +24,7 @@ export function FirstRunScreen() {
   async function proceed() {
     setAsking(true);
     // Whatever is refused here, Home offers to fix.
-    await requestAllPermissions().finally(acknowledgePrivacy);
+    await askForEachPermission().finally(acknowledgePrivacy);
   }
 
   return (

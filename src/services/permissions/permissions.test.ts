@@ -17,7 +17,7 @@ describe.each(['android', 'ios'] as const)('on %s', os => {
   test('precise location is asked for first, then background, camera and notifications', async () => {
     const { app } = await firstRun();
 
-    await app.requestAllPermissions();
+    await app.askForEachPermission();
 
     expect(fakePhone.asked).toEqual([
       'location',

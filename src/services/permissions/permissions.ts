@@ -62,7 +62,7 @@ export async function requestPermission(name: PermissionName) {
 }
 
 /** Asks for whatever can still be asked for, one question at a time. */
-export async function requestAllPermissions() {
+export async function askForEachPermission() {
   for (const name of PERMISSION_ORDER) {
     await ask(name);
   }

@@ -12,7 +12,7 @@ import type { ScreenProps } from '../../constants/routes';
 import { useApiForm } from '../../hooks/useApiForm';
 import { callApi } from '../../services/api/callApi';
 
-export function ChangePasswordScreen({
+export function NewPasswordScreen({
   navigation,
 }: ScreenProps<'ChangePassword'>) {
   const { t } = useTranslation(['profile', 'signIn']);
