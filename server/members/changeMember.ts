@@ -19,6 +19,7 @@ import {
   loadPayTerms,
   savePayTerms,
   termsOn,
+  type Step,
 } from './payTerms';
 import { membersOf, todayAt, type MemberRow } from './queries';
 
@@ -55,21 +56,26 @@ async function changePayTerms(
     throw refusal('invalid', NEEDS_RATE, 'hourlyRate');
   }
 
-  const rateDetails = detailsOf(
-    { hourlyRate: typedRate },
-    { hourlyRate: hourlyRate === null ? null : toPesos(hourlyRate) },
-  );
-  if (typedRate && rateDetails.length > 0) {
-    const from = hourlyRate === null ? FROM_THE_START : date;
-    await savePayTerms(tx, member.id, from, {
+  const before = {
+    hourlyRate: hourlyRate === null ? null : toPesos(hourlyRate),
+    restDay,
+  };
+  const details: AuditDetail[] = [];
+  async function save(field: keyof typeof before, from: string, step: Step) {
+    const to = change[field];
+    const changed = detailsOf({ [field]: to }, before);
+    // Terms that are given a date hold from it, though they are already in force.
+    const isMeant = changed.length > 0 || change.effectiveFrom;
+    if (isMeant && (await savePayTerms(tx, member.id, from, step))) {
+      details.push(changed[0] ?? { field, to: to ?? null });
+    }
+  }
+  if (typedRate) {
+    await save('hourlyRate', hourlyRate === null ? FROM_THE_START : date, {
       hourlyRate: parsePesos(typedRate)!,
     });
   }
-  const restDayDetails = detailsOf({ restDay: change.restDay }, { restDay });
-  if (restDayDetails.length > 0) {
-    await savePayTerms(tx, member.id, date, { restDay: change.restDay });
-  }
-  const details = [...rateDetails, ...restDayDetails];
+  await save('restDay', date, { restDay: change.restDay });
   return details.length > 0
     ? [...details, { field: 'effectiveFrom', to: date }]
     : [];

@@ -1,10 +1,13 @@
+import { auditCalls } from '@guard/core/api/audit';
 import { memberCalls } from '@guard/core/api/members';
 import { expect, test } from 'vitest';
 import { agencyForTest } from '../testing/serverForTest';
 import { manila } from '../testing/testServer';
 
 async function guardAt(wallClock: string) {
-  const { server, hr, guard } = await agencyForTest({ now: manila(wallClock) });
+  const { server, admin, hr, guard } = await agencyForTest({
+    now: manila(wallClock),
+  });
   const params = { id: guard.id };
   return {
     server,
@@ -17,6 +20,10 @@ async function guardAt(wallClock: string) {
       (await hr.call(memberCalls.payTerms, { params })).items.map(terms =>
         Object.values(terms),
       ),
+    audited: async () =>
+      (await admin.call(auditCalls.list)).items
+        .filter(entry => entry.action === 'member.rate_changed')
+        .map(entry => entry.details),
   };
 }
 
@@ -56,5 +63,31 @@ test('a rate and a rest day each keep their own dates', async () => {
     ['2027-03-01', '96.00', 7],
     ['2026-12-01', '86.88', 7],
     [null, '86.88', null],
+  ]);
+});
+
+test('terms restated from a date hold from it, whatever is later dated before it', async () => {
+  const { change, history, audited } = await guardAt('2027-01-18 09:00');
+  const usual = { hourlyRate: '86.88', restDay: null };
+  await change({ ...usual, effectiveFrom: '2027-02-01' });
+  await change({ hourlyRate: '95', restDay: 7, effectiveFrom: '2027-01-10' });
+  expect(await history()).toEqual([
+    ['2027-02-01', '86.88', null],
+    ['2027-01-10', '95.00', 7],
+    [null, '86.88', null],
+  ]);
+
+  await change({ ...usual, effectiveFrom: '2027-02-01' });
+  expect(await audited()).toEqual([
+    [
+      { field: 'hourlyRate', from: '86.88', to: '95.00' },
+      { field: 'restDay', from: null, to: 7 },
+      { field: 'effectiveFrom', to: '2027-01-10' },
+    ],
+    [
+      { field: 'hourlyRate', to: '86.88' },
+      { field: 'restDay', to: null },
+      { field: 'effectiveFrom', to: '2027-02-01' },
+    ],
   ]);
 });

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { chunksOf } from '../db/chunks';
 import type { Db } from '../db/tables';
 
@@ -46,26 +47,38 @@ export async function loadPayTerms(db: Db, memberIds: readonly string[]) {
 export const termsOn = (history: Terms[] | undefined, date: string) =>
   history?.findLast(terms => terms.effectiveFrom <= date) ?? NO_TERMS;
 
-/** Sets a rate, a rest day or both from a date. What is left undefined stays. */
+/** What is left undefined stays. */
+export interface Step {
+  hourlyRate?: number;
+  restDay?: number | null;
+}
+
+/** Sets a rate, a rest day or both from a date. False if that date had them already. */
 export async function savePayTerms(
   tx: Db,
   memberId: string,
   effectiveFrom: string,
-  { hourlyRate, restDay }: { hourlyRate?: number; restDay?: number | null },
+  step: Step,
 ) {
-  const key = ['memberId', 'effectiveFrom'] as const;
-  if (hourlyRate !== undefined) {
-    await tx
-      .insertInto('rates')
-      .values({ memberId, effectiveFrom, hourlyRate })
-      .onConflict(conflict => conflict.columns(key).doUpdateSet({ hourlyRate }))
-      .execute();
+  let isNew = false;
+  for (const [table, column] of [
+    ['rates', 'hourlyRate'],
+    ['restDays', 'restDay'],
+  ] as const) {
+    const value = step[column];
+    if (value !== undefined) {
+      const { numInsertedOrUpdatedRows } = await tx
+        .insertInto(table)
+        .values({ memberId, effectiveFrom, [column]: value })
+        .onConflict(conflict =>
+          conflict
+            .columns(['memberId', 'effectiveFrom'])
+            .doUpdateSet({ [column]: value })
+            .where(sql.ref(`${table}.${column}`), 'is distinct from', value),
+        )
+        .executeTakeFirstOrThrow();
+      isNew ||= Boolean(numInsertedOrUpdatedRows);
+    }
   }
-  if (restDay !== undefined) {
-    await tx
-      .insertInto('restDays')
-      .values({ memberId, effectiveFrom, restDay })
-      .onConflict(conflict => conflict.columns(key).doUpdateSet({ restDay }))
-      .execute();
-  }
+  return isNew;
 }
