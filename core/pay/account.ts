@@ -44,7 +44,12 @@ function edgesWithMinutes(time: JudgedTime) {
     scheduledMinutes(time) - time.verifiedMin - time.deductedMin,
     edges.map(edge => totalMs([edge])),
   );
-  return edges.map((edge, index) => ({ ...edge, minutes: shares[index] ?? 0 }));
+  return edges.map(({ kind, from, to }, index) => ({
+    kind,
+    from,
+    to,
+    minutes: shares[index] ?? 0,
+  }));
 }
 
 /** Time under both a breach and a stale flag counts once, as the breach's. */
@@ -74,15 +79,18 @@ export function figuresOf(time: JudgedTime): Figures {
 
 /** Each stretch that cost the guard time, in order. */
 export function shortfallsOf(time: JudgedTime): Shortfall[] {
-  const edges = edgesWithMinutes(time).flatMap(({ kind, ...edge }) =>
-    kind === 'remaining' || edge.minutes === 0
+  const edges = edgesWithMinutes(time).flatMap(({ kind, from, to, minutes }) =>
+    kind === 'remaining' || minutes === 0
       ? []
-      : [{ ...edge, kind, sharedMin: 0, flagId: null }],
+      : [{ kind, from, to, minutes, sharedMin: 0, flagId: null }],
   );
   const ownLengths = time.lost.map(span => totalMs(ownTime(span, time.lost)));
   const shares = apportion(time.deductedMin, ownLengths);
   const flagged = time.lost.map((span, index) => ({
-    ...span,
+    kind: span.kind,
+    from: span.from,
+    to: span.to,
+    flagId: span.flagId,
     minutes: shares[index] ?? 0,
     sharedMin: roundToMinutes(totalMs([span]) - (ownLengths[index] ?? 0)),
   }));

@@ -56,17 +56,26 @@ export type BucketMinutes = Record<string, number>;
 
 export function addBuckets(all: readonly BucketMinutes[]): BucketMinutes {
   const sum: BucketMinutes = {};
-  for (const [number, minutes] of all.flatMap(each => Object.entries(each))) {
-    sum[number] = (sum[number] ?? 0) + minutes;
+  for (const each of all) {
+    for (const number in each) {
+      sum[number] = (sum[number] ?? 0) + each[number]!;
+    }
   }
   return sum;
 }
 
-export const listBuckets = (minutesByNumber: BucketMinutes) =>
-  Object.entries(minutesByNumber).flatMap(([number, minutes]) => {
+export function listBuckets(minutesByNumber: BucketMinutes) {
+  const listed: (Bucket & { minutes: number })[] = [];
+  for (const number in minutesByNumber) {
     const bucket = BUCKETS[Number(number)];
-    return bucket ? [{ ...bucket, minutes }] : [];
-  });
+    if (bucket) {
+      const { dayType, restDay, overtime, night } = bucket;
+      const minutes = minutesByNumber[number]!;
+      listed.push({ dayType, restDay, overtime, night, minutes });
+    }
+  }
+  return listed;
+}
 
 /** The type of a date on which these holidays fall. */
 export function dayTypeOf(holidays: readonly HolidayKind[]): DayType {

@@ -18,12 +18,16 @@ export type Override =
 
 /** The first `length` milliseconds of the spans, taken in the order given. */
 function take(spans: readonly Span[], length: number): Span[] {
+  const taken: Span[] = [];
   let left = length;
-  return spans.flatMap(({ from, to }) => {
-    const taken = Math.min(left, to - from);
-    left -= taken;
-    return taken > 0 ? [{ from, to: from + taken }] : [];
-  });
+  for (const { from, to } of spans) {
+    const part = Math.min(left, to - from);
+    left -= part;
+    if (part > 0) {
+      taken.push({ from, to: from + part });
+    }
+  }
+  return taken;
 }
 
 /**

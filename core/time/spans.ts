@@ -37,15 +37,16 @@ export function subtractSpans(
   holes: readonly Span[],
 ): Span[] {
   const mergedHoles = mergeSpans(holes);
-  return mergeSpans(spans).flatMap(span => {
-    const left: Span[] = [];
+  const left: Span[] = [];
+  for (const span of mergeSpans(spans)) {
     let { from } = span;
-    for (const hole of clipSpans(mergedHoles, span)) {
-      left.push({ from, to: hole.from });
-      from = hole.to;
+    for (const hole of mergedHoles) {
+      if (hole.from < span.to && hole.to > from) {
+        left.push({ from, to: hole.from });
+        from = hole.to;
+      }
     }
-    return [...left, { from, to: span.to }].filter(
-      piece => piece.from < piece.to,
-    );
-  });
+    left.push({ from, to: span.to });
+  }
+  return left.filter(piece => piece.from < piece.to);
 }

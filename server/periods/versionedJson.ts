@@ -5,7 +5,7 @@ export function versionedJson<Value>(
   version: number,
   schema: z.ZodType<Value>,
 ) {
-  const stored = z.tuple([z.literal(version), schema]);
+  const stored = z.compile(z.tuple([z.literal(version), schema]));
   return {
     write: (value: Value) => JSON.stringify([version, value]),
     read: (text: string) => stored.parse(JSON.parse(text))[1] as Value,

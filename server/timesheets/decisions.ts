@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { AuditAction, AuditDetail } from '@guard/core/schemas/audit';
-import { formatInstant } from '@guard/core/time/calendar';
+import { wallClockAt } from '@guard/core/time/calendar';
 import { detailsOf, recordAudit } from '../audit/recordAudit';
 import type { Caller } from '../auth/callers';
 import type { Db } from '../db/tables';
@@ -37,7 +37,7 @@ export async function decideOn(
       at: now,
       action,
       subjectId: line.id,
-      subject: `${line.fullName}, ${formatInstant(line.startAt, timezone, 'YYYY-MM-DD HH:mm')}`,
+      subject: `${line.fullName}, ${wallClockAt(line.startAt, timezone)}`,
       details,
     });
 

@@ -59,10 +59,11 @@ export const presentSpan = <Stretch extends Span>(span: Stretch) => ({
 });
 
 export const presentBuckets = (buckets: BucketMinutes) =>
-  listBuckets(buckets).map(bucket => ({
-    ...bucket,
-    multiplier: multiplierOf(bucket) / MULTIPLIER_SCALE,
-  }));
+  listBuckets(buckets).map(bucket =>
+    Object.assign(bucket, {
+      multiplier: multiplierOf(bucket) / MULTIPLIER_SCALE,
+    }),
+  );
 
 export const presentPay = ({ grossPay, premiumPay, totalPay }: Pay) => ({
   grossPay: toPesos(grossPay),
@@ -74,10 +75,11 @@ export const presentDeductions = (
   time: JudgedTime,
   override: Override | null,
 ): Deduction[] =>
-  shortfallsOf(time).map(shortfall => ({
-    ...presentSpan(shortfall),
-    givenBack: shortfall.flagId !== null && isGivenBack(shortfall, override),
-  }));
+  shortfallsOf(time).map(shortfall =>
+    Object.assign(presentSpan(shortfall), {
+      givenBack: shortfall.flagId !== null && isGivenBack(shortfall, override),
+    }),
+  );
 
 export function presentLine(line: PricedLine): TimesheetLine {
   const evidence = evidenceJson.read(line.evidence);
