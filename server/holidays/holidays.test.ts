@@ -114,3 +114,40 @@ test('a local holiday pays only at its posts', async () => {
     { dayType: 'special' },
   ]);
 });
+
+test('pay follows a local holiday from one post to another, and as its kind changes', async () => {
+  const { agency, work, hr, post } = await payrollForTest();
+  const otherPost = await agency.addPost();
+  const shifts = [
+    await work('01-18 06:00', '01-18 07:00'),
+    await work('01-18 08:00', '01-18 09:00', {
+      guard: await agency.addGuard(),
+      post: otherPost,
+    }),
+  ];
+  const dayTypes = async () =>
+    (await Promise.all(shifts.map(shift => shift.line()))).map(
+      line => line.buckets[0]?.dayType,
+    );
+  expect(await dayTypes()).toEqual(['ordinary', 'ordinary']);
+
+  const { id } = await hr.call(holidayCalls.create, {
+    body: {
+      date: '2027-01-18',
+      name: 'Sample City Day',
+      kind: 'special',
+      postIds: [post.id],
+    },
+  });
+  const params = { id };
+  expect(await dayTypes()).toEqual(['special', 'ordinary']);
+  await hr.call(holidayCalls.update, {
+    params,
+    body: { postIds: [otherPost.id] },
+  });
+  expect(await dayTypes()).toEqual(['ordinary', 'special']);
+  await hr.call(holidayCalls.update, { params, body: { kind: 'regular' } });
+  expect(await dayTypes()).toEqual(['ordinary', 'regular_holiday']);
+  await hr.call(holidayCalls.remove, { params });
+  expect(await dayTypes()).toEqual(['ordinary', 'ordinary']);
+});

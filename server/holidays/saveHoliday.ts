@@ -4,7 +4,10 @@ import { searchColumns } from '../db/search';
 import { type Db, toBit } from '../db/tables';
 import { notFound, refusal } from '../http/errors';
 import { loadBook } from '../periods/periodAccess';
-import { markAllStale } from '../timesheets/pricing/staleness';
+import {
+  markAllStale,
+  markStaleAtPosts,
+} from '../timesheets/pricing/staleness';
 import { datesPaidBy } from './dayTypes';
 import { selectHolidays } from './queries';
 
@@ -54,14 +57,24 @@ async function limitToPosts(
     .execute();
 }
 
-async function repriceAround(tx: Db, agencyId: string, dates: string[]) {
+/** Leaves alone the guards whom a local holiday cannot reach. */
+async function repriceAround(
+  tx: Db,
+  agencyId: string,
+  { date, postIds }: Holiday,
+) {
   const { storedOpen } = await loadBook(tx, agencyId);
   const affected = storedOpen.filter(period => {
     const { from, to } = datesPaidBy(period);
-    return dates.some(date => date >= from && date <= to);
+    return date >= from && date <= to;
   });
-  await markAllStale(tx, affected);
+  await (postIds.length > 0
+    ? markStaleAtPosts(tx, affected, postIds)
+    : markAllStale(tx, affected));
 }
+
+const payEffectOf = ({ date, kind, active, postIds }: Holiday) =>
+  [date, kind, active, postIds.toSorted()].join();
 
 const audited = ({ date, name, kind, postIds }: Holiday) => ({
   date,
@@ -89,7 +102,11 @@ export async function saveHoliday(
     .onConflict(conflict => conflict.column('id').doUpdateSet(values))
     .execute();
   await limitToPosts(tx, agencyId, holiday);
-  await repriceAround(tx, agencyId, [date, before?.date ?? date]);
+  if (!before || payEffectOf(before) !== payEffectOf(holiday)) {
+    for (const each of before ? [before, holiday] : [holiday]) {
+      await repriceAround(tx, agencyId, each);
+    }
+  }
   await recordAudit(tx, actor, {
     at: now,
     action: !before

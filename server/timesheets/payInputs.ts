@@ -1,6 +1,7 @@
 import type { Db } from '../db/tables';
 import { followSettings } from '../periods/followSettings';
-import { markStale } from './pricing/staleness';
+import { loadBook } from '../periods/periodAccess';
+import { markStale, markStaleAtPosts } from './pricing/staleness';
 
 // Call these in the job that makes the change, after it. Locked periods are left alone.
 
@@ -9,26 +10,8 @@ export const guardChanged = (tx: Db, agencyId: string, memberId: string) =>
   markStale(tx, agencyId, [memberId]);
 
 /** A post's name or client. */
-export async function postChanged(tx: Db, agencyId: string, postId: string) {
-  const openPeriods = tx
-    .selectFrom('payPeriods')
-    .select('id')
-    .where('agencyId', '=', agencyId)
-    .where('lock', 'is', null);
-  await tx
-    .insertInto('staleTimesheets')
-    .columns(['periodId', 'memberId'])
-    .expression(
-      tx
-        .selectFrom('timesheetRows')
-        .select(['periodId', 'memberId'])
-        .where('periodId', 'in', openPeriods)
-        .where('scope', '=', 'post')
-        .where('scopeKey', '=', postId),
-    )
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
-}
+export const postChanged = async (tx: Db, agencyId: string, postId: string) =>
+  markStaleAtPosts(tx, (await loadBook(tx, agencyId)).storedOpen, [postId]);
 
 /** Any setting, and also once when the agency is created. */
 export const agencyChanged = followSettings;

@@ -9,6 +9,8 @@ import { loadFlagNotes } from './flagNotes';
 import { presentLine, selectPricedLines } from './lines/readLines';
 import { evidenceJson } from './lines/stored';
 
+const LINES_PER_TURN = 100;
+
 export async function reviewList(
   db: Db,
   period: Period,
@@ -35,15 +37,16 @@ export async function reviewList(
   const items: ReviewItem[] = [];
   for (const line of page.items) {
     const afterLock = await afterLockOf(db, period, line);
-    items.push({
-      ...presentLine(line),
-      stakeMin: line.stakeMin,
-      notes: notesOf(line.shiftId),
-      endNote: evidenceJson.read(line.evidence).endNote,
-      afterLock,
-    });
-    if (afterLock) {
-      // Each difference prices a guard's whole period twice.
+    items.push(
+      Object.assign(presentLine(line), {
+        stakeMin: line.stakeMin,
+        notes: notesOf(line.shiftId),
+        endNote: evidenceJson.read(line.evidence).endNote,
+        afterLock,
+      }),
+    );
+    // Each difference prices a guard's whole period twice.
+    if (afterLock || items.length % LINES_PER_TURN === 0) {
       await giveWay();
     }
   }

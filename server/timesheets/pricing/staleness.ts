@@ -30,6 +30,29 @@ export async function markStale(
     .execute();
 }
 
+/** A guard whose line there has no row yet is stale already. */
+export async function markStaleAtPosts(
+  tx: Db,
+  periods: readonly { id: string }[],
+  postIds: readonly string[],
+) {
+  for (const { id } of periods) {
+    await tx
+      .insertInto('staleTimesheets')
+      .columns(['periodId', 'memberId'])
+      .expression(
+        tx
+          .selectFrom('timesheetRows')
+          .select(['periodId', 'memberId'])
+          .where('periodId', '=', id)
+          .where('scope', '=', 'post')
+          .where('scopeKey', 'in', postIds),
+      )
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  }
+}
+
 /** Costs the same whatever the number of guards. */
 export async function markAllStale(tx: Db, periods: readonly { id: string }[]) {
   for (const { id } of periods) {
