@@ -8,11 +8,11 @@ import { recordAudit } from '../audit/recordAudit';
 import type { Caller } from '../auth/callers';
 import type { Database } from '../db/database';
 import type { Db } from '../db/tables';
-import { giveWay } from '../giveWay';
 import { checkYear } from '../holidays/queries';
 import { refusal } from '../http/errors';
 import { nameOf } from '../timesheets/access';
 import { settleSome } from '../timesheets/pricing/settle';
+import { writeInTurn } from '../timesheets/pricing/writeInTurn';
 import { totalsOf } from '../timesheets/rows';
 import {
   type Book,
@@ -184,7 +184,9 @@ export async function lockPeriod(
   periodId: string,
   now: number,
 ) {
-  for (let locked = false; !locked; await giveWay()) {
-    locked = await database.write(tx => tryToLock(tx, caller, periodId, now));
+  for (let locked = false; !locked;) {
+    locked = await writeInTurn(database, tx =>
+      tryToLock(tx, caller, periodId, now),
+    );
   }
 }
