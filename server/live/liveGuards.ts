@@ -13,29 +13,23 @@ export const ROWS_PER_READ = 250;
 const REMOVED_MAX_ITEMS = 500;
 
 const judgingsOf = (db: Db, agencyId: string) =>
+  db.selectFrom('judgings').where('judgings.agencyId', '=', agencyId);
+
+/** Not joined to the judgings, or PostgreSQL walks every past shift to keep their order. */
+const namesOf = (db: Db, shiftKeys: number[]) =>
   db
-    .selectFrom('judgings')
-    .innerJoin('shifts', 'shifts.key', 'judgings.shiftKey')
-    .where('judgings.agencyId', '=', agencyId);
-
-const onMap = (db: Db, agencyId: string) =>
-  judgingsOf(db, agencyId)
+    .selectFrom('shifts')
     .innerJoin('members', 'members.id', 'shifts.memberId')
-    .select([
-      'shiftKey',
-      'shifts.id as shiftId',
-      'memberId',
-      'postId',
-      'fullName',
-      'version',
-      'state',
-    ])
-    .where('leftMapNo', '=', ON_MAP);
+    .select(['key', 'shifts.id as shiftId', 'memberId', 'postId', 'fullName'])
+    .where('key', 'in', shiftKeys);
 
-type Row = InferResult<ReturnType<typeof onMap>>[number];
+type Names = InferResult<ReturnType<typeof namesOf>>[number];
 
-function toLiveGuard(row: Row): LiveGuard | null {
-  const stored = readState(row);
+function toLiveGuard(
+  judging: Parameters<typeof readState>[0],
+  row: Names,
+): LiveGuard | null {
+  const stored = readState(judging);
   if (!stored) {
     // The timer is about to judge it afresh, which sends it as a change.
     return null;
@@ -67,16 +61,27 @@ export async function* liveGuardBatches(
   agencyId: string,
   seenNo: number,
 ) {
-  const withNews = onMap(db, agencyId).where('liveNo', '>', seenNo);
+  const withNews = judgingsOf(db, agencyId)
+    .select(['shiftKey', 'version', 'state'])
+    .where('leftMapNo', '=', ON_MAP)
+    .where('liveNo', '>', seenNo);
   const order = { by: { shiftKey: 'integer' } } as const;
   for await (const rows of eachPage(withNews, ROWS_PER_READ, order)) {
-    yield rows.map(toLiveGuard).filter(guard => guard !== null);
+    const shifts = await namesOf(
+      db,
+      rows.map(row => row.shiftKey),
+    ).execute();
+    const names = new Map(shifts.map(shift => [shift.key, shift]));
+    yield rows
+      .map(row => toLiveGuard(row, names.get(row.shiftKey)!))
+      .filter(guard => guard !== null);
   }
 }
 
 /** The shifts that left the map after `seenNo`; null if they are too many to list. */
 export async function loadRemovedIds(db: Db, agencyId: string, seenNo: number) {
   const rows = await judgingsOf(db, agencyId)
+    .innerJoin('shifts', 'shifts.key', 'judgings.shiftKey')
     .select('shifts.id')
     .where('leftMapNo', '>', seenNo)
     .where('leftMapNo', '<', ON_MAP)
