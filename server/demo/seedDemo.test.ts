@@ -2,25 +2,31 @@ import { demoCalls } from '@guard/core/api/demo';
 import { dutyCalls } from '@guard/core/api/duty';
 import { liveCalls } from '@guard/core/api/live';
 import { periodCalls } from '@guard/core/api/periods';
+import { shiftCalls } from '@guard/core/api/shifts';
 import { timesheetCalls } from '@guard/core/api/timesheets';
 import type { Role } from '@guard/core/schemas/role';
-import { MINUTE } from '@guard/core/time/units';
+import { DAY, HOUR, MINUTE, toIso } from '@guard/core/time/units';
 import { expect, test } from 'vitest';
 import { serverForTest } from '../testing/serverForTest';
 import { manila } from '../testing/testServer';
 import { seedDemo } from './seedDemo';
 
+async function demoAt(wallClock: string) {
+  const server = await serverForTest({ demo: true, now: manila(wallClock) });
+  const turns = await seedDemo(server.app, server.clock);
+  const as = async (role: Role) => {
+    const session = await server
+      .client()
+      .call(demoCalls.signIn, { body: { role } });
+    return server.client(session.accessToken);
+  };
+  return { server, turns, as };
+}
+
 test.each(['2027-01-16 00:00', '2027-03-02 14:37'])(
   'at %s the demo has a shift ready, all four states and a period to lock',
   async wallClock => {
-    const server = await serverForTest({ demo: true, now: manila(wallClock) });
-    const turns = await seedDemo(server.app, server.clock);
-    const as = async (role: Role) => {
-      const session = await server
-        .client()
-        .call(demoCalls.signIn, { body: { role } });
-      return server.client(session.accessToken);
-    };
+    const { server, turns, as } = await demoAt(wallClock);
 
     const { shift } = await (await as('guard')).call(dutyCalls.myShift);
     expect(shift?.status).toBe('scheduled');
@@ -46,6 +52,34 @@ test.each(['2027-01-16 00:00', '2027-03-02 14:37'])(
   },
   180_000,
 );
+
+test('the demo keeps a week rostered and guards on post, however long it runs', async () => {
+  const { server, turns, as } = await demoAt('2027-01-17 09:10');
+
+  // Past the first shifts' end, into the night, and after a laptop's long sleep.
+  for (const wait of [0, 6 * HOUR, 8 * HOUR, 12 * DAY + 3 * HOUR]) {
+    await server.advance(wait);
+    // A round each to roster, to clock out and to clock in.
+    for (let round = 0; round < 3; round++) {
+      await server.advance(MINUTE);
+      await Promise.all(turns.map(turn => turn()));
+    }
+
+    const commander = await as('commander');
+    const { guards } = await commander.call(liveCalls.get);
+    const onPost = guards.filter(({ state }) => state === 'on_post');
+    expect(onPost.length).toBeGreaterThan(5);
+    for (let day = 1; day < 7; day++) {
+      const from = server.clock.now() + day * DAY;
+      const { items } = await commander.call(shiftCalls.list, {
+        query: { from: toIso(from), to: toIso(from + DAY), limit: 500 },
+      });
+      expect(items.length).toBeGreaterThan(30);
+    }
+    const { shift } = await (await as('guard')).call(dutyCalls.myShift);
+    expect(Date.parse(shift!.startAt)).toBeLessThanOrEqual(server.clock.now());
+  }
+}, 180_000);
 
 test('a normal server has no one-tap sign-in', async () => {
   const server = await serverForTest();
