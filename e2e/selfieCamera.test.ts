@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { press, see } from './support/see';
 import { agencySiteForTest } from './support/site';
 
-test("outside the demo a browser's selfie comes from the webcam, within 100 KB", async () => {
+test("outside the demo a browser's selfie comes from the webcam, within 60 KB", async () => {
   const { site, hr, guard } = await agencySiteForTest({ demo: false });
   const page = await site.open({ as: hr, path: `members/${guard.id}/selfie` });
   await page.locator('video').waitFor();
@@ -16,5 +16,5 @@ test("outside the demo a browser's selfie comes from the webcam, within 100 KB",
     params: { id: guard.id },
   });
   expect(photo.length).toBeGreaterThan(2_000);
-  expect(photo.length).toBeLessThanOrEqual(100_000);
+  expect(photo.length).toBeLessThanOrEqual(60_000);
 });

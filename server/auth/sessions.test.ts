@@ -26,7 +26,7 @@ async function signedIn() {
 
 test('an access token is small and lasts 15 minutes', async () => {
   const { server, accessToken, statusWith } = await signedIn();
-  expect(accessToken.length).toBeLessThan(150);
+  expect(accessToken.length).toBeLessThan(130);
   await server.advance(15 * MINUTE - SECOND);
   expect(await statusWith(accessToken)).toBe(200);
   await server.advance(SECOND);

@@ -23,7 +23,12 @@ export async function createTokens(
   const secret = await settleFact(database, 'signingSecret', randomSecret());
   await http.register(jwt, {
     secret,
-    sign: { algorithm: 'HS256', noTimestamp: true },
+    // `typ` is optional, and every ping would carry it.
+    sign: {
+      algorithm: 'HS256',
+      noTimestamp: true,
+      header: { alg: 'HS256', typ: undefined },
+    },
     // The library would judge expiry by the system's clock rather than ours.
     verify: { algorithms: ['HS256'], ignoreExpiration: true },
   });

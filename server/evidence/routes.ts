@@ -3,6 +3,7 @@ import type { Api } from '../api';
 import { found, notFound } from '../http/errors';
 import { fetchPage, mapPage } from '../http/paging';
 import { KB, PHOTO_BODY_LIMIT } from '../http/route';
+import { spareHeaders } from '../http/spareHeaders';
 import { findShift } from '../shifts/queries';
 import {
   findSelfie,
@@ -36,10 +37,12 @@ export function registerEvidenceRoutes(api: Api) {
 
   route(
     evidenceCalls.sendPings,
-    async ({ body, caller }) => ({
-      ...(await receivePings(caller.memberId, body.pings)),
-      rosterVersion: caller.rosterVersion,
-    }),
+    async ({ body, caller, reply }) => {
+      const receipt = await receivePings(caller.memberId, body.pings);
+      // A guard pays for this reply every minute.
+      spareHeaders(reply);
+      return { ...receipt, rosterVersion: caller.rosterVersion };
+    },
     { bodyLimit: PINGS_BODY_LIMIT },
   );
 

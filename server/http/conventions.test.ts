@@ -1,5 +1,8 @@
+import { once } from 'node:events';
 import { mkdir, writeFile } from 'node:fs/promises';
+import { Agent, request, type IncomingMessage } from 'node:http';
 import { join } from 'node:path';
+import { json as readJson } from 'node:stream/consumers';
 import { gunzipSync } from 'node:zlib';
 import { authCalls } from '@guard/core/api/auth';
 import { healthCalls } from '@guard/core/api/health';
@@ -65,6 +68,30 @@ test("a reply to a phone's write carries no needless headers", async () => {
     'date',
     'x-server-time',
   ]);
+});
+
+test("a ping's reply has three headers, and leaves the connection open", async () => {
+  const { server, guard } = await agencyForTest();
+  const url = await server.listen();
+  const agent = new Agent({ keepAlive: true });
+  const headers = {
+    authorization: `Bearer ${guard.accessToken()}`,
+    'content-type': 'application/json',
+  };
+
+  for (const reusedSocket of [false, true]) {
+    const sent = request(`${url}/pings`, { method: 'POST', agent, headers });
+    const [reply] = (await once(sent.end('{"pings":[]}'), 'response')) as [
+      IncomingMessage,
+    ];
+    expect(await readJson(reply)).toMatchObject({ accepted: 0, rejected: [] });
+    expect(reply.headers).toEqual({
+      'content-length': expect.any(String),
+      'content-type': 'application/json',
+      'x-server-time': String(server.clock.now()),
+    });
+    expect(sent.reusedSocket).toBe(reusedSocket);
+  }
 });
 
 test('health says whether this is the demo', async () => {

@@ -7,7 +7,8 @@ export interface SelfieCameraProps {
 }
 
 const LONG_SIDE = 720;
-export const SELFIE_MAX_BYTES = 100_000;
+/** Two of these and 12 h of pings stay within 1 MB of mobile data. */
+export const SELFIE_MAX_BYTES = 60_000;
 const QUALITIES = [75, 60, 45, 30, 15];
 
 /** Enough to tell a face, and small enough to upload on one bar of signal. */

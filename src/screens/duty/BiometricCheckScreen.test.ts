@@ -34,7 +34,7 @@ test('acceptance check 1: clock-in inside the AOR', async () => {
     params: { id: events[0]!.id },
   });
   expect(selfie.length).toBeGreaterThan(50_000);
-  expect(selfie.length).toBeLessThanOrEqual(100_000);
+  expect(selfie.length).toBeLessThanOrEqual(60_000);
 });
 
 test('acceptance check 5: biometric cancelled', async () => {
