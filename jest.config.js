@@ -1,3 +1,5 @@
+const { writeTimeZones, ZONES_REQUEST } = require('./bundling/timeZones');
+
 /** Packages that ship JSX, Flow or ES modules only. */
 const untranspiled = [
   'react-native',
@@ -22,7 +24,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src'],
   testEnvironment: './src/testing/serverEnvironment.js',
-  resolver: 'react-native-reanimated/jest/resolver',
+  resolver: './bundling/jestResolver.js',
+  moduleNameMapper: { [ZONES_REQUEST.source]: writeTimeZones() },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
   setupFiles: [

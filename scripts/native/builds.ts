@@ -52,16 +52,34 @@ export function checkCodegen(platform: Platform, output: string) {
   assert.ok(readdirSync(folder).length > 0, 'Nothing was generated');
 }
 
-export function checkBundle(platform: Platform, output: string) {
+/** Gives the release bundle's path. Its source map is beside it. */
+export function buildBundle(
+  platform: Platform,
+  output: string,
+  { minify = false } = {},
+) {
   const bundle = join(output, `${platform}.bundle`);
   node(
     `${REACT_NATIVE}/cli.js`,
     ...['bundle', '--platform', platform, '--dev', 'false'],
-    // As Gradle and Xcode do: Hermes compiles the unminified code.
-    ...['--minify', 'false', '--entry-file', 'index.js'],
+    ...['--minify', String(minify), '--entry-file', 'index.js'],
     ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`],
   );
+  return bundle;
+}
 
+/** With Gradle's flags. Gradle and Xcode give Hermes the unminified bundle. */
+export function compileBundle(bundle: string) {
+  const bytecode = `${bundle}.hbc`;
+  run(`node_modules/hermes-compiler/hermesc/${HERMESC[process.platform]}`, [
+    ...['-emit-binary', '-O', '-output-source-map', '-w'],
+    ...['-out', bytecode, bundle],
+  ]);
+  return bytecode;
+}
+
+export function checkBundle(platform: Platform, output: string) {
+  const bundle = buildBundle(platform, output);
   const strays = readJson<{ sources: string[] }>(`${bundle}.map`)
     .sources.map(source => relative('.', source).replaceAll('\\', '/'))
     .filter(source =>
@@ -70,9 +88,5 @@ export function checkBundle(platform: Platform, output: string) {
         : NOT_FOR_PHONES.test(source),
     );
   assert.ok(strays.length === 0, `Not for phones: ${strays.join(', ')}`);
-
-  run(`node_modules/hermes-compiler/hermesc/${HERMESC[process.platform]}`, [
-    ...['-emit-binary', '-O', '-w'],
-    ...['-out', `${bundle}.hbc`, bundle],
-  ]);
+  compileBundle(bundle);
 }

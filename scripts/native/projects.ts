@@ -6,8 +6,9 @@ import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 
 const SCHEME = 'guardattendance';
+export const PHONE_FONTS = 'src/assets/phone/fonts';
 const fonts = () =>
-  readdirSync('src/assets/fonts').filter(file => file.endsWith('.ttf'));
+  readdirSync(PHONE_FONTS).filter(file => file.endsWith('.ttf'));
 
 function assertHolds(found: unknown[], needed: string[], where: string) {
   const missing = needed.filter(item => !found.includes(item));

@@ -1,0 +1,1 @@
+// Stands in for each module that phones go without.
