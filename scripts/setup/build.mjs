@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { bundleServer } from './bundle.mjs';
 import { INSTALL_INPUTS, runSetupCommand } from './install.mjs';
 import { ROOT, stampOf } from './stamps.mjs';
 
@@ -20,21 +21,7 @@ export async function buildServerIfNeeded() {
   if (stamp.isCurrent) {
     return;
   }
-  // Imported late: on a fresh clone it is installed by this same process.
-  const { build } = await import('esbuild');
-  const { dependencies } = JSON.parse(
-    fs.readFileSync(path.join(ROOT, 'package.json'), 'utf8'),
-  );
-  await build({
-    absWorkingDir: ROOT,
-    entryPoints: ['server/cli/main.ts'],
-    outfile: 'dist/cli.mjs',
-    bundle: true,
-    platform: 'node',
-    target: 'node20',
-    format: 'esm',
-    external: Object.keys(dependencies),
-  });
+  await bundleServer('server/cli/main.ts', 'dist/cli.mjs');
   fs.cpSync(path.join(ROOT, FONTS), path.join(ROOT, 'dist/fonts'), {
     recursive: true,
   });

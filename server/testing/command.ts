@@ -4,9 +4,8 @@ import { mkdir, symlink } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Call } from '@guard/core/api/call';
-import { build } from 'esbuild';
 import { onTestFinished } from 'vitest';
-import { dependencies } from '../../package.json';
+import { bundleServer } from '../../scripts/setup/bundle.mjs';
 import { folderForTest } from './sharedStorage';
 import { urlOf, type LooseInput } from './testClient';
 
@@ -20,15 +19,8 @@ export async function commandForTest() {
   const outfile = join(folder, 'cli.mjs');
   await symlink(join(ROOT, 'node_modules'), join(folder, 'node_modules'));
   await mkdir(join(folder, 'app'));
-  await build({
-    entryPoints: [join(ROOT, 'server/cli/main.ts')],
-    outfile,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    // These tests never get as far as running the demo.
-    external: [...Object.keys(dependencies), '../demo/runDemo'],
-  });
+  // These tests never get as far as running the demo.
+  await bundleServer('server/cli/main.ts', outfile, ['../demo/runDemo']);
 
   function start(args: string[], env: Environment) {
     const child = spawn(process.execPath, [outfile, ...args], {

@@ -1,0 +1,34 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { ROOT } from './stamps.mjs';
+
+/** The server starts it as a thread, from beside its own file. */
+const CHECKPOINTER = 'server/db/checkpointer.mjs';
+
+/**
+ * Bundles a program that runs the server, leaving out the installed packages.
+ * @param {string} entry
+ * @param {string} outfile
+ * @param {string[]} [leftOut] More imports to leave out.
+ */
+export async function bundleServer(entry, outfile, leftOut = []) {
+  // Imported late: on a fresh clone it is installed by this same process.
+  const { build } = await import('esbuild');
+  const { dependencies } = JSON.parse(
+    fs.readFileSync(path.join(ROOT, 'package.json'), 'utf8'),
+  );
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: [entry],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    external: [...Object.keys(dependencies), ...leftOut],
+  });
+  fs.copyFileSync(
+    path.join(ROOT, CHECKPOINTER),
+    path.resolve(ROOT, outfile, '..', path.basename(CHECKPOINTER)),
+  );
+}
