@@ -2,6 +2,7 @@ import type { Role } from '@guard/core/schemas/role';
 import type { FastifyRequest } from 'fastify';
 import type { Clock } from '../clock';
 import type { Database } from '../db/database';
+import { prepareForList, type List } from '../db/prepared';
 import { notSignedIn, slowDown } from '../http/errors';
 import { createMinuteCounter } from '../http/rateLimit';
 import type { Tokens } from './tokens';
@@ -17,6 +18,21 @@ export interface Caller {
 
 const MAX_SESSIONS_PER_QUERY = 256;
 
+const loadCallers = prepareForList('text', (db, sessionIds: List<string>) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('members', 'members.id', 'sessions.memberId')
+    .select([
+      'sessions.id as sessionId',
+      'memberId',
+      'agencyId',
+      'role',
+      'rosterVersion',
+    ])
+    .where('sessions.id', 'in', sessionIds)
+    .where('active', '=', 1),
+);
+
 /**
  * Nothing is cached, so a deactivation or a role change on any server holds
  * from the next request. Requests that arrive together share one query.
@@ -27,19 +43,7 @@ function lookUpTogether({ read }: Database) {
   async function lookUp(ids: string[]) {
     await new Promise(resolve => setImmediate(resolve));
     open = open?.ids === ids ? undefined : open;
-    const callers = await read
-      .selectFrom('sessions')
-      .innerJoin('members', 'members.id', 'sessions.memberId')
-      .select([
-        'sessions.id as sessionId',
-        'memberId',
-        'agencyId',
-        'role',
-        'rosterVersion',
-      ])
-      .where('sessions.id', 'in', ids)
-      .where('active', '=', 1)
-      .execute();
+    const callers = await loadCallers(read, ids);
     return new Map(callers.map(caller => [caller.sessionId, caller]));
   }
 

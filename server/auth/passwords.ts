@@ -1,8 +1,12 @@
 import { hash, verify } from '@node-rs/argon2';
+import { takeTurns } from '../takeTurns';
 import { randomSecret } from './secrets';
 
+/** Node's few threads also sync every commit, so hashes may not fill them. */
+const inTurn = takeTurns(2);
+
 /** Argon2id with the library's defaults: 19 MiB and two passes. */
-export const hashPassword = (password: string) => hash(password);
+export const hashPassword = (password: string) => inTurn(() => hash(password));
 
 let decoyHash: Promise<string> | undefined;
 
@@ -12,5 +16,6 @@ export async function passwordMatches(
   password: string,
 ) {
   decoyHash ??= hashPassword(randomSecret());
-  return verify(storedHash ?? (await decoyHash), password);
+  const expected = storedHash ?? (await decoyHash);
+  return inTurn(() => verify(expected, password));
 }

@@ -5,7 +5,7 @@ import type { Db, Tables } from './tables';
 import { createWriteQueue, type Write } from './writeQueue';
 
 export interface Database {
-  /** Sees what is committed, and never waits for a write. */
+  /** Sees what is committed, at times just before it is on disk. It never waits. */
   read: Db;
   /**
    * Runs `job` all or nothing, and resolves once it is on disk. Jobs run one
@@ -13,6 +13,8 @@ export interface Database {
    * A job should await nothing but `tx`.
    */
   write: Write;
+  /** Tells when jobs that could see one another's work have been undone together. */
+  onRollback(listener: () => void): void;
   close(): Promise<void>;
 }
 
@@ -21,6 +23,9 @@ export interface Connections {
   writer: Dialect;
   /** Starts a transaction and takes the write lock. */
   begin: CompiledQuery;
+  /** Where a commit does not sync itself, resolves once it is on disk. */
+  sync?(): Promise<void>;
+  afterClose?(): Promise<void>;
   words: DialectWords;
 }
 
@@ -28,14 +33,16 @@ export interface Connections {
 export async function openDatabase(connections: Connections) {
   const read = new Kysely<Tables>({ dialect: connections.reader });
   const writer = new Kysely<Tables>({ dialect: connections.writer });
-  const { write, finished } = createWriteQueue(writer, connections.begin);
+  const { write, onRollback, finished } = createWriteQueue(writer, connections);
   const database: Database = {
     read,
     write,
+    onRollback,
     async close() {
       await finished();
       await read.destroy();
       await writer.destroy();
+      await connections.afterClose?.();
     },
   };
   try {

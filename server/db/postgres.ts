@@ -7,6 +7,7 @@ import pg from 'pg';
 import { openDatabase } from './database';
 import { postgresWords } from './dialect';
 import { DatabaseOutage } from './outage';
+import { statementNames } from './prepared';
 
 const { INT8, NUMERIC } = pg.types.builtins;
 
@@ -46,7 +47,7 @@ function pooled(connectionString: string, max: number) {
     let broken = false;
     const query = (text: string, values: unknown[]) =>
       client
-        .query(text, values)
+        .query({ name: statementNames.get(text), text, values })
         .catch(classify)
         .catch((error: unknown) => {
           broken ||= error instanceof DatabaseOutage;

@@ -26,8 +26,12 @@ const ROLLBACK = CompiledQuery.raw('rollback');
  * Runs write jobs one at a time, and lets those that wait together share a
  * commit. `begin` must take the database's one write lock.
  */
-export function createWriteQueue(writer: Db, begin: CompiledQuery) {
+export function createWriteQueue(
+  writer: Db,
+  { begin, sync }: { begin: CompiledQuery; sync?(): Promise<void> },
+) {
   const waiting: Waiting[] = [];
+  const rollbackListeners: (() => void)[] = [];
   let draining: Promise<void> | null = null;
 
   async function runBehindSavepoint(tx: Db, job: Waiting) {
@@ -59,11 +63,17 @@ export function createWriteQueue(writer: Db, begin: CompiledQuery) {
             : runBehindSavepoint(tx, job)),
         );
       } while (waiting.length > 0 && performance.now() < deadline);
-      await tx.executeQuery(COMMIT).catch((error: unknown) => {
-        throw isOutage(error) ? error : new DatabaseOutage(error);
-      });
+      await tx
+        .executeQuery(COMMIT)
+        .then(sync)
+        .catch((error: unknown) => {
+          throw isOutage(error) ? error : new DatabaseOutage(error);
+        });
       settlers.forEach(settle => settle());
     } catch (error) {
+      if (taken.length > 1) {
+        rollbackListeners.forEach(listener => listener());
+      }
       // A full disk or a lost connection has ended the transaction already.
       await tx.executeQuery(ROLLBACK).catch(() => {});
       throw error;
@@ -97,5 +107,8 @@ export function createWriteQueue(writer: Db, begin: CompiledQuery) {
       draining ??= drain();
     });
 
-  return { write, finished: async () => draining };
+  const onRollback = (listener: () => void) =>
+    void rollbackListeners.push(listener);
+
+  return { write, onRollback, finished: async () => draining };
 }

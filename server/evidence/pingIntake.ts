@@ -1,6 +1,7 @@
 import type { PingUpload, RejectedPing } from '@guard/core/schemas/ping';
 import type { Api } from '../api';
 import { writeTogether } from '../db/writeTogether';
+import type { KnownAors } from './rulesInForce';
 import { storePings, type Upload } from './storePings';
 
 /** An upload with more pings than this is a backlog. */
@@ -12,16 +13,19 @@ const LIVE_PINGS_PER_JOB = 500;
  * outside the write queue, so a live ping never waits behind more than one.
  */
 export function createPingIntake({ database, clock }: Api) {
+  const aors: KnownAors = new Map();
+  database.onRollback(() => aors.clear());
+
   const storeLive = writeTogether(
     database,
-    (tx, uploads: Upload[]) => storePings(tx, uploads, clock.now()),
+    (tx, uploads: Upload[]) => storePings(tx, uploads, clock.now(), aors),
     { maxSize: LIVE_PINGS_PER_JOB, sizeOf: upload => upload.pings.length },
   );
 
   let backlogs: Promise<unknown> = Promise.resolve();
   async function storeBacklog(upload: Upload) {
     const turn = backlogs.then(() =>
-      database.write(tx => storePings(tx, [upload], clock.now())),
+      database.write(tx => storePings(tx, [upload], clock.now(), aors)),
     );
     backlogs = turn.catch(() => {});
     return (await turn).flat();

@@ -3,9 +3,9 @@ import type { JudgedPing } from '@guard/core/judge/judgedPing';
 import { verdictSchema, type LocationPing } from '@guard/core/schemas/ping';
 import { toIso } from '@guard/core/time/units';
 import { z } from 'zod';
-import { chunksOf } from '../db/chunks';
 import type { PingsTable } from '../db/evidenceTables';
 import { groupBy } from '../db/groupBy';
+import { prepareInsert } from '../db/prepared';
 import { selectIn } from '../db/selectIn';
 import type { Db } from '../db/tables';
 
@@ -121,19 +121,21 @@ export const loadPing = async (db: Db, shiftKey: number, at: number) =>
       .executeTakeFirstOrThrow(),
   );
 
-/** Stores the pings not yet stored, and returns their times by shift. */
-export async function insertPings(tx: Db, rows: PingsTable[]) {
-  const fresh = new Map<number, Set<number>>();
-  for (const chunk of chunksOf(rows)) {
-    const inserted = await tx
-      .insertInto('pings')
-      .values(chunk)
-      .onConflict(conflict => conflict.doNothing())
-      .returning(['shiftKey', 'at'])
-      .execute();
-    for (const { shiftKey, at } of inserted) {
-      fresh.set(shiftKey, (fresh.get(shiftKey) ?? new Set<number>()).add(at));
-    }
-  }
-  return fresh;
-}
+const insertNew = prepareInsert(
+  'pings',
+  {
+    at: 'bigint',
+    shiftKey: 'integer',
+    latE7: 'integer',
+    lngE7: 'integer',
+    accuracyCm: 'integer',
+    marks: 'smallint',
+    batteryPct: 'smallint',
+    id: 'bytea',
+  },
+  { key: ['shiftKey', 'at'] },
+);
+
+/** Stores the pings not yet stored, and returns their keys by shift. */
+export const insertPings = async (tx: Db, rows: PingsTable[]) =>
+  groupBy(await insertNew(tx, rows), row => row.shiftKey);

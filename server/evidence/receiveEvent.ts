@@ -64,7 +64,7 @@ async function review(
   upload: EventUpload,
   now: number,
 ): Promise<Review> {
-  const shifts = await loadJudgedShifts(db, 'id', [upload.shiftId]);
+  const shifts = await loadJudgedShifts(db, [upload.shiftId]);
   const own = shifts.filter(shift => shift.agencyId === caller.agencyId);
   const [loaded] = await loadFacts(db, own);
   const { shift, facts } = found(loaded, 'shift', 'shiftId');
@@ -189,6 +189,8 @@ export async function receiveEvent(
   // Asked second: a twin of this request may have been committed in between.
   const repeat = await findRepeat(database.read, caller, upload.id);
   if (repeat) {
+    // The phone will now forget the event, so the twin's commit must be on disk.
+    await database.write(async () => {});
     return repeat;
   }
   const selfie = Buffer.from(upload.selfieBase64, 'base64');

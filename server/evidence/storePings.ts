@@ -13,7 +13,7 @@ import {
 import { loadJudgedShifts, type JudgedShift } from '../judging/judgedShifts';
 import { settle } from '../judging/settle';
 import { insertPings, toPingRow, type StoredPing } from './pingRows';
-import { loadRules, type Rules } from './rulesInForce';
+import { loadRules, type KnownAors, type Rules } from './rulesInForce';
 
 /** Three times what the longest shift yields at the shortest interval. */
 export const MAX_PINGS_PER_SHIFT = 20_000;
@@ -64,12 +64,17 @@ const judged = (ping: PingUpload, at: number, rules: Rules): StoredPing => {
 };
 
 /** Sorts the pings among their shifts, and returns each upload's refusals. */
-async function sortOut(tx: Db, uploads: Upload[], now: number) {
+async function sortOut(
+  tx: Db,
+  uploads: Upload[],
+  now: number,
+  aors: KnownAors,
+) {
   const shiftIds = new Set(
     uploads.flatMap(({ pings }) => pings.map(ping => ping.shiftId)),
   );
-  const shifts = await loadJudgedShifts(tx, 'id', [...shiftIds]);
-  const rulesAt = await loadRules(tx, shifts);
+  const shifts = await loadJudgedShifts(tx, [...shiftIds]);
+  const rulesAt = await loadRules(tx, shifts, aors);
   const intakes = new Map<string, Intake>();
   for (const { shift, folded } of await foldsOf(tx, shifts)) {
     intakes.set(shift.id, { shift, folded, offered: new Map() });
@@ -100,7 +105,7 @@ async function sortOut(tx: Db, uploads: Upload[], now: number) {
 }
 
 async function storeAndJudge(tx: Db, intakes: Intake[], now: number) {
-  const freshTimes = await insertPings(
+  const inserted = await insertPings(
     tx,
     intakes.flatMap(({ shift, offered }) =>
       Array.from(offered.values(), ping => toPingRow(shift.key, ping)),
@@ -109,9 +114,8 @@ async function storeAndJudge(tx: Db, intakes: Intake[], now: number) {
   const inOrder: FoldedShift[] = [];
   const late: JudgedShift[] = [];
   for (const { shift, folded, offered } of intakes) {
-    const times = freshTimes.get(shift.key);
-    if (times) {
-      const fresh = Array.from(times, at => offered.get(at)!);
+    const fresh = inserted.get(shift.key)?.map(({ at }) => offered.get(at)!);
+    if (fresh) {
       const onward = foldOnward(folded, fresh);
       if (onward) {
         inOrder.push({ shift, folded: onward });
@@ -148,8 +152,13 @@ async function findRepeats(tx: Db, refusals: Refused[]) {
 }
 
 /** Stores and judges many requests' pings together; returns what each had rejected. */
-export async function storePings(tx: Db, uploads: Upload[], now: number) {
-  const { intakes, refusals } = await sortOut(tx, uploads, now);
+export async function storePings(
+  tx: Db,
+  uploads: Upload[],
+  now: number,
+  aors: KnownAors,
+) {
+  const { intakes, refusals } = await sortOut(tx, uploads, now, aors);
   await storeAndJudge(tx, intakes, now);
   const repeats = await findRepeats(tx, refusals.flat());
   return refusals.map(refused =>

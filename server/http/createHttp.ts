@@ -6,7 +6,7 @@ import swagger from '@fastify/swagger';
 import { SERVER_TIME_HEADER } from '@guard/core/api/call';
 import Fastify, { LogController, type FastifyReply } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { version } from '../../package.json';
 import type { Clock } from '../clock';
 import { notFound, refusal } from './errors';
@@ -107,12 +107,17 @@ export async function createHttp({
       }
     },
   );
-  http.setValidatorCompiler<z.ZodType>(({ schema }) => value => {
-    try {
-      return { value: validate(schema, value ?? {}) };
-    } catch (error) {
-      return { error: error as Error };
-    }
+  http.setValidatorCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined;
+    return value => {
+      // Compiled at first use, so that start-up does not pay for every call.
+      compiled ??= z.compile(schema);
+      try {
+        return { value: validate(compiled, value ?? {}) };
+      } catch (error) {
+        return { error: error as Error };
+      }
+    };
   });
   // Replies are held to their schemas by the types and by every test's client.
   http.setSerializerCompiler(() => value => JSON.stringify(value));

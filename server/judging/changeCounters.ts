@@ -1,7 +1,33 @@
+import { prepareForList, type List } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { refusal } from '../http/errors';
 
 type Counter = 'liveNo' | 'flagsNo';
+
+const raiserOf = (counter: Counter) =>
+  prepareForList('text', (tx, agencyIds: List<string>) =>
+    tx
+      .insertInto('changeCounters')
+      .columns(['agencyId', 'liveNo', 'flagsNo'])
+      .expression(
+        tx
+          .selectFrom('agencies')
+          .select(eb => [
+            'id',
+            eb.lit(Number(counter === 'liveNo')).as('liveNo'),
+            eb.lit(Number(counter === 'flagsNo')).as('flagsNo'),
+          ])
+          .where('id', 'in', agencyIds),
+      )
+      .onConflict(conflict =>
+        conflict.column('agencyId').doUpdateSet(eb => ({
+          [counter]: eb(`changeCounters.${counter}`, '+', 1),
+        })),
+      )
+      .returning(['agencyId', 'liveNo', 'flagsNo']),
+  );
+
+const RAISERS = { liveNo: raiserOf('liveNo'), flagsNo: raiserOf('flagsNo') };
 
 /** Raises one counter of each agency, and returns the new values. */
 export async function raiseCounters(
@@ -9,20 +35,7 @@ export async function raiseCounters(
   counter: Counter,
   agencyIds: string[],
 ) {
-  if (agencyIds.length === 0) {
-    return new Map<string, number>();
-  }
-  const first = { liveNo: 0, flagsNo: 0, [counter]: 1 };
-  const raised = await tx
-    .insertInto('changeCounters')
-    .values([...new Set(agencyIds)].map(agencyId => ({ agencyId, ...first })))
-    .onConflict(conflict =>
-      conflict.column('agencyId').doUpdateSet(eb => ({
-        [counter]: eb(`changeCounters.${counter}`, '+', 1),
-      })),
-    )
-    .returningAll()
-    .execute();
+  const raised = await RAISERS[counter](tx, [...new Set(agencyIds)]);
   return new Map(raised.map(row => [row.agencyId, row[counter]]));
 }
 

@@ -1,5 +1,5 @@
 import type { InferResult } from 'kysely';
-import { selectIn } from '../db/selectIn';
+import { prepareForList, type List } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { readState, type JudgingState } from './judgingState';
 
@@ -22,6 +22,7 @@ const judgedShifts = (db: Db) =>
       'endedAt',
       'version',
       'state',
+      'deadline',
       'leftMapNo',
     ]);
 
@@ -30,13 +31,21 @@ type Row = InferResult<ReturnType<typeof judgedShifts>>[number];
 /** A shift, with how it was last judged. */
 export type JudgedShift = Omit<Row, 'state'> & { state: JudgingState | null };
 
-export async function loadJudgedShifts(
-  db: Db,
-  by: 'id' | 'key',
-  values: readonly (string | number)[],
-): Promise<JudgedShift[]> {
-  const rows = await selectIn(values, chunk =>
-    judgedShifts(db).where(by, 'in', chunk),
-  );
-  return rows.map(row => ({ ...row, state: readState(row) }));
-}
+const rowsById = prepareForList('text', (db, ids: List<string>) =>
+  judgedShifts(db).where('id', 'in', ids),
+);
+
+const rowsByKey = prepareForList('bigint', (db, keys: List<number>) =>
+  judgedShifts(db).where('key', 'in', keys),
+);
+
+const toJudgedShift = (row: Row): JudgedShift => ({
+  ...row,
+  state: readState(row),
+});
+
+export const loadJudgedShifts = async (db: Db, ids: readonly string[]) =>
+  (await rowsById(db, ids)).map(toJudgedShift);
+
+export const loadJudgedShiftsByKey = async (db: Db, keys: readonly number[]) =>
+  (await rowsByKey(db, keys)).map(toJudgedShift);

@@ -36,7 +36,7 @@ const foldedSchema = z.object({
 /** A shift's evidence, reduced to what the next ping and the live map need. */
 export type Folded = z.infer<typeof foldedSchema>;
 
-const stateSchema = foldedSchema.extend({ judgedAt: z.number() });
+const stateSchema = z.compile(foldedSchema.extend({ judgedAt: z.number() }));
 export type JudgingState = z.infer<typeof stateSchema>;
 
 /** Null when another release wrote it; the evidence is then folded afresh. */

@@ -11,7 +11,7 @@ export async function rejudgeShifts(
   now: number,
   cause: Cause = 'roster',
 ) {
-  const shifts = await loadJudgedShifts(tx, 'id', shiftIds);
+  const shifts = await loadJudgedShifts(tx, shiftIds);
   const own = shifts.filter(shift => shift.agencyId === agencyId);
   await settle(tx, await foldAfresh(tx, own), now, cause);
 }

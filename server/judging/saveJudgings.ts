@@ -1,6 +1,8 @@
 import type { Judgement } from '@guard/core/judge/judgeShift';
 import { chunksOf } from '../db/chunks';
+import type { JudgingsTable } from '../db/evidenceTables';
 import { groupBy } from '../db/groupBy';
+import { prepareInsert } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { raiseCounters } from './changeCounters';
 import type { JudgedShift } from './judgedShifts';
@@ -18,6 +20,44 @@ export interface Ruling {
 const wasOnMap = ({ shift }: Ruling) => shift.leftMapNo === ON_MAP;
 const isOnMap = ({ judgement }: Ruling) => judgement.liveState !== null;
 
+const upsertSetting = (update: (keyof JudgingsTable)[]) =>
+  prepareInsert(
+    'judgings',
+    {
+      shiftKey: 'integer',
+      agencyId: 'text',
+      version: 'integer',
+      deadline: 'bigint',
+      liveNo: 'bigint',
+      leftMapNo: 'bigint',
+      state: 'text',
+    },
+    { key: ['shiftKey'], update },
+  );
+
+const saveStates = upsertSetting(['version', 'liveNo', 'state']);
+const saveStatesAndDeadlines = upsertSetting([
+  'version',
+  'liveNo',
+  'state',
+  'deadline',
+]);
+
+/**
+ * Each ping puts the deadline off. One that comes too soon only has the shift
+ * judged again, so its index is left alone until half of the wait is gone.
+ */
+function keepsDeadline({ shift, state, judgement }: Ruling) {
+  const { deadline } = shift;
+  const { nextDeadline } = judgement;
+  return (
+    deadline !== null &&
+    nextDeadline !== null &&
+    deadline <= nextDeadline &&
+    deadline > (state.judgedAt + nextDeadline) / 2
+  );
+}
+
 /** Stores each shift's state and deadline, and tells the live map. */
 export async function saveJudgings(tx: Db, rulings: Ruling[]) {
   const liveNos = await raiseCounters(
@@ -30,37 +70,28 @@ export async function saveJudgings(tx: Db, rulings: Ruling[]) {
   const liveNoOf = ({ shift }: Ruling) =>
     liveNos.get(shift.agencyId) ?? shift.leftMapNo ?? 0;
 
-  for (const chunk of chunksOf(rulings)) {
-    await tx
-      .insertInto('judgings')
-      .values(
-        chunk.map(ruling => ({
-          shiftKey: ruling.shift.key,
-          agencyId: ruling.shift.agencyId,
-          version: STATE_VERSION,
-          deadline: ruling.judgement.nextDeadline,
-          liveNo: liveNoOf(ruling),
-          leftMapNo: 0,
-          state: JSON.stringify(ruling.state),
-        })),
-      )
-      .onConflict(conflict =>
-        conflict.column('shiftKey').doUpdateSet(({ ref }) => ({
-          version: ref('excluded.version'),
-          deadline: ref('excluded.deadline'),
-          liveNo: ref('excluded.liveNo'),
-          state: ref('excluded.state'),
-        })),
-      )
-      .execute();
+  const toRow = (ruling: Ruling) => ({
+    shiftKey: ruling.shift.key,
+    agencyId: ruling.shift.agencyId,
+    version: STATE_VERSION,
+    deadline: ruling.judgement.nextDeadline,
+    liveNo: liveNoOf(ruling),
+    leftMapNo: 0,
+    state: JSON.stringify(ruling.state),
+  });
+  await saveStates(tx, rulings.filter(keepsDeadline).map(toRow));
+  await saveStatesAndDeadlines(
+    tx,
+    rulings.filter(ruling => !keepsDeadline(ruling)).map(toRow),
+  );
 
-    // Set apart, so that an ordinary ping leaves this column's index alone.
-    const moves = groupBy(
-      chunk.filter(ruling => wasOnMap(ruling) !== isOnMap(ruling)),
-      ruling => (isOnMap(ruling) ? ON_MAP : liveNoOf(ruling)),
-    );
-    for (const [leftMapNo, moved] of moves) {
-      const keys = moved.map(({ shift }) => shift.key);
+  // Set apart, so that an ordinary ping leaves this column's index alone.
+  const moves = groupBy(
+    rulings.filter(ruling => wasOnMap(ruling) !== isOnMap(ruling)),
+    ruling => (isOnMap(ruling) ? ON_MAP : liveNoOf(ruling)),
+  );
+  for (const [leftMapNo, moved] of moves) {
+    for (const keys of chunksOf(moved.map(({ shift }) => shift.key))) {
       await tx
         .updateTable('judgings')
         .set({ leftMapNo })

@@ -4,7 +4,7 @@ import type { Api } from '../api';
 import type { Db } from '../db/tables';
 import { giveWay } from '../giveWay';
 import { foldsOf } from './fold';
-import { loadJudgedShifts, type JudgedShift } from './judgedShifts';
+import { loadJudgedShiftsByKey, type JudgedShift } from './judgedShifts';
 import { STATE_VERSION } from './judgingState';
 import { settle } from './settle';
 
@@ -38,7 +38,7 @@ async function judgeSomeDue(tx: Db, now: number) {
   // Asked again under the write lock: another server may have got there first.
   const keys = await dueKeys(tx, now, SHIFTS_PER_JOB);
   let budget = WORK_PER_JOB;
-  const shifts = (await loadJudgedShifts(tx, 'key', keys)).filter(shift => {
+  const shifts = (await loadJudgedShiftsByKey(tx, keys)).filter(shift => {
     const fits = budget > 0;
     budget -= workOf(shift, now);
     return fits;

@@ -1,0 +1,111 @@
+import { once } from 'node:events';
+import { open, type FileHandle } from 'node:fs/promises';
+import { Worker } from 'node:worker_threads';
+import type Sqlite from 'better-sqlite3';
+
+/** A shift's pages are rewritten every minute, so a longer log copies far fewer. */
+const LOG_PAGES = 16_000;
+/** Few enough to copy while writes wait. */
+const LAST_PAGES = 200;
+const MAX_ROUNDS = 5;
+
+/**
+ * Does SQLite's waiting for the disk on other threads: the sync of the log
+ * after each commit, and the checkpoints that copy the log into the database.
+ */
+export function keepLog(connection: Sqlite.Database, logPages = LOG_PAGES) {
+  // SQLite still syncs whatever keeps the file sound; `sync` adds each commit.
+  connection.pragma('synchronous = NORMAL');
+  connection.pragma('wal_autocheckpoint = 0');
+  const status = connection.prepare<[], { log: number; checkpointed: number }>(
+    'pragma wal_checkpoint(noop)',
+  );
+
+  // Closing a handle drops this process's locks on the file, so they stay open.
+  let log: FileHandle | undefined;
+  let database: FileHandle | undefined;
+  let checkpointer: Worker | undefined;
+  let copying: Promise<void> | undefined;
+  let isCaughtUp = false;
+  let hasFailed = false;
+  let copyAt = logPages;
+
+  function pagesLeft() {
+    const pages = status.get()!;
+    return pages.log - pages.checkpointed;
+  }
+
+  async function checkpoint() {
+    checkpointer ??= new Worker(
+      new URL('./checkpointer.mjs', import.meta.url),
+      {
+        workerData: connection.name,
+        execArgv: [],
+      },
+    );
+    checkpointer.postMessage('checkpoint');
+    await once(checkpointer, 'message').catch((error: unknown) => {
+      checkpointer = undefined;
+      throw error;
+    });
+  }
+
+  /** Writes go on meanwhile, so each round leaves a shorter rest. */
+  async function catchUp() {
+    database ??= await open(connection.name, 'r+');
+    for (let round = 0; round < MAX_ROUNDS; round++) {
+      await checkpoint();
+      // SQLite would leave all of this to the last round, for which writes wait.
+      await database.datasync();
+      if (pagesLeft() <= LAST_PAGES) {
+        break;
+      }
+    }
+  }
+
+  /** A failed sync may have dropped pages, and a second one would not say so. */
+  function rewriteFromLog() {
+    if (connection.pragma('wal_checkpoint(truncate)', { simple: true })) {
+      throw new Error('The log is in use, so it cannot be repaired yet.');
+    }
+    hasFailed = false;
+  }
+
+  async function syncAndTrim() {
+    log ??= await open(`${connection.name}-wal`, 'r+');
+    await log.datasync();
+    if (isCaughtUp) {
+      isCaughtUp = false;
+      // With nothing left in it, the log starts over at the next write.
+      await checkpoint();
+      // A long reader, such as a backup, can hold it back.
+      copyAt = pagesLeft() + logPages;
+    } else if (!copying && pagesLeft() >= copyAt) {
+      copying = catchUp()
+        .then(
+          () => void (isCaughtUp = true),
+          () => void (hasFailed = true),
+        )
+        .finally(() => (copying = undefined));
+    }
+  }
+
+  return {
+    /** Call it after each commit, and begin no write until it settles. */
+    async sync() {
+      if (hasFailed) {
+        rewriteFromLog();
+      }
+      await syncAndTrim().catch((error: unknown) => {
+        hasFailed = true;
+        throw error;
+      });
+    },
+    async afterClose() {
+      await copying;
+      await checkpointer?.terminate();
+      await log?.close();
+      await database?.close();
+    },
+  };
+}
