@@ -18,6 +18,8 @@ module.exports = class ServerEnvironment extends ReactNativeEnvironment {
         )),
       loadLastShift: () =>
         tsx.require('../../server/timesheets/testing/lastShift.ts', __filename),
+      loadTestPhone: () =>
+        tsx.require('../../server/evidence/testing/testPhone.ts', __filename),
       nextTurn: () => new Promise(setImmediate),
     };
   }

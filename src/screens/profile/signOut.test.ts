@@ -1,8 +1,10 @@
 import { MINUTE } from '@guard/core/time/units';
-import { testPhone } from '../../../server/evidence/testing/testPhone';
+import type * as TestPhone from '../../../server/evidence/testing/testPhone';
 import { launchApp } from '../../testing/launchApp';
 import { fakePhone } from '../../testing/native/fakePhone';
 import { startWorld } from '../../testing/world';
+
+declare const outsideJest: { loadTestPhone: () => typeof TestPhone };
 
 const PROFILE_LINK = 'guardattendance://profile';
 
@@ -28,6 +30,7 @@ test('signing out on duty with unsent items warns of both, and keeps the items',
   const { agency } = world;
   const [guard, post] = [await agency.addGuard(), await agency.addPost()];
   const shift = await agency.addShift({ guard, post });
+  const { testPhone } = outsideJest.loadTestPhone();
   await testPhone(world.server, guard, shift).clockIn();
   fakePhone.set({ position: post.shape === 'circle' ? post.center : null });
   const app = await launchApp(world, { as: guard, link: PROFILE_LINK });
