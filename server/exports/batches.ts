@@ -1,12 +1,22 @@
-import type { TimesheetFilter } from '@guard/core/schemas/timesheet';
+import type {
+  TimesheetFilter,
+  TimesheetRow,
+} from '@guard/core/schemas/timesheet';
+import { groupBy } from '../db/groupBy';
 import type { TimesheetRowsTable } from '../db/payrollTables';
 import type { Db } from '../db/tables';
 import { eachPage } from '../http/paging';
-import { groupBy } from '../db/groupBy';
-import { presentLine, selectPricedLines } from '../timesheets/lines/readLines';
-import { clientKey } from '../timesheets/pricing/sumRows';
+import {
+  type PricedLine,
+  selectPricedLines,
+} from '../timesheets/lines/readLines';
+import {
+  evidenceJson,
+  overrideOf,
+  pricingJson,
+} from '../timesheets/lines/stored';
+import { clientKey, totalMinutes } from '../timesheets/pricing/sumRows';
 import { BY_NAME, presentRow, scopeOf, selectRows } from '../timesheets/rows';
-import type { TimeRecord } from './dtr/frame';
 
 // Each batch is a few milliseconds of work, and other requests run in between.
 const ROWS_PER_BATCH = 100;
@@ -26,28 +36,72 @@ function pagesOfRows(
   return eachPage(rows, limit, { by });
 }
 
-/** Each row with the lines that it sums. */
-async function withLines(db: Db, periodId: string, rows: TimesheetRowsTable[]) {
+const LINE_COLUMNS = [
+  'memberId',
+  'postId',
+  'evidence',
+  'pricing',
+  'override',
+] as const;
+type StoredLine = Pick<PricedLine, (typeof LINE_COLUMNS)[number]>;
+
+function readLine(record: StoredLine) {
+  const evidence = evidenceJson.read(record.evidence);
+  const pricing = pricingJson.read(record.pricing);
+  const override = overrideOf(record);
+  return {
+    postId: record.postId,
+    evidence,
+    time: evidence.time,
+    pricing,
+    override,
+    enteredTimes: override?.kind === 'times' ? override : null,
+    paidMin: totalMinutes(pricing.buckets),
+  };
+}
+export type Line = ReturnType<typeof readLine>;
+
+const isSummedIn = ({ scope, scopeKey }: TimesheetRowsTable, line: Line) =>
+  scope === 'all' ||
+  scopeKey ===
+    (scope === 'post' ? line.postId : clientKey(line.pricing.client));
+
+export interface RowWithLines {
+  row: TimesheetRow;
+  lines: Line[];
+}
+
+/** One guard at a time: a whole batch, parsed, lives long enough to pile up as garbage. */
+function* parsed(rows: TimesheetRowsTable[], records: StoredLine[]) {
+  const recordsOf = groupBy(records, record => record.memberId);
+  for (const row of rows) {
+    const lines = (recordsOf.get(row.memberId) ?? [])
+      .map(readLine)
+      .filter(line => isSummedIn(row, line))
+      .sort((a, b) => a.time.startAt - b.time.startAt);
+    if (lines.length > 0) {
+      yield { row: presentRow(row), lines };
+    }
+  }
+}
+
+/** Each row that sums any lines, with those lines. */
+async function withLines(
+  db: Db,
+  periodId: string,
+  rows: TimesheetRowsTable[],
+): Promise<Iterable<RowWithLines>> {
   const records = await selectPricedLines(db, periodId)
+    .clearSelect()
+    .select(LINE_COLUMNS)
     .where(
       'line.memberId',
       'in',
       rows.map(row => row.memberId),
     )
+    .$narrowType<{ pricing: string }>()
     .execute();
-  const linesOf = groupBy(
-    records.sort((a, b) => a.startAt - b.startAt).map(presentLine),
-    line => line.memberId,
-  );
-  return rows.map(row => ({
-    row,
-    lines: (linesOf.get(row.memberId) ?? []).filter(
-      line =>
-        row.scope === 'all' ||
-        row.scopeKey ===
-          (row.scope === 'post' ? line.postId : clientKey(line.client)),
-    ),
-  }));
+  return parsed(rows, records);
 }
 
 export async function* rowBatches(db: Db, filter: TimesheetFilter) {
@@ -56,35 +110,20 @@ export async function* rowBatches(db: Db, filter: TimesheetFilter) {
   }
 }
 
-export async function* lineBatches(db: Db, filter: TimesheetFilter) {
-  for await (const rows of pagesOfRows(
-    db,
-    filter,
-    GUARDS_WITH_LINES_PER_BATCH,
-  )) {
-    yield (await withLines(db, filter.period, rows)).flatMap(
-      each => each.lines,
-    );
+export async function* lineBatches(
+  db: Db,
+  filter: TimesheetFilter,
+  scope = scopeOf(filter),
+) {
+  const limit = GUARDS_WITH_LINES_PER_BATCH;
+  for await (const rows of pagesOfRows(db, filter, limit, scope)) {
+    yield await withLines(db, filter.period, rows);
   }
 }
 
 /** Client by client, so that each one's pages can be taken off the pile together. */
-export async function* timeRecords(
-  db: Db,
-  filter: TimesheetFilter,
-): AsyncGenerator<TimeRecord> {
+export function clientBatches(db: Db, filter: TimesheetFilter) {
   const asked = scopeOf(filter);
   const scope = asked.scope === 'all' ? ({ scope: 'client' } as const) : asked;
-  for await (const rows of pagesOfRows(
-    db,
-    filter,
-    GUARDS_WITH_LINES_PER_BATCH,
-    scope,
-  )) {
-    for (const { row, lines } of await withLines(db, filter.period, rows)) {
-      if (lines[0]) {
-        yield { client: lines[0].client, row: presentRow(row), lines };
-      }
-    }
-  }
+  return lineBatches(db, filter, scope);
 }

@@ -1,11 +1,15 @@
-import { BUCKETS, bucketNumber } from '@guard/core/pay/buckets';
-import type { PaidBucket, TimesheetLine } from '@guard/core/schemas/line';
+import { toPesos } from '@guard/core/money/pesos';
+import { figuresOf } from '@guard/core/pay/account';
+import { BUCKETS, bucketNumber, listBuckets } from '@guard/core/pay/buckets';
 import type { PayPeriod } from '@guard/core/schemas/period';
 import type { TimesheetRow } from '@guard/core/schemas/timesheet';
 import { wallClockAt } from '@guard/core/time/calendar';
 import { stringify } from 'csv-stringify/sync';
+import { statusOf } from '../timesheets/lines/evidence';
+import type { RowWithLines } from './batches';
 import { bucketName, MARK_NAMES } from './wording';
 
+type Buckets = ReturnType<typeof listBuckets>;
 type Columns<Item> = Record<string, (item: Item) => string | number | null>;
 
 /**
@@ -17,7 +21,7 @@ const text = (value: string | null) =>
 
 const hours = (minutes: number) => (minutes / 60).toFixed(2);
 
-function minutesInEveryBucket(buckets: readonly PaidBucket[]) {
+function minutesInEveryBucket(buckets: Buckets) {
   const minutes = BUCKETS.map(() => 0);
   for (const bucket of buckets) {
     minutes[bucketNumber(bucket)] = bucket.minutes;
@@ -26,7 +30,7 @@ function minutesInEveryBucket(buckets: readonly PaidBucket[]) {
 }
 
 /** Every bucket always has its column, so that an import need be mapped only once. */
-async function* writeCsv<Item extends { buckets: PaidBucket[] }>(
+async function* writeCsv<Item extends { buckets: Buckets }>(
   columns: Columns<Item>,
   batches: AsyncIterable<Item[]>,
 ) {
@@ -39,11 +43,11 @@ async function* writeCsv<Item extends { buckets: PaidBucket[] }>(
     quoted_match: /[\r\n]/,
   } as const;
   yield stringify([header], { ...format, bom: true });
+  const cells = Object.values(columns);
   for await (const batch of batches) {
-    const records = batch.map(item => [
-      ...Object.values(columns).map(cell => cell(item)),
-      ...minutesInEveryBucket(item.buckets),
-    ]);
+    const records = batch.map(item =>
+      cells.map(cell => cell(item)).concat(minutesInEveryBucket(item.buckets)),
+    );
     yield stringify(records, format);
   }
 }
@@ -73,42 +77,56 @@ export const guardsCsv = (
     rows,
   );
 
+async function* shiftsOf(batches: AsyncIterable<Iterable<RowWithLines>>) {
+  for await (const batch of batches) {
+    yield [...batch].flatMap(({ row, lines }) =>
+      lines.map(line => ({
+        row,
+        line,
+        figures: figuresOf(line.time),
+        buckets: listBuckets(line.pricing.buckets),
+      })),
+    );
+  }
+}
+
 export function shiftsCsv(
   period: PayPeriod,
-  lines: AsyncIterable<TimesheetLine[]>,
+  batches: AsyncIterable<Iterable<RowWithLines>>,
 ) {
-  const time = (instant: string | null) =>
-    instant && wallClockAt(Date.parse(instant), period.timezone);
+  const time = (instant: number | null = null) =>
+    instant === null ? null : wallClockAt(instant, period.timezone);
   return writeCsv(
     {
-      'Employee No': line => text(line.employeeNo),
-      Name: line => text(line.fullName),
-      Client: line => text(line.client),
-      Post: line => text(line.postName),
-      Status: line => line.status,
-      'Scheduled Start': line => time(line.startAt),
-      'Scheduled End': line => time(line.endAt),
-      'Clock In': line => time(line.clockInAt),
-      'Clock Out': line => time(line.clockOutAt),
-      'Scheduled Minutes': line => line.scheduledMin,
-      'Late Minutes': line => line.lateMin,
-      'Left Early Minutes': line => line.leftEarlyMin,
-      'Absent Minutes': line => line.absentMin,
-      'Deducted Minutes': line => line.deductedMin,
-      'Minutes Before Overrides': line => line.verifiedMin,
-      'Unconfirmed Minutes': line => line.unconfirmedMin,
-      'Override Minutes': line => line.overrideMin,
-      'Override From': line => time(line.overrideFrom),
-      'Override To': line => time(line.overrideTo),
-      'Override Reason': line => text(line.overrideReason),
-      Marks: line => line.marks.map(mark => MARK_NAMES[mark]).join('; '),
-      'Verified Hours': line => hours(line.paidMin),
-      'Verified Minutes': line => line.paidMin,
-      'Hourly Rate': line => line.hourlyRate,
-      'Gross Pay': line => line.grossPay,
-      'Premium Pay': line => line.premiumPay,
-      'Total Pay': line => line.totalPay,
+      'Employee No': ({ row }) => text(row.employeeNo),
+      Name: ({ row }) => text(row.fullName),
+      Client: ({ line }) => text(line.pricing.client),
+      Post: ({ line }) => text(line.pricing.postName),
+      Status: ({ line }) => statusOf(line.evidence),
+      'Scheduled Start': ({ line }) => time(line.time.startAt),
+      'Scheduled End': ({ line }) => time(line.time.endAt),
+      'Clock In': ({ line }) => time(line.evidence.clockInAt),
+      'Clock Out': ({ line }) => time(line.evidence.clockOutAt),
+      'Scheduled Minutes': ({ figures }) => figures.scheduledMin,
+      'Late Minutes': ({ figures }) => figures.lateMin,
+      'Left Early Minutes': ({ figures }) => figures.leftEarlyMin,
+      'Absent Minutes': ({ figures }) => figures.absentMin,
+      'Deducted Minutes': ({ figures }) => figures.deductedMin,
+      'Minutes Before Overrides': ({ figures }) => figures.verifiedMin,
+      'Unconfirmed Minutes': ({ figures }) => figures.unconfirmedMin,
+      'Override Minutes': ({ line }) => line.override && line.paidMin,
+      'Override From': ({ line }) => time(line.enteredTimes?.from),
+      'Override To': ({ line }) => time(line.enteredTimes?.to),
+      'Override Reason': ({ line }) => text(line.override?.reason ?? null),
+      Marks: ({ line }) =>
+        line.evidence.marks.map(mark => MARK_NAMES[mark]).join('; '),
+      'Verified Hours': ({ line }) => hours(line.paidMin),
+      'Verified Minutes': ({ line }) => line.paidMin,
+      'Hourly Rate': ({ line }) => toPesos(line.pricing.terms.hourlyRate),
+      'Gross Pay': ({ line }) => toPesos(line.pricing.pay.grossPay),
+      'Premium Pay': ({ line }) => toPesos(line.pricing.pay.premiumPay),
+      'Total Pay': ({ line }) => toPesos(line.pricing.pay.totalPay),
     },
-    lines,
+    shiftsOf(batches),
   );
 }

@@ -1,5 +1,6 @@
 import { auditCalls } from '@guard/core/api/audit';
 import { exportCalls } from '@guard/core/api/exports';
+import { memberCalls } from '@guard/core/api/members';
 import { timesheetCalls } from '@guard/core/api/timesheets';
 import { displayPesos, parsePesos, toPesos } from '@guard/core/money/pesos';
 import { toIso } from '@guard/core/time/units';
@@ -194,6 +195,35 @@ test('a crowded record runs onto a second page and loses no shift', async () => 
   const pages = pdfPages(await download('dtr'));
   expect(pages.map(page => page.includes('Total pay'))).toEqual([false, true]);
   expect(pages.join('\n').match(/Absent/g)).toHaveLength(32);
+});
+
+test('the DTR wraps a long remark, and cuts what cannot fit', async () => {
+  const { agency, miss, override, download } = await payrollForTest();
+  const guard = await agency.addGuard({ fullName: 'Magnolia '.repeat(11) });
+  const short = await miss('01-18 06:00', '01-18 07:00', { guard });
+  const long = await miss('01-19 06:00', '01-19 07:00', { guard });
+  await override(await short.line(), 60, 'Logbook\nsigned\tin');
+  await override(await long.line(), 60, 'Checked the logbook. '.repeat(20));
+  const [page] = pdfPages(await download('dtr'));
+  expect(page).toMatch(
+    /SECURITY GUARD\nMagnolia [^\n]*\n[^\n]*Magnolia\nEMPLOYEE/,
+  );
+  expect(page).toMatch(/Logbook\nsigned in\n19 Tue/);
+  expect(page).toMatch(/No clock-in(.*\n){4}.*…\n20 Wed/);
+});
+
+test('the DTR lists every hourly rate of the period', async () => {
+  const { admin, guard, miss, download } = await payrollForTest();
+  for (const day of [18, 19, 20, 21, 22]) {
+    await admin.call(memberCalls.update, {
+      params: { id: guard.id },
+      body: { hourlyRate: `1${day}`, effectiveFrom: `2027-01-${day}` },
+    });
+    await miss(`01-${day} 06:00`, `01-${day} 07:00`);
+  }
+  expect(pdfPages(await download('dtr'))[0].replaceAll('\n', ' ')).toContain(
+    'Hourly rate ₱118.00, ₱119.00, ₱120.00, ₱121.00, ₱122.00 Gross pay',
+  );
 });
 
 test('an export says that it is a draft until the lock, and is recorded', async () => {

@@ -7,7 +7,7 @@ import { detailsOf, recordAudit } from '../audit/recordAudit';
 import { periodName, presentPeriod } from '../periods/periodAccess';
 import { settledPeriod } from '../timesheets/pricing/settle';
 import { scopeOf } from '../timesheets/rows';
-import { lineBatches, rowBatches, timeRecords } from './batches';
+import { clientBatches, lineBatches, rowBatches } from './batches';
 import { guardsCsv, shiftsCsv } from './csv';
 import type { Letterhead } from './dtr/frame';
 import { writeDtr } from './dtr/writeDtr';
@@ -63,6 +63,6 @@ export function registerExportRoutes({
     shiftsCsv(period, lineBatches(db, filter)),
   );
   serve('dtr', (letterhead, filter) =>
-    writeDtr(letterhead, timeRecords(db, filter), fontsDir),
+    writeDtr(letterhead, clientBatches(db, filter), fontsDir),
   );
 }

@@ -1,24 +1,22 @@
-import type { PaidBucket, TimesheetLine } from '@guard/core/schemas/line';
+import { shortfallsOf } from '@guard/core/pay/account';
+import { type Bucket, listBuckets } from '@guard/core/pay/buckets';
 import type { PayPeriod } from '@guard/core/schemas/period';
-import { addDays, dateAt, wallClockAt } from '@guard/core/time/calendar';
+import { addDays, formatInstant, wallClockAt } from '@guard/core/time/calendar';
 import { DAY } from '@guard/core/time/units';
+import { groupBy } from '../../db/groupBy';
+import { statusOf } from '../../timesheets/lines/evidence';
+import type { StoredOverride } from '../../timesheets/lines/stored';
+import type { Line } from '../batches';
 import { MARK_NAMES } from '../wording';
 
 /** One row of the form: a shift, or a day without one. */
 export interface Entry {
-  date: string;
-  duty?: {
-    postName: string;
-    schedule: string;
-    timeIn: string;
-    timeOut: string;
-    enteredByHr: boolean;
-    hours: string[];
-    remarks: string;
-  };
+  /** As printed: "18 Mon". */
+  day: string;
+  duty: ReturnType<typeof dutyOf> | undefined;
 }
 
-export const HOUR_COLUMNS: Record<string, (bucket: PaidBucket) => boolean> = {
+export const HOUR_COLUMNS: Record<string, (bucket: Bucket) => boolean> = {
   Paid: () => true,
   Regular: bucket => !bucket.overtime,
   OT: bucket => bucket.overtime,
@@ -31,89 +29,101 @@ export const HOUR_COLUMNS: Record<string, (bucket: PaidBucket) => boolean> = {
 export const asHours = (minutes: number) =>
   `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 
-export const hoursOf = (buckets: readonly PaidBucket[]) =>
+export const hoursOf = (buckets: ReturnType<typeof listBuckets>) =>
   Object.values(HOUR_COLUMNS).map((counts, column) => {
-    const minutes = buckets
-      .filter(counts)
-      .reduce((sum, bucket) => sum + bucket.minutes, 0);
+    const minutes = buckets.reduce(
+      (sum, bucket) => (counts(bucket) ? sum + bucket.minutes : sum),
+      0,
+    );
     return minutes > 0 || column === 0 ? asHours(minutes) : '';
   });
 
-const SHORTFALL_NAMES = {
+const SHORTFALL_NAMES = Object.entries({
   late: 'Late',
   breach: 'Outside the AOR',
   stale: 'No signal',
   left_early: 'Left early',
-} as const;
+});
 
-function overrideRemark(line: TimesheetLine) {
+function overrideRemark(line: Line, { kind, reason }: StoredOverride) {
   const what =
-    line.overrideKind === 'times'
+    kind === 'times'
       ? 'Times entered by HR'
-      : line.overrideKind === 'flags'
-        ? `HR gave back ${line.paidMin - line.verifiedMin} min`
+      : kind === 'flags'
+        ? `HR gave back ${line.paidMin - line.time.verifiedMin} min`
         : 'Hours set by HR';
-  return `${what}: ${line.overrideReason}`;
+  return `${what}: ${reason}`;
 }
 
-function remarksOf(line: TimesheetLine) {
-  const shortfalls = Object.entries(SHORTFALL_NAMES).map(([kind, name]) => {
-    const minutes = line.deductions
-      .filter(deduction => deduction.kind === kind)
-      .reduce((sum, deduction) => sum + deduction.minutes, 0);
-    return minutes > 0 && `${name} ${minutes} min`;
-  });
+function remarksOf(line: Line) {
+  const { evidence, override, paidMin } = line;
+  const shortfalls = shortfallsOf(line.time);
   return [
-    line.status === 'missed' && (line.paidMin > 0 ? 'No clock-in' : 'Absent'),
-    ...shortfalls,
+    statusOf(evidence) === 'missed' && (paidMin > 0 ? 'No clock-in' : 'Absent'),
+    ...SHORTFALL_NAMES.map(([kind, name]) => {
+      const minutes = shortfalls
+        .filter(shortfall => shortfall.kind === kind)
+        .reduce((sum, shortfall) => sum + shortfall.minutes, 0);
+      return minutes > 0 && `${name} ${minutes} min`;
+    }),
     ...(['auto_closed', 'ended_by_commander'] as const).map(
-      mark => line.marks.includes(mark) && MARK_NAMES[mark],
+      mark => evidence.marks.includes(mark) && MARK_NAMES[mark],
     ),
-    line.overrideKind && overrideRemark(line),
+    override && overrideRemark(line, override),
   ]
     .filter(Boolean)
     .join('. ');
 }
 
-function entryOf(line: TimesheetLine, zone: string): Entry {
-  const date = dateAt(Date.parse(line.startAt), zone);
-  const clock = (instant: string) =>
-    wallClockAt(Date.parse(instant), zone).slice(-5);
-  const clockAndDay = (instant: string | null) => {
+function dutyOf(line: Line, zone: string) {
+  const { time, evidence, enteredTimes } = line;
+  const start = wallClockAt(time.startAt, zone);
+  const date = start.slice(0, 10);
+  const clockAndDay = (instant: number | null) => {
     if (instant === null) {
       return '–';
     }
-    const days =
-      (Date.parse(dateAt(Date.parse(instant), zone)) - Date.parse(date)) / DAY;
-    const otherDay = days > 0 ? ` +${days}` : ` −${-days}`;
-    return clock(instant) + (days === 0 ? '' : otherDay);
+    const shown = wallClockAt(instant, zone);
+    if (shown.startsWith(date)) {
+      return shown.slice(-5);
+    }
+    const days = (Date.parse(shown.slice(0, 10)) - Date.parse(date)) / DAY;
+    return `${shown.slice(-5)} ${days > 0 ? '+' : '−'}${Math.abs(days)}`;
   };
   return {
     date,
-    duty: {
-      postName: line.postName,
-      schedule: `${clock(line.startAt)}–${clock(line.endAt)}`,
-      timeIn: clockAndDay(line.overrideFrom ?? line.clockInAt),
-      timeOut: clockAndDay(line.overrideTo ?? line.clockOutAt),
-      enteredByHr: line.overrideKind === 'times',
-      hours: hoursOf(line.buckets),
-      remarks: remarksOf(line),
-    },
+    schedule: `${start.slice(-5)}–${wallClockAt(time.endAt, zone).slice(-5)}`,
+    timeIn: clockAndDay(enteredTimes?.from ?? evidence.clockInAt),
+    timeOut: clockAndDay(enteredTimes?.to ?? evidence.clockOutAt),
+    enteredByHr: enteredTimes !== null,
+    hours: hoursOf(listBuckets(line.pricing.buckets)),
+    remarks: remarksOf(line),
   };
 }
 
-/** Every day of the period, with a row for each of its shifts. */
-export function entriesOf(period: PayPeriod, lines: readonly TimesheetLine[]) {
-  const entries = lines.map(line => entryOf(line, period.timezone));
-  const worked = new Set(entries.map(entry => entry.date));
-  for (
-    let date = period.startDate;
-    date <= period.endDate;
-    date = addDays(date, 1)
-  ) {
-    if (!worked.has(date)) {
-      entries.push({ date });
-    }
+const dayName = (date: string) =>
+  formatInstant(Date.parse(date), 'UTC', 'DD ddd');
+
+/** Lists every day of the period, with a row for each of a guard's shifts. */
+export function entriesIn({ startDate, endDate, timezone }: PayPeriod) {
+  const days = new Map<string, string>();
+  for (let date = startDate; date <= endDate; date = addDays(date, 1)) {
+    days.set(date, dayName(date));
   }
-  return entries.sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
+  return (lines: readonly Line[]) => {
+    const duties = groupBy(
+      lines.map(line => dutyOf(line, timezone)),
+      duty => duty.date,
+    );
+    const entries: Entry[] = [];
+    for (const date of [
+      ...new Set([...days.keys(), ...duties.keys()]),
+    ].sort()) {
+      const day = days.get(date) ?? dayName(date);
+      for (const duty of duties.get(date) ?? [undefined]) {
+        entries.push({ day, duty });
+      }
+    }
+    return entries;
+  };
 }

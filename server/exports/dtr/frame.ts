@@ -1,8 +1,8 @@
-import { displayPesos } from '@guard/core/money/pesos';
-import type { TimesheetLine } from '@guard/core/schemas/line';
+import { displayPesos, toPesos } from '@guard/core/money/pesos';
 import type { PayPeriod } from '@guard/core/schemas/period';
 import type { TimesheetRow } from '@guard/core/schemas/timesheet';
 import { formatInstant } from '@guard/core/time/calendar';
+import type { RowWithLines } from '../batches';
 import { bucketName } from '../wording';
 import { asHours } from './entries';
 import { AMBER, GREEN, INK, MUTED, PAGE, type Pen } from './pen';
@@ -12,13 +12,6 @@ export interface Letterhead {
   period: PayPeriod;
   /** When the period was locked, or when this draft was made. */
   asOf: number;
-}
-
-/** One guard's shifts for one client. */
-export interface TimeRecord {
-  client: string;
-  row: TimesheetRow;
-  lines: TimesheetLine[];
 }
 
 export const TABLE_TOP = 164;
@@ -32,48 +25,46 @@ const longDate = (date: string) =>
 
 const distinct = (values: string[]) => [...new Set(values)].join(', ');
 
-export function drawLetterhead(
+/** The head and foot of every page, worded once. */
+export function letterheadDrawer(
   pen: Pen,
   { agencyName, period, asOf }: Letterhead,
 ) {
-  const right = { align: 'right' } as const;
   const stamp = formatInstant(asOf, period.timezone, 'D MMM YYYY, HH:mm');
   const draft = period.state === 'open';
-  pen.text(agencyName, PAGE.left, 50, {
-    size: 11,
-    weight: 'Medium',
-    color: GREEN,
-    width: 330,
-  });
-  pen.text('Daily Time Record', PAGE.left, 74, { size: 20, weight: 'Bold' });
-  pen.text(draft ? 'DRAFT: NOT YET LOCKED' : 'FINAL', PAGE.left, 50, {
-    ...right,
-    size: 9,
-    weight: 'Bold',
-    color: draft ? AMBER : GREEN,
-  });
-  pen.text(
-    `${longDate(period.startDate)} to ${longDate(period.endDate)}`,
-    PAGE.left,
-    74,
-    {
-      ...right,
+  const dates = `${longDate(period.startDate)} to ${longDate(period.endDate)}`;
+  const footer = draft
+    ? `Draft of ${stamp}. Figures can change until the period is locked.`
+    : `Locked on ${stamp} by ${period.lockedByName}.`;
+  return () => {
+    pen.text(agencyName, PAGE.left, 50, {
+      size: 11,
+      weight: 'Medium',
+      color: GREEN,
+      width: 330,
+    });
+    pen.text('Daily Time Record', PAGE.left, 74, { size: 20, weight: 'Bold' });
+    pen.text(draft ? 'DRAFT: NOT YET LOCKED' : 'FINAL', PAGE.left, 50, {
+      size: 9,
+      weight: 'Bold',
+      color: draft ? AMBER : GREEN,
+      align: 'right',
+    });
+    pen.text(dates, PAGE.left, 74, {
       size: 10,
       weight: 'Medium',
-    },
-  );
-  pen.rule(PAGE.left, 84, PAGE.width, GREEN, 1.5);
-  pen.text(
-    draft
-      ? `Draft of ${stamp}. Figures can change until the period is locked.`
-      : `Locked on ${stamp} by ${period.lockedByName}.`,
-    PAGE.left,
-    PAGE.bottom,
-    { size: 6.5, color: MUTED, width: 400 },
-  );
+      align: 'right',
+    });
+    pen.rule(PAGE.left, 84, PAGE.width, GREEN, 1.5);
+    pen.text(footer, PAGE.left, PAGE.bottom, {
+      size: 6.5,
+      color: MUTED,
+      width: 400,
+    });
+  };
 }
 
-export function drawIdentity(pen: Pen, { client, row, lines }: TimeRecord) {
+export function drawIdentity(pen: Pen, { row, lines }: RowWithLines) {
   const field = (
     label: string,
     value: string,
@@ -86,8 +77,14 @@ export function drawIdentity(pen: Pen, { client, row, lines }: TimeRecord) {
   };
   field('SECURITY GUARD', row.fullName, PAGE.left, 102, 250);
   field('EMPLOYEE NO.', row.employeeNo ?? '–', 300, 102, 259);
-  field('CLIENT', client, PAGE.left, 135, 250);
-  field('POST', distinct(lines.map(line => line.postName)), 300, 135, 259);
+  field('CLIENT', lines[0]!.pricing.client, PAGE.left, 135, 250);
+  field(
+    'POST',
+    distinct(lines.map(line => line.pricing.postName)),
+    300,
+    135,
+    259,
+  );
 }
 
 export function drawPageNumber(pen: Pen, page: number, pages: number) {
@@ -105,7 +102,7 @@ export const heightOfSummary = (row: TimesheetRow) =>
 
 export function drawSummary(
   pen: Pen,
-  { row, lines }: TimeRecord,
+  { row, lines }: RowWithLines,
   period: PayPeriod,
   top: number,
 ) {
@@ -149,10 +146,11 @@ export function drawSummary(
       align: 'right',
     });
   };
+  const rates = new Set(lines.map(line => line.pricing.terms.hourlyRate));
   pen.text('PAY', x, y, LABEL);
   amount(
     'Hourly rate',
-    distinct(lines.map(line => displayPesos(line.hourlyRate))),
+    [...rates].map(rate => displayPesos(toPesos(rate))).join(', '),
     y + 14,
   );
   amount('Gross pay', displayPesos(row.grossPay), y + 26);
@@ -161,7 +159,7 @@ export function drawSummary(
   amount('Total pay', displayPesos(row.totalPay), y + 56, 'Bold');
 }
 
-export function drawSignatures(pen: Pen, { row }: TimeRecord) {
+export function drawSignatures(pen: Pen, { row }: RowWithLines) {
   const width = 158;
   const y = SIGNATURES_TOP + 52;
   pen.text(

@@ -1,6 +1,5 @@
-import { formatInstant } from '@guard/core/time/calendar';
 import { type Entry, HOUR_COLUMNS } from './entries';
-import { AMBER, GREEN, INK, MUTED, PAGE, type Pen } from './pen';
+import { AMBER, GREEN, INK, MUTED, PAGE, type Pen, WHITE } from './pen';
 
 const X = {
   date: PAGE.left + 4,
@@ -29,14 +28,14 @@ function drawHours(
       width: HOURS_WIDTH,
       align: 'right',
       size: row === 'head' ? 6.5 : 8,
-      color: row === 'head' ? '#FFFFFF' : INK,
+      color: row === 'head' ? WHITE : INK,
       weight: row !== 'day' || column === 0 ? 'Bold' : 'Regular',
     }),
   );
 }
 
 export function drawHead(pen: Pen, y: number) {
-  const style = { size: 6.5, weight: 'Bold', color: '#FFFFFF' } as const;
+  const style = { size: 6.5, weight: 'Bold', color: WHITE } as const;
   pen.band(y, HEAD_HEIGHT, GREEN);
   pen.text('Date', X.date, y + 12.5, style);
   pen.text('Schedule', X.schedule, y + 12.5, style);
@@ -55,12 +54,11 @@ export const heightOfEntry = (pen: Pen, { duty }: Entry) =>
 
 export function drawEntry(
   pen: Pen,
-  { date, duty }: Entry,
+  { day, duty }: Entry,
   y: number,
   height: number,
 ) {
   const baseline = y + height / 2 + 3;
-  const day = formatInstant(Date.parse(date), 'UTC', 'DD ddd');
   pen.rule(PAGE.left, y + height, PAGE.width);
   if (!duty) {
     pen.text(day, X.date, baseline, { color: MUTED });

@@ -1,19 +1,19 @@
 import { giveWay } from '../../giveWay';
-import { entriesOf, type Entry, hoursOf } from './entries';
+import type { RowWithLines } from '../batches';
+import { LongDocument } from '../pdf/longDocument';
+import { entriesIn, type Entry, hoursOf } from './entries';
 import {
   drawIdentity,
-  drawLetterhead,
   drawPageNumber,
   drawSignatures,
   drawSummary,
   heightOfSummary,
   type Letterhead,
+  letterheadDrawer,
   SIGNATURES_TOP,
   TABLE_TOP,
-  type TimeRecord,
 } from './frame';
 import { PAGE, type Pen, penFor } from './pen';
-import { StampingDocument } from './stampingDocument';
 import {
   drawEntry,
   drawHead,
@@ -24,7 +24,6 @@ import {
 } from './table';
 
 const ROWS_TOP = TABLE_TOP + HEAD_HEIGHT;
-const RECORDS_PER_LAYOUT_CACHE = 1000;
 
 /** Usually one page. The last row always shares its page with the totals. */
 function paginate(pen: Pen, entries: Entry[], closingHeight: number) {
@@ -48,67 +47,70 @@ function paginate(pen: Pen, entries: Entry[], closingHeight: number) {
   return { pages, bottom: y };
 }
 
-function drawRecord(
-  doc: PDFKit.PDFDocument,
-  pen: Pen,
-  letterhead: Letterhead,
-  record: TimeRecord,
-) {
-  const { row, lines } = record;
-  const { pages, bottom } = paginate(
-    pen,
-    entriesOf(letterhead.period, lines),
-    TOTAL_HEIGHT + heightOfSummary(row),
-  );
-  pages.forEach((page, index) => {
-    doc.addPage();
-    drawLetterhead(pen, letterhead);
-    drawIdentity(pen, record);
-    drawHead(pen, TABLE_TOP);
-    page.forEach(({ entry, y, height }) => drawEntry(pen, entry, y, height));
-    drawPageNumber(pen, index + 1, pages.length);
-  });
-  const paidShifts = lines.filter(line => line.paidMin > 0).length;
-  drawTotal(pen, hoursOf(row.buckets), paidShifts, bottom);
-  drawSummary(pen, record, letterhead.period, bottom + TOTAL_HEIGHT);
-  drawSignatures(pen, record);
+function formFor(pen: Pen, letterhead: Letterhead) {
+  const { period } = letterhead;
+  const drawLetterhead = letterheadDrawer(pen, letterhead);
+  const entriesOf = entriesIn(period);
+
+  /** One guard's shifts for one client. */
+  function drawRecord(record: RowWithLines) {
+    const { row, lines } = record;
+    const { pages, bottom } = paginate(
+      pen,
+      entriesOf(lines),
+      TOTAL_HEIGHT + heightOfSummary(row),
+    );
+    pages.forEach((page, index) => {
+      if (index > 0) {
+        pen.endPage();
+      }
+      drawLetterhead();
+      drawIdentity(pen, record);
+      drawHead(pen, TABLE_TOP);
+      page.forEach(({ entry, y, height }) => drawEntry(pen, entry, y, height));
+      drawPageNumber(pen, index + 1, pages.length);
+    });
+    const paidShifts = lines.filter(line => line.paidMin > 0).length;
+    drawTotal(pen, hoursOf(row.buckets), paidShifts, bottom);
+    drawSummary(pen, record, period, bottom + TOTAL_HEIGHT);
+    drawSignatures(pen, record);
+    pen.endPage();
+  }
+
+  function drawEmpty() {
+    drawLetterhead();
+    pen.text('There are no shifts to record.', PAGE.left, 116, { size: 10 });
+    pen.endPage();
+  }
+
+  return { drawRecord, drawEmpty };
 }
 
-/** Draws the next page only once the last has been taken, so nothing piles up. */
+/** Draws the next pages only once the last have been taken, so nothing piles up. */
 export async function* writeDtr(
   letterhead: Letterhead,
-  records: AsyncIterable<TimeRecord>,
+  batches: AsyncIterable<Iterable<RowWithLines>>,
   fontsDir: string,
 ): AsyncGenerator<Buffer> {
   const { agencyName, period, asOf } = letterhead;
-  const doc = new StampingDocument({
-    size: 'A4',
-    margin: 0,
-    autoFirstPage: false,
-    lang: 'en',
-    info: {
-      Title: `Daily Time Record, ${period.startDate} to ${period.endDate}`,
-      Author: agencyName,
-      // Not the time of the download, so a locked period always gives the same bytes.
-      CreationDate: new Date(asOf),
-    },
+  const doc = new LongDocument({
+    Title: `Daily Time Record, ${period.startDate} to ${period.endDate}`,
+    Author: agencyName,
+    // Not the time of the download, so a locked period always gives the same bytes.
+    CreationDate: new Date(asOf),
   });
-  const pen = penFor(doc, fontsDir);
-  await pen.loadFonts();
-  let drawn = 0;
-  for await (const record of records) {
-    drawn += 1;
-    if (drawn % RECORDS_PER_LAYOUT_CACHE === 0) {
-      pen.forgetLayouts();
+  const form = formFor(await penFor(doc, fontsDir), letterhead);
+  let isEmpty = true;
+  for await (const batch of batches) {
+    for (const record of batch) {
+      isEmpty = false;
+      form.drawRecord(record);
+      await giveWay();
     }
-    drawRecord(doc, pen, letterhead, record);
     yield doc.read() ?? Buffer.alloc(0);
-    await giveWay();
   }
-  if (drawn === 0) {
-    doc.addPage();
-    drawLetterhead(pen, letterhead);
-    pen.text('There are no shifts to record.', PAGE.left, 116, { size: 10 });
+  if (isEmpty) {
+    form.drawEmpty();
   }
   doc.end();
   yield* doc as AsyncIterable<Buffer>;
