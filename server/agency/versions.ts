@@ -19,7 +19,11 @@ export const touchRosters = (tx: Db, memberIds: string[]) =>
   raiseRosterVersion(tx).where('id', 'in', memberIds).execute();
 
 export const touchAgencyRosters = (tx: Db, agencyId: string) =>
-  raiseRosterVersion(tx).where('agencyId', '=', agencyId).execute();
+  tx
+    .updateTable('agencies')
+    .set(eb => ({ settingsVersion: eb('settingsVersion', '+', 1) }))
+    .where('id', '=', agencyId)
+    .execute();
 
 /** A shift that started longer ago than this has closed. */
 const OPEN_SHIFT_MAX_AGE = 2 * DAY;

@@ -22,12 +22,13 @@ const loadCallers = prepareForList('text', (db, sessionIds: List<string>) =>
   db
     .selectFrom('sessions')
     .innerJoin('members', 'members.id', 'sessions.memberId')
-    .select([
+    .innerJoin('agencies', 'agencies.id', 'members.agencyId')
+    .select(eb => [
       'sessions.id as sessionId',
       'memberId',
       'agencyId',
       'role',
-      'rosterVersion',
+      eb('rosterVersion', '+', eb.ref('settingsVersion')).as('rosterVersion'),
     ])
     .where('sessions.id', 'in', sessionIds)
     .where('active', '=', 1),

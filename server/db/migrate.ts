@@ -3,6 +3,7 @@ import { createAccountTables } from './migrations/accounts';
 import { createEvidenceTables } from './migrations/evidence';
 import { createPayrollTables } from './migrations/payroll';
 import { createRosterTables } from './migrations/roster';
+import { addSettingsVersion } from './migrations/settingsVersion';
 import type { Db } from './tables';
 
 export type MigrationStep = (tx: Db, words: DialectWords) => Promise<void>;
@@ -15,6 +16,7 @@ const VERSIONS: MigrationStep[][] = [
     createEvidenceTables,
     createPayrollTables,
   ],
+  [addSettingsVersion],
 ];
 
 /**

@@ -22,6 +22,8 @@ export interface AgenciesTable {
   accuracyLimitM: number;
   /** Rises with every change to a post, a setting or a member's name. */
   setupVersion: Generated<number>;
+  /** Rises with every change of settings. It counts towards each member's roster version. */
+  settingsVersion: Generated<number>;
   payPeriod: PayPeriodType;
   cutOff: CutOff;
   createdAt: number;

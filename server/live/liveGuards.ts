@@ -1,7 +1,7 @@
 import { excursionAt, judgeShift } from '@guard/core/judge/judgeShift';
 import type { LiveGuard } from '@guard/core/schemas/live';
 import { toIso, toIsoOrNull } from '@guard/core/time/units';
-import type { InferResult } from 'kysely';
+import { prepareForList, type List } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { toLocationPing } from '../evidence/pingRows';
 import { eachPage } from '../http/paging';
@@ -16,14 +16,15 @@ const judgingsOf = (db: Db, agencyId: string) =>
   db.selectFrom('judgings').where('judgings.agencyId', '=', agencyId);
 
 /** Not joined to the judgings, or PostgreSQL walks every past shift to keep their order. */
-const namesOf = (db: Db, shiftKeys: number[]) =>
+const loadNames = prepareForList('integer', (db, shiftKeys: List<number>) =>
   db
     .selectFrom('shifts')
     .innerJoin('members', 'members.id', 'shifts.memberId')
     .select(['key', 'shifts.id as shiftId', 'memberId', 'postId', 'fullName'])
-    .where('key', 'in', shiftKeys);
+    .where('key', 'in', shiftKeys),
+);
 
-type Names = InferResult<ReturnType<typeof namesOf>>[number];
+type Names = Awaited<ReturnType<typeof loadNames>>[number];
 
 function toLiveGuard(
   judging: Parameters<typeof readState>[0],
@@ -67,10 +68,10 @@ export async function* liveGuardBatches(
     .where('liveNo', '>', seenNo);
   const order = { by: { shiftKey: 'integer' } } as const;
   for await (const rows of eachPage(withNews, ROWS_PER_READ, order)) {
-    const shifts = await namesOf(
+    const shifts = await loadNames(
       db,
       rows.map(row => row.shiftKey),
-    ).execute();
+    );
     const names = new Map(shifts.map(shift => [shift.key, shift]));
     yield rows
       .map(row => toLiveGuard(row, names.get(row.shiftKey)!))

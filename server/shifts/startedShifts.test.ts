@@ -1,3 +1,4 @@
+import { agencyCalls } from '@guard/core/api/agency';
 import { dutyCalls } from '@guard/core/api/duty';
 import { periodCalls } from '@guard/core/api/periods';
 import { postCalls } from '@guard/core/api/posts';
@@ -152,7 +153,7 @@ test('no shift is added to, moved in or out of, or cancelled in a locked period'
   expect(await admin.call(shiftCalls.list)).toEqual(before);
 });
 
-test("a guard's roster version rises with their own shifts and posts only", async () => {
+test("a guard's roster version rises with their own shifts and posts, and with the settings", async () => {
   const { server, agency, commander, guard, post, params } =
     await shiftForTest();
   const colleague = await agency.addGuard();
@@ -193,4 +194,9 @@ test("a guard's roster version rises with their own shifts and posts only", asyn
   expect(
     await raisedBy(() => commander.call(shiftCalls.cancel, { params })),
   ).toEqual([false, true]);
+  expect(
+    await raisedBy(() =>
+      agency.admin.call(agencyCalls.update, { body: { pingIntervalSec: 30 } }),
+    ),
+  ).toEqual([true, true]);
 });

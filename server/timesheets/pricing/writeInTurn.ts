@@ -1,8 +1,9 @@
 import type { Database } from '../../db/database';
 import type { Db } from '../../db/tables';
 import { giveWay } from '../../giveWay';
+import { takeTurns } from '../../takeTurns';
 
-const lastTurns = new WeakMap<Database, Promise<unknown>>();
+const lines = new WeakMap<Database, ReturnType<typeof takeTurns>>();
 
 /**
  * Runs a pricing job once the earlier ones are done. One screen makes several
@@ -12,9 +13,7 @@ export function writeInTurn<Result>(
   database: Database,
   job: (tx: Db) => Promise<Result>,
 ) {
-  const turn = Promise.resolve(lastTurns.get(database)).then(() =>
-    database.write(job),
-  );
-  lastTurns.set(database, turn.then(giveWay, giveWay));
-  return turn;
+  const inTurn = lines.get(database) ?? takeTurns();
+  lines.set(database, inTurn);
+  return inTurn(() => database.write(job).finally(giveWay));
 }
