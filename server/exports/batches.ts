@@ -71,37 +71,14 @@ export interface RowWithLines {
   lines: Line[];
 }
 
-/** One guard at a time: a whole batch, parsed, lives long enough to pile up as garbage. */
-function* parsed(rows: TimesheetRowsTable[], records: StoredLine[]) {
-  const recordsOf = groupBy(records, record => record.memberId);
-  for (const row of rows) {
-    const lines = (recordsOf.get(row.memberId) ?? [])
-      .map(readLine)
-      .filter(line => isSummedIn(row, line))
-      .sort((a, b) => a.time.startAt - b.time.startAt);
-    if (lines.length > 0) {
-      yield { row: presentRow(row), lines };
-    }
-  }
-}
-
-/** Each row that sums any lines, with those lines. */
-async function withLines(
-  db: Db,
-  periodId: string,
-  rows: TimesheetRowsTable[],
-): Promise<Iterable<RowWithLines>> {
+async function storedLinesOf(db: Db, periodId: string, memberIds: string[]) {
   const records = await selectPricedLines(db, periodId)
     .clearSelect()
     .select(LINE_COLUMNS)
-    .where(
-      'line.memberId',
-      'in',
-      rows.map(row => row.memberId),
-    )
+    .where('line.memberId', 'in', memberIds)
     .$narrowType<{ pricing: string }>()
     .execute();
-  return parsed(rows, records);
+  return groupBy(records, record => record.memberId);
 }
 
 export async function* rowBatches(db: Db, filter: TimesheetFilter) {
@@ -110,20 +87,32 @@ export async function* rowBatches(db: Db, filter: TimesheetFilter) {
   }
 }
 
-export async function* lineBatches(
+/** Each row that sums any lines, with those lines. */
+export async function* rowsWithLines(
   db: Db,
   filter: TimesheetFilter,
   scope = scopeOf(filter),
-) {
+): AsyncGenerator<RowWithLines> {
   const limit = GUARDS_WITH_LINES_PER_BATCH;
   for await (const rows of pagesOfRows(db, filter, limit, scope)) {
-    yield await withLines(db, filter.period, rows);
+    const memberIds = rows.map(row => row.memberId);
+    const stored = await storedLinesOf(db, filter.period, memberIds);
+    // Parsed as they are taken: a whole batch would outlive the quick collections of garbage.
+    for (const row of rows) {
+      const lines = (stored.get(row.memberId) ?? [])
+        .map(readLine)
+        .filter(line => isSummedIn(row, line))
+        .sort((a, b) => a.time.startAt - b.time.startAt);
+      if (lines.length > 0) {
+        yield { row: presentRow(row), lines };
+      }
+    }
   }
 }
 
 /** Client by client, so that each one's pages can be taken off the pile together. */
-export function clientBatches(db: Db, filter: TimesheetFilter) {
+export function timeRecords(db: Db, filter: TimesheetFilter) {
   const asked = scopeOf(filter);
   const scope = asked.scope === 'all' ? ({ scope: 'client' } as const) : asked;
-  return lineBatches(db, filter, scope);
+  return rowsWithLines(db, filter, scope);
 }

@@ -7,6 +7,7 @@ import { wallClockAt } from '@guard/core/time/calendar';
 import { stringify } from 'csv-stringify/sync';
 import { statusOf } from '../timesheets/lines/evidence';
 import type { RowWithLines } from './batches';
+import { pacer } from './pacer';
 import { bucketName, MARK_NAMES } from './wording';
 
 type Buckets = ReturnType<typeof listBuckets>;
@@ -42,13 +43,15 @@ async function* writeCsv<Item extends { buckets: Buckets }>(
     record_delimiter: 'windows',
     quoted_match: /[\r\n]/,
   } as const;
-  yield stringify([header], { ...format, bom: true });
+  yield Buffer.from(stringify([header], { ...format, bom: true }));
+  const pace = pacer();
   const cells = Object.values(columns);
   for await (const batch of batches) {
     const records = batch.map(item =>
       cells.map(cell => cell(item)).concat(minutesInEveryBucket(item.buckets)),
     );
-    yield stringify(records, format);
+    yield Buffer.from(stringify(records, format));
+    await pace();
   }
 }
 
@@ -77,22 +80,20 @@ export const guardsCsv = (
     rows,
   );
 
-async function* shiftsOf(batches: AsyncIterable<Iterable<RowWithLines>>) {
-  for await (const batch of batches) {
-    yield [...batch].flatMap(({ row, lines }) =>
-      lines.map(line => ({
-        row,
-        line,
-        figures: figuresOf(line.time),
-        buckets: listBuckets(line.pricing.buckets),
-      })),
-    );
+async function* shiftsOf(guards: AsyncIterable<RowWithLines>) {
+  for await (const { row, lines } of guards) {
+    yield lines.map(line => ({
+      row,
+      line,
+      figures: figuresOf(line.time),
+      buckets: listBuckets(line.pricing.buckets),
+    }));
   }
 }
 
 export function shiftsCsv(
   period: PayPeriod,
-  batches: AsyncIterable<Iterable<RowWithLines>>,
+  guards: AsyncIterable<RowWithLines>,
 ) {
   const time = (instant: number | null = null) =>
     instant === null ? null : wallClockAt(instant, period.timezone);
@@ -127,6 +128,6 @@ export function shiftsCsv(
       'Premium Pay': ({ line }) => toPesos(line.pricing.pay.premiumPay),
       'Total Pay': ({ line }) => toPesos(line.pricing.pay.totalPay),
     },
-    shiftsOf(batches),
+    shiftsOf(guards),
   );
 }

@@ -7,7 +7,7 @@ import { detailsOf, recordAudit } from '../audit/recordAudit';
 import { periodName, presentPeriod } from '../periods/periodAccess';
 import { settledPeriod } from '../timesheets/pricing/settle';
 import { scopeOf } from '../timesheets/rows';
-import { clientBatches, lineBatches, rowBatches } from './batches';
+import { rowBatches, rowsWithLines, timeRecords } from './batches';
 import { guardsCsv, shiftsCsv } from './csv';
 import type { Letterhead } from './dtr/frame';
 import { writeDtr } from './dtr/writeDtr';
@@ -15,7 +15,24 @@ import { writeDtr } from './dtr/writeDtr';
 type Writer = (
   letterhead: Letterhead,
   filter: TimesheetFilter,
-) => AsyncIterable<string | Buffer>;
+) => AsyncIterable<Buffer>;
+
+const CHUNK_BYTES = 32_768;
+
+/** Sending and compressing cost about as much for a page as for a dozen. */
+async function* inChunks(pieces: AsyncIterable<Buffer>) {
+  const held: Buffer[] = [];
+  let bytes = 0;
+  for await (const piece of pieces) {
+    held.push(piece);
+    bytes += piece.length;
+    if (bytes >= CHUNK_BYTES) {
+      yield Buffer.concat(held.splice(0));
+      bytes = 0;
+    }
+  }
+  yield Buffer.concat(held);
+}
 
 export function registerExportRoutes({
   route,
@@ -51,7 +68,9 @@ export function registerExportRoutes({
       );
       return {
         fileName,
-        content: Readable.from(write(letterhead, query), { objectMode: false }),
+        content: Readable.from(inChunks(write(letterhead, query)), {
+          objectMode: false,
+        }),
       };
     });
   }
@@ -60,9 +79,9 @@ export function registerExportRoutes({
     guardsCsv(period, rowBatches(db, filter)),
   );
   serve('shifts', ({ period }, filter) =>
-    shiftsCsv(period, lineBatches(db, filter)),
+    shiftsCsv(period, rowsWithLines(db, filter)),
   );
   serve('dtr', (letterhead, filter) =>
-    writeDtr(letterhead, clientBatches(db, filter), fontsDir),
+    writeDtr(letterhead, timeRecords(db, filter), fontsDir),
   );
 }

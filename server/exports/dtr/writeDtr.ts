@@ -1,5 +1,5 @@
-import { giveWay } from '../../giveWay';
 import type { RowWithLines } from '../batches';
+import { pacer } from '../pacer';
 import { LongDocument } from '../pdf/longDocument';
 import { entriesIn, type Entry, hoursOf } from './entries';
 import {
@@ -51,28 +51,36 @@ function formFor(pen: Pen, letterhead: Letterhead) {
   const { period } = letterhead;
   const drawLetterhead = letterheadDrawer(pen, letterhead);
   const entriesOf = entriesIn(period);
+  // The first page has every word to shape, and takes a hundred times as long.
+  const pace = pacer();
 
   /** One guard's shifts for one client. */
-  function drawRecord(record: RowWithLines) {
+  async function drawRecord(record: RowWithLines) {
     const { row, lines } = record;
     const { pages, bottom } = paginate(
       pen,
       entriesOf(lines),
       TOTAL_HEIGHT + heightOfSummary(row),
     );
-    pages.forEach((page, index) => {
+    for (const [index, page] of pages.entries()) {
       if (index > 0) {
         pen.endPage();
       }
+      await pace();
       drawLetterhead();
+      await pace();
       drawIdentity(pen, record);
       drawHead(pen, TABLE_TOP);
-      page.forEach(({ entry, y, height }) => drawEntry(pen, entry, y, height));
+      for (const { entry, y, height } of page) {
+        await pace();
+        drawEntry(pen, entry, y, height);
+      }
       drawPageNumber(pen, index + 1, pages.length);
-    });
+    }
     const paidShifts = lines.filter(line => line.paidMin > 0).length;
     drawTotal(pen, hoursOf(row.buckets), paidShifts, bottom);
     drawSummary(pen, record, period, bottom + TOTAL_HEIGHT);
+    await pace();
     drawSignatures(pen, record);
     pen.endPage();
   }
@@ -86,10 +94,10 @@ function formFor(pen: Pen, letterhead: Letterhead) {
   return { drawRecord, drawEmpty };
 }
 
-/** Draws the next pages only once the last have been taken, so nothing piles up. */
+/** Draws the next page only once the last has been taken, so nothing piles up. */
 export async function* writeDtr(
   letterhead: Letterhead,
-  batches: AsyncIterable<Iterable<RowWithLines>>,
+  records: AsyncIterable<RowWithLines>,
   fontsDir: string,
 ): AsyncGenerator<Buffer> {
   const { agencyName, period, asOf } = letterhead;
@@ -101,12 +109,9 @@ export async function* writeDtr(
   });
   const form = formFor(await penFor(doc, fontsDir), letterhead);
   let isEmpty = true;
-  for await (const batch of batches) {
-    for (const record of batch) {
-      isEmpty = false;
-      form.drawRecord(record);
-      await giveWay();
-    }
+  for await (const record of records) {
+    isEmpty = false;
+    await form.drawRecord(record);
     yield doc.read() ?? Buffer.alloc(0);
   }
   if (isEmpty) {

@@ -1,0 +1,14 @@
+import { giveWay } from '../giveWay';
+
+const SLICE_MS = 2;
+
+/** For steps whose cost varies widely: await it after each, and it gives way when a slice is used up. */
+export function pacer() {
+  let sliceEnd = performance.now() + SLICE_MS;
+  return async () => {
+    if (performance.now() > sliceEnd) {
+      await giveWay();
+      sliceEnd = performance.now() + SLICE_MS;
+    }
+  };
+}
