@@ -3,6 +3,7 @@ import { createAccountTables } from './migrations/accounts';
 import { createEvidenceTables } from './migrations/evidence';
 import { createPayrollTables } from './migrations/payroll';
 import { createRosterTables } from './migrations/roster';
+import { indexRowSums } from './migrations/rowSums';
 import { addSettingsVersion } from './migrations/settingsVersion';
 import type { Db } from './tables';
 
@@ -16,7 +17,7 @@ const VERSIONS: MigrationStep[][] = [
     createEvidenceTables,
     createPayrollTables,
   ],
-  [addSettingsVersion],
+  [addSettingsVersion, indexRowSums],
 ];
 
 /**

@@ -72,6 +72,7 @@ function rowOrder(sort: TimesheetSort): PageOrder['by'] {
   }
 }
 
+/** Each is also in the index `timesheetRows_sums`. */
 const SUMMED = [
   'lines',
   'unreviewedLines',
