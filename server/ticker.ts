@@ -1,18 +1,17 @@
+import { takeTurns } from './takeTurns';
+
 /** Runs the registered tasks in turn, never two rounds at once. */
 export function createTicker() {
   const tasks: (() => Promise<void>)[] = [];
-  let round: Promise<unknown> = Promise.resolve();
+  const inTurn = takeTurns();
   let timer: NodeJS.Timeout | undefined;
 
-  function runDue() {
-    const next = round.then(async () => {
+  const runDue = () =>
+    inTurn(async () => {
       for (const task of tasks) {
         await task();
       }
     });
-    round = next.catch(() => {});
-    return next;
-  }
 
   return {
     add: (task: () => Promise<void>) => void tasks.push(task),
@@ -36,7 +35,7 @@ export function createTicker() {
     async stop() {
       clearTimeout(timer);
       timer = undefined;
-      await round;
+      await inTurn(async () => {});
     },
   };
 }

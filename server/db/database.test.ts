@@ -75,7 +75,7 @@ describe('writes that wait together', () => {
     const database = await emptyDatabase();
     const batches: string[] = [];
     const save = writeTogether(
-      database,
+      database.write,
       async (tx, names: string[]) => {
         batches.push(names.join(''));
         for (const name of names) {

@@ -13,6 +13,8 @@ export interface Database {
    * A job should await nothing but `tx`.
    */
   write: Write;
+  /** The same, for a long job: those that `write` has waiting go first. */
+  writeUnhurried: Write;
   /** Tells when jobs that could see one another's work have been undone together. */
   onRollback(listener: () => void): void;
   close(): Promise<void>;
@@ -33,11 +35,10 @@ export interface Connections {
 export async function openDatabase(connections: Connections) {
   const read = new Kysely<Tables>({ dialect: connections.reader });
   const writer = new Kysely<Tables>({ dialect: connections.writer });
-  const { write, onRollback, finished } = createWriteQueue(writer, connections);
+  const { finished, ...writing } = createWriteQueue(writer, connections);
   const database: Database = {
     read,
-    write,
-    onRollback,
+    ...writing,
     async close() {
       await finished();
       await read.destroy();
@@ -46,7 +47,7 @@ export async function openDatabase(connections: Connections) {
     },
   };
   try {
-    await write(tx => migrate(tx, connections.words));
+    await database.write(tx => migrate(tx, connections.words));
   } catch (error) {
     await database.close();
     throw error;

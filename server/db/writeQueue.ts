@@ -31,6 +31,7 @@ export function createWriteQueue(
   { begin, sync }: { begin: CompiledQuery; sync?(): Promise<void> },
 ) {
   const waiting: Waiting[] = [];
+  const unhurried: Waiting[] = [];
   const rollbackListeners: (() => void)[] = [];
   let draining: Promise<void> | null = null;
 
@@ -48,13 +49,13 @@ export function createWriteQueue(
   }
 
   /** Adds each job to `taken` as it starts, and settles none before the commit. */
-  async function transact(tx: Db, taken: Waiting[]) {
+  async function transact(tx: Db, line: Waiting[], taken: Waiting[]) {
     try {
       await tx.executeQuery(begin);
       const deadline = performance.now() + COMMIT_BUDGET_MS;
       const settlers: (() => void)[] = [];
       do {
-        const job = waiting.shift()!;
+        const job = (taken.length === 0 ? line : waiting).shift()!;
         taken.push(job);
         // If the first job fails, there is nothing else to keep.
         settlers.push(
@@ -81,34 +82,45 @@ export function createWriteQueue(
   }
 
   async function drain() {
-    while (waiting.length > 0) {
+    let line = unhurried;
+    while (waiting.length + unhurried.length > 0) {
       // Lets the requests that have already arrived join this commit.
       await setImmediate();
+      // The lines alternate while both are busy, so that neither starves.
+      const isDue = waiting.length === 0 || line === waiting;
+      line = isDue && unhurried.length > 0 ? unhurried : waiting;
       const taken: Waiting[] = [];
       try {
-        await writer.connection().execute(tx => transact(tx, taken));
+        await writer.connection().execute(tx => transact(tx, line, taken));
       } catch (error) {
-        const failed = taken.length > 0 ? taken : waiting.splice(0);
+        const failed = taken.length > 0 ? taken : line.splice(0);
         failed.forEach(job => job.reject(error));
       }
     }
     draining = null;
   }
 
-  const write: Write = job =>
-    new Promise((resolve, reject) => {
-      waiting.push({
-        async run(tx) {
-          const result = await job(tx);
-          return () => resolve(result);
-        },
-        reject,
+  const writeIn =
+    (line: Waiting[]): Write =>
+    job =>
+      new Promise((resolve, reject) => {
+        line.push({
+          async run(tx) {
+            const result = await job(tx);
+            return () => resolve(result);
+          },
+          reject,
+        });
+        draining ??= drain();
       });
-      draining ??= drain();
-    });
 
   const onRollback = (listener: () => void) =>
     void rollbackListeners.push(listener);
 
-  return { write, onRollback, finished: async () => draining };
+  return {
+    write: writeIn(waiting),
+    writeUnhurried: writeIn(unhurried),
+    onRollback,
+    finished: async () => draining,
+  };
 }

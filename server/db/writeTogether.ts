@@ -1,6 +1,6 @@
-import type { Database } from './database';
 import { isOutage } from './outage';
 import type { Db } from './tables';
+import type { Write } from './writeQueue';
 
 interface Waiting<Input, Output> {
   input: Input;
@@ -19,7 +19,7 @@ interface BatchLimit<Input> {
  * returns an output for each. If it throws, each input is tried again alone.
  */
 export function writeTogether<Input, Output>(
-  database: Database,
+  write: Write,
   job: (tx: Db, inputs: Input[]) => Promise<Output[]>,
   { maxSize, sizeOf = () => 1 }: BatchLimit<Input>,
 ) {
@@ -33,7 +33,7 @@ export function writeTogether<Input, Output>(
     };
     const { entries } = batch;
     try {
-      const outputs = await database.write(tx => {
+      const outputs = await write(tx => {
         close();
         return job(
           tx,

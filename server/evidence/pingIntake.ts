@@ -1,35 +1,27 @@
 import type { PingUpload, RejectedPing } from '@guard/core/schemas/ping';
 import type { Api } from '../api';
+import type { Db } from '../db/tables';
 import { writeTogether } from '../db/writeTogether';
 import type { KnownAors } from './rulesInForce';
 import { storePings, type Upload } from './storePings';
 
 /** An upload with more pings than this is a backlog. */
 const LIVE_MAX_PINGS = 20;
-const LIVE_PINGS_PER_JOB = 500;
+const PINGS_PER_JOB = 500;
 
-/**
- * Live pings that wait together are stored by one job. Backlogs take turns
- * outside the write queue, so a live ping never waits behind more than one.
- */
+/** Uploads that wait together are stored by one job, and backlogs let live pings by. */
 export function createPingIntake({ database, clock }: Api) {
   const aors: KnownAors = new Map();
   database.onRollback(() => aors.clear());
 
-  const storeLive = writeTogether(
-    database,
-    (tx, uploads: Upload[]) => storePings(tx, uploads, clock.now(), aors),
-    { maxSize: LIVE_PINGS_PER_JOB, sizeOf: upload => upload.pings.length },
-  );
-
-  let backlogs: Promise<unknown> = Promise.resolve();
-  async function storeBacklog(upload: Upload) {
-    const turn = backlogs.then(() =>
-      database.write(tx => storePings(tx, [upload], clock.now(), aors)),
-    );
-    backlogs = turn.catch(() => {});
-    return (await turn).flat();
-  }
+  const job = (tx: Db, uploads: Upload[]) =>
+    storePings(tx, uploads, clock.now(), aors);
+  const limit = {
+    maxSize: PINGS_PER_JOB,
+    sizeOf: (upload: Upload) => upload.pings.length,
+  };
+  const storeLive = writeTogether(database.write, job, limit);
+  const storeBacklog = writeTogether(database.writeUnhurried, job, limit);
 
   return async (memberId: string, sent: (PingUpload | RejectedPing)[]) => {
     const pings = sent.filter(ping => 'shiftId' in ping);

@@ -43,7 +43,7 @@ export function registerEvidenceRoutes(api: Api) {
       spareHeaders(reply);
       return { ...receipt, rosterVersion: caller.rosterVersion };
     },
-    { bodyLimit: PINGS_BODY_LIMIT },
+    { bodyLimit: PINGS_BODY_LIMIT, takesBursts: true },
   );
 
   route(evidenceCalls.events, async ({ params, query, caller }) => {

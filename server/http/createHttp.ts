@@ -1,15 +1,15 @@
 import type { Server } from 'node:http';
 import { createServer as createTlsServer } from 'node:https';
-import { setImmediate } from 'node:timers/promises';
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import { SERVER_TIME_HEADER } from '@guard/core/api/call';
 import Fastify, { LogController, type FastifyReply } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { version } from '../../package.json';
 import type { Clock } from '../clock';
 import { notFound, refusal } from './errors';
+import { readJsonBody, UnreadBody } from './jsonBody';
 import { DEFAULT_BODY_LIMIT, publicPage } from './route';
 import { sendError } from './sendError';
 import { validate } from './validate';
@@ -26,26 +26,6 @@ export interface HttpOptions {
 /** Longer than the longest ping interval, so a phone keeps one TLS connection. */
 const KEEP_ALIVE_MS = 330_000;
 const REQUEST_TIMEOUT_MS = 300_000;
-
-function parseJson(text: string): unknown {
-  try {
-    return text === '' ? undefined : JSON.parse(text);
-  } catch {
-    throw refusal('malformed', 'The body is not valid JSON.');
-  }
-}
-
-/** Large bodies are parsed one per turn of the event loop, so small ones get by. */
-function createJsonParser() {
-  let turn: Promise<void> = Promise.resolve();
-  return async (_request: unknown, text: string) => {
-    if (text.length > DEFAULT_BODY_LIMIT) {
-      turn = turn.then(() => setImmediate());
-      await turn;
-    }
-    return parseJson(text);
-  };
-}
 
 /** Fastify with this API's conventions, and no routes but its OpenAPI document. */
 export async function createHttp({
@@ -95,7 +75,7 @@ export async function createHttp({
   http.addContentTypeParser(
     'application/json',
     { parseAs: 'string' },
-    createJsonParser(),
+    readJsonBody,
   );
   // Some clients label a request that has no body as a form.
   http.addContentTypeParser(
@@ -107,17 +87,13 @@ export async function createHttp({
       }
     },
   );
-  http.setValidatorCompiler<z.ZodType>(({ schema }) => {
-    let compiled: z.ZodType | undefined;
-    return value => {
-      // Compiled at first use, so that start-up does not pay for every call.
-      compiled ??= z.compile(schema);
-      try {
-        return { value: validate(compiled, value ?? {}) };
-      } catch (error) {
-        return { error: error as Error };
-      }
-    };
+  http.setValidatorCompiler<z.ZodType>(({ schema }) => value => {
+    try {
+      const isUnread = value instanceof UnreadBody;
+      return { value: isUnread ? value : validate(schema, value) };
+    } catch (error) {
+      return { error: error as Error };
+    }
   });
   // Replies are held to their schemas by the types and by every test's client.
   http.setSerializerCompiler(() => value => JSON.stringify(value));

@@ -10,8 +10,11 @@ import type { Role } from '@guard/core/schemas/role';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Caller } from '../auth/callers';
+import { createBurstLine } from './burstLine';
 import { notAllowed } from './errors';
+import { asLargeStep, parseJson, UnreadBody } from './jsonBody';
 import { JsonStream } from './jsonStream';
+import { validate } from './validate';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -19,6 +22,7 @@ declare module 'fastify' {
   }
   interface FastifyContextConfig {
     access?: Call['access'];
+    takesBursts?: boolean;
   }
 }
 
@@ -51,7 +55,11 @@ type RouteOutput<C extends Call> = C['reply'] extends FileReply
 export type Route = <C extends Call>(
   call: C,
   handler: (input: RouteInput<C>) => Promise<RouteOutput<C>>,
-  options?: { bodyLimit?: number },
+  options?: {
+    bodyLimit?: number;
+    /** Large bodies come many at once, and should wait in line. */
+    takesBursts?: boolean;
+  },
 ) => void;
 
 function schemaOf(call: Call) {
@@ -91,6 +99,17 @@ export function createRouter(
     }
   };
 
+  const inLine = createBurstLine();
+  const handleInTurn = <Output>(
+    { text }: UnreadBody,
+    schema: z.ZodType,
+    handle: (body: unknown) => Promise<Output>,
+  ) =>
+    inLine(text.length, async () => {
+      const json = await asLargeStep(() => parseJson(text));
+      return handle(await asLargeStep(() => validate(schema, json)));
+    });
+
   const route: Route = (call, handler, options) => {
     calls.push(call);
     const isRead = call.method === 'GET';
@@ -98,7 +117,7 @@ export function createRouter(
       method: call.method,
       url: call.path,
       schema: schemaOf(call),
-      config: { access: call.access },
+      config: { access: call.access, takesBursts: options?.takesBursts },
       bodyLimit: options?.bodyLimit ?? DEFAULT_BODY_LIMIT,
       // Replies to writes are small, and a ping should pay for no extra hook.
       ...(!isRead && { compress: false }),
@@ -108,10 +127,22 @@ export function createRouter(
         if (isRead) {
           void reply.header('cache-control', 'no-store');
         }
-        const { params, query, body, caller } = request;
-        // The access hook and the validator have given these the call's types.
-        const input: unknown = { params, query, body, caller, request, reply };
-        const output = await handler(input as RouteInput<typeof call>);
+        const { params, query, caller } = request;
+        const handle = (body: unknown) => {
+          // The access hook and the validator have given these the call's types.
+          const input: unknown = {
+            params,
+            query,
+            body,
+            caller,
+            request,
+            reply,
+          };
+          return handler(input as RouteInput<typeof call>);
+        };
+        const output = await (request.body instanceof UnreadBody
+          ? handleInTurn(request.body, call.body!, handle)
+          : handle(request.body));
         if (output instanceof JsonStream) {
           return reply
             .type('application/json; charset=utf-8')

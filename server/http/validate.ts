@@ -1,5 +1,5 @@
 import { PHOTO_MAX_BASE64_LENGTH } from '@guard/core/schemas/photo';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { ApiError, refusal } from './errors';
 
 /** For the few checks that carry no sentence of their own. */
@@ -8,12 +8,24 @@ const plainMessage: z.core.$ZodErrorMap = ({ path }) =>
     ? `"${path.join('.')}" is missing or not valid.`
     : 'Send a JSON object with the fields that this call takes.';
 
+const compiled = new WeakMap<z.ZodType, z.ZodType>();
+
+/** At first use, so that start-up does not pay for every call. */
+function compileOnce<Schema extends z.ZodType>(schema: Schema) {
+  if (!compiled.has(schema)) {
+    compiled.set(schema, z.compile(schema));
+  }
+  return compiled.get(schema) as Schema;
+}
+
 /** The cleaned value, or a 422 for its first fault; a photo too large is a 413. */
 export function validate<Schema extends z.ZodType>(
   schema: Schema,
   value: unknown,
 ): z.output<Schema> {
-  const result = schema.safeParse(value, { error: plainMessage });
+  const result = compileOnce(schema).safeParse(value ?? {}, {
+    error: plainMessage,
+  });
   if (result.success) {
     return result.data;
   }
