@@ -24,7 +24,11 @@ const VERSIONS: MigrationStep[][] = [
  * Runs as one write job. Kysely's migrator would use no transaction on SQLite,
  * so a crash could leave half a version behind.
  */
-export async function migrate(tx: Db, words: DialectWords) {
+export async function migrate(
+  tx: Db,
+  words: DialectWords,
+  upTo = VERSIONS.length,
+) {
   await tx.schema
     .createTable('schemaVersions')
     .ifNotExists()
@@ -41,7 +45,7 @@ export async function migrate(tx: Db, words: DialectWords) {
       `The database is at version ${version}, newer than this program (${VERSIONS.length}). Install the newer release.`,
     );
   }
-  for (const steps of VERSIONS.slice(version)) {
+  for (const steps of VERSIONS.slice(version, upTo)) {
     for (const step of steps) {
       await step(tx, words);
     }

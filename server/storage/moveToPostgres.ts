@@ -54,7 +54,7 @@ async function copyTable(
 }
 
 /** Makes self-numbering keys go on from the copied rows. */
-async function advanceSequences(tx: Db) {
+export async function advanceSequences(tx: Db) {
   const { rows } = await sql<{ table: string; column: string }>`
     select table_name as table, column_name as column
     from information_schema.columns
