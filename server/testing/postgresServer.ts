@@ -4,18 +4,20 @@ import { existsSync, readdirSync } from 'node:fs';
 import { chown, mkdtemp, rm } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
+import { findProgram } from '../../scripts/findProgram.ts';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
+const debianFolders = (
+  existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : []
+).map(version => join(DEBIAN_VERSIONS, version, 'bin'));
+
+const initdb = findProgram(['initdb'], debianFolders);
+
 /** The folder with PostgreSQL's server programs, if they are installed. */
-export const postgresPrograms = [
-  ...(process.env.PATH ?? '').split(delimiter),
-  ...(existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : []).map(
-    version => join(DEBIAN_VERSIONS, version, 'bin'),
-  ),
-].find(folder => existsSync(join(folder, 'initdb')));
+export const postgresPrograms = initdb && dirname(initdb);
 
 async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
