@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createSharedStorage } from '../testing/sharedStorage';
@@ -91,6 +92,24 @@ describe('writes that wait together', () => {
     expect(results).toEqual(['A', 'B', 'C', 'D', 'failed', 'E']);
     expect(batches).toEqual(['abc', 'dae', 'd', 'a', 'e']);
   });
+});
+
+test('long jobs let short ones by, and are not starved by them', async () => {
+  const database = await emptyDatabase();
+  await setImmediate();
+  const order: string[] = [];
+  const note = (name: string) => async () => void order.push(name);
+  const first = database.writeUnhurried(note('long 1'));
+  const second = database.writeUnhurried(note('long 2'));
+  let isDone = false;
+  void second.then(() => (isDone = true));
+  while (!isDone) {
+    await database.write(note('short'));
+  }
+  await first;
+  expect(order[0]).toBe('short');
+  expect(order.filter(name => name !== 'short')).toEqual(['long 1', 'long 2']);
+  expect(order.indexOf('long 2') - order.indexOf('long 1')).toBeGreaterThan(1);
 });
 
 test('a database newer than the program is refused', async () => {

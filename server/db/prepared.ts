@@ -8,9 +8,8 @@ import {
   type RawBuilder,
   type Selectable,
 } from 'kysely';
+import { postgresArray, type ColumnType } from './postgresArray';
 import type { Db, Tables } from './tables';
-
-type ColumnType = 'text' | 'smallint' | 'integer' | 'bigint' | 'bytea';
 
 /** As the one parameter of an SQLite statement, runs it once for each row. */
 export class EachRow<Row> {
@@ -48,8 +47,9 @@ export function prepareForList<Value extends string | number, Row>(
   const compiled = new Map<boolean, CompiledQuery<Row>>();
 
   function compile(db: Db, postgres: boolean) {
+    // The inner select hides the length, so PostgreSQL keeps one plan for all.
     const list = postgres
-      ? sql<Value>`(select unnest(${LIST}::${sql.raw(type)}[]))`
+      ? sql<Value>`(select unnest((select ${LIST}::${sql.raw(type)}[])))`
       : sql<Value>`(select value from json_each(${LIST}))`;
     const query = build(db, list).compile();
     named(query.sql);
@@ -63,7 +63,9 @@ export function prepareForList<Value extends string | number, Row>(
     }
     const postgres = isPostgres(db);
     const query = compiled.get(postgres) ?? compile(db, postgres);
-    const list = postgres ? values : JSON.stringify(values);
+    const list = postgres
+      ? postgresArray(type, values)
+      : JSON.stringify(values);
     const parameters = query.parameters.map(each =>
       each === LIST ? list : each,
     );
@@ -105,7 +107,12 @@ export function prepareInsert<
       return [];
     }
     if (isPostgres(tx)) {
-      const values = columns.map(name => rows.map(row => row[name]));
+      const values = columns.map(name =>
+        postgresArray(
+          types[name],
+          rows.map(row => row[name]),
+        ),
+      );
       const query = CompiledQuery.raw(onPostgres, values);
       return (await tx.executeQuery<Pick<Row, Key>>(query)).rows;
     }

@@ -154,6 +154,32 @@ test('requests that arrive together each get their own answer', async () => {
   expect(await second.live()).toMatchObject({ state: 'on_post' });
 });
 
+test('large uploads that arrive together each get their own answer, the bad ones too', async () => {
+  const { server, guard, params, phone, flagLines } = await dutyForTest();
+  server.clock.set(at('12:00'));
+  const hours = ['06', '07', '08', '09', '10', '11'].map(hour =>
+    phone.pings(at(`${hour}:00:30`), at(`${hour}:59:30`)),
+  );
+  const cutShort = JSON.stringify({ pings: hours[0] }).slice(0, -1);
+  const [malformed, misnamed, ...receipts] = await Promise.all([
+    guard.send(sendPings, { body: {} }, { payload: cutShort }),
+    guard.refused(sendPings, { body: { fixes: hours[0] } }),
+    ...hours.map(pings => phone.send([...pings, { id: 'no ping' }])),
+  ]);
+  expect([malformed.statusCode, malformed.json().code]).toEqual([
+    422,
+    'malformed',
+  ]);
+  expect(misnamed).toMatchObject({ status: 422, field: 'pings' });
+  expect(receipts).toMatchObject(
+    hours.map(() => ({ accepted: 60, rejected: [{ id: 'no ping' }] })),
+  );
+  expect((await guard.call(trail, { params })).points).toHaveLength(361);
+  expect((await flagLines()).filter(line => !/withdrawn/.test(line))).toEqual(
+    [],
+  );
+});
+
 test('the trail gives back what was sent, with what counted and how far out', async () => {
   const { server, guard, hr, params, phone } = await dutyForTest();
   await server.advanceTo(at('06:05'));

@@ -9,7 +9,7 @@ import { STATE_VERSION } from './judgingState';
 import { settle } from './settle';
 
 // Uploads wait behind each job, so its work is bounded, counted in pings read.
-const SHIFTS_PER_JOB = 50;
+const SHIFTS_PER_JOB = 25;
 const WORK_PER_JOB = 10_000;
 const WORK_OF_A_LINE = 300;
 const WORK_OF_A_REFOLD = 1000;
@@ -65,7 +65,7 @@ export function registerJudgingTimer({ onTick, database, clock }: Api) {
     }
     const startedAt = clock.now();
     while ((await dueKeys(database.read, startedAt, 1)).length > 0) {
-      await database.write(tx =>
+      await database.writeUnhurried(tx =>
         judgeSomeDue(tx, Math.max(startedAt, clock.now())),
       );
       await giveWay();
