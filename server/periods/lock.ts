@@ -8,11 +8,11 @@ import { recordAudit } from '../audit/recordAudit';
 import type { Caller } from '../auth/callers';
 import type { Database } from '../db/database';
 import type { Db } from '../db/tables';
+import { giveWay } from '../giveWay';
 import { checkYear } from '../holidays/queries';
 import { refusal } from '../http/errors';
 import { nameOf } from '../timesheets/access';
 import { settleSome } from '../timesheets/pricing/settle';
-import { writeInTurn } from '../timesheets/pricing/writeInTurn';
 import { totalsOf } from '../timesheets/rows';
 import {
   type Book,
@@ -184,8 +184,8 @@ export async function lockPeriod(
   periodId: string,
   now: number,
 ) {
-  for (let locked = false; !locked;) {
-    locked = await writeInTurn(database, tx =>
+  for (let locked = false; !locked; await giveWay()) {
+    locked = await database.writeUnhurried(tx =>
       tryToLock(tx, caller, periodId, now),
     );
   }

@@ -1,8 +1,8 @@
 import type { Api } from '../../api';
 import type { Db } from '../../db/tables';
+import { giveWay } from '../../giveWay';
 import { loadBook } from '../../periods/periodAccess';
 import { openStalePeriods, settleSome } from './settle';
-import { writeInTurn } from './writeInTurn';
 
 /** The next tick's flags wait for these, so they are few. */
 const JOBS_PER_TICK = 8;
@@ -25,7 +25,8 @@ export function registerPricingTimer({ onTick, database }: Api) {
       if (!(await oldestStalePeriod(database.read))) {
         return;
       }
-      await writeInTurn(database, priceSome);
+      await database.writeUnhurried(priceSome);
+      await giveWay();
     }
   });
 }

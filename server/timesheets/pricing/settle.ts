@@ -2,10 +2,10 @@ import type { Period } from '@guard/core/periods/periodBook';
 import { chunksOf } from '../../db/chunks';
 import type { Database } from '../../db/database';
 import type { Db } from '../../db/tables';
+import { giveWay } from '../../giveWay';
 import { fetchPage } from '../../http/paging';
 import { type Book, findPeriod } from '../../periods/periodAccess';
 import { priceGuards } from './priceGuards';
-import { writeInTurn } from './writeInTurn';
 
 /** Few enough that pings never wait long for the writer. */
 export const GUARDS_PER_JOB = 15;
@@ -102,7 +102,7 @@ export async function settledPeriod(
   const inJob = <Result>(
     job: (tx: Db, book: Book, period: Period) => Promise<Result>,
   ) =>
-    writeInTurn(database, async tx => {
+    database.writeUnhurried(async tx => {
       const { book, period } = await findPeriod(tx, agencyId, periodId);
       return job(tx, book, period);
     });
@@ -114,7 +114,7 @@ export async function settledPeriod(
   );
 
   if (!memberIds) {
-    for (let settled = due.length === 0; !settled;) {
+    for (let settled = due.length === 0; !settled; await giveWay()) {
       settled = await inJob(settleSome);
     }
     return current;
