@@ -2,6 +2,7 @@ import type {
   TimesheetFilter,
   TimesheetRow,
 } from '@guard/core/schemas/timesheet';
+import { chunksOf } from '../db/chunks';
 import { groupBy } from '../db/groupBy';
 import type { TimesheetRowsTable } from '../db/payrollTables';
 import type { Db } from '../db/tables';
@@ -18,9 +19,11 @@ import {
 import { clientKey, totalMinutes } from '../timesheets/pricing/sumRows';
 import { BY_NAME, presentRow, scopeOf, selectRows } from '../timesheets/rows';
 
-// Each batch is a few milliseconds of work, and other requests run in between.
+// Each batch takes a millisecond or two to read, and other requests run in between.
 const ROWS_PER_BATCH = 100;
 const GUARDS_WITH_LINES_PER_BATCH = 10;
+/** About as much work as one guard's lines. */
+const ROWS_PER_STEP = 10;
 
 function pagesOfRows(
   db: Db,
@@ -83,7 +86,9 @@ async function storedLinesOf(db: Db, periodId: string, memberIds: string[]) {
 
 export async function* rowBatches(db: Db, filter: TimesheetFilter) {
   for await (const rows of pagesOfRows(db, filter, ROWS_PER_BATCH)) {
-    yield rows.map(presentRow);
+    for (const few of chunksOf(rows, ROWS_PER_STEP)) {
+      yield few.map(presentRow);
+    }
   }
 }
 
