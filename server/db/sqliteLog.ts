@@ -3,8 +3,8 @@ import { open, type FileHandle } from 'node:fs/promises';
 import { Worker } from 'node:worker_threads';
 import type Sqlite from 'better-sqlite3';
 
-/** A shift's pages are rewritten every minute, so a longer log copies far fewer. */
-const LOG_PAGES = 16_000;
+/** A longer log copies fewer pages, but its flush holds up the commits' syncs. */
+const LOG_PAGES = 8000;
 /** Few enough to copy while writes wait. */
 const LAST_PAGES = 200;
 const MAX_ROUNDS = 5;
