@@ -1,5 +1,5 @@
 import type { LatLng } from '@guard/core/geofence/aor';
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import {
@@ -81,7 +81,7 @@ function MeasuredMap({
     () => ({ top, right, bottom, left }),
     [top, right, bottom, left],
   );
-  const { viewport, moveTo, recentre } = useMapCamera(
+  const { viewport, moveTo, moveBy, recentre } = useMapCamera(
     fitTo ?? contentPositions(content),
     fitKey,
     size,
@@ -90,7 +90,9 @@ function MeasuredMap({
   const pins = usePins(markers, clustered, viewport);
 
   const zoomBy = useStableCallback((steps: number) =>
-    moveTo(zoomedAbout(clearMiddle(size, insets), steps, viewport)),
+    startTransition(() =>
+      moveBy(from => zoomedAbout(clearMiddle(size, insets), steps, from)),
+    ),
   );
 
   const pressPin = useStableCallback((id: string) => {
@@ -105,7 +107,7 @@ function MeasuredMap({
       insets,
     );
     if (clusterStep(closer.zoom) > clusterStep(viewport.zoom)) {
-      moveTo(closer);
+      startTransition(() => moveTo(closer));
     } else {
       onStackPress?.(members.map(member => member.id));
     }

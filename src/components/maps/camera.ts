@@ -51,7 +51,7 @@ const METRO_MANILA: Camera = { center: { lat: 14.58, lng: 121.02 }, zoom: 11 };
 const clamp = (value: number, least: number, most: number) =>
   Math.min(most, Math.max(least, value));
 
-const worldSize = (zoom: number) => TILE_SIZE * 2 ** zoom;
+export const worldSize = (zoom: number) => TILE_SIZE * 2 ** zoom;
 
 /** The world as a unit square. */
 function toWorld({ lat, lng }: LatLng): Point {
@@ -131,6 +131,16 @@ export const pannedBy = ({ x, y }: Point, viewport: Viewport): Camera => ({
   ),
   zoom: viewport.zoom,
 });
+
+/** How to slide and scale a drawing made for `drawn`, about its middle, so that it fits `wanted`. */
+export function shiftBetween(drawn: Camera, wanted: Viewport) {
+  const { x, y } = projector(wanted)(drawn.center);
+  return {
+    x: x - wanted.width / 2,
+    y: y - wanted.height / 2,
+    scale: 2 ** (wanted.zoom - drawn.zoom),
+  };
+}
 
 const cornersOf = ({ north, west, south, east }: Bounds): [LatLng, LatLng] => [
   { lat: north, lng: west },

@@ -1,6 +1,6 @@
 import type { LiveState } from '@guard/core/schemas/live';
 import Supercluster from 'supercluster';
-import { TILE_SIZE } from './camera';
+import { TILE_SIZE, worldSize } from './camera';
 import { stateRank } from './guardStates';
 import type { MapMarker } from './mapContent';
 
@@ -26,6 +26,10 @@ const worstOf = (members: MapMarker[]) =>
   members.reduce((worst, member) =>
     stateRank(member.state) < stateRank(worst.state) ? member : worst,
   );
+
+/** Does not depend on the members' order, so a cluster keeps its pin from ping to ping. */
+const idOf = (members: MapMarker[]) =>
+  members.reduce((least, member) => (member.id < least.id ? member : least)).id;
 
 /**
  * Indexes the one zoom level in view. Markers move every second, so an index
@@ -54,6 +58,9 @@ export function clusterMarkers(
         },
       })),
   );
+  // A member who moves a few metres leaves the pin where it is.
+  const pixel = 360 / worldSize(step);
+  const toPixel = (degrees: number) => Math.round(degrees / pixel) * pixel;
   const pins = index
     .getClusters([-180, -90, 180, 90], zoom)
     .map(({ properties, geometry }): Pin => {
@@ -63,7 +70,7 @@ export function clusterMarkers(
       const members = index
         .getLeaves(properties.cluster_id, Infinity)
         .map(leaf => leaf.properties);
-      const [lng = 0, lat = 0] = geometry.coordinates;
+      const [lng = 0, lat = 0] = geometry.coordinates.map(toPixel);
       const { state } = worstOf(members);
       const inState = members.filter(member => member.state === state).length;
       const tally =
@@ -71,7 +78,7 @@ export function clusterMarkers(
           ? `${inState}/${members.length}`
           : `${inState}`;
       return {
-        id: `cluster-${members[0]?.id}`,
+        id: `cluster-${idOf(members)}`,
         position: { lat, lng },
         state,
         tally,

@@ -1,4 +1,5 @@
-import { memo } from 'react';
+import type { LatLng } from '@guard/core/geofence/aor';
+import { memo, useMemo } from 'react';
 import { Circle, Polygon, Polyline } from 'react-native-maps';
 import { useTheme } from '../../../themes/theme';
 import { areasInView, placeLabels } from '../areaLayout';
@@ -19,39 +20,46 @@ export const GoogleAreas = memo(function (props: {
   pins: readonly Pin[];
   viewport: Viewport;
 }) {
-  const { colors } = useTheme();
-  const placed = areasInView(props.areas, props.viewport);
+  const { areas, pins, viewport } = props;
+  const placed = useMemo(() => areasInView(areas, viewport), [areas, viewport]);
   return (
     <>
-      {placed.map(({ area: { id, aor, tone } }) => {
-        const { stroke, fill } = areaColors(colors, tone);
-        const paint = { strokeColor: stroke, fillColor: fill, strokeWidth: 2 };
-        return aor.shape === 'circle' ? (
-          <Circle
-            key={id}
-            center={toCoordinate(aor.center)}
-            radius={aor.radiusM}
-            {...paint}
-          />
-        ) : (
-          <Polygon
-            key={id}
-            coordinates={aor.polygon.map(toCoordinate)}
-            {...paint}
-          />
-        );
-      })}
-      {placeLabels(placed, props.pins, props.viewport).map(label => (
-        <StillMarker
-          key={label.id}
-          position={positionAt(label, props.viewport)}
-          look={`${label.text} ${label.alert}`}
-          tappable={false}
-        >
-          <MapLabel text={label.text} alert={label.alert} />
-        </StillMarker>
+      {placed.map(({ area: { id, aor, tone } }) => (
+        <Outline key={id} aor={aor} tone={tone} />
       ))}
+      {placeLabels(placed, pins, viewport).map(
+        ({ id, text, alert, ...point }) => (
+          <AreaLabel
+            key={id}
+            text={text}
+            alert={alert}
+            {...positionAt(point, viewport)}
+          />
+        ),
+      )}
     </>
+  );
+});
+
+const Outline = memo(function ({ aor, tone }: Pick<MapArea, 'aor' | 'tone'>) {
+  const { stroke, fill } = areaColors(useTheme().colors, tone);
+  const paint = { strokeColor: stroke, fillColor: fill, strokeWidth: 2 };
+  return aor.shape === 'circle' ? (
+    <Circle center={toCoordinate(aor.center)} radius={aor.radiusM} {...paint} />
+  ) : (
+    <Polygon coordinates={aor.polygon.map(toCoordinate)} {...paint} />
+  );
+});
+
+const AreaLabel = memo(function ({
+  text,
+  alert,
+  ...position
+}: LatLng & { text: string; alert: boolean }) {
+  return (
+    <StillMarker position={position} look={`${text} ${alert}`} tappable={false}>
+      <MapLabel text={text} alert={alert} />
+    </StillMarker>
   );
 });
 

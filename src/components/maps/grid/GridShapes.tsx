@@ -11,7 +11,7 @@ import {
   type Viewport,
 } from '../camera';
 import { areaColors, OWN_DOT, useMapGround, verdictColor } from '../mapColors';
-import type { TrailPoint } from '../mapContent';
+import type { AreaTone, TrailPoint } from '../mapContent';
 import { trailDots, trailLegs } from '../trailLayout';
 import { gridScale } from './gridScale';
 
@@ -57,21 +57,30 @@ export const GridAreas = memo(function (props: {
   areas: readonly PlacedArea[];
   viewport: Viewport;
 }) {
-  const { colors } = useTheme();
   const project = projector(props.viewport);
   return props.areas.map(({ area: { id, aor, tone }, middle, width }) => (
-    <Path
+    <Outline
       key={id}
-      d={
+      tone={tone}
+      path={
         aor.shape === 'circle'
           ? ring(middle, Math.max(width / 2, SMALLEST_RADIUS))
           : `${line(aor.polygon.map(project))}Z`
       }
-      strokeWidth={2}
-      strokeLinejoin="round"
-      {...areaColors(colors, tone)}
     />
   ));
+});
+
+const Outline = memo(function (props: { path: string; tone?: AreaTone }) {
+  const { colors } = useTheme();
+  return (
+    <Path
+      d={props.path}
+      strokeWidth={2}
+      strokeLinejoin="round"
+      {...areaColors(colors, props.tone)}
+    />
+  );
 });
 
 export const GridTrail = memo(function (props: {

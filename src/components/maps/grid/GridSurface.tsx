@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { shiftBetween } from '../camera';
 import { useMapGround } from '../mapColors';
 import type { SurfaceProps } from '../surface';
 import { GridScene } from './GridScene';
@@ -9,9 +10,10 @@ import { useGridGestures } from './useGridGestures';
 /** The map with no tiles: the same shapes and pins on squared paper. */
 export function GridSurface(props: SurfaceProps) {
   const { ground } = useMapGround();
-  const { frame, slide, pan, panAndPinch, tap, pressPin } =
+  const { frame, shown, pan, panAndPinch, tap, pressPin } =
     useGridGestures(props);
-  const transform = [{ translateX: slide.x }, { translateY: slide.y }];
+  const { x, y, scale } = shiftBetween(props.viewport, shown);
+  const transform = [{ translateX: x }, { translateY: y }, { scale }];
   return (
     <GestureDetector gesture={panAndPinch}>
       <View
@@ -22,7 +24,7 @@ export function GridSurface(props: SurfaceProps) {
         <View style={[StyleSheet.absoluteFill, { transform }]}>
           <GridScene {...props} onPinPress={pressPin} pan={pan} tap={tap} />
         </View>
-        <ScaleBar viewport={props.viewport} insets={props.insets} />
+        <ScaleBar viewport={shown} insets={props.insets} />
       </View>
     </GestureDetector>
   );

@@ -1,9 +1,14 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import {
+  startTransition,
+  useLayoutEffect,
+  useMemo,
+  useOptimistic,
+  useRef,
+} from 'react';
 import type { View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import {
-  OVERSCAN,
   pannedBy,
   positionAt,
   zoomedAbout,
@@ -16,47 +21,35 @@ import { useWheel } from './useWheel';
 /** A finger that moves further than this is dragging, not tapping. */
 const TAP_SLOP = 8;
 
-const AT_REST: Point = { x: 0, y: 0 };
-
-/** A pan slides the drawing, and moves the camera only as it ends or runs out of overscan. */
+/**
+ * A gesture moves `shown` at once. The drawing follows in a transition, which
+ * gives way to the gesture's next event however many pins it has to draw.
+ */
 export function useGridGestures(props: SurfaceProps) {
   const frame = useRef<View>(null);
+  const [shown, show] = useOptimistic(props.viewport);
   // Several events can arrive between two renders; each builds on the last.
-  const viewport = useRef(props.viewport);
+  const latest = useRef(shown);
   useLayoutEffect(() => {
-    viewport.current = props.viewport;
-  }, [props.viewport]);
+    latest.current = shown;
+  }, [shown]);
   const dragging = useRef(false);
 
-  const [slide, setSlide] = useState(AT_REST);
-  const slid = useRef(slide);
-
-  function slideTo(point: Point) {
-    slid.current = point;
-    setSlide(point);
-  }
   function move(camera: Camera) {
-    viewport.current = { ...viewport.current, ...camera };
-    props.onCameraChange(camera);
+    latest.current = { ...latest.current, ...camera };
+    startTransition(() => {
+      show(latest.current);
+      props.onCameraChange(camera);
+    });
   }
-  const endSlide = useStableCallback(() => {
-    if (slid.current !== AT_REST) {
-      move(pannedBy(slid.current, viewport.current));
-      slideTo(AT_REST);
-    }
-  });
-  const slideBy = useStableCallback((x: number, y: number) => {
-    slideTo({ x: slid.current.x + x, y: slid.current.y + y });
-    if (Math.hypot(slid.current.x, slid.current.y) > OVERSCAN) {
-      endSlide();
-    }
-  });
-  const zoom = useStableCallback((point: Point, steps: number) => {
-    endSlide();
-    move(zoomedAbout(point, steps, viewport.current));
-  });
+  const slideBy = useStableCallback((x: number, y: number) =>
+    move(pannedBy({ x, y }, latest.current)),
+  );
+  const zoom = useStableCallback((point: Point, steps: number) =>
+    move(zoomedAbout(point, steps, latest.current)),
+  );
   const pressGround = useStableCallback((point: Point) =>
-    props.onPress?.(positionAt(point, viewport.current)),
+    props.onPress?.(positionAt(point, props.viewport)),
   );
   const pressPin = useStableCallback((id: string) => {
     // A browser ends a drag that began on a pin with a click on that pin.
@@ -76,7 +69,6 @@ export function useGridGestures(props: SurfaceProps) {
       })
       .onChange(({ changeX, changeY }) => slideBy(changeX, changeY))
       .onFinalize(() => {
-        endSlide();
         setTimeout(() => {
           dragging.current = false;
         });
@@ -91,7 +83,7 @@ export function useGridGestures(props: SurfaceProps) {
       .maxDistance(TAP_SLOP)
       .onStart(pressGround);
     return { pan, panAndPinch: Gesture.Simultaneous(pan, pinch), tap };
-  }, [slideBy, endSlide, zoom, pressGround]);
+  }, [slideBy, zoom, pressGround]);
 
-  return { frame, slide, ...gestures, pressPin: props.onPinPress && pressPin };
+  return { frame, shown, ...gestures, pressPin: props.onPinPress && pressPin };
 }
