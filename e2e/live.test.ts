@@ -8,6 +8,7 @@ import { at } from '../server/evidence/testing/shiftForTest';
 import { OUTSIDE, testPhone } from '../server/evidence/testing/testPhone';
 import { POST_CENTER } from '../server/testing/testAgency';
 import { fill, openTab, pick } from './steps/operations';
+import { redrawsDuring } from './support/redraws';
 import { press, see, seeNo } from './support/see';
 import { agencySiteForTest } from './support/site';
 
@@ -71,6 +72,37 @@ test('a change reaches an open screen by itself, and only that change is sent', 
   await site.pass(5 * SECOND, SECOND);
   expect(asked).toContain('/flags/summary');
   expect(asked).not.toContain('/live');
+});
+
+test('a ping redraws only the pins and rows that it changes', async () => {
+  const { site, server, agency, post, page, phone } =
+    await watchForTest('desk');
+  const ana = await agency.addGuard({ fullName: 'Ana Cruz' });
+  const shift = await agency.addShift({ guard: ana, post });
+  await testPhone(server, ana, shift).clockIn(offsetBy(POST_CENTER, -60, 0));
+  await pin(page, 'Ana Cruz, On post').waitFor();
+  const redrawnBy = async (eastM: number) => {
+    const { redrawn } = await redrawsDuring(page, async () => {
+      const place = await pin(page, 'José Peña').boundingBox();
+      const fix = offsetBy(POST_CENTER, eastM, 0);
+      await phone.send([phone.ping(server.clock.now(), fix)]);
+      await expect
+        .poll(() => pin(page, 'José Peña').boundingBox())
+        .not.toEqual(place);
+      await site.settle();
+    });
+    return redrawn.join('\n');
+  };
+
+  // The pin is moved as it is.
+  expect(await redrawnBy(40)).toBe('');
+
+  await page.getByRole('button', { name: 'Zoom out' }).click();
+  await site.settle();
+  const onLeaving = await redrawnBy(160);
+  expect(onLeaving).toContain('José Peña, Outside AOR');
+  expect(onLeaving).toContain('1 of 2 on post');
+  expect(onLeaving).not.toMatch(/Ana Cruz|outline/);
 });
 
 test('a lost connection says how old the picture is, and the screen catches up after it', async () => {

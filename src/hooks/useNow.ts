@@ -1,17 +1,19 @@
 import { SECOND } from '@guard/core/time/units';
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { trustedNow } from '../services/clock/trustedTime';
 
-const nowToThe = (step: number) => Math.floor(trustedNow() / step) * step;
-
-/** The server's time rounded down to `step`, so that a component redraws no more often than that. */
-export function useNow(step = SECOND) {
-  const [now, setNow] = useState(() => nowToThe(step));
-  useEffect(() => {
-    const tick = () => setNow(nowToThe(step));
-    tick();
-    const timer = setInterval(tick, SECOND);
-    return () => clearInterval(timer);
-  }, [step]);
-  return now;
+function everySecond(tick: () => void) {
+  const timer = setInterval(tick, SECOND);
+  return () => clearInterval(timer);
 }
+
+export const roundedDown = (time: number, step: number) =>
+  Math.floor(time / step) * step;
+
+/** What `read` makes of the server's time. The component redraws only when that changes. */
+export const useClock = (read: (now: number) => number) =>
+  useSyncExternalStore(everySecond, () => read(trustedNow()));
+
+/** The server's time rounded down to `step`. */
+export const useNow = (step = SECOND) =>
+  useClock(now => roundedDown(now, step));

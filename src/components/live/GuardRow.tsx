@@ -3,6 +3,7 @@ import type { Post } from '@guard/core/schemas/post';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { iconSize, space } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 import { Tappable } from '../buttons/Tappable';
@@ -14,6 +15,21 @@ interface Props {
   guard: LiveGuard;
   post: Post;
   onPress: (shiftId: string) => void;
+}
+
+/** Compares props that hold a guard. Most pings only move a guard about their post, which no row shows. */
+export function isSameRow(
+  { guard: one, ...before }: { guard?: LiveGuard },
+  { guard: other, ...after }: { guard?: LiveGuard },
+) {
+  const readAlike =
+    one === other ||
+    (one?.state === 'on_post' &&
+      other?.state === 'on_post' &&
+      one.shiftId === other.shiftId &&
+      one.fullName === other.fullName &&
+      one.endAt === other.endAt);
+  return readAlike && shallowEqual(before, after);
 }
 
 export const GuardRow = memo(function ({ guard, post, onPress }: Props) {
@@ -31,7 +47,7 @@ export const GuardRow = memo(function ({ guard, post, onPress }: Props) {
       <ChevronRight size={iconSize.medium} color={colors.muted} aria-hidden />
     </Tappable>
   );
-});
+}, isSameRow);
 
 const styles = StyleSheet.create({
   row: {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { DataList } from '../lists/DataList';
 import { Sheet } from '../sheets/Sheet';
 import { GuardRow } from './GuardRow';
-import type { Watch } from './manning';
+import { worstFirst, type Watch } from './manning';
 
 interface Props {
   watches: readonly Watch[];
@@ -14,7 +14,7 @@ interface Props {
 /** Guards who stand too close together to be told apart on the map. */
 export function StackSheet({ watches, shiftIds, onPick, onClose }: Props) {
   const { t } = useTranslation('live');
-  const rows = watches.flatMap(({ site: { post }, guards }) =>
+  const rows = worstFirst(watches).flatMap(({ site: { post }, guards }) =>
     guards
       .filter(guard => shiftIds.includes(guard.shiftId))
       .map(guard => ({ guard, post })),

@@ -11,8 +11,8 @@ import type { EmptyStateProps } from '../feedback/EmptyState';
 import { DataList } from '../lists/DataList';
 import { Badge } from '../text/Badge';
 import { Txt } from '../text/Txt';
-import { GuardRow } from './GuardRow';
-import { manningTones, type Manning, type Watch } from './manning';
+import { GuardRow, isSameRow } from './GuardRow';
+import { manningTones, worstFirst, type Manning, type Watch } from './manning';
 
 interface Props {
   watches: readonly Watch[];
@@ -45,7 +45,10 @@ const keyOf = ({ post, guard }: Slice) => guard?.shiftId ?? post.id;
 const typeOf = ({ guard }: Slice) => (guard ? 'guard' : 'post');
 
 export const WatchList = memo(function ({ watches, empty, ...presses }: Props) {
-  const slices = useMemo(() => watches.flatMap(slicesOf), [watches]);
+  const slices = useMemo(
+    () => worstFirst(watches).flatMap(slicesOf),
+    [watches],
+  );
   return (
     <DataList
       dense
@@ -59,52 +62,62 @@ export const WatchList = memo(function ({ watches, empty, ...presses }: Props) {
 });
 
 const CardSlice = memo(function ({
-  post,
   guard,
-  manning,
   isLast,
-  onPost,
-  expected,
-  onPostPress,
   onGuardPress,
+  ...heading
 }: Slice & Pick<Props, 'onPostPress' | 'onGuardPress'>) {
-  const { t } = useTranslation('live');
   const styles = useStyles();
   const { colors } = useTheme();
-  const tone = manningTones[manning];
-  const isUnmanned = manning === 'unmanned';
+  const { post, manning } = heading;
+  const { fill } = colors[manningTones[manning]];
   return (
     <View
       style={[
         styles.slice,
         !guard && styles.first,
         isLast && styles.last,
-        isUnmanned && styles.unmanned,
+        manning === 'unmanned' && styles.unmanned,
       ]}
     >
-      <View style={[styles.bar, { backgroundColor: colors[tone].fill }]} />
+      <View style={[styles.bar, { backgroundColor: fill }]} />
       {guard ? (
         <GuardRow guard={guard} post={post} onPress={onGuardPress} />
       ) : (
-        <Tappable onPress={() => onPostPress(post.id)} style={styles.heading}>
-          <View style={styles.names}>
-            <Txt variant="label">{post.name}</Txt>
-            <Txt variant="caption" tone="muted">
-              {post.client}
-            </Txt>
-          </View>
-          <View style={isUnmanned && styles.alarm}>
-            <Badge
-              tone={tone}
-              icon={isUnmanned ? TriangleAlert : undefined}
-              label={t(`manning.${manning}`, { onPost, expected })}
-            />
-          </View>
-        </Tappable>
+        <PostHeading {...heading} />
       )}
     </View>
   );
-});
+}, isSameRow);
+
+function PostHeading({
+  post,
+  manning,
+  onPost,
+  expected,
+  onPostPress,
+}: Omit<Slice, 'isLast'> & Pick<Props, 'onPostPress'>) {
+  const { t } = useTranslation('live');
+  const styles = useStyles();
+  const isUnmanned = manning === 'unmanned';
+  return (
+    <Tappable onPress={() => onPostPress(post.id)} style={styles.heading}>
+      <View style={styles.names}>
+        <Txt variant="label">{post.name}</Txt>
+        <Txt variant="caption" tone="muted">
+          {post.client}
+        </Txt>
+      </View>
+      <View style={isUnmanned && styles.alarm}>
+        <Badge
+          tone={manningTones[manning]}
+          icon={isUnmanned ? TriangleAlert : undefined}
+          label={t(`manning.${manning}`, { onPost, expected })}
+        />
+      </View>
+    </Tappable>
+  );
+}
 
 const BAR_WIDTH = 5;
 

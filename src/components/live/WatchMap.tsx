@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { useSteady } from '../../hooks/useSteady';
 import { AorMap } from '../maps/AorMap';
 import { aorCorners } from '../maps/camera';
 import type { MapMarker, TrailPoint } from '../maps/mapContent';
@@ -24,16 +25,6 @@ const areaOf = ({ site, manning }: Watch) =>
     manning === 'unmanned' ? 'alert' : manning === 'vacant' ? 'muted' : 'normal'
   ];
 
-/** The same array for as long as it holds the same items. */
-function useSteadyList<Item>(items: Item[]) {
-  const [held, hold] = useState(items);
-  if (shallowEqual(held, items)) {
-    return held;
-  }
-  hold(items);
-  return items;
-}
-
 const extentOf = ({ site }: Watch, guards: readonly LiveGuard[]) => [
   ...aorCorners(site.post),
   // A guard on post is within the corners already.
@@ -52,7 +43,7 @@ export function WatchMap({
   const { t } = useTranslation(['live', 'maps']);
   const [stack, setStack] = useState<string[]>();
   const selectedId = focus?.guard?.shiftId;
-  const areas = useSteadyList(watches.map(areaOf));
+  const areas = useSteady(watches.map(areaOf), shallowEqual);
 
   const markers = useMemo(() => {
     const stateNames = t('maps:state', { returnObjects: true });

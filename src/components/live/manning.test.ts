@@ -1,7 +1,7 @@
 import type { LiveGuard, LiveState } from '@guard/core/schemas/live';
 import type { Post } from '@guard/core/schemas/post';
 import { MINUTE, toIso } from '@guard/core/time/units';
-import { watchesOf } from './manning';
+import { watchesOf, worstFirst } from './manning';
 import { toSites } from './sites';
 
 const NOW = Date.parse('2027-01-18T06:00:00+08:00');
@@ -38,10 +38,9 @@ test('posts are ranked by whether anyone is known to be there', () => {
     ),
   );
   expect(
-    watchesOf(toSites(posts), guards, NOW).map(({ site, manning }) => [
-      site.post.name,
-      manning,
-    ]),
+    worstFirst(watchesOf(toSites(posts), guards, NOW)).map(
+      ({ site, manning }) => [site.post.name, manning],
+    ),
   ).toEqual([
     ['the only guard away', 'unmanned'],
     ['the only guard late', 'unmanned'],

@@ -33,7 +33,7 @@ export interface Watch {
 }
 
 /** Listed because the clock-in window is open, but not yet owed to the post. */
-export const isEarly = (guard: LiveGuard, now: number) =>
+const isEarly = (guard: LiveGuard, now: number) =>
   guard.state === 'not_clocked_in' && Date.parse(guard.startAt) > now;
 
 function watchOver(site: Site, guards: LiveGuard[], now: number): Watch {
@@ -59,7 +59,7 @@ function watchOver(site: Site, guards: LiveGuard[], now: number): Watch {
   return { site, manning, onPost, expected: expected.length, guards };
 }
 
-/** Every post with its guards, worst first. */
+/** Every post with its guards. A ping leaves their order alone, and with it the map's clusters. */
 export function watchesOf(
   sites: readonly Site[],
   guards: readonly LiveGuard[],
@@ -67,10 +67,12 @@ export function watchesOf(
 ) {
   const byPost = new Map(sites.map(({ post }) => [post.id, [] as LiveGuard[]]));
   guards.forEach(guard => byPost.get(guard.postId)?.push(guard));
-  return sites
-    .map(site => watchOver(site, byPost.get(site.post.id) ?? [], now))
-    .sort(
-      (one, other) =>
-        WORST_FIRST.indexOf(one.manning) - WORST_FIRST.indexOf(other.manning),
-    );
+  return sites.map(site =>
+    watchOver(site, byPost.get(site.post.id) ?? [], now),
+  );
 }
+
+export const worstFirst = (watches: readonly Watch[]) =>
+  WORST_FIRST.flatMap(manning =>
+    watches.filter(watch => watch.manning === manning),
+  );

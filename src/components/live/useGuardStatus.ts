@@ -4,10 +4,27 @@ import type { Post } from '@guard/core/schemas/post';
 import { MINUTE, SECOND } from '@guard/core/time/units';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-import { useNow } from '../../hooks/useNow';
+import { roundedDown, useClock } from '../../hooks/useNow';
 import type { Tone } from '../../themes/colors';
 import { distanceText } from '../maps/distanceText';
-import { isEarly } from './manning';
+
+/** When the guard's present state began, for the states that are timed. */
+const beganAt = (guard: LiveGuard) =>
+  ({
+    on_post: null,
+    outside: guard.outsideSince ?? guard.position?.at,
+    stale: guard.lastPing?.at ?? guard.clockInAt,
+    not_clocked_in: guard.startAt,
+  })[guard.state];
+
+/** As finely as it is shown, and -1 until then. */
+const useTimeSince = (instant: string | null | undefined) =>
+  useClock(now => {
+    const span = instant ? now - Date.parse(instant) : 0;
+    return span < 0
+      ? -1
+      : roundedDown(span, span < MINUTE ? 5 * SECOND : MINUTE);
+  });
 
 /** A guard's state as one line: how far out, how long silent, how late. */
 export function useGuardStatus(
@@ -16,9 +33,7 @@ export function useGuardStatus(
 ): { text: string; tone: Tone } {
   const { t } = useTranslation('live');
   const format = useFormat();
-  const now = useNow(guard.state === 'on_post' ? MINUTE : 5 * SECOND);
-  const since = (at: string | null) =>
-    format.duration(at ? now - Date.parse(at) : 0);
+  const span = useTimeSince(beganAt(guard));
 
   switch (guard.state) {
     case 'on_post':
@@ -33,18 +48,16 @@ export function useGuardStatus(
           distance: distanceText(
             guard.position ? distanceOutsideM(post, guard.position) : 0,
           ),
-          length: since(guard.outsideSince ?? guard.position?.at ?? null),
+          length: format.duration(span),
         }),
       };
     case 'stale':
       return {
         tone: 'warn',
-        text: t('status.stale', {
-          length: since(guard.lastPing?.at ?? guard.clockInAt),
-        }),
+        text: t('status.stale', { length: format.duration(span) }),
       };
     case 'not_clocked_in':
-      if (isEarly(guard, now)) {
+      if (span < 0) {
         return {
           tone: 'neutral',
           text: t('status.due', { time: format.time(guard.startAt) }),
@@ -53,9 +66,9 @@ export function useGuardStatus(
       return {
         tone: 'bad',
         text:
-          now - Date.parse(guard.startAt) < MINUTE
+          span < MINUTE
             ? t('status.dueNow')
-            : t('status.late', { length: since(guard.startAt) }),
+            : t('status.late', { length: format.duration(span) }),
       };
   }
 }

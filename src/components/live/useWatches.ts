@@ -1,14 +1,10 @@
 import type { LiveGuard, LiveState } from '@guard/core/schemas/live';
 import type { Post } from '@guard/core/schemas/post';
-import { MINUTE } from '@guard/core/time/units';
 import { useMemo } from 'react';
-import { useNow } from '../../hooks/useNow';
+import { useClock } from '../../hooks/useNow';
 import { useSearch } from '../../hooks/useSearch';
 import { watchesOf, type Watch } from './manning';
 import { toSites } from './sites';
-
-/** How soon a post turns unmanned once its shift has started. */
-const LATENESS_STEP = MINUTE / 12;
 
 interface Entry {
   post: Post;
@@ -35,14 +31,23 @@ const narrowed = (
       ({ guards, site }) => guards.length > 0 || keepsEmptyPost(site.post),
     );
 
-/** The posts worst first: `all` of them, and those `shown` under the search and the state filter. */
+/** The time, moving on only when a guard who has not clocked in falls due. */
+function useLastDueAt(guards: readonly LiveGuard[]) {
+  const dueTimes = useMemo(() => {
+    const awaited = guards.filter(guard => guard.state === 'not_clocked_in');
+    return [...new Set(awaited.map(guard => guard.startAt))].map(Date.parse);
+  }, [guards]);
+  return useClock(now => Math.max(0, ...dueTimes.filter(at => at <= now)));
+}
+
+/** The posts by name: `all` of them, and those `shown` under the search and the state filter. */
 export function useWatches(
   posts: readonly Post[],
   guards: readonly LiveGuard[],
   search: string,
   state: LiveState | undefined,
 ) {
-  const now = useNow(LATENESS_STEP);
+  const now = useLastDueAt(guards);
   const sites = useMemo(() => toSites(posts), [posts]);
   const all = useMemo(
     () => watchesOf(sites, guards, now),

@@ -2,7 +2,7 @@ import type { Live } from '@guard/core/schemas/live';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import List from 'lucide-react-native/icons/list';
 import Maximize from 'lucide-react-native/icons/maximize-2';
-import { useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
@@ -24,7 +24,15 @@ import { MapToolbar } from '../../components/maps/MapToolbar';
 import { useIsWide } from '../../hooks/useIsWide';
 import { space } from '../../themes/metrics';
 
-export function LiveBoard({ posts, guards }: Pick<Live, 'posts' | 'guards'>) {
+type Picture = Pick<Live, 'posts' | 'guards'>;
+
+/** Each new picture is drawn in slices, between which scrolling and typing go on. */
+export function LiveBoard({ posts, guards }: Picture) {
+  const picture = useMemo(() => ({ posts, guards }), [posts, guards]);
+  return <Board {...useDeferredValue(picture)} />;
+}
+
+const Board = memo(function ({ posts, guards }: Picture) {
   const { t } = useTranslation('live');
   const isWide = useIsWide();
   const [isMapOnly, setMapOnly] = useState(false);
@@ -137,7 +145,7 @@ export function LiveBoard({ posts, guards }: Pick<Live, 'posts' | 'guards'>) {
       {!isWide && details && <GuardSheet {...details} />}
     </ScreenFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
