@@ -11,14 +11,17 @@ export function useSearch<Item>(
   query: string,
 ) {
   const settledQuery = useDeferredValue(query);
+  const isSearching = searchWords(settledQuery).length > 0;
   const texts = useMemo(
-    () => items?.map(item => fold(wordsOf(item))),
-    [items, wordsOf],
+    () => (isSearching ? items?.map(item => fold(wordsOf(item))) : undefined),
+    [items, wordsOf, isSearching],
   );
   return useMemo(() => {
     const words = searchWords(settledQuery);
-    return items?.filter((_, index) =>
-      words.every(word => texts?.[index]?.includes(word)),
-    );
+    return texts
+      ? items?.filter((_, index) =>
+          words.every(word => texts[index]?.includes(word)),
+        )
+      : items;
   }, [items, texts, settledQuery]);
 }

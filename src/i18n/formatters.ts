@@ -1,4 +1,4 @@
-import { dateAt, formatInstant, weekdayOf } from '@guard/core/time/calendar';
+import { dateAt, wallClockAt, weekdayOf } from '@guard/core/time/calendar';
 import { MINUTE, SECOND } from '@guard/core/time/units';
 import { i18n } from './i18n';
 
@@ -21,7 +21,7 @@ export function createFormatters(zone: string, language = i18n.language) {
       : dateAt(toMillis(when), zone);
   /** "07:00" */
   const time = (instant: Instant) =>
-    formatInstant(toMillis(instant), zone, 'HH:mm');
+    wallClockAt(toMillis(instant), zone).slice(11);
   /** "Sat", for 6; Monday is 1. */
   const weekdayName = (weekday: number) => weekdays[weekday - 1] ?? '';
   /** "Sat" */

@@ -31,8 +31,15 @@ interface Props<Item> extends Passed<Item> {
 
 const Gap = () => <View style={styles.gap} />;
 
-// New items at the top must push the list down, not hide above its edge.
-const STAY_AT_OFFSET = { disabled: true };
+/** How every list of the app draws its items. */
+export const LIST_DRAWING = {
+  // New items at the top must push the list down, not hide above its edge.
+  maintainVisibleContentPosition: { disabled: true },
+  // The first screenful comes in batches, and each batch lays the page out.
+  overrideProps: { initialDrawBatchSize: 20 },
+  // As on a phone. A browser's default draws twice as many items out of sight.
+  drawDistance: 250,
+};
 
 export function DataList<Item>({
   items,
@@ -50,6 +57,7 @@ export function DataList<Item>({
   const placeholder = items ? <EmptyState {...empty} /> : <Pending />;
   return (
     <FlashList
+      {...LIST_DRAWING}
       {...passed}
       data={items}
       keyExtractor={keyOf}
@@ -73,7 +81,6 @@ export function DataList<Item>({
       onRefresh={onRefresh && (() => onRefresh())}
       refreshing={false}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={STAY_AT_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       tabIndex={0}

@@ -5,12 +5,15 @@ import type {
 import { FlashList } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { memo, useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { useSteady } from '../../../hooks/useSteady';
 import { radius, space } from '../../../themes/metrics';
 import { themedStyles, useTheme } from '../../../themes/theme';
 import { Tappable } from '../../buttons/Tappable';
+import { LIST_DRAWING } from '../../lists/DataList';
 import { Txt } from '../../text/Txt';
 import { joined } from '../useWording';
 import { columnsFor, type Column, type Sums } from './columns';
@@ -21,20 +24,19 @@ interface Props {
   onOpen: (memberId: string) => void;
 }
 
-const STAY_AT_OFFSET = { disabled: true };
-
 export function DeskTable({ table, onOpen }: Props) {
   const { t } = useTranslation('timesheets');
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const { rows, totals, sorting, place } = table;
-  const columns = useMemo(() => columnsFor(width, totals), [width, totals]);
+  const columns = useSteady(columnsFor(width, totals), shallowEqual);
 
   return (
     <View
       role="table"
       aria-label={t('title')}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      // A covered screen is laid out at zero.
+      onLayout={event => setWidth(event.nativeEvent.layout.width || width)}
       style={styles.table}
     >
       <View role="row" style={[styles.row, styles.band]}>
@@ -47,14 +49,15 @@ export function DeskTable({ table, onOpen }: Props) {
         // A new order starts from the top.
         key={`${sorting.sort} ${sorting.order} ${place?.label}`}
         role="rowgroup"
-        data={rows}
+        // Until the columns are known, every row would be drawn twice.
+        data={width > 0 ? rows : undefined}
         keyExtractor={row => row.memberId}
         renderItem={({ item }) => (
           <GuardRow row={item} columns={columns} onOpen={onOpen} />
         )}
         onEndReached={table.loadMore}
         onEndReachedThreshold={3}
-        maintainVisibleContentPosition={STAY_AT_OFFSET}
+        {...LIST_DRAWING}
       />
       {totals && (
         <View role="row" style={[styles.row, styles.band, styles.totals]}>

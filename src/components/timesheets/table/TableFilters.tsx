@@ -24,24 +24,25 @@ export function TableFilters({ periodId, table }: Props) {
   const { data, error, refetch } = timesheetsApi.useTimesheetPlacesQuery({
     query: { period: periodId },
   });
-  const choices = useMemo(
-    () =>
+  const choices = useMemo(() => {
+    const details = { client: t('filter.client'), post: t('filter.post') };
+    return (
       data &&
       [
         { scope: {}, label: t('filter.everywhere') },
         ...data.clients.map(client => ({
           scope: { client },
           label: client,
-          detail: t('filter.client'),
+          detail: details.client,
         })),
         ...data.posts.map(post => ({
           scope: { postId: post.id },
           label: post.name,
-          detail: t('filter.post'),
+          detail: details.post,
         })),
-      ].map(place => ({ ...place, value: JSON.stringify(place.scope) })),
-    [data, t],
-  );
+      ].map(place => ({ ...place, value: JSON.stringify(place.scope) }))
+    );
+  }, [data, t]);
 
   return (
     <Row wrap>
