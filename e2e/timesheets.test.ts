@@ -175,6 +175,28 @@ test('HR closes a cut-off: bulk give-back, entered times, a tick and the lock', 
   );
 });
 
+test('review begins before the whole list has come, and a tick made meanwhile holds', async () => {
+  const { openAsHr, reviewPath, site } = await cutOffDay();
+  const page = await openAsHr('holidays');
+  let release = () => {};
+  const released = new Promise<void>(resolve => (release = resolve));
+  await page.route(/\/timesheets\/review\?.*limit=/, async route => {
+    const response = await route.fetch();
+    await released;
+    await route.fulfill({ response });
+  });
+  await page.goto(`${site.url}/app/${reviewPath}`);
+
+  const selectAll = page.getByRole('checkbox', { name: /^Loading the rest/ });
+  expect(await selectAll.isDisabled()).toBe(true);
+  await press(page, /^Mark reviewed: Peña/);
+  await seeNo(page, 'Peña');
+
+  release();
+  await see(page, 'Select all 3');
+  await seeNo(page, 'Peña');
+});
+
 test('a line whose evidence changes while HR reads it stays listed', async () => {
   const { openAsHr, reviewPath, silent, site } = await cutOffDay();
   const page = await openAsHr(reviewPath);

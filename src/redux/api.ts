@@ -49,7 +49,10 @@ export async function settle<Data>(
   work: Promise<Data>,
 ): Promise<{ data: Data } | { error: ApiFailure }> {
   try {
-    return { data: await work };
+    const data = await work;
+    // The store would otherwise walk the whole reply, to freeze each part.
+    Object.freeze(data);
+    return { data };
   } catch (error) {
     if (!(error instanceof ApiError)) {
       throw error;
@@ -125,6 +128,14 @@ export const allPagesQuery = <C extends Call>(
   build.query<ItemOf<C>[], Arg<C>>({
     queryFn: arg => settle(requestAllPages(call, arg)),
     providesTags,
+  });
+
+/** The start of a list, to show while `allPagesQuery` fetches the whole. */
+export const firstPageQuery = <C extends Call>(build: Builder, call: C) =>
+  build.query<ItemOf<C>[], Arg<C>>({
+    queryFn: arg =>
+      settle<ItemOf<C>[]>(requestPage(call, arg, {}).then(page => page.items)),
+    keepUnusedDataFor: 0,
   });
 
 export const mutation = <C extends Call>(

@@ -20,6 +20,7 @@ import {
 import {
   allPagesQuery,
   api,
+  firstPageQuery,
   mutation,
   pagedQuery,
   query,
@@ -64,6 +65,7 @@ export const timesheetsApi = api.injectEndpoints({
     shiftAttempts: allPagesQuery(build, evidenceCalls.attempts),
     // Too long to fetch again after each decision, which amends it instead.
     reviewList: allPagesQuery(build, timesheetCalls.review, ['Adjustments']),
+    reviewStart: firstPageQuery(build, timesheetCalls.review),
 
     setReviewed: mutation(build, timesheetCalls.setReviewed, ['Timesheets']),
     giveBack: mutation(build, timesheetCalls.giveBack, ['Timesheets']),

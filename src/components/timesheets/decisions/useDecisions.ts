@@ -19,19 +19,23 @@ export function useDecisions() {
   const [sendGiveBack] = timesheetsApi.useGiveBackMutation();
 
   function amendReviewLists(lines: TimesheetLine[]) {
-    const { selectCachedArgsForQuery, updateQueryData } = timesheetsApi.util;
+    const { selectCachedArgsForQuery, updateQueryData, getRunningQueryThunk } =
+      timesheetsApi.util;
     const changed = new Map(lines.map(line => [line.id, line]));
-    for (const arg of selectCachedArgsForQuery(
-      store.getState(),
-      'reviewList',
-    )) {
-      dispatch(
-        updateQueryData('reviewList', arg, items => {
-          for (const item of items) {
-            Object.assign(item, changed.get(item.id));
-          }
-        }),
-      );
+    for (const list of ['reviewStart', 'reviewList'] as const) {
+      for (const arg of selectCachedArgsForQuery(store.getState(), list)) {
+        const amend = () =>
+          dispatch(
+            updateQueryData(list, arg, items => {
+              for (const item of items) {
+                Object.assign(item, changed.get(item.id));
+              }
+            }),
+          );
+        amend();
+        // A list that is on its way may have been read before the decision.
+        void dispatch(getRunningQueryThunk(list, arg))?.then(amend);
+      }
     }
   }
 

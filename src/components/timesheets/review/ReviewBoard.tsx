@@ -55,6 +55,7 @@ export function ReviewBoard({ period, onFinished }: Props) {
         extraData={list.pickedIds}
         header={<ReviewFilters list={list} />}
         empty={empty}
+        loadingMore={!!list.items && !list.isWhole}
         error={list.error}
         onRefresh={refetch}
         renderItem={item => (

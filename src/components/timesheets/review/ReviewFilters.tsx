@@ -12,7 +12,7 @@ import type { ReviewList } from './useReviewList';
 export function ReviewFilters({ list }: { list: ReviewList }) {
   const { t } = useTranslation('timesheets');
   const isWide = useIsWide();
-  const { show, items = [], picked } = list;
+  const { show, items = [], picked, isWhole } = list;
   const canDecide = show !== 'after_lock';
   const topics = {
     hideLabel: true,
@@ -63,8 +63,13 @@ export function ReviewFilters({ list }: { list: ReviewList }) {
             <PickerField {...topics} icon={Funnel} />
           )}
           <CheckboxRow
-            label={t('review.selectAll', { number: items.length })}
-            value={picked.length === items.length}
+            label={
+              isWhole
+                ? t('review.selectAll', { number: items.length })
+                : t('review.loadingRest')
+            }
+            disabled={!isWhole}
+            value={isWhole && picked.length === items.length}
             onChange={list.pickAll}
           />
         </>

@@ -29,28 +29,32 @@ export function useReviewList(period: PayPeriod) {
   const show =
     period.state === 'locked' ? 'after_lock' : (chosenShow ?? 'unreviewed');
 
-  const { currentData, error, refetch } = timesheetsApi.useReviewListQuery({
-    query: { period: period.id, show },
-  });
+  const input = { query: { period: period.id, show } };
+  // A large agency's list takes seconds, so work can begin on its largest lines.
+  const start = timesheetsApi.useReviewStartQuery(input).currentData;
+  const { currentData, error, refetch } =
+    timesheetsApi.useReviewListQuery(input);
+  const isWhole = !!currentData;
+  const loaded = currentData ?? (error ? undefined : start);
   useRefetchOnReturn(refetch);
 
   // A decision amends its line in place, which takes it off this list.
   const listed = useMemo(
     () =>
-      currentData?.filter(
+      loaded?.filter(
         item =>
           show === 'after_lock' || item.needsReview === (show === 'unreviewed'),
       ),
-    [currentData, show],
+    [loaded, show],
   );
   const found = useSearch(listed, wordsOf, search);
   const topics = useMemo(() => {
     const counts = new Map<Topic, number>();
-    for (const each of found?.flatMap(topicsOf) ?? []) {
+    for (const each of (isWhole && found?.flatMap(topicsOf)) || []) {
       counts.set(each, (counts.get(each) ?? 0) + 1);
     }
     return [...counts].sort(([, a], [, b]) => b - a);
-  }, [found]);
+  }, [found, isWhole]);
   const topic = topics.some(([each]) => each === chosenTopic)
     ? chosenTopic
     : null;
@@ -76,7 +80,9 @@ export function useReviewList(period: PayPeriod) {
     topic,
     setTopic,
     listed,
-    items,
+    // Until the rest has come, an empty list proves nothing.
+    items: isWhole || items?.length ? items : undefined,
+    isWhole,
     error,
     refetch,
     picked,
