@@ -1,1 +1,1 @@
-// Stands in for each module that phones go without.
+// Stands in for each module that the app goes without.

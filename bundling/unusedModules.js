@@ -1,7 +1,7 @@
 const path = require('node:path');
 
 /**
- * Metro bundles all that a library's index exports. These are the imports, by
+ * A library's index brings in all that it exports. These are the imports, by
  * library, of parts that nothing in the app uses.
  */
 const UNUSED = {
@@ -24,7 +24,10 @@ const UNUSED = {
   ],
 };
 
-/** Whether a file in `folder` that imports `request` can be given an empty module. */
+/**
+ * Whether a file in `folder` that imports `request` can be given an empty module.
+ * @type {(request: string, folder: string) => boolean}
+ */
 const isUnused = (request, folder) =>
   Object.entries(UNUSED).some(
     ([library, patterns]) =>

@@ -10,6 +10,25 @@
     <meta name="referrer" content="no-referrer" />
     <title>Guard Attendance</title>
     <link rel="icon" href="../src/assets/logo.svg" />
+    <link
+      rel="preload"
+      href="./fonts/NotoSans-Regular.woff2"
+      as="font"
+      crossorigin
+    />
+    <link
+      rel="preload"
+      href="./fonts/NotoSans-Medium.woff2"
+      as="font"
+      crossorigin
+    />
+    <link
+      rel="preload"
+      href="./fonts/NotoSans-Bold.woff2"
+      as="font"
+      crossorigin
+    />
+    <link rel="stylesheet" href="./fonts/fonts.css" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

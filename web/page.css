@@ -1,21 +1,3 @@
-@font-face {
-  font-family: NotoSans-Regular;
-  src: url('../src/assets/fonts/NotoSans-Regular.ttf');
-  font-display: swap;
-}
-
-@font-face {
-  font-family: NotoSans-Medium;
-  src: url('../src/assets/fonts/NotoSans-Medium.ttf');
-  font-display: swap;
-}
-
-@font-face {
-  font-family: NotoSans-Bold;
-  src: url('../src/assets/fonts/NotoSans-Bold.ttf');
-  font-display: swap;
-}
-
 html,
 body,
 #root {

@@ -1,6 +1,17 @@
 import { transformAsync } from '@babel/core';
+import { createRequire } from 'node:module';
+import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, type Plugin } from 'vite';
+
+// Metro's helpers are CommonJS, which Vite cannot bundle into its config.
+const load = createRequire(import.meta.url);
+const zones: typeof import('../bundling/timeZones.js') = load(
+  '../bundling/timeZones.js',
+);
+const unused: typeof import('../bundling/unusedModules.js') = load(
+  '../bundling/unusedModules.js',
+);
 
 const fromRoot = (path: string) =>
   fileURLToPath(new URL(`../${path}`, import.meta.url));
@@ -37,18 +48,31 @@ const worklets: Plugin = {
   },
 };
 
+/** Libraries that `require` one another keep every export, used or not. */
+const unusedModules: Plugin = {
+  name: 'unused-modules',
+  enforce: 'pre',
+  resolveId: (request, importer) =>
+    importer && unused.isUnused(request, dirname(importer))
+      ? fromRoot('bundling/empty.js')
+      : null,
+};
+
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 
 export default defineConfig(({ mode }) => ({
   root: fromRoot('web'),
   base: '/app/',
-  plugins: [worklets],
+  plugins: [unusedModules, worklets],
   define: {
     global: 'globalThis',
     __DEV__: mode === 'development',
   },
   resolve: {
-    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: zones.ZONES_REQUEST, replacement: zones.writeTimeZones() },
+    ],
     extensions: [
       ...EXTENSIONS.map(end => `.web${end}`),
       ...EXTENSIONS,
@@ -59,13 +83,13 @@ export default defineConfig(({ mode }) => ({
     outDir: fromRoot('dist/app'),
     emptyOutDir: true,
     reportCompressedSize: false,
-    chunkSizeWarningLimit: 4000,
+    chunkSizeWarningLimit: 2200,
     rolldownOptions: {
       // Libraries' "use client" lines mean nothing to a browser-only app.
       checks: { moduleLevelDirective: false, bundlerTimings: false },
       // react-native-toast-message ships JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
-      // react-native-curved-bottom-bar re-exports a type as a value.
+      // react-native-curved-bottom-bar re-exports a type as a value, and an unused module exports nothing.
       shimMissingExports: true,
     },
   },

@@ -33,6 +33,7 @@ export function buildBrowserAppIfNeeded() {
     ...SHARED_INPUTS,
     'src',
     'web',
+    'bundling',
     'App.tsx',
   ]);
   if (!stamp.isCurrent) {
