@@ -3,7 +3,8 @@ import { serveAccounts } from '../server/demo/seedDemo';
 import { clockIn, finishFirstRun } from './steps/guardPhone';
 import { assignShift, createPost, fill, openTab } from './steps/operations';
 import { press, see, seeNo } from './support/see';
-import { PASSWORD, siteForTest } from './support/site';
+import { PASSWORD } from './support/signIn';
+import { siteForTest } from './support/site';
 
 test("from an empty database to a guard's first clock-in", async () => {
   const site = await siteForTest({

@@ -4,7 +4,8 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { testPhone } from '../server/evidence/testing/testPhone';
 import { press, see, seeNo } from './support/see';
-import { agencySiteForTest, PASSWORD, siteForTest } from './support/site';
+import { PASSWORD } from './support/signIn';
+import { agencySiteForTest, siteForTest } from './support/site';
 
 const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });

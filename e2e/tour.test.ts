@@ -1,6 +1,10 @@
+import { demoCalls } from '@guard/core/api/demo';
+import { flagCalls } from '@guard/core/api/flags';
+import type { Role } from '@guard/core/schemas/role';
 import type { Page } from 'playwright-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { seedDemo } from '../server/demo/seedDemo';
+import { passFirstRun } from './steps/firstRun';
 import { tourStops, type Stop } from './steps/tourStops';
 import { cutOffText, seriousFaults } from './support/accessibility';
 import { SIZES } from './support/browser';
@@ -27,7 +31,16 @@ beforeAll(async () => {
   site = await startSite({
     prepare: async ({ app, clock }) => void (await seedDemo(app, clock)),
   });
-  stops = await tourStops(site.server);
+  const as = async (role: Role) => {
+    const { client } = site.server;
+    const session = await client().call(demoCalls.signIn, { body: { role } });
+    return client(session.accessToken);
+  };
+  const admin = await as('admin');
+  const breaches = await admin.call(flagCalls.list, {
+    query: { kind: 'aor_breach' },
+  });
+  stops = await tourStops(admin, await as('guard'), breaches.items.at(-1)!);
 });
 
 afterAll(async () => {
@@ -78,9 +91,7 @@ async function tour(visitor: Visitor, look: TourLook) {
   }
   if (visitor === 'guard') {
     faults.push(...(await faultsOf(page, 'first-run', look)));
-    await page.getByRole('checkbox').click();
-    await press(page, /continue|magpatuloy/i);
-    await page.getByRole('tab').first().waitFor();
+    await passFirstRun(page);
   }
   for (const [name, path, shows] of stops[visitor]) {
     await page.goto(`${site.url}/app/${path}`);

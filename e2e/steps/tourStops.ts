@@ -1,30 +1,34 @@
-import { demoCalls } from '@guard/core/api/demo';
 import { dutyCalls } from '@guard/core/api/duty';
-import { flagCalls } from '@guard/core/api/flags';
+import { memberCalls } from '@guard/core/api/members';
 import { periodCalls } from '@guard/core/api/periods';
+import { postCalls } from '@guard/core/api/posts';
 import { timesheetCalls } from '@guard/core/api/timesheets';
+import { PAGE_MAX_ITEMS } from '@guard/core/schemas/fields';
+import type { Flag } from '@guard/core/schemas/flag';
 import type { Role } from '@guard/core/schemas/role';
-import type { TestServer } from '../../server/testing/testServer';
+import type { TestClient } from '../../server/testing/testClient';
 
 /** A screen's address, and sample data that it shows in either language. */
 export type Stop = [name: string, path: string, shows?: string | RegExp];
 
-/** Every screen of the seeded demo, each under a role that uses it. */
-export async function tourStops(server: TestServer) {
-  const as = async (role: Role) => {
-    const body = { role };
-    const session = await server.client().call(demoCalls.signIn, { body });
-    return server.client(session.accessToken);
-  };
-  const [admin, guard] = [await as('admin'), await as('guard')];
+/** Every screen of a sample agency, each under a role that uses it. Some show `flag` and its guard. */
+export async function tourStops(
+  admin: TestClient,
+  guard: TestClient,
+  flag: Flag,
+) {
+  const { items: posts } = await admin.call(postCalls.list, {
+    query: { limit: PAGE_MAX_ITEMS },
+  });
+  const anyPost = new RegExp(posts.map(post => post.name).join('|'));
+  const [commander] = (
+    await admin.call(memberCalls.list, { query: { role: 'commander' } })
+  ).items;
   const shift = (await guard.call(dutyCalls.myShift)).shift!;
   const period = (await admin.call(periodCalls.list)).items[0]!.previousId;
   const query = { period };
   const [ownLine] = (await guard.call(timesheetCalls.lines, { query })).items;
-  const flags = await admin.call(flagCalls.list, {
-    query: { kind: 'aor_breach' },
-  });
-  const flag = flags.items.at(-1)!;
+  const due = shift.status === 'active' ? 'clock_out' : 'clock_in';
   const member = `members/${flag.memberId}`;
 
   return {
@@ -39,17 +43,17 @@ export async function tourStops(server: TestServer) {
       ['own-statement', `statements/${ownLine!.shiftId}`, '₱'],
       ['permissions', 'permissions'],
       ['unsent', 'unsent'],
-      ['profile', 'profile', 'Sample Guard'],
+      ['profile', 'profile', shift.memberName],
       ['privacy', 'privacy'],
-      ['biometric-check', `check/${shift.id}/clock_in`, /your face in|mukha/],
+      ['biometric-check', `check/${shift.id}/${due}`, /your face in|mukha/],
     ],
     commander: [
-      ['live', 'live', /Branch|Mall|Depot|Village|Site/],
-      ['flags', 'flags', /Branch|Mall|Depot|Village|Site/],
+      ['live', 'live', anyPost],
+      ['flags', 'flags', anyPost],
       ['flag', `flags/${flag.id}`, flag.memberName],
       ['roster', 'roster', /\d\d:\d\d–/],
       ['shift-form', `shift?shiftId=${shift.id}`, shift.memberName],
-      ['posts', 'posts', 'Ayala Avenue Branch'],
+      ['posts', 'posts', posts[0]!.name],
       ['post-form', `post?postId=${shift.postId}`],
     ],
     hr: [
@@ -58,7 +62,7 @@ export async function tourStops(server: TestServer) {
       ['guard-lines', `periods/${period}/guards/${flag.memberId}`, '₱'],
       ['statement', `statements/${flag.shiftId}`, '₱'],
       ['holidays', 'holidays', '2027'],
-      ['guards', 'guards', 'SAMPLE-0'],
+      ['guards', 'guards', /SAMPLE-0|G-\d/],
       ['member', member, flag.memberName],
       ['member-form', `member-form?memberId=${flag.memberId}`],
       ['reference-selfie', `${member}/selfie`],
@@ -68,8 +72,8 @@ export async function tourStops(server: TestServer) {
       ['more', 'more'],
       ['settings', 'settings'],
       ['agency-rules', 'settings/agency'],
-      ['staff', 'settings/staff', 'Sample Commander'],
-      ['audit', 'settings/audit', 'Sample Commander'],
+      ['staff', 'settings/staff', commander!.fullName],
+      ['audit', 'settings/audit', commander!.fullName],
       ['password', 'profile/password'],
     ],
   } satisfies Record<Role | 'nobody', Stop[]>;

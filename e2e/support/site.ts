@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import type { AgencyChange } from '@guard/core/schemas/agency';
-import type { BrowserContext, Page, Request } from 'playwright-core';
+import type { BrowserContext, Request } from 'playwright-core';
 import { expect, onTestFinished } from 'vitest';
 import { createRunningClock } from '../../server/demo/runningClock';
 import type { TestMember } from '../../server/testing/testAgency';
@@ -11,8 +11,7 @@ import {
   type TestServerOptions,
 } from '../../server/testing/testServer';
 import { launchBrowser, openDevice, type Look } from './browser';
-
-export const PASSWORD = 'sample password';
+import { PASSWORD, signIn } from './signIn';
 
 export interface SiteOptions extends TestServerOptions {
   /** Runs before the server listens. */
@@ -26,14 +25,6 @@ export interface OpenOptions extends Look {
   as?: Pick<TestMember, 'id' | 'member'>;
   /** After /app/. */
   path?: string;
-}
-
-export async function signIn(page: Page, email: string, password = PASSWORD) {
-  await page.locator('input').first().fill(email);
-  const passwordField = page.locator('input[type=password]');
-  await passwordField.fill(password);
-  await passwordField.press('Enter');
-  await passwordField.waitFor({ state: 'detached' });
 }
 
 /**
