@@ -2,7 +2,8 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TabParams } from '../constants/routes';
 import { useSession } from '../hooks/useSession';
@@ -23,6 +24,20 @@ const screens = {
   More: MoreScreen,
 };
 
+/** A screen opened by its address has a tab beneath it, which need not load until it is seen. */
+function OnceSeen({ children }: PropsWithChildren) {
+  const isFocused = useIsFocused();
+  const [wasSeen, setSeen] = useState(isFocused);
+  if (isFocused && !wasSeen) {
+    setSeen(true);
+  }
+  return wasSeen && children;
+}
+
+const screenLayout = ({ children }: PropsWithChildren) => (
+  <OnceSeen>{children}</OnceSeen>
+);
+
 function StaffTabs({ role }: { role: StaffRole }) {
   const { t } = useTranslation('app');
   const tabBar = useCallback(
@@ -33,6 +48,7 @@ function StaffTabs({ role }: { role: StaffRole }) {
   return (
     <Tabs.Navigator
       tabBar={tabBar}
+      screenLayout={screenLayout}
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
     >
