@@ -97,6 +97,19 @@ test('a clash names the other shift before saving, and the server refuses one th
   await see(page, '14:00–20:00');
 });
 
+test('on a phone, a long picker draws only the choices near the view', async () => {
+  const { site, agency, page } = await rosterForTest('phone');
+  for (let count = 0; count < 100; count++) {
+    await agency.addGuard();
+  }
+  await page.goto(`${site.url}/app/shift`);
+  await see(page, 'Save');
+  await site.settle();
+  await press(page, /^Guard:/);
+  await see(page, /^Sample guard/);
+  expect(await page.getByRole('radio').count()).toBeLessThan(40);
+});
+
 test('a shift is reassigned, then cancelled', async () => {
   const { page, who, shifts, agency } = await rosterForTest('desk');
   const reliever = await agency.addGuard({ fullName: 'Liza Ramos' });

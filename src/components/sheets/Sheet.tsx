@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { radius, space } from '../../themes/metrics';
@@ -29,6 +29,8 @@ function PhoneSheet({
 }: Props) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // The sheet has no height until it is measured, and a list in it would draw every row.
+  const maxHeight = useWindowDimensions().height;
   const look = useSheetLook();
   const heading = <PanelTitle title={title} onClose={onClose} />;
   return (
@@ -43,7 +45,7 @@ function PhoneSheet({
         {...look}
       >
         {tall ? (
-          <View style={[styles.fill, { paddingBottom: bottom }]}>
+          <View style={[styles.fill, { maxHeight, paddingBottom: bottom }]}>
             {heading}
             {children}
           </View>
