@@ -27,6 +27,18 @@ test('a cluster shows its worst state and how many are in it, and leaves out the
   ).toMatchObject([{ state: 'outside', tally: '1/3' }, selected]);
 });
 
+test('a cluster keeps its pin when its guards change order, or move less than a pixel', () => {
+  const [before] = cluster(
+    [marker(1, 'on_post', 0), marker(2, 'on_post', 10)],
+    12,
+  );
+  const [after] = cluster(
+    [marker(2, 'on_post', 11), marker(1, 'on_post', 0)],
+    12,
+  );
+  expect(after).toMatchObject({ id: before!.id, position: before!.position });
+});
+
 test('at any zoom each guard is in one pin, and one who is outside is under a red one', () => {
   const guards = fc.array(
     fc.tuple(fc.constantFrom(...LIVE_STATES), fc.nat(20_000)),

@@ -5,7 +5,8 @@ import { stateRank } from './guardStates';
 import type { MapMarker } from './mapContent';
 
 /** Keeps neighbouring pins a thumb apart. A large agency's tallies make wider pins. */
-const clusterRadius = (guards: number) => (guards < 100 ? 48 : 68);
+const clusterRadius = (guards: number) =>
+  guards < 100 ? 48 : guards < 1000 ? 68 : 84;
 
 /** A marker as drawn: one guard, or a cluster in its worst member's state. */
 export interface Pin extends MapMarker {

@@ -4,10 +4,12 @@ import { themedStyles } from '../../../themes/theme';
 import { fonts } from '../../../themes/typography';
 import type { Insets, Viewport } from '../camera';
 import { distanceText } from '../distanceText';
+import { useMapGround } from '../mapColors';
 import { gridScale } from './gridScale';
 
 export function ScaleBar(props: { viewport: Viewport; insets: Insets }) {
   const styles = useStyles();
+  const { ground } = useMapGround();
   const { metres, pixels } = gridScale(props.viewport);
   const { left, bottom } = props.insets;
   return (
@@ -17,7 +19,9 @@ export function ScaleBar(props: { viewport: Viewport; insets: Insets }) {
         { left: left + space.md, bottom: bottom + space.md },
       ]}
     >
-      <Text style={styles.length}>{distanceText(metres)}</Text>
+      <Text style={[styles.length, { backgroundColor: ground }]}>
+        {distanceText(metres)}
+      </Text>
       <View style={[styles.bar, { width: pixels }]} />
     </View>
   );
@@ -25,7 +29,13 @@ export function ScaleBar(props: { viewport: Viewport; insets: Insets }) {
 
 const useStyles = themedStyles(colors => ({
   scale: { position: 'absolute', pointerEvents: 'none' },
-  length: { fontFamily: fonts.medium, fontSize: 12, color: colors.muted },
+  length: {
+    alignSelf: 'flex-start',
+    paddingRight: space.xs,
+    fontFamily: fonts.medium,
+    fontSize: 12,
+    color: colors.muted,
+  },
   bar: {
     height: 6,
     borderWidth: 1.5,
