@@ -105,6 +105,17 @@ test('a ping redraws only the pins and rows that it changes', async () => {
   expect(onLeaving).not.toMatch(/Ana Cruz|outline/);
 });
 
+test('beneath a screen opened by its address, the map loads only once it is seen', async () => {
+  const { site, commander } = await agencySiteForTest();
+  const page = await site.open({ as: commander, path: 'profile' });
+  await see(page, commander.member.email);
+  await site.settle();
+  expect(await page.getByText('Nobody on duty').count()).toBe(0);
+
+  await press(page, 'Back');
+  await see(page, 'Nobody on duty');
+});
+
 test('a lost connection says how old the picture is, and the screen catches up after it', async () => {
   const { site, page, stepOut } = await watchForTest('desk');
   await page.context().setOffline(true);
