@@ -1,9 +1,10 @@
-import { copyFileSync, statSync } from 'node:fs';
+import { copyFileSync, statSync, symlinkSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createSharedStorage, folderForTest } from '../testing/sharedStorage';
+import { openSqlite } from './sqlite';
 import { keepLog } from './sqliteLog';
 
 const LOG_PAGES = 50;
@@ -58,6 +59,14 @@ test('a write is not acknowledged until its sync has finished', async () => {
   );
   steps.push('acknowledged');
   expect(steps).toEqual(['synced', 'acknowledged']);
+});
+
+test('a database that is a link to another disk can be written', async () => {
+  const link = join(await folderForTest(), 'link.sqlite');
+  symlinkSync(join(await folderForTest(), 'real.sqlite'), link);
+  const database = await openSqlite(link);
+  onTestFinished(() => database.close());
+  await expect(database.write(async () => 'kept')).resolves.toBe('kept');
 });
 
 test('the log starts over though writes never pause', async () => {

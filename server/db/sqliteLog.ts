@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { realpathSync } from 'node:fs';
 import { open, type FileHandle } from 'node:fs/promises';
 import { Worker } from 'node:worker_threads';
 import type Sqlite from 'better-sqlite3';
@@ -21,6 +22,9 @@ export function keepLog(connection: Sqlite.Database, logPages = LOG_PAGES) {
     'pragma wal_checkpoint(noop)',
   );
 
+  // The log lies beside the real file, wherever a link to it may be.
+  const file = realpathSync(connection.name);
+
   // Closing a handle drops this process's locks on the file, so they stay open.
   let log: FileHandle | undefined;
   let database: FileHandle | undefined;
@@ -39,7 +43,7 @@ export function keepLog(connection: Sqlite.Database, logPages = LOG_PAGES) {
     checkpointer ??= new Worker(
       new URL('./checkpointer.mjs', import.meta.url),
       {
-        workerData: connection.name,
+        workerData: file,
         execArgv: [],
       },
     );
@@ -52,7 +56,7 @@ export function keepLog(connection: Sqlite.Database, logPages = LOG_PAGES) {
 
   /** Writes go on meanwhile, so each round leaves a shorter rest. */
   async function catchUp() {
-    database ??= await open(connection.name, 'r+');
+    database ??= await open(file, 'r+');
     for (let round = 0; round < MAX_ROUNDS; round++) {
       await checkpoint();
       // SQLite would leave all of this to the last round, for which writes wait.
@@ -72,7 +76,7 @@ export function keepLog(connection: Sqlite.Database, logPages = LOG_PAGES) {
   }
 
   async function syncAndTrim() {
-    log ??= await open(`${connection.name}-wal`, 'r+');
+    log ??= await open(`${file}-wal`, 'r+');
     await log.datasync();
     if (isCaughtUp) {
       isCaughtUp = false;
