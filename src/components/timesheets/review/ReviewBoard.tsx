@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { DataList } from '../../lists/DataList';
 import { GiveBackDialog } from '../decisions/GiveBackDialog';
 import { OverrideDialog } from '../decisions/OverrideDialog';
@@ -36,6 +37,11 @@ export function ReviewBoard({ period, onFinished }: Props) {
     }
   }
 
+  const pickOne = useStableCallback(list.pick);
+  const decideOne = useStableCallback((item: ReviewItem, chosen: Decision) =>
+    decide(chosen, [item]),
+  );
+
   const empty = list.listed?.length
     ? { icon: Search, title: t('noMatch.title') }
     : {
@@ -63,8 +69,8 @@ export function ReviewBoard({ period, onFinished }: Props) {
             item={item}
             isLocked={period.state === 'locked'}
             isPicked={list.pickedIds.has(item.id)}
-            onPick={isOn => list.pick(item, isOn)}
-            onDecide={chosen => decide(chosen, [item])}
+            onPick={pickOne}
+            onDecide={decideOne}
           />
         )}
       />

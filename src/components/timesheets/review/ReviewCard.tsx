@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
@@ -27,11 +28,11 @@ interface Props {
   item: ReviewItem;
   isLocked: boolean;
   isPicked: boolean;
-  onPick: (isOn: boolean) => void;
-  onDecide: (decision: Decision) => void;
+  onPick: (item: ReviewItem, isOn: boolean) => void;
+  onDecide: (item: ReviewItem, decision: Decision) => void;
 }
 
-export function ReviewCard({
+export const ReviewCard = memo(function ({
   item,
   isLocked,
   isPicked,
@@ -48,7 +49,7 @@ export function ReviewCard({
   const button = (label: string, decision: Decision) => ({
     label,
     spokenLabel: `${label}: ${name}`,
-    onPress: () => onDecide(decision),
+    onPress: () => onDecide(item, decision),
   });
 
   return (
@@ -59,7 +60,7 @@ export function ReviewCard({
             hideLabel
             label={t('review.select', { name })}
             value={isPicked}
-            onChange={onPick}
+            onChange={isOn => onPick(item, isOn)}
           />
         )}
         <Tappable
@@ -93,7 +94,7 @@ export function ReviewCard({
             <AfterLockNotice
               afterLock={item.afterLock}
               paidMin={item.paidMin}
-              onSettle={() => onDecide('settle')}
+              onSettle={() => onDecide(item, 'settle')}
             />
           )}
         </Stack>
@@ -123,7 +124,7 @@ export function ReviewCard({
       </Row>
     </Card>
   );
-}
+});
 
 function PaidOfScheduled({ item }: { item: ReviewItem }) {
   const { t } = useTranslation('timesheets');

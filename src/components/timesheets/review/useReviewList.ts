@@ -1,6 +1,6 @@
 import type { PayPeriod } from '@guard/core/schemas/period';
 import type { ReviewItem } from '@guard/core/schemas/statement';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
 import { useSearch } from '../../../hooks/useSearch';
 import { timesheetsApi } from '../../../redux/endpoints/timesheets';
@@ -34,8 +34,9 @@ export function useReviewList(period: PayPeriod) {
   const start = timesheetsApi.useReviewStartQuery(input).currentData;
   const { currentData, error, refetch } =
     timesheetsApi.useReviewListQuery(input);
-  const isWhole = !!currentData;
-  const loaded = currentData ?? (error ? undefined : start);
+  // The whole list comes while HR scrolls, so it is taken in between their moves.
+  const isWhole = useDeferredValue(!!currentData) && !!currentData;
+  const loaded = isWhole ? currentData : error ? undefined : start;
   useRefetchOnReturn(refetch);
 
   // A decision amends its line in place, which takes it off this list.
