@@ -97,9 +97,11 @@ export function prepareInsert<
      on conflict (${quoted(key)})
      do ${changes ? `update set ${changes.join(', ')}` : 'nothing'}`;
   const onSqlite = textWith(`values (${columns.map(name => `@${name}`)})`);
-  const arrays = columns.map((name, at) => `$${at + 1}::${types[name]}[]`);
+  const lists = columns.map(
+    (name, at) => `unnest($${at + 1}::${types[name]}[])`,
+  );
   const onPostgres = named(
-    `${textWith(`select * from unnest(${arrays})`)} returning ${quoted(key)}`,
+    `${textWith(`select ${lists}`)} returning ${quoted(key)}`,
   );
 
   return async (tx: Db, rows: readonly Row[]): Promise<Pick<Row, Key>[]> => {

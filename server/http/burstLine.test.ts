@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
-import { createBurstLine, WAITING_CHARS } from './burstLine';
+import { createBurstLine, WAITING_BYTES } from './burstLine';
 
 const MB = 1024 * 1024;
 
@@ -17,7 +17,7 @@ test('a burst is worked in order, and what would overfill the line is asked to r
         throw new Error('malformed');
       }
     });
-  const uploads = [...Array(WAITING_CHARS / MB + 1).keys()];
+  const uploads = [...Array(WAITING_BYTES / MB + 1).keys()];
   const burst = Promise.allSettled(uploads.map(send));
 
   await expect(send(-1)).rejects.toMatchObject({

@@ -74,7 +74,7 @@ export async function createHttp({
   http.removeAllContentTypeParsers();
   http.addContentTypeParser(
     'application/json',
-    { parseAs: 'string' },
+    { parseAs: 'buffer' },
     readJsonBody,
   );
   // Some clients label a request that has no body as a form.

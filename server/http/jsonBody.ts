@@ -4,7 +4,7 @@ import { takeTurns } from '../takeTurns';
 import { refusal } from './errors';
 
 /** About twenty pings. */
-const SMALL_BODY_CHARS = 4096;
+const SMALL_BODY_BYTES = 4096;
 
 const inTurn = takeTurns();
 
@@ -12,24 +12,26 @@ const inTurn = takeTurns();
 export const asLargeStep = <Result>(step: () => Result) =>
   inTurn(() => setImmediate().then(step));
 
-export function parseJson(text: string): unknown {
+const utf8 = new TextDecoder('utf-8', { fatal: true });
+
+export function parseJson(bytes: Buffer): unknown {
   try {
-    return text === '' ? undefined : JSON.parse(text);
+    return bytes.length === 0 ? undefined : JSON.parse(utf8.decode(bytes));
   } catch {
-    throw refusal('malformed', 'The body is not valid JSON.');
+    throw refusal('malformed', 'The body is not valid JSON in UTF-8.');
   }
 }
 
 /** A large body that its route will parse and check when its turn comes. */
 export class UnreadBody {
-  constructor(readonly text: string) {}
+  constructor(readonly bytes: Buffer) {}
 }
 
-export async function readJsonBody(request: FastifyRequest, text: string) {
-  if (text.length <= SMALL_BODY_CHARS) {
-    return parseJson(text);
+export async function readJsonBody(request: FastifyRequest, bytes: Buffer) {
+  if (bytes.length <= SMALL_BODY_BYTES) {
+    return parseJson(bytes);
   }
   return request.routeOptions.config.takesBursts
-    ? new UnreadBody(text)
-    : asLargeStep(() => parseJson(text));
+    ? new UnreadBody(bytes)
+    : asLargeStep(() => parseJson(bytes));
 }

@@ -101,12 +101,12 @@ export function createRouter(
 
   const inLine = createBurstLine();
   const handleInTurn = <Output>(
-    { text }: UnreadBody,
+    { bytes }: UnreadBody,
     schema: z.ZodType,
     handle: (body: unknown) => Promise<Output>,
   ) =>
-    inLine(text.length, async () => {
-      const json = await asLargeStep(() => parseJson(text));
+    inLine(bytes.length, async () => {
+      const json = await asLargeStep(() => parseJson(bytes));
       return handle(await asLargeStep(() => validate(schema, json)));
     });
 
