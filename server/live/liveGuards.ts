@@ -9,7 +9,7 @@ import { readState } from '../judging/judgingState';
 import { ON_MAP } from '../judging/saveJudgings';
 
 /** Uploads get their turn between two reads of this many. */
-export const ROWS_PER_READ = 250;
+export const ROWS_PER_READ = 100;
 const REMOVED_MAX_ITEMS = 500;
 
 const judgingsOf = (db: Db, agencyId: string) =>
