@@ -45,6 +45,29 @@ test("every error has a message, a code and the server's time", async () => {
   }
 });
 
+test('a body that is not UTF-8 is refused, so no name is stored with a letter lost', async () => {
+  const { admin } = await agencyForTest();
+  const post = JSON.stringify({
+    name: 'Sample Post, Parañaque',
+    client: 'Sample Client',
+    type: 'mall',
+    shape: 'circle',
+    center: { lat: 14.48, lng: 121.02 },
+    radiusM: 100,
+  });
+  const send = (payload: Buffer) =>
+    admin.send(
+      postCalls.create,
+      {},
+      { payload, headers: { 'content-type': 'application/json' } },
+    );
+  const refused = await send(Buffer.from(post, 'latin1'));
+  expect(refused.statusCode).toBe(422);
+  expect(refused.json().message).toContain('UTF-8');
+  const withMark = await send(Buffer.from(`\uFEFF${post}`));
+  expect(withMark.json().name).toBe('Sample Post, Parañaque');
+});
+
 test.each(['application/json', 'application/x-www-form-urlencoded'])(
   'a call that takes no body accepts an empty one labelled %s',
   async type => {
