@@ -3,7 +3,7 @@ import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';
-import { registerBackgroundWork } from './src/services/duty/startDutyServices';
+import { registerBackgroundWork } from './src/services/startDutyServices';
 import { startApp } from './src/startApp';
 
 registerBackgroundWork();

@@ -1,7 +1,7 @@
 import { startStore } from './redux/store';
 import { storage } from './services/device/storage';
-import { startDutyServices } from './services/duty/startDutyServices';
-import { syncSession } from './services/session/account';
+import { startDutyServices } from './services/startDutyServices';
+import { syncSession } from './services/account/account';
 import { restoreSession } from './services/session/session';
 
 let starting: Promise<void> | undefined;

@@ -4,7 +4,7 @@ import { enableScreens } from 'react-native-screens';
 import { z } from 'zod';
 import App from '../App';
 import { callApi } from '../src/services/api/callApi';
-import { registerBackgroundWork } from '../src/services/duty/startDutyServices';
+import { registerBackgroundWork } from '../src/services/startDutyServices';
 import { followPreferences } from './followPreferences';
 
 /** Only the server can switch the simulated phone on; no other page loads its code. */

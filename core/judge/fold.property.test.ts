@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { HOUR, MINUTE } from '../time/units';
 import { assessShift } from './assessShift';
 import { shiftFacts } from './facts';
-import { FLAG_KINDS } from './flagKinds';
+import { FLAG_KINDS } from '../schemas/flagKinds';
 import { judgeShift } from './judgeShift';
 import { arbitraryGap, arbitraryPings } from './testing/arbitraryPings';
 import { inFixedOrder, naiveReading } from './testing/naiveReading';

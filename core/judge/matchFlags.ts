@@ -1,5 +1,5 @@
 import { subtractSpans } from '../time/spans';
-import type { FlagKind } from './flagKinds';
+import type { FlagKind } from '../schemas/flagKinds';
 import type { JudgedFlag } from './trail';
 
 type FlagEdges = Pick<JudgedFlag, 'kind' | 'openedAt' | 'closedAt'>;

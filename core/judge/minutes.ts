@@ -7,12 +7,12 @@ import {
 } from '../time/spans';
 import { MINUTE } from '../time/units';
 import { closeOf, type ShiftFacts } from './facts';
-import { deducts, type DeductingKind } from './flagKinds';
+import { deducts, type DeductingKind } from '../schemas/flagKinds';
 import type { JudgedPing } from './judgedPing';
 import { pingsOnTrail, type JudgedFlag } from './trail';
 
 /** The part of the paid window that one flag covers. */
-export interface LostSpan extends Span {
+export interface DeductedSpan extends Span {
   kind: DeductingKind;
   /** With `kind`, this names the flag. */
   openedAt: number;
@@ -22,7 +22,7 @@ export interface Minutes {
   /** Null when no time can be paid. While the shift is active it ends now. */
   window: Span | null;
   /** A breach and a stale flag may overlap; that time is lost once. */
-  lost: LostSpan[];
+  lost: DeductedSpan[];
   verified: Span[];
   verifiedMin: number;
   deductedMin: number;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Verdict } from '../geofence/aor';
 import { SECOND } from '../time/units';
 import { isOnTrail, type ShiftFacts } from './facts';
-import { FLAG_KINDS, type FlagKind } from './flagKinds';
+import { FLAG_KINDS, type FlagKind } from '../schemas/flagKinds';
 import type { JudgedPing } from './judgedPing';
 import { LONE_PING_MS, SILENCE_MS, WEAK_SIGNAL_MS } from './limits';
 

@@ -1,14 +1,4 @@
-export const DAY_TYPES = [
-  'ordinary',
-  'special',
-  'double_special',
-  'regular_holiday',
-  'double_holiday',
-] as const;
-export type DayType = (typeof DAY_TYPES)[number];
-
-export const HOLIDAY_KINDS = ['regular', 'special'] as const;
-export type HolidayKind = (typeof HOLIDAY_KINDS)[number];
+import { DAY_TYPES, type DayType, type HolidayKind } from '../schemas/holiday';
 
 /** Everything that decides what a paid minute is worth. */
 export interface Bucket {

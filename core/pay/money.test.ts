@@ -6,11 +6,11 @@ import {
   type Bucket,
   bucketNumber,
   BUCKETS,
-  type DayType,
   dayTypeOf,
   MULTIPLIER_SCALE,
   multiplierOf,
 } from './buckets';
+import { type DayType } from '../schemas/holiday';
 import { dayPartsIn } from './dayParts';
 import { payFor, shareOutPay } from './money';
 import { sortMinutes } from './sortMinutes';

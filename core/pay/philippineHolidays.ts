@@ -1,4 +1,4 @@
-import type { HolidayKind } from './buckets';
+import type { HolidayKind } from '../schemas/holiday';
 
 /**
  * Proclamations 1006, 1189 and 1264 for 2026, and 1427 for 2027. The two Eids

@@ -2,13 +2,8 @@ import fc from 'fast-check';
 import moment from 'moment-timezone';
 import { expect, test } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../time/units';
-import {
-  addBuckets,
-  bucketNumber,
-  DAY_TYPES,
-  type DayType,
-  listBuckets,
-} from './buckets';
+import { addBuckets, bucketNumber, listBuckets } from './buckets';
+import { DAY_TYPES, type DayType } from '../schemas/holiday';
 import { dayPartsIn } from './dayParts';
 import { payFor } from './money';
 import { paidMinutes, paidSpans } from './paidTime';

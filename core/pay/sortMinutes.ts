@@ -1,7 +1,8 @@
 import { roundToMinutes } from '../judge/minutes';
 import type { Span } from '../time/spans';
 import { DAY } from '../time/units';
-import { type BucketMinutes, bucketNumber, type DayType } from './buckets';
+import { type BucketMinutes, bucketNumber } from './buckets';
+import { type DayType } from '../schemas/holiday';
 import type { DayParts } from './dayParts';
 
 const MINUTES_BEFORE_OVERTIME = 8 * 60;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { FLAG_KINDS } from '../judge/flagKinds';
+import { FLAG_KINDS } from './flagKinds';
 import {
   idSchema,
   instantSchema,

@@ -1,6 +1,17 @@
 import { z } from 'zod';
-import { HOLIDAY_KINDS } from '../pay/buckets';
 import { dateSchema, idSchema, requiredText } from './fields';
+
+export const DAY_TYPES = [
+  'ordinary',
+  'special',
+  'double_special',
+  'regular_holiday',
+  'double_holiday',
+] as const;
+export type DayType = (typeof DAY_TYPES)[number];
+
+export const HOLIDAY_KINDS = ['regular', 'special'] as const;
+export type HolidayKind = (typeof HOLIDAY_KINDS)[number];
 
 export const HOLIDAY_MAX_POSTS = 1000;
 

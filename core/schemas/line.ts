@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DAY_TYPES } from '../pay/buckets';
+import { DAY_TYPES } from './holiday';
 import { idSchema, instantSchema, pesosSchema } from './fields';
 
 export const MARKS = [

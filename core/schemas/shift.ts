@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { shiftLengthProblem } from '../roster/shiftLength';
+import { shiftLengthProblem } from './shiftLength';
 import { DAY } from '../time/units';
 import {
   dateSchema,

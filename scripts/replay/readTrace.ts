@@ -1,4 +1,4 @@
-import { SHIFT_MAX_LENGTH } from '@guard/core/roster/shiftLength';
+import { SHIFT_MAX_LENGTH } from '@guard/core/schemas/shiftLength';
 import { SECOND } from '@guard/core/time/units';
 import { parse, type InfoRecord } from 'csv-parse/sync';
 

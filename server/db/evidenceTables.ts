@@ -1,4 +1,4 @@
-import type { FlagKind } from '@guard/core/judge/flagKinds';
+import type { FlagKind } from '@guard/core/schemas/flagKinds';
 import type { EventKind } from '@guard/core/schemas/attendanceEvent';
 import type { FlagState } from '@guard/core/schemas/flag';
 import type { Generated } from 'kysely';

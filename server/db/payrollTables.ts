@@ -1,4 +1,4 @@
-import type { HolidayKind } from '@guard/core/pay/buckets';
+import type { HolidayKind } from '@guard/core/schemas/holiday';
 import type { OverrideStep } from '@guard/core/schemas/override';
 import type { Generated } from 'kysely';
 

@@ -1,5 +1,5 @@
 import { CLOCK_AHEAD_MS } from '@guard/core/judge/limits';
-import { SHIFT_MIN_LENGTH } from '@guard/core/roster/shiftLength';
+import { SHIFT_MIN_LENGTH } from '@guard/core/schemas/shiftLength';
 import type { EndDuty } from '@guard/core/schemas/duty';
 import { toIso } from '@guard/core/time/units';
 import { touchRosters } from '../agency/versions';

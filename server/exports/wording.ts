@@ -1,4 +1,5 @@
-import type { Bucket, DayType } from '@guard/core/pay/buckets';
+import type { Bucket } from '@guard/core/pay/buckets';
+import type { DayType } from '@guard/core/schemas/holiday';
 import type { Mark } from '@guard/core/schemas/line';
 
 // Exports go to clients and payroll systems, so they are always in English.

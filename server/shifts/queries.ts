@@ -1,4 +1,4 @@
-import { SHIFT_MAX_LENGTH } from '@guard/core/roster/shiftLength';
+import { SHIFT_MAX_LENGTH } from '@guard/core/schemas/shiftLength';
 import type { Shift } from '@guard/core/schemas/shift';
 import { toIso, toIsoOrNull } from '@guard/core/time/units';
 import type { InferResult } from 'kysely';

@@ -4,7 +4,7 @@ import {
   repeatProblem,
   type ShiftTimes,
 } from '@guard/core/roster/repeat';
-import { shiftLengthProblem } from '@guard/core/roster/shiftLength';
+import { shiftLengthProblem } from '@guard/core/schemas/shiftLength';
 import type { NewShift, Repeat, ShiftChange } from '@guard/core/schemas/shift';
 import { toIso } from '@guard/core/time/units';
 import { loadAgency } from '../agency/queries';

@@ -1,6 +1,6 @@
 import { dutyStore } from '../services/duty/dutyStore';
 import { nextStep } from '../services/duty/nextStep';
-import { positionStore } from '../services/tracking/position';
+import { positionStore } from '../services/position/position';
 import { useNow } from './useNow';
 import { useObservable } from './useObservable';
 

@@ -14,7 +14,7 @@ import { GuardHomeScreen } from '../screens/duty/GuardHomeScreen';
 import { MyTimesheetScreen } from '../screens/timesheets/MyTimesheetScreen';
 import { handset } from '../services/device/handset';
 import { privacyStore } from '../services/permissions/privacy';
-import { holdPosition } from '../services/tracking/position';
+import { holdPosition } from '../services/position/position';
 import { iconSize, radius, space } from '../themes/metrics';
 import { themedStyles, useTheme } from '../themes/theme';
 import { CurvedTabs, type CurvedTabProps } from './curvedTabs';

@@ -8,7 +8,7 @@ import {
 import { ApiError, type ApiFailure } from '../services/api/ApiError';
 import { callApi } from '../services/api/callApi';
 import type { Reply } from '../services/api/send';
-import { syncSession } from '../services/session/account';
+import { syncSession } from '../services/account/account';
 
 const TAGS = [
   'Adjustments',
@@ -45,7 +45,7 @@ type Arg<C extends Call> = keyof CallInput<C> extends never
 type ItemOf<C extends Call> = Reply<C> extends Page<infer Item> ? Item : never;
 
 /** Turns API calls into what a `queryFn` returns. */
-export async function settle<Data>(
+export async function toQueryResult<Data>(
   work: Promise<Data>,
 ): Promise<{ data: Data } | { error: ApiFailure }> {
   try {
@@ -99,7 +99,7 @@ export const query = <C extends Call>(
   providesTags: Tag[] = [],
 ) =>
   build.query<Reply<C>, Arg<C>>({
-    queryFn: arg => settle(request(call, arg)),
+    queryFn: arg => toQueryResult(request(call, arg)),
     providesTags,
   });
 
@@ -115,7 +115,9 @@ export const pagedQuery = <C extends Call>(
       getNextPageParam: page => page.nextCursor,
     },
     queryFn: ({ queryArg, pageParam }) =>
-      settle(requestPage(call, queryArg, { cursor: pageParam || undefined })),
+      toQueryResult(
+        requestPage(call, queryArg, { cursor: pageParam || undefined }),
+      ),
     providesTags,
   });
 
@@ -126,7 +128,7 @@ export const allPagesQuery = <C extends Call>(
   providesTags: Tag[] = [],
 ) =>
   build.query<ItemOf<C>[], Arg<C>>({
-    queryFn: arg => settle(requestAllPages(call, arg)),
+    queryFn: arg => toQueryResult(requestAllPages(call, arg)),
     providesTags,
   });
 
@@ -134,7 +136,9 @@ export const allPagesQuery = <C extends Call>(
 export const firstPageQuery = <C extends Call>(build: Builder, call: C) =>
   build.query<ItemOf<C>[], Arg<C>>({
     queryFn: arg =>
-      settle<ItemOf<C>[]>(requestPage(call, arg, {}).then(page => page.items)),
+      toQueryResult<ItemOf<C>[]>(
+        requestPage(call, arg, {}).then(page => page.items),
+      ),
     keepUnusedDataFor: 0,
   });
 
@@ -144,6 +148,6 @@ export const mutation = <C extends Call>(
   invalidatesTags: Tag[] = [],
 ) =>
   build.mutation<Reply<C>, Arg<C>>({
-    queryFn: arg => settle(request(call, arg)),
+    queryFn: arg => toQueryResult(request(call, arg)),
     invalidatesTags,
   });

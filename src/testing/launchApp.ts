@@ -36,17 +36,17 @@ export async function launchApp(world: World, { as, link }: Options = {}) {
   );
 
   /** Waits until requests are answered and the screen has stopped changing. */
-  async function settle() {
+  async function waitForIdle() {
     // React draws only as an `act` ends, and what it draws may fetch in turn.
     for (let round = 0; round < 4; round++) {
-      await act(() => world.settle(FRAME_MS));
+      await act(() => world.waitForIdle(FRAME_MS));
     }
   }
 
   /** Does something to the phone, such as `fakePhone.set`, and lets the app react. */
   async function after(change: () => unknown) {
     await act(async () => void (await change()));
-    await settle();
+    await waitForIdle();
   }
 
   let isOpen = true;
@@ -57,23 +57,23 @@ export async function launchApp(world: World, { as, link }: Options = {}) {
     }
   }
   afterThisTest(close);
-  await settle();
+  await waitForIdle();
 
   return {
     screen,
     fireEvent,
     within,
-    settle,
+    waitForIdle,
     after,
     pass: (milliseconds: number, stepMs?: number) =>
       after(() => world.pass(milliseconds, stepMs)),
     async press(name: string | RegExp, role = 'button') {
       fireEvent.press(screen.getByRole(role, { name }));
-      await settle();
+      await waitForIdle();
     },
     async type(label: string | RegExp, text: string) {
       fireEvent.changeText(screen.getByLabelText(label), text);
-      await settle();
+      await waitForIdle();
     },
     /** Launch again afterwards to restart with what was stored. */
     kill() {

@@ -42,7 +42,7 @@ export async function startWorld({ now, settings }: Options = {}) {
   const url = await server.listen();
 
   /** Waits for every request under way, moving time by `stepMs` a turn. */
-  async function settle(stepMs = 0) {
+  async function waitForIdle(stepMs = 0) {
     for (let quiet = 0; quiet < QUIET_TURNS; quiet++) {
       while (fakePhone.inFlight > 0) {
         quiet = 0;
@@ -59,7 +59,7 @@ export async function startWorld({ now, settings }: Options = {}) {
   async function pass(milliseconds: number, stepMs = 5 * SECOND) {
     for (let left = milliseconds; left > 0; left -= stepMs) {
       jest.advanceTimersByTime(Math.min(left, stepMs));
-      await settle();
+      await waitForIdle();
       await server.app.runDue();
     }
   }
@@ -81,11 +81,11 @@ export async function startWorld({ now, settings }: Options = {}) {
   appSurroundings.settings.SERVER_URL = url;
   afterThisTest(async () => {
     killApp();
-    await settle();
+    await waitForIdle();
     await server.close();
     jest.useRealTimers();
   });
 
-  return { server, agency, url, now: clock.now, settle, pass, killApp };
+  return { server, agency, url, now: clock.now, waitForIdle, pass, killApp };
 }
 export type World = Awaited<ReturnType<typeof startWorld>>;

@@ -1,4 +1,4 @@
-import { DAY_TYPES } from '@guard/core/pay/buckets';
+import { DAY_TYPES } from '@guard/core/schemas/holiday';
 import { judgedTimeSchema, spanSchema } from '@guard/core/pay/judgedTime';
 import { MARKS } from '@guard/core/schemas/line';
 import { z } from 'zod';

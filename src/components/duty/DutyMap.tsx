@@ -2,7 +2,7 @@ import { memo, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useObservable } from '../../hooks/useObservable';
 import type { DutyShift } from '../../services/duty/dutyStore';
-import { positionStore } from '../../services/tracking/position';
+import { positionStore } from '../../services/position/position';
 import { AorMap } from '../maps/AorMap';
 
 interface Props extends Pick<ComponentProps<typeof AorMap>, 'style'> {

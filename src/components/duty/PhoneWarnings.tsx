@@ -7,7 +7,7 @@ import { network } from '../../services/device/network';
 import type { Permissions } from '../../services/device/systemPermissions';
 import { dutyStore } from '../../services/duty/dutyStore';
 import { permissionsStore } from '../../services/permissions/permissions';
-import { positionStore } from '../../services/tracking/position';
+import { positionStore } from '../../services/position/position';
 import { Notice } from '../feedback/Notice';
 
 /** The gravest only: Permission Fix shows them all. */

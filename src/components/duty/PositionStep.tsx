@@ -10,7 +10,7 @@ import { useObservable } from '../../hooks/useObservable';
 import { useSession } from '../../hooks/useSession';
 import type { DutyShift } from '../../services/duty/dutyStore';
 import { readinessAt } from '../../services/duty/readiness';
-import { positionStore } from '../../services/tracking/position';
+import { positionStore } from '../../services/position/position';
 import { space } from '../../themes/metrics';
 import { PillButton } from '../buttons/PillButton';
 import { Txt } from '../text/Txt';

@@ -1,4 +1,4 @@
-import { FLAG_KINDS } from '@guard/core/judge/flagKinds';
+import { FLAG_KINDS } from '@guard/core/schemas/flagKinds';
 import { FLAG_STATES, type FlagListQuery } from '@guard/core/schemas/flag';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';

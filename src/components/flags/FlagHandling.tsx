@@ -1,4 +1,4 @@
-import { deducts } from '@guard/core/judge/flagKinds';
+import { deducts } from '@guard/core/schemas/flagKinds';
 import type { Flag } from '@guard/core/schemas/flag';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';

@@ -1,4 +1,4 @@
-import type { FlagKind } from '@guard/core/judge/flagKinds';
+import type { FlagKind } from '@guard/core/schemas/flagKinds';
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 import LocateOff from 'lucide-react-native/icons/locate-off';

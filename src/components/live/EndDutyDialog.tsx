@@ -1,5 +1,5 @@
 import { nextInstantAt } from '@guard/core/roster/nextInstantAt';
-import { SHIFT_MIN_LENGTH } from '@guard/core/roster/shiftLength';
+import { SHIFT_MIN_LENGTH } from '@guard/core/schemas/shiftLength';
 import type { LiveGuard } from '@guard/core/schemas/live';
 import { HOUR, MINUTE, toIso } from '@guard/core/time/units';
 import { useState } from 'react';

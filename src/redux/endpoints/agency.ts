@@ -4,7 +4,7 @@ import { memberCalls } from '@guard/core/api/members';
 import { postCalls } from '@guard/core/api/posts';
 import { shiftCalls } from '@guard/core/api/shifts';
 import { callApi } from '../../services/api/callApi';
-import { api, mutation, pagedQuery, query, settle } from '../api';
+import { api, mutation, pagedQuery, query, toQueryResult } from '../api';
 
 export type SetUpProgress = Record<'post' | 'guard' | 'shift', boolean>;
 
@@ -27,7 +27,7 @@ export const agencyApi = api.injectEndpoints({
     updateAgency: mutation(build, agencyCalls.update, ['Agency', 'Periods']),
     auditTrail: pagedQuery(build, auditCalls.list, ['Audit']),
     setUpProgress: build.query<SetUpProgress, void>({
-      queryFn: () => settle(readSetUpProgress()),
+      queryFn: () => toQueryResult(readSetUpProgress()),
       providesTags: ['Posts', 'Members', 'Shifts'],
     }),
   }),

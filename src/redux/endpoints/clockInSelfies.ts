@@ -4,7 +4,7 @@ import { PAGE_MAX_ITEMS } from '@guard/core/schemas/fields';
 import { DAY, toIso } from '@guard/core/time/units';
 import { callApi } from '../../services/api/callApi';
 import { trustedNow } from '../../services/clock/trustedTime';
-import { api, settle } from '../api';
+import { api, toQueryResult } from '../api';
 
 export const LOOK_BACK_DAYS = 31;
 const MOST_SELFIES = 6;
@@ -44,7 +44,7 @@ async function recentClockIns(memberId: string): Promise<ClockInSelfie[]> {
 export const { useClockInSelfiesQuery } = api.injectEndpoints({
   endpoints: build => ({
     clockInSelfies: build.query<ClockInSelfie[], string>({
-      queryFn: memberId => settle(recentClockIns(memberId)),
+      queryFn: memberId => toQueryResult(recentClockIns(memberId)),
     }),
   }),
 });

@@ -2,7 +2,7 @@ import { flagCalls } from '@guard/core/api/flags';
 import type { FlagSummary } from '@guard/core/schemas/flag';
 import { callApi } from '../../services/api/callApi';
 import { trustedNow } from '../../services/clock/trustedTime';
-import { api, mutation, pagedQuery, query, settle } from '../api';
+import { api, mutation, pagedQuery, query, toQueryResult } from '../api';
 import { cachedData, POLL_OPTIONS, type Heard } from '../polling';
 
 /** `raised` is kept until newer flags replace it, so its identity marks an alert. */
@@ -22,7 +22,7 @@ export const flagsApi = api.injectEndpoints({
     flag: query(build, flagCalls.get, ['Flags']),
     updateFlag: mutation(build, flagCalls.update, ['Flags']),
     flagSummary: build.query<FlagSummary & Heard, void>({
-      queryFn: (_, request) => settle(fetchSummary(cachedData(request))),
+      queryFn: (_, request) => toQueryResult(fetchSummary(cachedData(request))),
       providesTags: ['Flags'],
     }),
   }),

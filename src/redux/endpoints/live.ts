@@ -1,7 +1,7 @@
 import { liveCalls } from '@guard/core/api/live';
 import { callApi } from '../../services/api/callApi';
 import { trustedNow } from '../../services/clock/trustedTime';
-import { api, settle } from '../api';
+import { api, toQueryResult } from '../api';
 import { withChanges, type LivePicture } from '../livePicture';
 import { cachedData, POLL_OPTIONS } from '../polling';
 
@@ -17,7 +17,7 @@ async function fetchPicture(held?: LivePicture) {
 export const liveApi = api.injectEndpoints({
   endpoints: build => ({
     livePicture: build.query<LivePicture, void>({
-      queryFn: (_, request) => settle(fetchPicture(cachedData(request))),
+      queryFn: (_, request) => toQueryResult(fetchPicture(cachedData(request))),
       providesTags: ['Live', 'Shifts'],
       // `withChanges` already keeps what did not change, without comparing it all.
       structuralSharing: false,

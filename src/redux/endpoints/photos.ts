@@ -2,7 +2,7 @@ import type { Call } from '@guard/core/api/call';
 import { memberCalls } from '@guard/core/api/members';
 import type { Member } from '@guard/core/schemas/member';
 import { callApi } from '../../services/api/callApi';
-import { api, settle } from '../api';
+import { api, toQueryResult } from '../api';
 
 type PhotoCall = Omit<Call, 'query' | 'body'> & {
   params: typeof memberCalls.referencePhoto.params;
@@ -32,7 +32,7 @@ export const { useProtectedPhotoQuery } = api.injectEndpoints({
       serializeQueryArgs: ({ queryArgs: { call, id, version } }) =>
         `photo ${call.path} ${id} ${version}`,
       queryFn: ({ call, id }) =>
-        settle<string>(
+        toQueryResult<string>(
           callApi(call, { params: { id } }).then(file => jpegUri(file.base64)),
         ),
     }),

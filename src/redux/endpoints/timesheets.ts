@@ -24,7 +24,7 @@ import {
   mutation,
   pagedQuery,
   query,
-  settle,
+  toQueryResult,
   type Tag,
 } from '../api';
 
@@ -34,10 +34,10 @@ const ADJUSTED: Tag[] = ['Adjustments', 'Timesheets'];
 export const timesheetsApi = api.injectEndpoints({
   endpoints: build => ({
     periodToClose: build.query<string, void>({
-      queryFn: () => settle(findPeriodToClose()),
+      queryFn: () => toQueryResult(findPeriodToClose()),
     }),
     periodView: build.query<PeriodView, string>({
-      queryFn: id => settle(fetchPeriodView(id)),
+      queryFn: id => toQueryResult(fetchPeriodView(id)),
       providesTags: ['Periods', 'Agency'],
     }),
     recentPeriods: query(build, periodCalls.list, ['Periods']),
@@ -50,7 +50,7 @@ export const timesheetsApi = api.injectEndpoints({
       { memberId: string; periodId?: string }
     >({
       queryFn: ({ memberId, periodId }) =>
-        settle<GuardTimesheet>(
+        toQueryResult<GuardTimesheet>(
           fetchGuardTimesheet(memberId, periodId).then(timesheet =>
             keepTimesheet(memberId, timesheet),
           ),
@@ -59,7 +59,7 @@ export const timesheetsApi = api.injectEndpoints({
     }),
     shiftRecord: build.query<ShiftRecord, string>({
       queryFn: shiftId =>
-        settle<ShiftRecord>(fetchShiftRecord(shiftId).then(keepShift)),
+        toQueryResult<ShiftRecord>(fetchShiftRecord(shiftId).then(keepShift)),
       providesTags: PAY,
     }),
     shiftAttempts: allPagesQuery(build, evidenceCalls.attempts),

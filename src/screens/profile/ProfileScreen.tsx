@@ -17,7 +17,7 @@ import { useSignOutWarnings } from '../../hooks/useSignOutWarnings';
 import { LANGUAGE_NAMES } from '../../i18n/i18n';
 import { preferences, preferencesSchema } from '../../redux/preferences';
 import { useStoreDispatch, useStoreSelector } from '../../redux/store';
-import { signOut } from '../../services/session/account';
+import { signOut } from '../../services/account/account';
 
 const { themeChosen, languageChosen } = preferences.actions;
 

@@ -17,7 +17,7 @@ import type { ScreenProps } from '../../constants/routes';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useEnterApp } from '../../hooks/useEnterApp';
 import { callApi } from '../../services/api/callApi';
-import { signInWith } from '../../services/session/account';
+import { signInWith } from '../../services/account/account';
 
 const schema = setUpSchema.omit({ token: true });
 

@@ -14,7 +14,7 @@ import { Txt } from '../../components/text/Txt';
 import type { ScreenProps } from '../../constants/routes';
 import { useApiForm } from '../../hooks/useApiForm';
 import { callApi } from '../../services/api/callApi';
-import { signInWith } from '../../services/session/account';
+import { signInWith } from '../../services/account/account';
 import { sessionExpired } from '../../services/session/session';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {

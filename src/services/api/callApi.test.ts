@@ -20,7 +20,7 @@ async function loadClient() {
     ...(require('./callApi') as typeof import('./callApi')),
     ...(require('./failureText') as typeof import('./failureText')),
     ...(require('../session/session') as typeof import('../session/session')),
-    ...(require('../session/account') as typeof import('../session/account')),
+    ...(require('../account/account') as typeof import('../account/account')),
   };
 }
 
@@ -174,7 +174,7 @@ test('a call gives up after 20 s, unless it asks for longer', async () => {
 
   callApi(authCalls.me, {}).catch(note);
   callApi(authCalls.me, {}, { timeoutMs: 120 * SECOND }).catch(note);
-  await world.settle();
+  await world.waitForIdle();
 
   await world.pass(19 * SECOND);
   expect(failures).toEqual([]);
@@ -294,7 +294,7 @@ describe('the stored session', () => {
     storage.outbox.set('item', 'a ping');
 
     await signOut();
-    await world.settle();
+    await world.waitForIdle();
 
     expect(storage.cache.getAllKeys()).toEqual([]);
     expect(storage.outbox.getString('item')).toBe('a ping');

@@ -1,7 +1,7 @@
 import { DAY, SECOND } from '@guard/core/time/units';
 import { z } from 'zod';
-import { keptStore } from '../outbox/keptStore';
-import { storedValue } from '../storedValue';
+import { persistentStore } from '../storage/persistentStore';
+import { storedValue } from '../storage/storedValue';
 
 /** The phone's two clocks are read a moment apart; less than this is noise. */
 const JUMP_TOLERANCE = 2 * SECOND;
@@ -17,7 +17,7 @@ const clockSchema = z.object({
 });
 type Clock = z.infer<typeof clockSchema>;
 
-const saved = storedValue(keptStore, 'clock', clockSchema);
+const saved = storedValue(persistentStore, 'clock', clockSchema);
 
 let clock: Clock | undefined;
 let lastUptime = 0;

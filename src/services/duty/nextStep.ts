@@ -2,7 +2,7 @@ import { timingRefusal } from '@guard/core/judge/admission';
 import { clockInOpensAt, closeOf } from '@guard/core/judge/facts';
 import type { EventKind } from '@guard/core/schemas/attendanceEvent';
 import { DAY, HOUR } from '@guard/core/time/units';
-import type { Position } from '../tracking/position';
+import type { Position } from '../position/position';
 import { factsOf, isOpen, type DutyShift } from './dutyShift';
 import type { Duty } from './dutyStore';
 import { readinessAt, type Readiness } from './readiness';

@@ -1,8 +1,8 @@
 import type { Aor } from '@guard/core/geofence/aor';
 import { isInAor, wayToBoundary } from '@guard/core/geofence/boundary';
 import { isAccurateEnough } from '@guard/core/geofence/verdict';
-import { FIX_MAX_AGE } from '../tracking/freshFixes';
-import type { Position } from '../tracking/position';
+import { FIX_MAX_AGE } from '../position/freshFixes';
+import type { Position } from '../position/position';
 
 export type Readiness =
   | { kind: 'finding'; trouble: Position['trouble'] }

@@ -1,12 +1,12 @@
 import type { EventKind } from '@guard/core/schemas/attendanceEvent';
 import { SECOND } from '@guard/core/time/units';
 import { v4 as uuid } from 'uuid';
-import { checkClock } from '../clock/checkClock';
+import { checkClock } from '../api/checkClock';
 import { isClockVerified, trustedNow } from '../clock/trustedTime';
 import { handset } from '../device/handset';
 import type { QueuedEvent } from '../outbox/formats';
 import { enqueue, onAnswer, outboxStore } from '../outbox/outbox';
-import { positionStore, type TimedFix } from '../tracking/position';
+import { positionStore, type TimedFix } from '../position/position';
 import { dutyStore } from './dutyStore';
 import { eventDue } from './nextStep';
 import { readinessAt } from './readiness';

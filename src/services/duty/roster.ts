@@ -2,10 +2,10 @@ import { dutyCalls } from '@guard/core/api/duty';
 import { z } from 'zod';
 import { callApi } from '../api/callApi';
 import { createObservable, type Observable } from '../observable';
-import { keptStore } from '../outbox/keptStore';
+import { persistentStore } from '../storage/persistentStore';
 import type { Answer } from '../outbox/outbox';
 import { updateAgency } from '../session/session';
-import { storedValue } from '../storedValue';
+import { storedValue } from '../storage/storedValue';
 import { dutyShiftSchema, shiftsIn, withEvent } from './dutyShift';
 
 const rosterSchema = z.object({
@@ -22,7 +22,7 @@ const rosterSchema = z.object({
 });
 export type Roster = z.infer<typeof rosterSchema>;
 
-const saved = storedValue(keptStore, 'roster', rosterSchema);
+const saved = storedValue(persistentStore, 'roster', rosterSchema);
 
 const state = createObservable<Roster | 'loading' | 'failed'>('loading');
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { storedFormat } from '../storedValue';
+import { storedFormat } from '../storage/storedValue';
 
 // Version 1 of what the queue stores. These are not the API's schemas, which a
 // later release may tighten: what one release queued, every later one must read.

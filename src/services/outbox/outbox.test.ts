@@ -171,7 +171,7 @@ test('a 401 that ends the session keeps the items, and tells the guard that trac
 
   await duty.set({ intercept: null });
   await duty.app.beginSession(duty.guard.session);
-  await duty.settle();
+  await duty.waitForIdle();
 
   expect(await duty.stored.pings()).toHaveLength(3);
 });
@@ -240,7 +240,7 @@ test("a guard's items outlast their sign-out, and never go out as the next guard
 
   await duty.restart();
   await duty.app.beginSession(duty.guard.session);
-  await duty.settle();
+  await duty.waitForIdle();
   expect(await duty.stored.events()).toHaveLength(1);
   expect(await duty.stored.pings()).toHaveLength(2);
   expect(duty.home().kind).toBe('on_duty');
@@ -323,7 +323,7 @@ test('queuing and start-up cost the same with a day of pings waiting as with one
     duty.app.enqueue(
       ...Array.from({ length: count }, () => pingAt(duty, at('06:00'))),
     );
-    await duty.settle();
+    await duty.waitForIdle();
   };
 
   await fill(1);

@@ -8,7 +8,7 @@ import type {
   Rejection,
   UnsentEvent,
 } from './formats';
-import { isStorageFull } from './keptStore';
+import { isStorageFull } from '../storage/persistentStore';
 import { Queue, type Batch } from './queue';
 import { refusalIn, uploadEvent, uploadPings, type Receipt } from './upload';
 
@@ -97,7 +97,7 @@ function upload({ memberId }: Queue, batch: Batch) {
   return uploadEvent(memberId, event, !live);
 }
 
-function settle(owner: Queue, batch: Batch, receipt: Receipt) {
+function applyReceipt(owner: Queue, batch: Batch, receipt: Receipt) {
   const items = itemsOf(batch);
   const event = 'event' in batch ? batch.event : null;
   for (const { id, message } of receipt.refused) {
@@ -133,7 +133,7 @@ async function drain() {
     });
     failures = 0;
     if (receipt) {
-      settle(owner, batch, receipt);
+      applyReceipt(owner, batch, receipt);
       maxPings = Math.min(BATCH_PINGS, maxPings * 2);
     } else {
       maxPings = Math.floor(items.length / 2);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { i18n } from '../../i18n/i18n';
-import { storedValue } from '../storedValue';
+import { storedValue } from '../storage/storedValue';
 import {
   indexSchema,
   itemFormat,
@@ -11,7 +11,7 @@ import {
   type QueueIndex,
   type Rejection,
 } from './formats';
-import { keptStore } from './keptStore';
+import { persistentStore } from '../storage/persistentStore';
 
 const REJECTIONS_KEPT = 50;
 /** Trimming rewrites the file, so it waits for a selfie or this many pings. */
@@ -38,9 +38,13 @@ export class Queue {
     private readonly now: () => number,
   ) {
     this.prefix = `item/${memberId}/`;
-    this.savedIndex = storedValue(keptStore, `index/${memberId}`, indexSchema);
+    this.savedIndex = storedValue(
+      persistentStore,
+      `index/${memberId}`,
+      indexSchema,
+    );
     this.savedRejections = storedValue(
-      keptStore,
+      persistentStore,
       `rejected/${memberId}`,
       z.array(rejectionSchema),
     );
@@ -54,7 +58,7 @@ export class Queue {
   }
 
   add(item: QueuedItem) {
-    keptStore.set(this.prefix + this.index.tail, itemFormat.encode(item));
+    persistentStore.set(this.prefix + this.index.tail, itemFormat.encode(item));
     this.admit(item);
     this.savedIndex.write(this.index);
   }
@@ -90,12 +94,12 @@ export class Queue {
     };
     this.savedIndex.write(this.index);
     for (let place = from; place < head; place++) {
-      keptStore.remove(this.prefix + place);
+      persistentStore.remove(this.prefix + place);
     }
     this.untrimmed += left.length < events.length ? TRIM_AFTER_PINGS : count;
     if (this.size === 0 && this.untrimmed >= TRIM_AFTER_PINGS) {
       this.untrimmed = 0;
-      keptStore.trim();
+      persistentStore.trim();
     }
   }
 
@@ -123,7 +127,7 @@ export class Queue {
   }
 
   private textAt(place: number) {
-    return keptStore.getString(this.prefix + place);
+    return persistentStore.getString(this.prefix + place);
   }
 
   private itemAt(place: number) {
@@ -152,7 +156,7 @@ export class Queue {
     const { head, events, oldestAt } = this.index;
     const text = this.textAt(head);
     if (text !== undefined) {
-      keptStore.set(`damaged/${this.memberId}/${head}`, text);
+      persistentStore.set(`damaged/${this.memberId}/${head}`, text);
     }
     this.reject({
       id: `damaged-${head}`,
@@ -168,7 +172,7 @@ export class Queue {
     const saved = this.savedIndex.read();
     const places = saved
       ? []
-      : keptStore
+      : persistentStore
           .getAllKeys()
           .filter(key => key.startsWith(this.prefix))
           .map(key => Number(key.slice(this.prefix.length)))
@@ -181,7 +185,7 @@ export class Queue {
       this.admit(this.itemAt(this.index.tail));
     }
     for (let place = this.index.head - 1; this.textAt(place); place--) {
-      keptStore.remove(this.prefix + place);
+      persistentStore.remove(this.prefix + place);
     }
     if (this.index !== saved) {
       this.savedIndex.write(this.index);

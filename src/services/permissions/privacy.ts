@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { createObservable, type Observable } from '../observable';
-import { keptStore } from '../outbox/keptStore';
-import { acknowledgePrivacy as recordOnServer } from '../session/account';
+import { persistentStore } from '../storage/persistentStore';
+import { acknowledgePrivacy as recordOnServer } from '../account/account';
 import { session } from '../session/session';
-import { storedValue } from '../storedValue';
+import { storedValue } from '../storage/storedValue';
 
 const state = createObservable({ acknowledged: false });
 
@@ -11,7 +11,7 @@ const state = createObservable({ acknowledged: false });
 export const privacyStore: Observable<{ acknowledged: boolean }> = state;
 
 const unsentFor = (memberId: string) =>
-  storedValue(keptStore, `privacy/${memberId}`, z.literal(true));
+  storedValue(persistentStore, `privacy/${memberId}`, z.literal(true));
 
 function publish() {
   const member = session.get()?.member;

@@ -6,7 +6,7 @@ import { trustedNow } from '../clock/trustedTime';
 import { secrets } from '../device/secrets';
 import { storage } from '../device/storage';
 import { createObservable, type Observable } from '../observable';
-import { storedFormat, storedValue } from '../storedValue';
+import { storedFormat, storedValue } from '../storage/storedValue';
 
 const signedInSchema = sessionSchema.pick({ member: true, agency: true });
 export type SignedIn = z.infer<typeof signedInSchema>;

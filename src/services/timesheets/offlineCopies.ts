@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { trustedNow } from '../clock/trustedTime';
 import { storage } from '../device/storage';
 import { session } from '../session/session';
-import { storedFormat } from '../storedValue';
+import { storedFormat } from '../storage/storedValue';
 import {
   fetchShiftRecord,
   guardTimesheetSchema,

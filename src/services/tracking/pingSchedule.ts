@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@guard/core/time/units';
-import type { TimedFix } from './position';
+import type { TimedFix } from '../position/position';
 
 const OUTSIDE_INTERVAL = 15 * SECOND;
 /** A ping keeps its fix's own time, so an older fix could stretch a gap to silence. */

@@ -15,10 +15,10 @@ import { SECOND } from '@guard/core/time/units';
 import { z } from 'zod';
 import { callApi } from '../api/callApi';
 import { factsOf, type DutyShift } from '../duty/dutyShift';
-import { keptStore } from '../outbox/keptStore';
-import { storedValue } from '../storedValue';
+import { persistentStore } from '../storage/persistentStore';
+import { storedValue } from '../storage/storedValue';
 import type { Crossing } from './pingSchedule';
-import type { TimedFix } from './position';
+import type { TimedFix } from '../position/position';
 
 /** A fix may be this much older than the one before it without the clock having moved. */
 const CLOCK_WENT_BACK = 30 * SECOND;
@@ -44,7 +44,7 @@ const trackSchema = z.object({
 
 /** A guard's open shifts, under one key that each write replaces whole. */
 const savedTracks = (memberId: string) =>
-  storedValue(keptStore, `tracks/${memberId}`, z.array(trackSchema));
+  storedValue(persistentStore, `tracks/${memberId}`, z.array(trackSchema));
 
 export function saveTracks(memberId: string, tracks: ShiftTrack[]) {
   savedTracks(memberId).write(tracks.map(track => track.toStored()));

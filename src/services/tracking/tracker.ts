@@ -8,11 +8,15 @@ import { isOpen } from '../duty/dutyShift';
 import { dutyStore } from '../duty/dutyStore';
 import { refreshRoster, type Roster } from '../duty/roster';
 import { createObservable, type Observable } from '../observable';
-import { isStorageFull } from '../outbox/keptStore';
+import { isStorageFull } from '../storage/persistentStore';
 import { enqueue, sendIfDue } from '../outbox/outbox';
 import { session } from '../session/session';
 import { PingSchedule } from './pingSchedule';
-import { holdPositionForDuty, positionStore, type TimedFix } from './position';
+import {
+  holdPositionForDuty,
+  positionStore,
+  type TimedFix,
+} from '../position/position';
 import { saveTracks, ShiftTrack, type Outside } from './shiftTrack';
 
 const TICK = 5 * SECOND;
@@ -29,7 +33,7 @@ export interface Tracking {
 }
 
 /** One unbroken stretch of duty, which may span several shifts. */
-interface Watch {
+interface TrackingRun {
   memberId: string;
   agency: Roster['agency'];
   tracks: ShiftTrack[];
@@ -41,19 +45,19 @@ interface Watch {
 
 const state = createObservable<Tracking | null>(null);
 
-let watch: Watch | null = null;
+let run: TrackingRun | null = null;
 let lastFix: TimedFix | null = null;
 
 /** Null off duty. */
 export const trackingStore: Observable<Tracking | null> = state;
 
 /**
- * Before time alone ends the watch, the server is asked once: the shift may have
+ * Before time alone ends the run, the server is asked once: the shift may have
  * been extended, or the phone's clock set forward. Android would not let the
  * service start again from the background. No ping is made meanwhile.
  */
 function awaitsLastCheck(now: number) {
-  const ending = watch;
+  const ending = run;
   const unclosed = dutyStore
     .get()
     .shifts.filter(shift => shift.clockInAt !== null && !shift.closedAt);
@@ -70,17 +74,17 @@ function awaitsLastCheck(now: number) {
   return ending.lastCheck === 'under way';
 }
 
-/** Starts, continues or ends the watch, to match the shifts open at `now`. */
-function followShifts(now: number) {
+/** Starts, continues or ends the run, to match the shifts open at `now`. */
+function syncRun(now: number) {
   const memberId = session.get()?.member.id;
   const { agency, shifts } = dutyStore.get();
   const open = shifts.filter(shift => isOpen(shift, now));
   if (!memberId || !agency || open.length === 0 || !handset.canClockIn()) {
-    clearInterval(watch?.ticker);
-    watch = null;
+    clearInterval(run?.ticker);
+    run = null;
     return;
   }
-  const before = watch?.tracks ?? [];
+  const before = run?.tracks ?? [];
   const tracks = open.map(shift => {
     const track = before.find(
       known =>
@@ -91,8 +95,8 @@ function followShifts(now: number) {
       shift,
     });
   });
-  watch = watch
-    ? { ...watch, agency, tracks, lastCheck: 'not made' }
+  run = run
+    ? { ...run, agency, tracks, lastCheck: 'not made' }
     : {
         memberId,
         agency,
@@ -104,7 +108,7 @@ function followShifts(now: number) {
       };
 }
 
-function ping({ memberId, agency, tracks }: Watch, fix: TimedFix) {
+function ping({ memberId, agency, tracks }: TrackingRun, fix: TimedFix) {
   const takers = tracks.filter(track => track.takes(fix));
   const details = {
     kind: 'ping' as const,
@@ -123,7 +127,7 @@ function ping({ memberId, agency, tracks }: Watch, fix: TimedFix) {
   saveTracks(memberId, tracks);
 }
 
-function urgentFix(current: Watch, fix: TimedFix, now: number) {
+function urgentFix(current: TrackingRun, fix: TimedFix, now: number) {
   const crossings = current.tracks
     .filter(track => track.takes(fix))
     .map(track => track.observe(fix, current.agency.accuracyLimitM));
@@ -135,7 +139,7 @@ function urgentFix(current: Watch, fix: TimedFix, now: number) {
   return current.schedule.offer(fix, crossing ?? null, now);
 }
 
-function troubleOf({ heardAt }: Watch, now: number): Tracking['trouble'] {
+function troubleOf({ heardAt }: TrackingRun, now: number): Tracking['trouble'] {
   if (now - heardAt > SILENT_AFTER) {
     return positionStore.get().trouble ?? 'silent';
   }
@@ -144,19 +148,19 @@ function troubleOf({ heardAt }: Watch, now: number): Tracking['trouble'] {
   );
 }
 
-const paidTrack = ({ tracks }: Watch, now: number) =>
+const paidTrack = ({ tracks }: TrackingRun, now: number) =>
   tracks.filter(track => track.shift.startAt <= now).at(-1) ?? tracks[0];
 
 function publish(now: number) {
-  const track = watch && paidTrack(watch, now);
+  const track = run && paidTrack(run, now);
   const next: Tracking | null =
-    watch && track
+    run && track
       ? {
           shiftId: track.shift.id,
           lastPingAt: track.lastPingAt,
           verifiedMin: track.verifiedMin(now),
           outside: track.outside(now),
-          trouble: troubleOf(watch, now),
+          trouble: troubleOf(run, now),
         }
       : null;
   if (JSON.stringify(next) !== JSON.stringify(state.get())) {
@@ -173,20 +177,20 @@ function step() {
   if (awaitsLastCheck(now)) {
     return;
   }
-  followShifts(now);
-  if (watch) {
-    const { agency, schedule, tracks } = watch;
-    watch.heardAt = newFix ? now : watch.heardAt;
+  syncRun(now);
+  if (run) {
+    const { agency, schedule, tracks } = run;
+    run.heardAt = newFix ? now : run.heardAt;
     const outside = tracks.some(track => track.lastVerdict === 'outside');
     const chosen =
-      (newFix && urgentFix(watch, newFix, now)) ??
+      (newFix && urgentFix(run, newFix, now)) ??
       schedule.due(now, agency.pingIntervalSec * SECOND, outside);
     if (chosen) {
-      ping(watch, chosen);
+      ping(run, chosen);
     }
     sendIfDue();
   }
-  holdPositionForDuty(watch !== null);
+  holdPositionForDuty(run !== null);
   publish(now);
 }
 

@@ -1,5 +1,8 @@
-import { HOLIDAY_KINDS } from '@guard/core/pay/buckets';
-import { newHolidaySchema, type Holiday } from '@guard/core/schemas/holiday';
+import {
+  HOLIDAY_KINDS,
+  newHolidaySchema,
+  type Holiday,
+} from '@guard/core/schemas/holiday';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

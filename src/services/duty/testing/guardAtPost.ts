@@ -31,12 +31,12 @@ function loadServices() {
     ...(require('../../permissions/permissions') as typeof import('../../permissions/permissions')),
     ...(require('../../permissions/privacy') as typeof import('../../permissions/privacy')),
     ...(require('../../session/session') as typeof import('../../session/session')),
-    ...(require('../../tracking/position') as typeof import('../../tracking/position')),
+    ...(require('../../position/position') as typeof import('../../position/position')),
     ...(require('../../tracking/tracker') as typeof import('../../tracking/tracker')),
     ...(require('../dutyStore') as typeof import('../dutyStore')),
     ...(require('../nextStep') as typeof import('../nextStep')),
     ...(require('../recordClockEvent') as typeof import('../recordClockEvent')),
-    ...(require('../startDutyServices') as typeof import('../startDutyServices')),
+    ...(require('../../startDutyServices') as typeof import('../../startDutyServices')),
     ...(require('../../device/storage') as typeof import('../../device/storage')),
   };
 }
@@ -73,7 +73,7 @@ export async function guardAtPost(options: Options = {}) {
     await app.storage.unlock();
     await (as ? app.beginSession(as.session) : app.restoreSession());
     app.startDutyServices();
-    await world.settle();
+    await world.waitForIdle();
     return app;
   }
 
@@ -88,7 +88,7 @@ export async function guardAtPost(options: Options = {}) {
       world.pass(instant - world.now(), stepMs),
     async set(change: Partial<PhoneSettings>) {
       fakePhone.set(change);
-      await world.settle();
+      await world.waitForIdle();
     },
     async giveOneFix(fix: Partial<PhoneSettings>) {
       fakePhone.set(fix);
@@ -124,7 +124,7 @@ export async function guardAtPost(options: Options = {}) {
       void duty.app
         .recordClockEvent({ shiftId, kind, selfieBase64 })
         .then(result => (outcome = result));
-      await world.settle();
+      await world.waitForIdle();
       while (!outcome) {
         await world.pass(SECOND);
       }

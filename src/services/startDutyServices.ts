@@ -1,20 +1,20 @@
 import { SECOND } from '@guard/core/time/units';
-import { checkClock } from '../clock/checkClock';
-import { doubtClockUntilNextReply } from '../clock/trustedTime';
-import { inForeground } from '../device/appState';
-import { network } from '../device/network';
-import { notifications } from '../device/notifications';
-import { onAnswer, openOutbox, sendNow } from '../outbox/outbox';
-import { startOutboxAlerts } from '../outbox/outboxAlerts';
-import { startPermissions } from '../permissions/permissions';
-import { sendAcknowledgement, startPrivacy } from '../permissions/privacy';
-import { session } from '../session/session';
-import { startPosition } from '../tracking/position';
-import { startTracker, trackingStore } from '../tracking/tracker';
-import { startTrackingAlerts } from '../tracking/trackingAlerts';
-import { startDutyStore } from './dutyStore';
-import { followAnswer, openRoster, refreshRoster } from './roster';
-import { startShiftAlerts } from './shiftAlerts';
+import { checkClock } from './api/checkClock';
+import { doubtClockUntilNextReply } from './clock/trustedTime';
+import { inForeground } from './device/appState';
+import { network } from './device/network';
+import { notifications } from './device/notifications';
+import { onAnswer, openOutbox, sendNow } from './outbox/outbox';
+import { startOutboxAlerts } from './outbox/outboxAlerts';
+import { startPermissions } from './permissions/permissions';
+import { sendAcknowledgement, startPrivacy } from './permissions/privacy';
+import { session } from './session/session';
+import { startPosition } from './position/position';
+import { startTracker, trackingStore } from './tracking/tracker';
+import { startTrackingAlerts } from './tracking/trackingAlerts';
+import { startDutyStore } from './duty/dutyStore';
+import { followAnswer, openRoster, refreshRoster } from './duty/roster';
+import { startShiftAlerts } from './duty/shiftAlerts';
 
 /** Only off duty with the app on screen. On duty, each ping's reply tells of changes. */
 const ROSTER_POLL = 30 * SECOND;

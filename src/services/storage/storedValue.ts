@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { KeyValueStore } from './device/keyValueStore';
+import type { KeyValueStore } from '../device/keyValueStore';
 
 /** A stored format: JSON with a version, checked on reading. */
 export function storedFormat<Schema extends z.ZodType>(

@@ -1,6 +1,6 @@
 import { healthCalls } from '@guard/core/api/health';
-import { callApi } from '../api/callApi';
-import { isClockVerified } from './trustedTime';
+import { callApi } from './callApi';
+import { isClockVerified } from '../clock/trustedTime';
 
 /** Asks for the server's smallest reply, for the time that it carries. */
 export async function checkClock(timeoutMs?: number) {

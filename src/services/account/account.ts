@@ -9,7 +9,7 @@ import {
   updateAgency,
   updateMember,
   type Tokens,
-} from './session';
+} from '../session/session';
 
 /** With no signal, the server's copy of the sign-in runs out by itself. */
 function revoke(tokens: Tokens | undefined) {

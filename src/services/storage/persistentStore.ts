@@ -21,7 +21,7 @@ export const isStorageFull = () => unwritten.size > 0;
  * The store that outlives sign-outs. On a full disk it holds values in memory,
  * so that a guard is still tracked and paid for as long as the app runs.
  */
-export const keptStore: KeyValueStore = {
+export const persistentStore: KeyValueStore = {
   getString: key => unwritten.get(key) ?? storage.outbox.getString(key),
   set(key, value) {
     // A rewritten key goes last, so that an index never lands before its items.
