@@ -14,7 +14,7 @@ import {
   CrashNotice,
 } from './src/components/feedback/CrashBoundary';
 import { Toasts } from './src/components/feedback/Toasts';
-import { ConfirmHost } from './src/components/sheets/confirm';
+import { ConfirmHost } from './src/components/sheets/ConfirmHost';
 import { RootStack } from './src/navigation/RootStack';
 import { store, useStoreSelector } from './src/redux/store';
 import { startApp } from './src/startApp';

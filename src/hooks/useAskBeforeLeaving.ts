@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../components/sheets/confirm';
 import { warnBeforeClosing } from '../services/device/closeWarning';
+import { confirm } from './useQuestion';
 
 /** `justSaved` lets a screen leave in the same breath as it saves, before it redraws. */
 export function useAskBeforeLeaving(

@@ -6,14 +6,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TabParams } from '../constants/routes';
+import {
+  BAR_OF_ROLE,
+  TABS_OF_ROLE,
+  type StaffRole,
+} from '../constants/staffTabs';
 import { useSession } from '../hooks/useSession';
+import { MoreScreen } from '../screens/more/MoreScreen';
 import { GuardTabs } from './GuardTabs';
-import { MoreScreen } from './MoreScreen';
 import { adminTabs } from './routes/admin';
 import { commandTabs } from './routes/command';
 import { timesheetTabs } from './routes/timesheets';
 import { StaffTabBar } from './StaffTabBar';
-import { BAR_OF_ROLE, TABS_OF_ROLE, type StaffRole } from './staffTabs';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 

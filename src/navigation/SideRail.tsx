@@ -11,10 +11,10 @@ import { Avatar } from '../components/headers/Avatar';
 import { Logo } from '../components/layout/Logo';
 import { Row, Stack } from '../components/layout/Stack';
 import { Txt } from '../components/text/Txt';
+import { TABS_OF_ROLE, type StaffRole } from '../constants/staffTabs';
 import { useSession } from '../hooks/useSession';
 import { radius, space } from '../themes/metrics';
 import { themedStyles } from '../themes/theme';
-import { TABS_OF_ROLE, type StaffRole } from './staffTabs';
 import { TabButton } from './TabButton';
 
 interface Props {

@@ -2,10 +2,10 @@ import { useNavigation, type NavigationState } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlagAlerts } from '../components/flags/FlagAlerts';
+import { TABS_OF_ROLE } from '../constants/staffTabs';
 import { useIsWide } from '../hooks/useIsWide';
 import { SessionContext } from '../hooks/useSession';
 import { SideRail } from './SideRail';
-import { TABS_OF_ROLE } from './staffTabs';
 
 export interface StackLayoutProps {
   state: NavigationState;

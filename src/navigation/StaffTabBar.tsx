@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
+import { BAR_OF_ROLE, type StaffRole } from '../constants/staffTabs';
 import { useIsWide } from '../hooks/useIsWide';
 import { themedStyles } from '../themes/theme';
-import { BAR_OF_ROLE, type StaffRole } from './staffTabs';
 import { TabButton } from './TabButton';
 
 export function StaffTabBar({

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tappable } from '../components/buttons/Tappable';
 import { Txt } from '../components/text/Txt';
-import { useOpenFlagCount } from '../hooks/useOpenFlagCount';
+import { TAB_ICONS, type StaffTab } from '../constants/staffTabs';
 import { iconSize, radius, space } from '../themes/metrics';
 import { themedStyles, useTheme } from '../themes/theme';
-import { TAB_ICONS, type StaffTab } from './staffTabs';
+import { useOpenFlagCount } from './useOpenFlagCount';
 
 interface Props {
   tab: StaffTab;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { CheckStep } from '../../hooks/useBiometricCheck';
 import { radius, space } from '../../themes/metrics';
 import { themedStyles } from '../../themes/theme';
 import { Row, Stack } from '../layout/Stack';
 import { Txt } from '../text/Txt';
+import type { CheckStep } from './useBiometricCheck';
 
 const STEPS: CheckStep[] = ['biometric', 'selfie', 'position'];
 

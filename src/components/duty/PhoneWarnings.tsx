@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
-import { useBiometricFault } from '../../hooks/useBiometricFault';
 import { useObservable } from '../../hooks/useObservable';
 import { network } from '../../services/device/network';
 import type { Permissions } from '../../services/device/systemPermissions';
@@ -9,6 +8,7 @@ import { dutyStore } from '../../services/duty/dutyStore';
 import { permissionsStore } from '../../services/permissions/permissions';
 import { positionStore } from '../../services/position/position';
 import { Notice } from '../feedback/Notice';
+import { useBiometricFault } from './useBiometricFault';
 
 /** The gravest only: Permission Fix shows them all. */
 function worstGapIn(permissions: Permissions | null) {

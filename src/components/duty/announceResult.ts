@@ -1,8 +1,8 @@
 import type { EventKind } from '@guard/core/schemas/attendanceEvent';
-import type { CheckResult } from '../../hooks/useBiometricCheck';
 import { i18n } from '../../i18n/i18n';
 import { translateMessage } from '../../i18n/translateMessage';
 import { toast } from '../feedback/toast';
+import type { CheckResult } from './useBiometricCheck';
 
 const t = i18n.getFixedT(null, 'duty', 'check');
 

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { flagsApi } from '../../redux/endpoints/flags';
 import { PillButton } from '../buttons/PillButton';
 import { toast } from '../feedback/toast';
+import { NoteDialog } from '../inputs/NoteDialog';
 import { Row } from '../layout/Stack';
-import { NoteDialog } from '../sheets/NoteDialog';
 import { StillDeducting } from './FlagHandling';
 
 /** A change of state that waits for its note. */

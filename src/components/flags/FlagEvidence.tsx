@@ -8,8 +8,8 @@ import { evidenceApi } from '../../redux/endpoints/evidence';
 import { FailureNotice } from '../feedback/FailureNotice';
 import { Pending } from '../feedback/Pending';
 import { Section } from '../layout/Section';
-import { distanceText } from '../maps/distanceText';
-import type { MapMarker } from '../maps/mapContent';
+import { distanceText } from '../maps/scene/distanceText';
+import type { MapMarker } from '../maps/scene/mapContent';
 import { TrailMap } from '../maps/TrailMap';
 import { ValueRow } from '../text/ValueRow';
 import {

@@ -7,8 +7,8 @@ import { usePostChoices } from '../../hooks/usePostChoices';
 import { iconSize, radius, space } from '../../themes/metrics';
 import { themedStyles, useTheme } from '../../themes/theme';
 import { Tappable } from '../buttons/Tappable';
+import { PickerSheet, type PickerChoices } from '../inputs/PickerSheet';
 import { Row } from '../layout/Stack';
-import { PickerSheet, type PickerChoices } from '../sheets/PickerSheet';
 import { Txt } from '../text/Txt';
 
 export type FlagFilter = Pick<FlagListQuery, 'state' | 'kind' | 'postId'>;

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PickerSheet, type PickerChoices } from '../sheets/PickerSheet';
 import { FieldButton } from './FieldButton';
 import type { FieldProps } from './FieldFrame';
+import { PickerSheet, type PickerChoices } from './PickerSheet';
 
 interface Props<Value> extends FieldProps, PickerChoices<Value> {
   icon?: LucideIcon;

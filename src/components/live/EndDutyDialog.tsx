@@ -10,9 +10,9 @@ import { usePostChoices } from '../../hooks/usePostChoices';
 import { shiftsApi } from '../../redux/endpoints/shifts';
 import { Notice } from '../feedback/Notice';
 import { toast } from '../feedback/toast';
+import { NoteDialog } from '../inputs/NoteDialog';
 import { PickerField } from '../inputs/PickerField';
 import { SwitchRow } from '../inputs/ToggleRows';
-import { NoteDialog } from '../sheets/NoteDialog';
 import { EndTimeField } from './EndTimeField';
 
 /** The old shift's end, or the first full hour that makes the new shift long enough. */

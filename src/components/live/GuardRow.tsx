@@ -7,7 +7,7 @@ import { shallowEqual } from 'react-redux';
 import { iconSize, space } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 import { Tappable } from '../buttons/Tappable';
-import { StateGlyph } from '../maps/StateGlyph';
+import { StateGlyph } from '../maps/scene/StateGlyph';
 import { Txt } from '../text/Txt';
 import { useGuardStatus } from './useGuardStatus';
 

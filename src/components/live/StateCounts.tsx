@@ -5,7 +5,7 @@ import { radius, space } from '../../themes/metrics';
 import { themedStyles } from '../../themes/theme';
 import { Tappable } from '../buttons/Tappable';
 import { Row } from '../layout/Stack';
-import { StateGlyph } from '../maps/StateGlyph';
+import { StateGlyph } from '../maps/scene/StateGlyph';
 import { Txt } from '../text/Txt';
 
 interface Props {

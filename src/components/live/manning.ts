@@ -1,6 +1,6 @@
 import type { LiveGuard } from '@guard/core/schemas/live';
 import type { Tone } from '../../themes/colors';
-import { stateRank } from '../maps/guardStates';
+import { stateRank } from '../maps/scene/guardStates';
 import type { Site } from './sites';
 
 const WORST_FIRST = [

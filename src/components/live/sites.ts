@@ -1,7 +1,7 @@
 import type { LatLng } from '@guard/core/geofence/aor';
 import { centerOf } from '@guard/core/geofence/extent';
 import type { Post } from '@guard/core/schemas/post';
-import type { AreaTone, MapArea } from '../maps/mapContent';
+import type { AreaTone, MapArea } from '../maps/scene/mapContent';
 
 /** A post with what the map needs of it, worked out once and not on every ping. */
 export interface Site {

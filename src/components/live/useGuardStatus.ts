@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { roundedDown, useClock } from '../../hooks/useNow';
 import type { Tone } from '../../themes/colors';
-import { distanceText } from '../maps/distanceText';
+import { distanceText } from '../maps/scene/distanceText';
 
 /** When the guard's present state began, for the states that are timed. */
 const beganAt = (guard: LiveGuard) =>

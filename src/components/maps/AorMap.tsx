@@ -2,6 +2,8 @@ import type { LatLng } from '@guard/core/geofence/aor';
 import { startTransition, useMemo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { MapControls } from './MapControls';
+import { MapSurface } from './MapSurface';
 import {
   aorCorners,
   cameraFitting,
@@ -9,12 +11,10 @@ import {
   zoomedAbout,
   type Insets,
   type Size,
-} from './camera';
-import { clusterStep } from './clusters';
-import { useMapGround } from './mapColors';
-import type { MapContent } from './mapContent';
-import { MapControls } from './MapControls';
-import { MapSurface } from './MapSurface';
+} from './scene/camera';
+import { clusterStep } from './scene/clusters';
+import { useMapGround } from './scene/mapColors';
+import type { MapContent } from './scene/mapContent';
 import { useMapCamera } from './useMapCamera';
 import { usePins } from './usePins';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { iconSize, radius, space, TOUCH_TARGET } from '../../themes/metrics';
 import { themedStyles, useTheme } from '../../themes/theme';
-import type { Insets } from './camera';
+import type { Insets } from './scene/camera';
 
 interface Props {
   insets: Insets;

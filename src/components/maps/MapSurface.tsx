@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { config } from '../../services/device/config';
 import { GoogleSurface } from './google/GoogleSurface';
 import { GridSurface } from './grid/GridSurface';
-import type { SurfaceProps } from './surface';
+import type { SurfaceProps } from './scene/surface';
 
 /** Google reports no failure to load tiles, so silence has to stand for one. */
 const TILE_WAIT = 5 * SECOND;

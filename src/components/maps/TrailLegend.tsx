@@ -2,8 +2,8 @@ import type { Verdict } from '@guard/core/geofence/aor';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../layout/Stack';
 import { Txt } from '../text/Txt';
-import type { TrailPoint } from './mapContent';
-import { StateGlyph } from './StateGlyph';
+import type { TrailPoint } from './scene/mapContent';
+import { StateGlyph } from './scene/StateGlyph';
 
 /** The trail's marks have the same shapes as these states. */
 const GLYPHS = {

@@ -5,7 +5,7 @@ import { radius } from '../../themes/metrics';
 import { Stack } from '../layout/Stack';
 import { Txt } from '../text/Txt';
 import { AorMap } from './AorMap';
-import type { MapMarker, TrailPoint } from './mapContent';
+import type { MapMarker, TrailPoint } from './scene/mapContent';
 import { TrailLegend } from './TrailLegend';
 
 interface Props {

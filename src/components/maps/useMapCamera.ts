@@ -8,7 +8,7 @@ import {
   type Insets,
   type Size,
   type Viewport,
-} from './camera';
+} from './scene/camera';
 
 /** A fit that would move nothing further than this is not worth redrawing the whole map. */
 const FIT_SLACK = 3;

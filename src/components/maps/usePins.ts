@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isInView, projector, type Viewport } from './camera';
-import { clusterMarkers, clusterStep, lonePin } from './clusters';
-import type { MapMarker } from './mapContent';
+import { isInView, projector, type Viewport } from './scene/camera';
+import { clusterMarkers, clusterStep, lonePin } from './scene/clusters';
+import type { MapMarker } from './scene/mapContent';
 
 /** Further out, captions would hide one another. */
 const CAPTIONS_FROM_ZOOM = 16.5;

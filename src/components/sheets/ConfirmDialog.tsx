@@ -1,16 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Question } from '../../hooks/useQuestion';
 import { PillButton } from '../buttons/PillButton';
 import { FailureNotice } from '../feedback/FailureNotice';
 import { Txt } from '../text/Txt';
 import { Dialog } from './Dialog';
 
-export interface ConfirmDialogProps {
-  title: string;
-  message?: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  danger?: boolean;
+export interface ConfirmDialogProps extends Question {
   disabled?: boolean;
   hasUnsaved?: boolean;
   /**

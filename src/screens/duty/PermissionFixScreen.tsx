@@ -6,13 +6,13 @@ import { PillButton } from '../../components/buttons/PillButton';
 import { BatterySteps } from '../../components/duty/BatterySteps';
 import { PermissionRow } from '../../components/duty/PermissionRow';
 import { UnsentPill } from '../../components/duty/UnsentPill';
+import { useBiometricFault } from '../../components/duty/useBiometricFault';
 import { Notice } from '../../components/feedback/Notice';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { Divider } from '../../components/layout/Divider';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Badge } from '../../components/text/Badge';
 import { Txt } from '../../components/text/Txt';
-import { useBiometricFault } from '../../hooks/useBiometricFault';
 import { useObservable } from '../../hooks/useObservable';
 import {
   systemPermissions,

@@ -1,13 +1,13 @@
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 import { FailureNotice } from '../../components/feedback/FailureNotice';
+import { ClockInSelfieCard } from '../../components/guards/ClockInSelfieCard';
+import { useSaveReferenceSelfie } from '../../components/guards/useSaveReferenceSelfie';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { DataList } from '../../components/lists/DataList';
-import { ClockInSelfieCard } from '../../components/members/ClockInSelfieCard';
 import { Txt } from '../../components/text/Txt';
 import type { ScreenProps } from '../../constants/routes';
-import { useSaveReferenceSelfie } from '../../hooks/useSaveReferenceSelfie';
 import {
   LOOK_BACK_DAYS,
   useClockInSelfiesQuery,

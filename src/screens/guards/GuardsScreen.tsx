@@ -1,3 +1,3 @@
-import { MemberDirectory } from '../../components/members/MemberDirectory';
+import { MemberDirectory } from '../../components/guards/MemberDirectory';
 
 export const GuardsScreen = () => <MemberDirectory kind="guard" />;

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Pending } from '../../components/feedback/Pending';
+import { MemberActions } from '../../components/guards/MemberActions';
+import { MemberBadges } from '../../components/guards/MemberBadges';
+import { MemberPortrait } from '../../components/guards/MemberPortrait';
+import { PayTermsCard } from '../../components/guards/PayTermsCard';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
-import { MemberActions } from '../../components/members/MemberActions';
-import { MemberBadges } from '../../components/members/MemberBadges';
-import { MemberPortrait } from '../../components/members/MemberPortrait';
-import { PayTermsCard } from '../../components/members/PayTermsCard';
 import type { ScreenProps } from '../../constants/routes';
 import { membersApi } from '../../redux/endpoints/members';
 

@@ -8,15 +8,15 @@ import { PillButton } from '../../components/buttons/PillButton';
 import { FailureNotice } from '../../components/feedback/FailureNotice';
 import { Pending } from '../../components/feedback/Pending';
 import { toast } from '../../components/feedback/toast';
+import { GuardTermsFields } from '../../components/guards/GuardTermsFields';
+import { useMemberForm } from '../../components/guards/useMemberForm';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ChoiceChips } from '../../components/inputs/Chips';
 import { FormField } from '../../components/inputs/FormField';
 import { FormTextField } from '../../components/inputs/FormTextField';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
-import { GuardTermsFields } from '../../components/members/GuardTermsFields';
 import { EmailField } from '../../components/sign-in/CredentialFields';
 import type { ScreenProps } from '../../constants/routes';
-import { useMemberForm } from '../../hooks/useMemberForm';
 import { useSession } from '../../hooks/useSession';
 import { membersApi } from '../../redux/endpoints/members';
 

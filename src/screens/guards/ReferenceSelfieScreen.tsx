@@ -4,11 +4,11 @@ import { Image, StyleSheet, View } from 'react-native';
 import { PillButton } from '../../components/buttons/PillButton';
 import { SelfieCamera } from '../../components/camera/SelfieCamera';
 import { FailureNotice } from '../../components/feedback/FailureNotice';
+import { useSaveReferenceSelfie } from '../../components/guards/useSaveReferenceSelfie';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Txt } from '../../components/text/Txt';
 import type { ScreenProps } from '../../constants/routes';
-import { useSaveReferenceSelfie } from '../../hooks/useSaveReferenceSelfie';
 import { jpegUri } from '../../redux/endpoints/photos';
 import { radius } from '../../themes/metrics';
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Pending } from '../../components/feedback/Pending';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { LiveBoard } from '../../components/live/LiveBoard';
 import { LiveHeader } from '../../components/live/LiveHeader';
 import { useLivePicture } from '../../components/live/useLivePicture';
 import { space } from '../../themes/metrics';
-import { LiveBoard } from './LiveBoard';
 
 export function LiveMapScreen() {
   const { posts, guards, error, refetch } = useLivePicture();

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Pending } from '../../components/feedback/Pending';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { PostEditor } from '../../components/posts/PostEditor';
 import type { ScreenProps } from '../../constants/routes';
 import { useFreshData } from '../../hooks/useFreshData';
 import { postsApi } from '../../redux/endpoints/posts';
-import { PostEditor } from './PostEditor';
 
 export function PostFormScreen({ route, navigation }: ScreenProps<'PostForm'>) {
   const { t } = useTranslation('posts');

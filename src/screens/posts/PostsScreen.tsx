@@ -10,10 +10,10 @@ import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { SearchField } from '../../components/inputs/SearchField';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { DataList } from '../../components/lists/DataList';
+import { PostCard } from '../../components/posts/PostCard';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useSearch } from '../../hooks/useSearch';
 import { postsApi } from '../../redux/endpoints/posts';
-import { PostCard } from './PostCard';
 
 const wordsOf = (post: Post) => `${post.name} ${post.client}`;
 

@@ -18,13 +18,13 @@ import { Pending } from '../../components/feedback/Pending';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { PickerField } from '../../components/inputs/PickerField';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { RosterWeek } from '../../components/roster/RosterWeek';
 import type { TabParams } from '../../constants/routes';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { usePostChoices } from '../../hooks/usePostChoices';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { postsApi } from '../../redux/endpoints/posts';
-import { RosterWeek } from './RosterWeek';
 
 export function RosterScreen() {
   const { t } = useTranslation(['roster', 'posts']);

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Pending } from '../../components/feedback/Pending';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ShiftEditor } from '../../components/roster/ShiftEditor';
+import { blankShift, valuesOf } from '../../components/roster/shiftForm';
 import type { ScreenProps } from '../../constants/routes';
 import { useFormat } from '../../hooks/useFormat';
 import { useFreshData } from '../../hooks/useFreshData';
 import { shiftsApi } from '../../redux/endpoints/shifts';
 import { trustedNow } from '../../services/clock/trustedTime';
-import { ShiftEditor } from './ShiftEditor';
-import { blankShift, valuesOf } from './shiftForm';
 
 export function ShiftFormScreen({
   route,

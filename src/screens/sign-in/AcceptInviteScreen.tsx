@@ -9,15 +9,15 @@ import { FailureNotice } from '../../components/feedback/FailureNotice';
 import { FormTextField } from '../../components/inputs/FormTextField';
 import { PasswordField } from '../../components/sign-in/CredentialFields';
 import { LeaveLinkButton } from '../../components/sign-in/LeaveLinkButton';
+import { pastedInviteSchema } from '../../components/sign-in/pastedInvite';
 import { ReplacesMember } from '../../components/sign-in/ReplacesMember';
+import { useEnterApp } from '../../components/sign-in/useEnterApp';
 import { WelcomeFrame } from '../../components/sign-in/WelcomeFrame';
 import { APP_SCHEME, INVITE_PATH } from '../../constants/links';
 import type { ScreenProps } from '../../constants/routes';
 import { useApiForm } from '../../hooks/useApiForm';
-import { useEnterApp } from '../../hooks/useEnterApp';
-import { callApi } from '../../services/api/callApi';
 import { signInWith } from '../../services/account/account';
-import { pastedInviteSchema } from './pastedInvite';
+import { callApi } from '../../services/api/callApi';
 
 const schema = acceptInviteSchema
   .omit({ token: true })

@@ -12,12 +12,12 @@ import {
 } from '../../components/sign-in/CredentialFields';
 import { LeaveLinkButton } from '../../components/sign-in/LeaveLinkButton';
 import { ReplacesMember } from '../../components/sign-in/ReplacesMember';
+import { useEnterApp } from '../../components/sign-in/useEnterApp';
 import { WelcomeFrame } from '../../components/sign-in/WelcomeFrame';
 import type { ScreenProps } from '../../constants/routes';
 import { useApiForm } from '../../hooks/useApiForm';
-import { useEnterApp } from '../../hooks/useEnterApp';
-import { callApi } from '../../services/api/callApi';
 import { signInWith } from '../../services/account/account';
+import { callApi } from '../../services/api/callApi';
 
 const schema = setUpSchema.omit({ token: true });
 

@@ -8,8 +8,8 @@ import {
   MAX_ZOOM,
   MIN_ZOOM,
   positionAt,
-} from '../camera';
-import type { SurfaceProps } from '../surface';
+} from '../scene/camera';
+import type { SurfaceProps } from '../scene/surface';
 import { toCoordinate, toPosition } from './coordinates';
 import { GoogleContent } from './GoogleContent';
 import { nightStyle } from './nightStyle';

@@ -5,9 +5,9 @@ import {
   GestureDetector,
   type PanGesture,
 } from 'react-native-gesture-handler';
-import { positionAt, projector, type Viewport } from '../camera';
-import type { MapContent, MapHandle } from '../mapContent';
-import { DOT_TARGET, MapDot } from '../MapDot';
+import { positionAt, projector, type Viewport } from '../scene/camera';
+import type { MapContent, MapHandle } from '../scene/mapContent';
+import { DOT_TARGET, MapDot } from '../scene/MapDot';
 import { centredOn } from './placement';
 
 interface Props {

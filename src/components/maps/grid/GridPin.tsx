@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { LABEL_SIZE } from '../areaLayout';
-import type { Point } from '../camera';
-import { MapLabel } from '../MapLabel';
-import { PinFace, pinTarget } from '../PinFace';
-import type { PinProps } from '../surface';
+import { LABEL_SIZE } from '../scene/areaLayout';
+import type { Point } from '../scene/camera';
+import { MapLabel } from '../scene/MapLabel';
+import { PinFace, pinTarget } from '../scene/PinFace';
+import type { PinProps } from '../scene/surface';
 import { centredOn } from './placement';
 
 const CAPTION_DROP = 34;

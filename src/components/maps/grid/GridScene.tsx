@@ -7,10 +7,10 @@ import {
   type TapGesture,
 } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
-import { areasInView, placeLabels } from '../areaLayout';
-import { OVERSCAN, projector } from '../camera';
-import { DOT_TARGET, MapDot } from '../MapDot';
-import type { SurfaceProps } from '../surface';
+import { areasInView, placeLabels } from '../scene/areaLayout';
+import { OVERSCAN, projector } from '../scene/camera';
+import { DOT_TARGET, MapDot } from '../scene/MapDot';
+import type { SurfaceProps } from '../scene/surface';
 import { GridHandle } from './GridHandle';
 import { GridLabel, GridPin } from './GridPin';
 import { AccuracyRing, GridAreas, GridLines, GridTrail } from './GridShapes';

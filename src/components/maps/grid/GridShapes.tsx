@@ -2,17 +2,22 @@ import type { Fix, Verdict } from '@guard/core/geofence/aor';
 import { memo } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../../themes/theme';
-import type { PlacedArea } from '../areaLayout';
+import type { PlacedArea } from '../scene/areaLayout';
 import {
   metresPerPixel,
   OVERSCAN,
   projector,
   type Point,
   type Viewport,
-} from '../camera';
-import { areaColors, OWN_DOT, useMapGround, verdictColor } from '../mapColors';
-import type { AreaTone, TrailPoint } from '../mapContent';
-import { trailDots, trailLegs } from '../trailLayout';
+} from '../scene/camera';
+import {
+  areaColors,
+  OWN_DOT,
+  useMapGround,
+  verdictColor,
+} from '../scene/mapColors';
+import type { AreaTone, TrailPoint } from '../scene/mapContent';
+import { trailDots, trailLegs } from '../scene/trailLayout';
 import { gridScale } from './gridScale';
 
 const MINOR_LINES = 5;

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { shiftBetween } from '../camera';
-import { useMapGround } from '../mapColors';
-import type { SurfaceProps } from '../surface';
+import { shiftBetween } from '../scene/camera';
+import { useMapGround } from '../scene/mapColors';
+import type { SurfaceProps } from '../scene/surface';
 import { GridScene } from './GridScene';
 import { ScaleBar } from './ScaleBar';
 import { useGridGestures } from './useGridGestures';

@@ -2,9 +2,9 @@ import { Text, View } from 'react-native';
 import { space } from '../../../themes/metrics';
 import { themedStyles } from '../../../themes/theme';
 import { fonts } from '../../../themes/typography';
-import type { Insets, Viewport } from '../camera';
-import { distanceText } from '../distanceText';
-import { useMapGround } from '../mapColors';
+import type { Insets, Viewport } from '../scene/camera';
+import { distanceText } from '../scene/distanceText';
+import { useMapGround } from '../scene/mapColors';
 import { gridScale } from './gridScale';
 
 export function ScaleBar(props: { viewport: Viewport; insets: Insets }) {

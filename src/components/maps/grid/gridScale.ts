@@ -1,4 +1,4 @@
-import { metresPerPixel, type Viewport } from '../camera';
+import { metresPerPixel, type Viewport } from '../scene/camera';
 
 const SMALLEST_SQUARE = 56;
 

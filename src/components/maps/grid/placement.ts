@@ -1,5 +1,5 @@
 import type { ViewStyle } from 'react-native';
-import type { Point, Size } from '../camera';
+import type { Point, Size } from '../scene/camera';
 
 /** Centres a view of that size on a point, without a new layout pass. */
 export const centredOn = ({ x, y }: Point, size: Size): ViewStyle => ({

@@ -14,8 +14,8 @@ import {
   zoomedAbout,
   type Camera,
   type Point,
-} from '../camera';
-import type { SurfaceProps } from '../surface';
+} from '../scene/camera';
+import type { SurfaceProps } from '../scene/surface';
 import { useWheel } from './useWheel';
 
 /** A finger that moves further than this is dragging, not tapping. */

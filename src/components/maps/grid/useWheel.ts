@@ -1,6 +1,6 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
-import type { Point } from '../camera';
+import type { Point } from '../scene/camera';
 
 /** A phone has no wheel. */
 export function useWheel(

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePostChoices } from '../../../hooks/usePostChoices';
 import { PillButton } from '../../buttons/PillButton';
 import { FieldButton } from '../../inputs/FieldButton';
-import { PickerSheet } from '../../sheets/PickerSheet';
+import { PickerSheet } from '../../inputs/PickerSheet';
 
 interface Props {
   /** Empty for all posts. */

@@ -1,0 +1,121 @@
+import Check from 'lucide-react-native/icons/check';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useSearch } from '../../hooks/useSearch';
+import { iconSize, space } from '../../themes/metrics';
+import { themedStyles, useTheme } from '../../themes/theme';
+import { PillButton } from '../buttons/PillButton';
+import { Tappable } from '../buttons/Tappable';
+import { DataList } from '../lists/DataList';
+import { Sheet } from '../sheets/Sheet';
+import { Txt } from '../text/Txt';
+import type { Choice } from './Chips';
+import { SearchField } from './SearchField';
+
+export type PickerChoice<Value> = Choice<Value> & { detail?: string };
+
+export interface PickerChoices<Value> {
+  /** Undefined while they load. */
+  choices: readonly PickerChoice<Value>[] | undefined;
+  loadError?: unknown;
+  onRetry?: () => void;
+}
+
+interface Props<Value> extends PickerChoices<Value> {
+  title: string;
+  /** Picking toggles a choice, and a button closes the sheet. */
+  multiple?: boolean;
+  isChosen: (value: Value) => boolean;
+  onPick: (value: Value) => void;
+  onClose: () => void;
+}
+
+const wordsOf = ({ label, detail = '' }: PickerChoice<unknown>) =>
+  `${label} ${detail}`;
+
+export function PickerSheet<Value>({
+  title,
+  choices,
+  loadError,
+  onRetry,
+  multiple,
+  isChosen,
+  onPick,
+  onClose,
+}: Props<Value>) {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+  const { colors } = useTheme();
+  // On a phone the keyboard would cover the choices.
+  const isWide = useIsWide();
+  const [query, setQuery] = useState('');
+  const matches = useSearch(choices, wordsOf, query);
+
+  return (
+    <Sheet title={title} onClose={onClose} tall>
+      <View style={styles.search}>
+        <SearchField
+          label={t('search')}
+          value={query}
+          onChange={setQuery}
+          autoFocus={isWide}
+        />
+      </View>
+      <DataList
+        dense
+        items={matches}
+        error={loadError}
+        onRefresh={onRetry}
+        keyOf={choice => String(choice.value)}
+        empty={{
+          icon: Search,
+          title: t(query ? 'noMatches' : 'nothingToChoose'),
+        }}
+        renderItem={({ value, label, detail }) => (
+          <Tappable
+            role={multiple ? 'checkbox' : 'radio'}
+            aria-checked={isChosen(value)}
+            onPress={() => onPick(value)}
+            style={styles.choice}
+          >
+            <View style={styles.words}>
+              <Txt tone={isChosen(value) ? 'good' : 'plain'}>{label}</Txt>
+              {!!detail && (
+                <Txt variant="caption" tone="muted">
+                  {detail}
+                </Txt>
+              )}
+            </View>
+            {isChosen(value) && (
+              <Check
+                size={iconSize.medium}
+                color={colors.good.text}
+                aria-hidden
+              />
+            )}
+          </Tappable>
+        )}
+      />
+      {multiple && (
+        <PillButton label={t('done')} onPress={onClose} style={styles.done} />
+      )}
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  done: { margin: space.lg },
+  words: { flex: 1 },
+}));

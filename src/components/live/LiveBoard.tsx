@@ -1,0 +1,154 @@
+import type { Live } from '@guard/core/schemas/live';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import List from 'lucide-react-native/icons/list';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
+import { space } from '../../themes/metrics';
+import { IconButton } from '../buttons/IconButton';
+import { SearchField } from '../inputs/SearchField';
+import { ScreenFrame } from '../layout/ScreenFrame';
+import { MapAndPanel } from '../maps/MapAndPanel';
+import { MapToolbar } from '../maps/MapToolbar';
+import { GuardDetails } from './GuardDetails';
+import { GuardSheet } from './GuardSheet';
+import { LiveHeader } from './LiveHeader';
+import { StateCounts } from './StateCounts';
+import { useEmptyWatchList } from './useEmptyWatchList';
+import { useGuardTrail } from './useGuardTrail';
+import { useLiveFilters } from './useLiveFilters';
+import { useLiveFocus } from './useLiveFocus';
+import { useWatches } from './useWatches';
+import { WatchList } from './WatchList';
+import { WatchMap } from './WatchMap';
+
+type Picture = Pick<Live, 'posts' | 'guards'>;
+
+/** Each new picture is drawn in slices, between which scrolling and typing go on. */
+export function LiveBoard({ posts, guards }: Picture) {
+  const picture = useMemo(() => ({ posts, guards }), [posts, guards]);
+  return <Board {...useDeferredValue(picture)} />;
+}
+
+const Board = memo(function ({ posts, guards }: Picture) {
+  const { t } = useTranslation('live');
+  const isWide = useIsWide();
+  const [isMapOnly, setMapOnly] = useState(false);
+  const filters = useLiveFilters();
+  const { all, shown, counts } = useWatches(
+    posts,
+    guards,
+    filters.search,
+    filters.state,
+  );
+  const { focus, focusOn, clearFocus } = useLiveFocus(all, filters.key);
+  const trail = useGuardTrail(focus?.guard);
+  const empty = useEmptyWatchList(posts.length > 0, filters.clear);
+
+  const details = focus?.guard && {
+    guard: focus.guard,
+    post: focus.watch.site.post,
+    trail,
+    onClose: clearFocus,
+  };
+  // On a phone the keyboard leaves room for the matches or the map, not both.
+  const needsRoom = posts.length === 0 || (filters.isSearching && !focus);
+
+  const header = (
+    <>
+      <LiveHeader
+        unmanned={
+          posts.length > 0
+            ? all.filter(watch => watch.manning === 'unmanned').length
+            : undefined
+        }
+        isSearching={filters.isSearching}
+        onToggleSearch={isWide ? undefined : filters.toggleSearch}
+      />
+      {(isWide || filters.isSearching) && (
+        <View style={styles.search}>
+          <SearchField
+            label={t('search')}
+            value={filters.search}
+            onChange={filters.setSearch}
+            autoFocus={!isWide}
+          />
+        </View>
+      )}
+      <StateCounts
+        counts={counts}
+        chosen={filters.state}
+        onToggle={filters.toggleState}
+      />
+    </>
+  );
+
+  const map = (
+    <>
+      <WatchMap
+        watches={details ? all : shown}
+        focus={focus}
+        trail={trail.points}
+        filterKey={filters.key}
+        onGuardPress={focusOn}
+      />
+      <MapToolbar>
+        {focus && (
+          <IconButton
+            filled
+            icon={ArrowLeft}
+            label={t('showAllPosts')}
+            onPress={clearFocus}
+          />
+        )}
+        {!isWide && !details && (
+          <IconButton
+            filled
+            icon={isMapOnly ? List : Maximize}
+            label={t(isMapOnly ? 'showList' : 'enlargeMap')}
+            onPress={() => setMapOnly(!isMapOnly)}
+          />
+        )}
+      </MapToolbar>
+    </>
+  );
+
+  return (
+    <ScreenFrame scroll={false} width="full" header={!isWide && header}>
+      <MapAndPanel
+        map={map}
+        only={needsRoom ? 'panel' : isMapOnly && !details ? 'map' : undefined}
+      >
+        {isWide && header}
+        {isWide && details && (
+          <ScrollView
+            key={details.guard.shiftId}
+            contentContainerStyle={styles.belowCounts}
+          >
+            <GuardDetails {...details} />
+          </ScrollView>
+        )}
+        {/* Unmounted, not hidden: a hidden list measures its rows at zero and draws them all. */}
+        {!details && (
+          <View style={[styles.list, styles.belowCounts]}>
+            <WatchList
+              watches={shown}
+              empty={empty}
+              onPostPress={focusOn}
+              onGuardPress={focusOn}
+            />
+          </View>
+        )}
+      </MapAndPanel>
+      {!isWide && details && <GuardSheet {...details} />}
+    </ScreenFrame>
+  );
+});
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  list: { flex: 1 },
+  belowCounts: { paddingTop: space.sm },
+});
