@@ -24,7 +24,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src'],
   testEnvironment: './src/testing/serverEnvironment.js',
-  resolver: './bundling/jestResolver.js',
+  resolver: 'react-native-reanimated/jest/resolver',
   moduleNameMapper: { [ZONES_REQUEST.source]: writeTimeZones() },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],

@@ -1,16 +1,12 @@
 import { transformAsync } from '@babel/core';
 import { createRequire } from 'node:module';
-import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, type Plugin } from 'vite';
 
-// Metro's helpers are CommonJS, which Vite cannot bundle into its config.
+// Metro's helper is CommonJS, which Vite cannot bundle into its config.
 const load = createRequire(import.meta.url);
 const zones: typeof import('../bundling/timeZones.js') = load(
   '../bundling/timeZones.js',
-);
-const unused: typeof import('../bundling/unusedModules.js') = load(
-  '../bundling/unusedModules.js',
 );
 
 const fromRoot = (path: string) =>
@@ -48,22 +44,12 @@ const worklets: Plugin = {
   },
 };
 
-/** Libraries that `require` one another keep every export, used or not. */
-const unusedModules: Plugin = {
-  name: 'unused-modules',
-  enforce: 'pre',
-  resolveId: (request, importer) =>
-    importer && unused.isUnused(request, dirname(importer))
-      ? fromRoot('bundling/empty.js')
-      : null,
-};
-
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 
 export default defineConfig(({ mode }) => ({
   root: fromRoot('web'),
   base: '/app/',
-  plugins: [unusedModules, worklets],
+  plugins: [worklets],
   define: {
     global: 'globalThis',
     __DEV__: mode === 'development',
@@ -89,7 +75,7 @@ export default defineConfig(({ mode }) => ({
       checks: { moduleLevelDirective: false, bundlerTimings: false },
       // react-native-toast-message ships JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
-      // react-native-curved-bottom-bar re-exports a type as a value, and an unused module exports nothing.
+      // react-native-curved-bottom-bar re-exports a type as a value.
       shimMissingExports: true,
     },
   },

@@ -1,1 +1,0 @@
-// Stands in for each module that the app goes without.
