@@ -1,3 +1,4 @@
+import { phoneFormat } from '@guard/core/storage/storedFormat';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { Language } from '../i18n/i18n';
@@ -8,6 +9,7 @@ export const preferencesSchema = z.object({
   language: z.enum(['en', 'fil']),
 });
 type Preferences = z.infer<typeof preferencesSchema>;
+export const preferencesFormat = phoneFormat(preferencesSchema);
 
 export const preferences = createSlice({
   name: 'preferences',

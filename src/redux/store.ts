@@ -8,12 +8,12 @@ import { network } from '../services/device/network';
 import { storage } from '../services/device/storage';
 import { session } from '../services/session/session';
 import { api } from './api';
-import { preferences, preferencesSchema } from './preferences';
+import { preferences, preferencesFormat } from './preferences';
 
 const persistedPreferences = persistReducer(
   {
     key: 'preferences',
-    version: 1,
+    version: preferencesFormat.version,
     timeout: 0,
     storage: {
       getItem: async (key: string) => storage.preferences.getString(key),
@@ -21,8 +21,12 @@ const persistedPreferences = persistReducer(
         storage.preferences.set(key, value),
       removeItem: async (key: string) => storage.preferences.remove(key),
     },
+    // When this throws, the defaults stand.
     migrate: async stored =>
-      preferencesSchema.safeParse(stored).success ? stored : undefined,
+      stored && {
+        ...preferencesFormat.open(stored._persist.version, stored),
+        _persist: stored._persist,
+      },
   },
   preferences.reducer,
 );

@@ -20,6 +20,8 @@ module.exports = class ServerEnvironment extends ReactNativeEnvironment {
         tsx.require('../../server/timesheets/testing/lastShift.ts', __filename),
       loadTestPhone: () =>
         tsx.require('../../server/evidence/testing/testPhone.ts', __filename),
+      openDump: file =>
+        tsx.require('./released/openDump.ts', __filename).openDump(file),
       nextTurn: () => new Promise(setImmediate),
     };
   }

@@ -4,9 +4,11 @@ import type * as TestServerModule from '../../server/testing/testServer';
 import { afterThisTest } from './cleanUp';
 import { appSurroundings, resetSurroundings } from './native/appSurroundings';
 import { fakePhone } from './native/fakePhone';
+import type { openDump } from './released/openDump';
 
 declare const outsideJest: {
   loadTestServer: () => typeof TestServerModule;
+  openDump: typeof openDump;
   /** Resolves once Node has had a turn at real input and output. */
   nextTurn: () => Promise<void>;
 };
@@ -15,6 +17,8 @@ interface Options {
   /** The true time at the start. */
   now?: number;
   settings?: AgencyChange;
+  /** A file of SQL that the server's database starts from. */
+  databaseDump?: string;
 }
 
 /** A reply can lead to another request, so the line must stay quiet this many turns. */
@@ -25,7 +29,11 @@ const QUIET_TURNS = 3;
  * are fake. `Date.now()` is the phone's clock, so `jest.setSystemTime` makes it
  * wrong without moving the server's. `require` the app's modules afterwards.
  */
-export async function startWorld({ now, settings }: Options = {}) {
+export async function startWorld({
+  now,
+  settings,
+  databaseDump,
+}: Options = {}) {
   const { startTestServer, TEST_START } = outsideJest.loadTestServer();
   const start = now ?? TEST_START;
   jest.useFakeTimers({ now: start, doNotFake: ['nextTick', 'queueMicrotask'] });
@@ -37,7 +45,8 @@ export async function startWorld({ now, settings }: Options = {}) {
     },
   };
 
-  const server = await startTestServer({ clock });
+  const dump = databaseDump ? await outsideJest.openDump(databaseDump) : null;
+  const server = await startTestServer({ clock, database: dump?.database });
   const agency = await server.createAgency(settings);
   const url = await server.listen();
 
@@ -83,6 +92,7 @@ export async function startWorld({ now, settings }: Options = {}) {
     killApp();
     await waitForIdle();
     await server.close();
+    await dump?.remove();
     jest.useRealTimers();
   });
 

@@ -1,3 +1,4 @@
+import { phoneFormat } from '@guard/core/storage/storedFormat';
 import { DAY, SECOND } from '@guard/core/time/units';
 import { z } from 'zod';
 import { persistentStore } from '../storage/persistentStore';
@@ -17,7 +18,7 @@ const clockSchema = z.object({
 });
 type Clock = z.infer<typeof clockSchema>;
 
-const saved = storedValue(persistentStore, 'clock', clockSchema);
+const saved = storedValue(persistentStore, 'clock', phoneFormat(clockSchema));
 
 let clock: Clock | undefined;
 let lastUptime = 0;

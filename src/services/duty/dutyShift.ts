@@ -2,6 +2,7 @@ import { closeOf, shiftFacts, type ShiftFacts } from '@guard/core/judge/facts';
 import { savedAorSchema } from '@guard/core/schemas/aor';
 import type { MyShift } from '@guard/core/schemas/duty';
 import { CLOSE_CAUSES } from '@guard/core/schemas/shift';
+import { tolerant } from '@guard/core/schemas/tolerant';
 import { z } from 'zod';
 import type { UnsentEvent } from '../outbox/formats';
 
@@ -12,7 +13,7 @@ export const dutyShiftSchema = z.object({
   graceSec: z.number(),
   clockInAt: z.number().nullable(),
   closedAt: z.number().nullable(),
-  closedBy: z.enum(CLOSE_CAUSES).nullable(),
+  closedBy: tolerant(z.enum(CLOSE_CAUSES)).nullable(),
   post: z.object({
     id: z.string(),
     name: z.string(),
@@ -48,6 +49,10 @@ export function shiftsIn(reply: MyShift): DutyShift[] {
     .sort((a, b) => a.startAt - b.startAt);
 }
 
+/** Closed by a commander, or for a cause that this release does not know. */
+export const wasEnded = ({ closedBy }: DutyShift) =>
+  closedBy !== null && closedBy !== 'clock_out' && closedBy !== 'auto';
+
 export const factsOf = (shift: DutyShift): ShiftFacts =>
   shiftFacts({
     startAt: shift.startAt,
@@ -55,7 +60,7 @@ export const factsOf = (shift: DutyShift): ShiftFacts =>
     graceSec: shift.graceSec,
     clockInAt: shift.clockInAt,
     clockOutAt: shift.closedBy === 'clock_out' ? shift.closedAt : null,
-    endedAt: shift.closedBy === 'commander' ? shift.closedAt : null,
+    endedAt: wasEnded(shift) ? shift.closedAt : null,
   });
 
 /** Clocked in and not closed, by the server or by the passing of time. */

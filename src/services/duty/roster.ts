@@ -1,4 +1,5 @@
 import { dutyCalls } from '@guard/core/api/duty';
+import { phoneFormat } from '@guard/core/storage/storedFormat';
 import { z } from 'zod';
 import { callApi } from '../api/callApi';
 import { createObservable, type Observable } from '../observable';
@@ -22,7 +23,7 @@ const rosterSchema = z.object({
 });
 export type Roster = z.infer<typeof rosterSchema>;
 
-const saved = storedValue(persistentStore, 'roster', rosterSchema);
+const saved = storedValue(persistentStore, 'roster', phoneFormat(rosterSchema));
 
 const state = createObservable<Roster | 'loading' | 'failed'>('loading');
 

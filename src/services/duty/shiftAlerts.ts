@@ -3,7 +3,7 @@ import { createFormatters } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 import { toPhoneTime, trustedNow } from '../clock/trustedTime';
 import { notifications } from '../device/notifications';
-import { isOpen, type DutyShift } from './dutyShift';
+import { isOpen, wasEnded, type DutyShift } from './dutyShift';
 import { dutyStore, type Duty } from './dutyStore';
 
 const REMINDER = 'reminder/';
@@ -60,7 +60,7 @@ function scheduleReminders() {
 
 function announceChange(before: DutyShift, { agency, shifts }: Duty) {
   const shift = shifts.find(({ id }) => id === before.id);
-  const ended = shift?.closedBy === 'commander';
+  const ended = shift && wasEnded(shift);
   if (!shift || !agency || (!ended && shift.endAt === before.endAt)) {
     return;
   }

@@ -1,5 +1,5 @@
+import { phoneFormat } from '@guard/core/storage/storedFormat';
 import { z } from 'zod';
-import { storedFormat } from '../storage/storedValue';
 
 // Version 1 of what the queue stores. These are not the API's schemas, which a
 // later release may tighten: what one release queued, every later one must read.
@@ -33,7 +33,7 @@ export type QueuedEvent = z.infer<typeof eventSchema>;
 
 export type QueuedItem = QueuedPing | QueuedEvent;
 
-export const itemFormat = storedFormat(
+export const itemFormat = phoneFormat(
   z.discriminatedUnion('kind', [pingSchema, eventSchema]),
 );
 
@@ -43,16 +43,17 @@ const unsentEventSchema = eventSchema
 export type UnsentEvent = z.infer<typeof unsentEventSchema>;
 
 /** Items hold the places from `head` up to, but not including, `tail`. */
-export const indexSchema = z.object({
+const indexSchema = z.object({
   head: z.number(),
   tail: z.number(),
   oldestAt: z.number().nullable(),
   events: z.array(unsentEventSchema),
 });
 export type QueueIndex = z.infer<typeof indexSchema>;
+export const indexFormat = phoneFormat(indexSchema);
 
 /** Pings refused one after another for one reason share an entry. */
-export const rejectionSchema = z.object({
+const rejectionSchema = z.object({
   id: z.string(),
   kind: z.enum(['ping', ...eventKind.options]),
   at: z.number(),
@@ -60,3 +61,4 @@ export const rejectionSchema = z.object({
   count: z.number(),
 });
 export type Rejection = z.infer<typeof rejectionSchema>;
+export const rejectionsFormat = phoneFormat(z.array(rejectionSchema));

@@ -280,6 +280,33 @@ test('a damaged item or index never blocks the rest', async () => {
   });
 });
 
+test("a newer release's items are kept whole, and sent once a release can read them", async () => {
+  const duty = await withBacklog();
+  const file = fakePhone.files.get('outbox')!;
+  const keys = (prefix: string) =>
+    [...file.keys()].filter(key => key.startsWith(prefix));
+  const setVersion = (key: string, version: number) =>
+    file.set(key, JSON.stringify({ ...JSON.parse(file.get(key)!), version }));
+  keys('item/')
+    .slice(0, 2)
+    .forEach(key => setVersion(key, 99));
+  const earlierDamage = `damaged/${duty.guard.id}/1`;
+  file.set(earlierDamage, '{}');
+
+  await duty.restart();
+  await duty.set({ radio: 'online' });
+  expect(await duty.stored.pings()).toHaveLength(1);
+  expect(duty.app.outboxStore.get().rejected).toMatchObject([{ count: 2 }]);
+  expect(file.get(earlierDamage)).toBe('{}');
+
+  keys('damaged/').forEach(key => setVersion(key, 1));
+  await duty.restart();
+  expect(await duty.stored.pings()).toHaveLength(3);
+  await duty.set({ radio: 'airplane' });
+  await duty.restart();
+  expect(unsent(duty)).toBe(0);
+});
+
 test('a queue stored in version 1 is read and sent', async () => {
   const duty = await guardAtPost({
     now: at('06:05'),

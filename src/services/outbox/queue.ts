@@ -1,10 +1,9 @@
-import { z } from 'zod';
 import { i18n } from '../../i18n/i18n';
 import { storedValue } from '../storage/storedValue';
 import {
-  indexSchema,
+  indexFormat,
   itemFormat,
-  rejectionSchema,
+  rejectionsFormat,
   type QueuedEvent,
   type QueuedItem,
   type QueuedPing,
@@ -32,6 +31,7 @@ export class Queue {
   private readonly savedIndex;
   private readonly savedRejections;
   private untrimmed = 0;
+  private damagedCount = 0;
 
   constructor(
     readonly memberId: string,
@@ -41,16 +41,17 @@ export class Queue {
     this.savedIndex = storedValue(
       persistentStore,
       `index/${memberId}`,
-      indexSchema,
+      indexFormat,
     );
     this.savedRejections = storedValue(
       persistentStore,
       `rejected/${memberId}`,
-      z.array(rejectionSchema),
+      rejectionsFormat,
     );
     this.rejected = this.savedRejections.read() ?? [];
     this.index = { head: 0, tail: 0, oldestAt: null, events: [] };
     this.recover();
+    this.scanDamaged();
   }
 
   get size() {
@@ -58,7 +59,7 @@ export class Queue {
   }
 
   add(item: QueuedItem) {
-    persistentStore.set(this.prefix + this.index.tail, itemFormat.encode(item));
+    persistentStore.set(this.prefix + this.index.tail, itemFormat.write(item));
     this.admit(item);
     this.savedIndex.write(this.index);
   }
@@ -131,8 +132,7 @@ export class Queue {
   }
 
   private itemAt(place: number) {
-    const text = this.textAt(place);
-    return text === undefined ? undefined : itemFormat.decode(text);
+    return itemFormat.tryRead(this.textAt(place));
   }
 
   /** Moves the tail past the item that sits there. */
@@ -155,8 +155,9 @@ export class Queue {
   private setAsideDamaged() {
     const { head, events, oldestAt } = this.index;
     const text = this.textAt(head);
-    if (text !== undefined) {
-      persistentStore.set(`damaged/${this.memberId}/${head}`, text);
+    if (text) {
+      persistentStore.set(this.damagedKey, text);
+      this.scanDamaged();
     }
     this.reject({
       id: `damaged-${head}`,
@@ -166,6 +167,26 @@ export class Queue {
       message: i18n.t('tracking:unreadable'),
     });
     this.removeOldest(1);
+  }
+
+  private get damagedKey() {
+    return `damaged/${this.memberId}/${this.damagedCount}`;
+  }
+
+  /** Moves on to a free key, queuing again what only an older release could not read. */
+  private scanDamaged() {
+    for (; ; this.damagedCount++) {
+      const text = persistentStore.getString(this.damagedKey);
+      if (text === undefined) {
+        return;
+      }
+      const item = itemFormat.tryRead(text);
+      if (item) {
+        this.add(item);
+        // Emptied rather than removed, so that the numbers keep no gap.
+        persistentStore.set(this.damagedKey, '');
+      }
+    }
   }
 
   private recover() {

@@ -1,3 +1,4 @@
+import { phoneFormat } from '@guard/core/storage/storedFormat';
 import { z } from 'zod';
 import { createObservable, type Observable } from '../observable';
 import { persistentStore } from '../storage/persistentStore';
@@ -10,8 +11,9 @@ const state = createObservable({ acknowledged: false });
 /** Whether the signed-in member has acknowledged the privacy notice. */
 export const privacyStore: Observable<{ acknowledged: boolean }> = state;
 
+const unsentFormat = phoneFormat(z.literal(true));
 const unsentFor = (memberId: string) =>
-  storedValue(persistentStore, `privacy/${memberId}`, z.literal(true));
+  storedValue(persistentStore, `privacy/${memberId}`, unsentFormat);
 
 function publish() {
   const member = session.get()?.member;

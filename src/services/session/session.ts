@@ -1,12 +1,14 @@
 import type { Agency } from '@guard/core/schemas/agency';
 import type { Member } from '@guard/core/schemas/member';
 import { sessionSchema, type Session } from '@guard/core/schemas/session';
+import { tolerant } from '@guard/core/schemas/tolerant';
+import { phoneFormat } from '@guard/core/storage/storedFormat';
 import { z } from 'zod';
 import { trustedNow } from '../clock/trustedTime';
 import { secrets } from '../device/secrets';
 import { storage } from '../device/storage';
 import { createObservable, type Observable } from '../observable';
-import { storedFormat, storedValue } from '../storage/storedValue';
+import { storedValue } from '../storage/storedValue';
 
 const signedInSchema = sessionSchema.pick({ member: true, agency: true });
 export type SignedIn = z.infer<typeof signedInSchema>;
@@ -16,8 +18,9 @@ const tokensSchema = sessionSchema
   .extend({ memberId: z.string(), receivedAt: z.number() });
 export type Tokens = z.infer<typeof tokensSchema>;
 
-const tokensFormat = storedFormat(tokensSchema);
-const storedSession = storedValue(storage.cache, 'session', signedInSchema);
+const tokensFormat = phoneFormat(tokensSchema);
+const signedInFormat = phoneFormat(tolerant(signedInSchema));
+const storedSession = storedValue(storage.cache, 'session', signedInFormat);
 
 const state = createObservable<SignedIn | null>(null);
 let tokens: Tokens | undefined;
@@ -50,7 +53,7 @@ function publish(next: SignedIn) {
 
 /** Call once storage is unlocked. */
 export async function restoreSession() {
-  const saved = tokensFormat.decode(await secrets.read('tokens'));
+  const saved = tokensFormat.tryRead(await secrets.read('tokens'));
   const signedIn = storedSession.read();
   // An iPhone's keychain outlives a reinstall, so tokens alone prove nothing.
   const intact = signedIn && saved?.memberId === signedIn.member.id;
@@ -74,7 +77,7 @@ export async function beginSession(reply: Session) {
   expired = false;
   publish({ member, agency });
   await secrets
-    .write('tokens', tokensFormat.encode(tokens))
+    .write('tokens', tokensFormat.write(tokens))
     .catch(warnNotStored);
 }
 

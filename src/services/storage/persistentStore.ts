@@ -21,7 +21,7 @@ export const isStorageFull = () => unwritten.size > 0;
  * The store that outlives sign-outs. On a full disk it holds values in memory,
  * so that a guard is still tracked and paid for as long as the app runs.
  */
-export const persistentStore: KeyValueStore = {
+export const persistentStore: Omit<KeyValueStore, 'clearAll'> = {
   getString: key => unwritten.get(key) ?? storage.outbox.getString(key),
   set(key, value) {
     // A rewritten key goes last, so that an index never lands before its items.
@@ -36,9 +36,5 @@ export const persistentStore: KeyValueStore = {
   getAllKeys: () => [
     ...new Set([...storage.outbox.getAllKeys(), ...unwritten.keys()]),
   ],
-  clearAll() {
-    unwritten.clear();
-    storage.outbox.clearAll();
-  },
   trim: () => storage.outbox.trim(),
 };

@@ -1,10 +1,11 @@
-import { lineSchema } from '@guard/core/schemas/line';
+import { tolerant } from '@guard/core/schemas/tolerant';
+import { phoneFormat } from '@guard/core/storage/storedFormat';
 import { DAY } from '@guard/core/time/units';
 import { z } from 'zod';
 import { trustedNow } from '../clock/trustedTime';
 import { storage } from '../device/storage';
 import { session } from '../session/session';
-import { storedFormat } from '../storage/storedValue';
+import { storedValue } from '../storage/storedValue';
 import {
   fetchShiftRecord,
   guardTimesheetSchema,
@@ -15,37 +16,42 @@ import {
 
 // A guard's own timesheet stays readable with no signal. Staff keep nothing.
 
-const PREFIX = 'timesheets/';
 const KEEP_FOR = 90 * DAY;
 const CURRENT = 'current';
 
-const keyOf = (name: string) => `${PREFIX}${session.get()?.member.id}/${name}`;
+const keyOf = (name: string) =>
+  `timesheets/${session.get()?.member.id}/${name}`;
 const isOwn = (memberId: string) => {
   const member = session.get()?.member;
   return member?.role === 'guard' && member.id === memberId;
 };
 
-function copies<Data>(kind: string, data: z.ZodType<Data, Data>) {
-  const format = storedFormat(z.object({ savedAt: z.number(), data }));
+function copies<Data>(kind: string, data: z.ZodType<Data>) {
+  const format = phoneFormat(z.object({ savedAt: z.number(), data }));
+  const copy = (id: string) =>
+    storedValue(storage.cache, keyOf(`${kind}/${id}`), format);
   return {
-    read: (id: string) =>
-      format.decode(storage.cache.getString(keyOf(`${kind}/${id}`))),
+    read: (id: string) => copy(id).read(),
     write(id: string, value: Data) {
       try {
-        storage.cache.set(
-          keyOf(`${kind}/${id}`),
-          format.encode({ savedAt: trustedNow(), data: value }),
-        );
+        copy(id).write({ savedAt: trustedNow(), data: value });
       } catch {
         // A full phone must not hide what the server has just sent.
       }
     },
+    dropOlderThan(oldest: number) {
+      const savedAt = (key: string) =>
+        format.tryRead(storage.cache.getString(key))?.savedAt ?? 0;
+      storage.cache
+        .getAllKeys()
+        .filter(key => key.startsWith(keyOf(kind)) && savedAt(key) < oldest)
+        .forEach(key => storage.cache.remove(key));
+    },
   };
 }
 
-const timesheets = copies('period', guardTimesheetSchema);
-const shifts = copies('shift', shiftRecordSchema);
-const anyCopy = storedFormat(z.object({ savedAt: z.number() }));
+const timesheets = copies('period', tolerant(guardTimesheetSchema));
+const shifts = copies('shift', tolerant(shiftRecordSchema));
 
 export const readTimesheetCopy = (memberId: string, periodId = CURRENT) =>
   isOwn(memberId) ? timesheets.read(periodId) : undefined;
@@ -59,21 +65,11 @@ export function keepShift(record: ShiftRecord) {
   return record;
 }
 
-function dropOldCopies() {
-  const oldest = trustedNow() - KEEP_FOR;
-  const savedAt = (key: string) =>
-    anyCopy.decode(storage.cache.getString(key))?.savedAt ?? 0;
-  storage.cache
-    .getAllKeys()
-    .filter(key => key.startsWith(PREFIX) && savedAt(key) < oldest)
-    .forEach(key => storage.cache.remove(key));
-}
-
 /** Fetches only what changed, to spare the guard's mobile data. */
 async function keepShiftsOf({ lines }: GuardTimesheet) {
   for (const line of lines) {
     const kept = shifts.read(line.shiftId)?.data.statement.line;
-    if (JSON.stringify(kept) !== JSON.stringify(lineSchema.parse(line))) {
+    if (JSON.stringify(kept) !== JSON.stringify(line)) {
       keepShift(await fetchShiftRecord(line.shiftId));
     }
   }
@@ -85,7 +81,8 @@ export function keepTimesheet(memberId: string, timesheet: GuardTimesheet) {
     timesheets.write(period.id, timesheet);
     if (!next) {
       if (timesheets.read(CURRENT)?.data.period.id !== period.id) {
-        dropOldCopies();
+        timesheets.dropOlderThan(trustedNow() - KEEP_FOR);
+        shifts.dropOlderThan(trustedNow() - KEEP_FOR);
       }
       timesheets.write(CURRENT, timesheet);
     }

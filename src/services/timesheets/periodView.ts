@@ -1,6 +1,7 @@
 import { periodCalls } from '@guard/core/api/periods';
 import { timesheetCalls } from '@guard/core/api/timesheets';
 import { periodSchema, type PayPeriod } from '@guard/core/schemas/period';
+import { tolerant } from '@guard/core/schemas/tolerant';
 import { dateAt } from '@guard/core/time/calendar';
 import { z } from 'zod';
 import { callApi } from '../api/callApi';
@@ -19,7 +20,7 @@ const fetchPeriod = (id: string) =>
 
 async function fetchCurrentPeriod() {
   const { items } = await callApi(periodCalls.list, { query: { limit: 1 } });
-  return periodSchema.parse(items[0]);
+  return tolerant(periodSchema).parse(items[0]);
 }
 
 const hasEnded = ({ endDate, timezone }: PayPeriod) =>

@@ -11,6 +11,7 @@ import {
   trailSchema,
   type Trail,
 } from '@guard/core/judge/trail';
+import { phoneFormat } from '@guard/core/storage/storedFormat';
 import { SECOND } from '@guard/core/time/units';
 import { z } from 'zod';
 import { callApi } from '../api/callApi';
@@ -41,10 +42,11 @@ const trackSchema = z.object({
   trail: trailSchema,
   wayBack: wayBackSchema.nullable(),
 });
+const tracksFormat = phoneFormat(z.array(trackSchema));
 
 /** A guard's open shifts, under one key that each write replaces whole. */
 const savedTracks = (memberId: string) =>
-  storedValue(persistentStore, `tracks/${memberId}`, z.array(trackSchema));
+  storedValue(persistentStore, `tracks/${memberId}`, tracksFormat);
 
 export function saveTracks(memberId: string, tracks: ShiftTrack[]) {
   savedTracks(memberId).write(tracks.map(track => track.toStored()));

@@ -34,6 +34,8 @@ const factorySettings = () => ({
   intercept: null as
     | null
     | ((request: SentRequest) => { status: number; body: object } | undefined),
+  /** Changes the server's JSON replies on their way, as a reviver does. */
+  rewriteReply: null as null | ((key: string, value: any) => unknown),
 
   /** Null gives no fix. */
   position: null as LatLng | null,

@@ -8,7 +8,7 @@ export function withRadio(axios: AxiosStatic) {
   const failure = (code: string) => new axios.AxiosError(code, code);
 
   const adapter: AxiosAdapter = async config => {
-    const { radio, intercept } = fakePhone;
+    const { radio, intercept, rewriteReply } = fakePhone;
     const replyOf = (status: number, data: string, headers = {}) => ({
       status,
       statusText: '',
@@ -45,6 +45,9 @@ export function withRadio(axios: AxiosStatic) {
     const reply = await realAdapter(config).finally(() => fakePhone.inFlight--);
     if (radio === 'replies_lost') {
       throw failure('ERR_NETWORK');
+    }
+    if (rewriteReply && reply.data && typeof reply.data === 'string') {
+      reply.data = JSON.stringify(JSON.parse(reply.data, rewriteReply));
     }
     return isAlive() ? reply : never();
   };
