@@ -1,17 +1,11 @@
 import { z } from 'zod';
 
-/** How a version and its value are laid out as JSON. */
-interface Envelope {
-  wrap: (version: number, value: unknown) => unknown;
-  unwrap: (json: unknown) => unknown[];
-}
-
 class UnknownVersion extends Error {}
 
 /** Writes the latest version of a value, and reads that one and every earlier one. */
 export class StoredFormat<Value> {
   constructor(
-    private readonly envelope: Envelope,
+    private readonly wrap: (version: number, value: unknown) => unknown,
     private readonly schema: z.ZodType<Value>,
     readonly version = 1,
     private readonly openEarlier?: (version: number, stored: unknown) => Value,
@@ -22,7 +16,7 @@ export class StoredFormat<Value> {
     schema: z.ZodType<Next>,
     upgrade: (earlier: Value) => NoInfer<Next>,
   ): StoredFormat<Next> {
-    return new StoredFormat(this.envelope, schema, this.version + 1, (...old) =>
+    return new StoredFormat(this.wrap, schema, this.version + 1, (...old) =>
       upgrade(this.open(...old)),
     );
   }
@@ -40,12 +34,13 @@ export class StoredFormat<Value> {
     );
   }
 
-  write = (value: Value) =>
-    JSON.stringify(this.envelope.wrap(this.version, value));
+  write = (value: Value) => JSON.stringify(this.wrap(this.version, value));
 
   read = (text: string) => {
-    const [version, stored] = this.envelope.unwrap(JSON.parse(text));
-    return this.open(Number(version), stored);
+    const json = JSON.parse(text);
+    return Array.isArray(json)
+      ? this.open(json[0], json[1])
+      : this.open(json?.version, json?.value);
   };
 
   /** Undefined for a text that is missing or unreadable. Evidence must then be kept. */
@@ -63,20 +58,10 @@ export class StoredFormat<Value> {
   }
 }
 
-const asObject: Envelope = {
-  wrap: (version, value) => ({ version, value }),
-  unwrap: json => [Object(json).version, Object(json).value],
-};
-
-const asPair: Envelope = {
-  wrap: (version, value) => [version, value],
-  unwrap: json => (Array.isArray(json) ? json : []),
-};
-
 /** Version 1 of a value on the phone. */
 export const phoneFormat = <Value>(schema: z.ZodType<Value>) =>
-  new StoredFormat(asObject, schema);
+  new StoredFormat((version, value) => ({ version, value }), schema);
 
 /** Version 1 of a JSON column. */
 export const columnFormat = <Value>(schema: z.ZodType<Value>) =>
-  new StoredFormat(asPair, schema);
+  new StoredFormat((version, value) => [version, value], schema);

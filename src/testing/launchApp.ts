@@ -2,7 +2,7 @@ import type * as TestingLibrary from '@testing-library/react-native';
 import type { TestMember } from '../../server/testing/testAgency';
 import { afterThisTest } from './cleanUp';
 import { appSurroundings } from './native/appSurroundings';
-import type { World } from './world';
+import type { BareWorld } from './world';
 
 interface Options {
   /** Starts as though this member had signed in earlier. */
@@ -17,7 +17,7 @@ const FRAME_MS = 20;
  * Starts the whole app from index.js, as a phone does. Each launch loads React
  * afresh, so use the `screen` that comes back rather than an imported one.
  */
-export async function launchApp(world: World, { as, link }: Options = {}) {
+export async function launchApp(world: BareWorld, { as, link }: Options = {}) {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: true });
   appSurroundings.launchUrl = link ?? null;
   // Otherwise loading the library installs the fake timers anew, and resets the clocks.

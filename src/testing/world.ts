@@ -16,7 +16,6 @@ declare const outsideJest: {
 interface Options {
   /** The true time at the start. */
   now?: number;
-  settings?: AgencyChange;
   /** A file of SQL that the server's database starts from. */
   databaseDump?: string;
 }
@@ -25,15 +24,11 @@ interface Options {
 const QUIET_TURNS = 3;
 
 /**
- * The real server with one agency, and a new phone that points at it. Timers
+ * The real server, with no agency, and a new phone that points at it. Timers
  * are fake. `Date.now()` is the phone's clock, so `jest.setSystemTime` makes it
  * wrong without moving the server's. `require` the app's modules afterwards.
  */
-export async function startWorld({
-  now,
-  settings,
-  databaseDump,
-}: Options = {}) {
+export async function startBareWorld({ now, databaseDump }: Options = {}) {
   const { startTestServer, TEST_START } = outsideJest.loadTestServer();
   const start = now ?? TEST_START;
   jest.useFakeTimers({ now: start, doNotFake: ['nextTick', 'queueMicrotask'] });
@@ -47,7 +42,6 @@ export async function startWorld({
 
   const dump = databaseDump ? await outsideJest.openDump(databaseDump) : null;
   const server = await startTestServer({ clock, database: dump?.database });
-  const agency = await server.createAgency(settings);
   const url = await server.listen();
 
   /** Waits for every request under way, moving time by `stepMs` a turn. */
@@ -96,6 +90,18 @@ export async function startWorld({
     jest.useRealTimers();
   });
 
-  return { server, agency, url, now: clock.now, waitForIdle, pass, killApp };
+  return { server, url, now: clock.now, waitForIdle, pass, killApp };
+}
+export type BareWorld = Awaited<ReturnType<typeof startBareWorld>>;
+
+/** The same, with one agency. */
+export async function startWorld(
+  options: Options & { settings?: AgencyChange } = {},
+) {
+  const world = await startBareWorld(options);
+  return {
+    ...world,
+    agency: await world.server.createAgency(options.settings),
+  };
 }
 export type World = Awaited<ReturnType<typeof startWorld>>;

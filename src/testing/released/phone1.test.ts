@@ -5,7 +5,7 @@ import { toIso } from '@guard/core/time/units';
 import { at } from '../../services/duty/testing/guardAtPost';
 import { launchApp } from '../launchApp';
 import { fakePhone } from '../native/fakePhone';
-import { startWorld } from '../world';
+import { startBareWorld } from '../world';
 // phone1.json is all that a sample guard's phone stored after a shift worked
 // offline, and phone1.server.sql is its server's database at that moment. Both
 // were made by the release at 333536b, and must never be regenerated.
@@ -14,7 +14,7 @@ import phone from './phone1.json';
 const mapOf = (values: object) => new Map(Object.entries(values));
 
 async function updateTheApp() {
-  const world = await startWorld({
+  const world = await startBareWorld({
     now: at('09:00'),
     databaseDump: `${__dirname}/phone1.server.sql`,
   });
