@@ -3,10 +3,10 @@ import { memberCalls } from '@guard/core/api/members';
 import { offsetBy } from '@guard/core/geofence/distance';
 import { HOUR, MINUTE, SECOND } from '@guard/core/time/units';
 import { expect, test } from 'vitest';
-import { sampleSelfie } from '../server/evidence/sampleSelfie';
-import { at } from '../server/evidence/testing/shiftForTest';
-import { testPhone } from '../server/evidence/testing/testPhone';
+import { sampleSelfie } from '../server/demo/sampleSelfie';
+import { at } from '../server/testing/shiftForTest';
 import { POST_CENTER } from '../server/testing/testAgency';
+import { testPhone } from '../server/testing/testPhone';
 import {
   clockIn,
   finishFirstRun,

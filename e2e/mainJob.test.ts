@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@guard/core/time/units';
 import { expect, test } from 'vitest';
-import { at } from '../server/evidence/testing/shiftForTest';
+import { at } from '../server/testing/shiftForTest';
 import {
   clockIn,
   clockOut,

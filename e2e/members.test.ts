@@ -2,7 +2,7 @@ import { memberCalls } from '@guard/core/api/members';
 import { DAY } from '@guard/core/time/units';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
-import { testPhone } from '../server/evidence/testing/testPhone';
+import { testPhone } from '../server/testing/testPhone';
 import { press, see, seeNo } from './support/see';
 import { PASSWORD } from './support/signIn';
 import { agencySiteForTest, siteForTest } from './support/site';

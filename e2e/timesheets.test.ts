@@ -4,10 +4,7 @@ import { timesheetCalls } from '@guard/core/api/timesheets';
 import { HOUR, MINUTE } from '@guard/core/time/units';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
-import {
-  CUT_OFF_EVE,
-  workLastShift,
-} from '../server/timesheets/testing/lastShift';
+import { CUT_OFF_EVE, workLastShift } from '../server/testing/lastShift';
 import { SIZES } from './support/browser';
 import { download, rowsOf } from './support/download';
 import { press, see, seeNo } from './support/see';

@@ -7,7 +7,7 @@ import {
 import { aorSchema } from '@guard/core/schemas/aor';
 import { SECOND } from '@guard/core/time/units';
 import { Command, Option } from 'commander';
-import { validate } from '../server/http/validate';
+import { validate } from '../server/platform/http/validate';
 import { readTrace } from './replay/readTrace';
 import { placeAt, replayTrace, type Replay } from './replay/replayTrace';
 

@@ -1,18 +1,20 @@
 import { healthCalls } from '@guard/core/api/health';
-import type { Api } from './api';
-import { createCallerLookup } from './auth/callers';
-import { registerAuthRoutes } from './auth/routes';
-import { createSessions } from './auth/sessions';
-import { createTokens } from './auth/tokens';
-import type { Database } from './db/database';
-import { claimPurpose } from './db/purpose';
+import { createJudgingTimer } from './derived/judging/timer';
+import { priceAhead } from './derived/pricing/priceAhead';
 import { FEATURES } from './features';
-import { serveBrowserApp } from './http/browserApp';
-import { createHttp, type HttpOptions } from './http/createHttp';
-import { createRouter } from './http/route';
-import { loggable } from './http/sendError';
-import type { PhotoStore } from './photos/photoStore';
-import { createTicker } from './ticker';
+import type { Api } from './features/api';
+import { createCallerLookup } from './features/auth/callers';
+import { registerAuthRoutes } from './features/auth/routes';
+import { createSessions } from './features/auth/sessions';
+import { createTokens } from './features/auth/tokens';
+import type { Database } from './platform/db/database';
+import { serveBrowserApp } from './platform/http/browserApp';
+import { createHttp, type HttpOptions } from './platform/http/createHttp';
+import { createRouter } from './platform/http/route';
+import { loggable } from './platform/http/sendError';
+import { createTicker } from './platform/scheduling/ticker';
+import type { PhotoStore } from './platform/storage/photoStore';
+import { claimPurpose } from './records/purpose';
 
 export const DEFAULT_RATE_LIMIT_PER_MIN = 600;
 
@@ -48,6 +50,8 @@ export async function buildApp(options: AppOptions) {
     ),
   );
   const ticker = createTicker();
+  ticker.add(createJudgingTimer(database, clock));
+  ticker.add(() => priceAhead(database));
   http.addHook('onClose', ticker.stop);
 
   const api: Api = {
@@ -56,7 +60,6 @@ export async function buildApp(options: AppOptions) {
     clock,
     photos,
     fontsDir: options.fontsDir,
-    onTick: ticker.add,
     originOf: request => publicUrl ?? `${request.protocol}://${request.host}`,
   };
   route(healthCalls.reachable, async () => {});

@@ -1,18 +1,16 @@
-import { registerAgencyRoutes } from './agency/routes';
-import { registerAuditRoutes } from './audit/routes';
-import { registerDutyRoutes } from './duty/routes';
-import { registerEvidenceRoutes } from './evidence/routes';
-import { registerExportRoutes } from './exports/routes';
-import { registerFlagRoutes } from './flags/routes';
-import { registerHolidayRoutes } from './holidays/routes';
-import { registerJudgingTimer } from './judging/timer';
-import { registerLiveRoutes } from './live/routes';
-import { registerMemberRoutes } from './members/routes';
-import { registerPeriodRoutes } from './periods/routes';
-import { registerPostRoutes } from './posts/routes';
-import { registerShiftRoutes } from './shifts/routes';
-import { registerPricingTimer } from './timesheets/pricing/priceAhead';
-import { registerTimesheetRoutes } from './timesheets/routes';
+import { registerAgencyRoutes } from './features/agency/routes';
+import { registerAuditRoutes } from './features/audit/routes';
+import { registerDutyRoutes } from './features/duty/routes';
+import { registerEvidenceRoutes } from './features/evidence/routes';
+import { registerExportRoutes } from './features/exports/routes';
+import { registerFlagRoutes } from './features/flags/routes';
+import { registerHolidayRoutes } from './features/holidays/routes';
+import { registerLiveRoutes } from './features/live/routes';
+import { registerMemberRoutes } from './features/members/routes';
+import { registerPeriodRoutes } from './features/periods/routes';
+import { registerPostRoutes } from './features/posts/routes';
+import { registerShiftRoutes } from './features/shifts/routes';
+import { registerTimesheetRoutes } from './features/timesheets/routes';
 
 export const FEATURES = [
   registerAgencyRoutes,
@@ -24,11 +22,8 @@ export const FEATURES = [
   registerEvidenceRoutes,
   registerFlagRoutes,
   registerLiveRoutes,
-  registerJudgingTimer,
-
   registerPeriodRoutes,
   registerTimesheetRoutes,
-  registerPricingTimer,
   registerHolidayRoutes,
   registerExportRoutes,
 

@@ -6,11 +6,11 @@ import { postCalls } from '@guard/core/api/posts';
 import { shiftCalls } from '@guard/core/api/shifts';
 import { HOUR, MINUTE, toIso } from '@guard/core/time/units';
 import { expect, test } from 'vitest';
-import { OUTSIDE, testPhone } from './evidence/testing/testPhone';
 import { outcomeOf, planDuty } from './testing/sampleDuties';
 import { agencyForTest, serverForTest } from './testing/serverForTest';
 import { createSharedStorage } from './testing/sharedStorage';
 import type { TestMember } from './testing/testAgency';
+import { OUTSIDE, testPhone } from './testing/testPhone';
 import { TEST_START, type TestServer } from './testing/testServer';
 
 const via = (server: TestServer, member: TestMember) =>

@@ -5,11 +5,11 @@ import { timesheetCalls } from '@guard/core/api/timesheets';
 import type { Aor } from '@guard/core/geofence/aor';
 import { offsetBy } from '@guard/core/geofence/distance';
 import { verdictOf } from '@guard/core/geofence/verdict';
-import { SHIFT_MIN_LENGTH } from '@guard/core/schemas/shiftLength';
 import type { Agency } from '@guard/core/schemas/agency';
 import { PAGE_MAX_ITEMS } from '@guard/core/schemas/fields';
-import { testPhone } from '../../server/evidence/testing/testPhone';
+import { SHIFT_MIN_LENGTH } from '@guard/core/schemas/shiftLength';
 import { POST_CENTER } from '../../server/testing/testAgency';
+import { testPhone } from '../../server/testing/testPhone';
 import {
   startTestServer,
   type TestServer,

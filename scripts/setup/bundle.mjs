@@ -3,7 +3,7 @@ import path from 'node:path';
 import { ROOT } from './stamps.mjs';
 
 /** The server starts it as a thread, from beside its own file. */
-const CHECKPOINTER = 'server/db/checkpointer.mjs';
+const CHECKPOINTER = 'server/platform/db/checkpointer.mjs';
 
 /**
  * Bundles a program that runs the server, leaving out the installed packages.

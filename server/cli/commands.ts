@@ -1,14 +1,14 @@
 import { existsSync } from 'node:fs';
-import { createInvite, createSetUpLink } from '../auth/links';
-import { systemClock } from '../clock';
-import { claimPurpose } from '../db/purpose';
-import { backUp, restore } from '../storage/backup';
+import { backUp, restore } from '../features/maintenance/backup';
+import { moveToPostgres } from '../features/maintenance/moveToPostgres';
+import { systemClock } from '../platform/scheduling/clock';
 import {
   databaseFileIn,
   existingDatabaseFile,
-  withStorage,
-} from '../storage/dataDir';
-import { moveToPostgres } from '../storage/moveToPostgres';
+} from '../platform/storage/dataDir';
+import { createInvite, createSetUpLink } from '../records/links';
+import { claimPurpose } from '../records/purpose';
+import { withStorage } from '../records/storage';
 import { originOf, type Settings } from './settings';
 
 // Each command returns what it prints.

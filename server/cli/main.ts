@@ -46,7 +46,7 @@ program
   .option('--empty', 'start with the simulated phone but no agency', false)
   .action(async ({ empty }: { empty: boolean }) => {
     const demo = { ...(await demoSettings(settings())), distDir };
-    const { runDemo } = await import('../demo/runDemo');
+    const { runDemo } = await import('./runDemo');
     await runDemo({
       empty,
       dataDir: demo.dataDir,

@@ -9,7 +9,7 @@ import { healthCalls } from '@guard/core/api/health';
 import { memberCalls } from '@guard/core/api/members';
 import { sessionSchema } from '@guard/core/schemas/session';
 import { expect, test, vi } from 'vitest';
-import { sampleSelfie } from '../evidence/sampleSelfie';
+import { sampleSelfie } from '../demo/sampleSelfie';
 import { commandForTest } from '../testing/command';
 import { tokenOf } from '../testing/linkToken';
 import { createSharedStorage, folderForTest } from '../testing/sharedStorage';

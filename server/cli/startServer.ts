@@ -4,10 +4,11 @@ import { join } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { setFlagsFromString } from 'node:v8';
 import { buildApp, type App } from '../app';
-import { createSetUpLink } from '../auth/links';
-import { systemClock, type Clock } from '../clock';
-import { createPhotoStore } from '../photos/photoStore';
-import { openStorage, photosIn } from '../storage/dataDir';
+import { systemClock, type Clock } from '../platform/scheduling/clock';
+import { photosIn } from '../platform/storage/dataDir';
+import { createPhotoStore } from '../platform/storage/photoStore';
+import { createSetUpLink } from '../records/links';
+import { openStorage } from '../records/storage';
 import { originOf, type Settings } from './settings';
 
 export interface StartOptions {

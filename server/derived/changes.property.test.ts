@@ -13,9 +13,9 @@ import { timesheetCalls } from '@guard/core/api/timesheets';
 import { HOUR, MINUTE, toIso } from '@guard/core/time/units';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { OUTSIDE, testPhone } from '../evidence/testing/testPhone';
 import { agencyForTest } from '../testing/serverForTest';
 import type { LooseInput, TestClient } from '../testing/testClient';
+import { OUTSIDE, testPhone } from '../testing/testPhone';
 import { manila } from '../testing/testServer';
 import { expectSameFromScratch } from './testing/fromScratch';
 

@@ -20,7 +20,7 @@ export async function commandForTest() {
   await symlink(join(ROOT, 'node_modules'), join(folder, 'node_modules'));
   await mkdir(join(folder, 'app'));
   // These tests never get as far as running the demo.
-  await bundleServer('server/cli/main.ts', outfile, ['../demo/runDemo']);
+  await bundleServer('server/cli/main.ts', outfile, ['./runDemo']);
 
   function start(args: string[], env: Environment) {
     const child = spawn(process.execPath, [outfile, ...args], {

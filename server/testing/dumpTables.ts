@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Database } from '../db/database';
+import type { Database } from '../platform/db/database';
 
 /** Every row of every table, in an order that is the same on both databases. */
 export async function dumpTables({ read }: Database) {

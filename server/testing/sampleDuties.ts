@@ -2,9 +2,9 @@ import { evidenceCalls } from '@guard/core/api/evidence';
 import { flagCalls } from '@guard/core/api/flags';
 import { timesheetCalls } from '@guard/core/api/timesheets';
 import { HOUR, MINUTE } from '@guard/core/time/units';
-import { chunksOf } from '../db/chunks';
-import { OUTSIDE, testPhone } from '../evidence/testing/testPhone';
+import { chunksOf } from '../platform/db/chunks';
 import type { TestAgency } from './testAgency';
+import { OUTSIDE, testPhone } from './testPhone';
 import type { TestServer } from './testServer';
 
 const PINGS_PER_UPLOAD = 2;

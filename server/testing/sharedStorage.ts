@@ -2,8 +2,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
-import { createPhotoStore } from '../photos/photoStore';
-import { openStorage, photosIn } from '../storage/dataDir';
+import { photosIn } from '../platform/storage/dataDir';
+import { createPhotoStore } from '../platform/storage/photoStore';
+import { openStorage } from '../records/storage';
 import { createPostgresSchema, postgresUrl } from './testDatabase';
 
 /** An empty folder that is removed when the test ends. */

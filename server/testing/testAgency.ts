@@ -6,8 +6,8 @@ import { shiftCalls } from '@guard/core/api/shifts';
 import type { AgencyChange } from '@guard/core/schemas/agency';
 import type { Role } from '@guard/core/schemas/role';
 import { HOUR, toIso } from '@guard/core/time/units';
-import { createAgency } from '../agency/createAgency';
 import type { App } from '../app';
+import { createAgency } from '../features/auth/createAgency';
 import { createTestClient } from './testClient';
 
 /** The centre of a sample post's 100 m circle. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-import { openPostgres } from '../db/postgres';
-import { IN_MEMORY, openSqlite } from '../db/sqlite';
+import { IN_MEMORY } from '../platform/db/sqlite';
+import { openPostgres, openSqlite } from '../records/storage';
 
 /** Set when the suite runs on PostgreSQL. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;

@@ -4,10 +4,13 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { AgencyChange } from '@guard/core/schemas/agency';
 import { buildApp, type AppOptions } from '../app';
-import { createSetUpLink } from '../auth/links';
-import { hashPassword } from '../auth/passwords';
-import { createManualClock, type ManualClock } from '../clock';
-import { createPhotoStore } from '../photos/photoStore';
+import { hashPassword } from '../features/auth/passwords';
+import {
+  createManualClock,
+  type ManualClock,
+} from '../platform/scheduling/clock';
+import { createPhotoStore } from '../platform/storage/photoStore';
+import { createSetUpLink } from '../records/links';
 import { createTestAgency } from './testAgency';
 import { createTestClient } from './testClient';
 import { openTestDatabase } from './testDatabase';

@@ -4,7 +4,7 @@ import { memberCalls } from '@guard/core/api/members';
 import { periodCalls } from '@guard/core/api/periods';
 import { timesheetCalls } from '@guard/core/api/timesheets';
 import { DAY, HOUR, MINUTE } from '@guard/core/time/units';
-import { testPhone } from '../evidence/testing/testPhone';
+import { testPhone } from './testPhone';
 import { manila, type TestServer } from './testServer';
 
 /** Just after a pay period's end, with its last day's evidence still fresh. */

@@ -17,9 +17,9 @@ module.exports = class ServerEnvironment extends ReactNativeEnvironment {
           __filename,
         )),
       loadLastShift: () =>
-        tsx.require('../../server/timesheets/testing/lastShift.ts', __filename),
+        tsx.require('../../server/testing/lastShift.ts', __filename),
       loadTestPhone: () =>
-        tsx.require('../../server/evidence/testing/testPhone.ts', __filename),
+        tsx.require('../../server/testing/testPhone.ts', __filename),
       openDump: file =>
         tsx.require('./released/openDump.ts', __filename).openDump(file),
       nextTurn: () => new Promise(setImmediate),

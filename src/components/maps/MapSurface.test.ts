@@ -3,7 +3,7 @@ import { evidenceCalls } from '@guard/core/api/evidence';
 import { postCalls } from '@guard/core/api/posts';
 import { distanceM, offsetBy } from '@guard/core/geofence/distance';
 import { SECOND, toIso } from '@guard/core/time/units';
-import { sampleSelfie } from '../../../server/evidence/sampleSelfie';
+import { sampleSelfie } from '../../../server/demo/sampleSelfie';
 import { launchApp } from '../../testing/launchApp';
 import { appSurroundings } from '../../testing/native/appSurroundings';
 import { startWorld } from '../../testing/world';

@@ -1,5 +1,5 @@
 import { MINUTE } from '@guard/core/time/units';
-import type * as TestPhone from '../../../server/evidence/testing/testPhone';
+import type * as TestPhone from '../../../server/testing/testPhone';
 import { launchApp } from '../../testing/launchApp';
 import { fakePhone } from '../../testing/native/fakePhone';
 import { startWorld } from '../../testing/world';

@@ -1,5 +1,5 @@
 import { authCalls } from '@guard/core/api/auth';
-import type * as LastShift from '../../../server/timesheets/testing/lastShift';
+import type * as LastShift from '../../../server/testing/lastShift';
 import { launchApp } from '../../testing/launchApp';
 import { appSurroundings } from '../../testing/native/appSurroundings';
 import { fakePhone } from '../../testing/native/fakePhone';

@@ -3,7 +3,7 @@ import { auditCalls } from '@guard/core/api/audit';
 import { authCalls } from '@guard/core/api/auth';
 import { memberCalls } from '@guard/core/api/members';
 import { MINUTE, SECOND } from '@guard/core/time/units';
-import { sampleSelfie } from '../../../server/evidence/sampleSelfie';
+import { sampleSelfie } from '../../../server/demo/sampleSelfie';
 import { appSurroundings } from '../../testing/native/appSurroundings';
 import { fakePhone } from '../../testing/native/fakePhone';
 import { startWorld } from '../../testing/world';

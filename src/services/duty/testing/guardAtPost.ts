@@ -6,7 +6,7 @@ import { offsetBy } from '@guard/core/geofence/distance';
 import type { AgencyChange } from '@guard/core/schemas/agency';
 import type { EventKind } from '@guard/core/schemas/attendanceEvent';
 import { HOUR, SECOND } from '@guard/core/time/units';
-import { sampleSelfie } from '../../../../server/evidence/sampleSelfie';
+import { sampleSelfie } from '../../../../server/demo/sampleSelfie';
 import type { TestMember } from '../../../../server/testing/testAgency';
 import {
   fakePhone,

@@ -1,0 +1,139 @@
+// A feature writes a record, then calls one of these in the same transaction.
+// Each works out all that follows from its fact. Locked periods stay as they are.
+import { hasLine } from '@guard/core/pay/hasLine';
+import type { Period } from '@guard/core/periods/periodBook';
+import type { Holiday } from '@guard/core/schemas/holiday';
+import type { Tx } from '../platform/db/types';
+import { nextClockInShiftKeys } from '../records/events';
+import type { FlagRow } from '../records/flags';
+import {
+  loadJudgedShifts,
+  loadJudgedShiftsByKey,
+  type JudgedShift,
+} from '../records/judgedShifts';
+import { loadBook } from '../records/periods';
+import type { StoredPing } from '../records/pings';
+import type { EventColumns } from '../records/schema/evidenceTables';
+import { incrementCounters } from './counters/changeCounters';
+import {
+  touchAgencyRosters,
+  touchPostRosters,
+  touchRosters,
+  touchSetup,
+} from './counters/versions';
+import { foldAfresh, foldOnward, type FoldedShift } from './judging/fold';
+import { judgeAfresh, judgeAndSave } from './judging/judgeAndSave';
+import { recutPeriods } from './lines/recutPeriods';
+import { updateLines } from './lines/updateLines';
+import { datesPaidBy } from './pricing/dayTypes';
+import { markAllStale, markStale, markStaleAtPosts } from './pricing/staleness';
+
+interface AgencyRecord {
+  id: string;
+  agencyId: string;
+}
+
+/** It was created, or any of its settings changed. */
+export async function agencyChanged(tx: Tx, agencyId: string) {
+  await touchSetup(tx, agencyId);
+  await touchAgencyRosters(tx, agencyId);
+  await recutPeriods(tx, agencyId);
+}
+
+/** A name, an employee number, an address or a role. */
+export async function memberChanged(tx: Tx, member: AgencyRecord) {
+  await touchSetup(tx, member.agencyId);
+  await touchRosters(tx, [member.id]);
+  await payTermsChanged(tx, member);
+}
+
+export const payTermsChanged = (tx: Tx, member: AgencyRecord) =>
+  markStale(tx, member.agencyId, [member.id]);
+
+export async function postChanged(tx: Tx, post: AgencyRecord, now: number) {
+  const { storedOpen } = await loadBook(tx, post.agencyId);
+  await touchSetup(tx, post.agencyId);
+  await touchPostRosters(tx, post.id, now);
+  await markStaleAtPosts(tx, storedOpen, [post.id]);
+}
+
+const payEffectOf = ({ date, kind, active, postIds }: Holiday) =>
+  [date, kind, active, postIds.toSorted()].join();
+
+export async function holidayChanged(
+  tx: Tx,
+  agencyId: string,
+  before: Holiday | null,
+  after: Holiday,
+) {
+  if (before && payEffectOf(before) === payEffectOf(after)) {
+    return;
+  }
+  const { storedOpen } = await loadBook(tx, agencyId);
+  for (const { date, postIds } of before ? [before, after] : [after]) {
+    const affected = storedOpen.filter(period => {
+      const { from, to } = datesPaidBy(period);
+      return date >= from && date <= to;
+    });
+    await (postIds.length > 0
+      ? markStaleAtPosts(tx, affected, postIds)
+      : markAllStale(tx, affected));
+  }
+}
+
+/** They were added, edited, ended or cancelled. */
+export async function shiftsChanged(
+  tx: Tx,
+  shifts: { id: string; memberId: string }[],
+  now: number,
+) {
+  if (shifts.length > 0) {
+    const ids = shifts.map(shift => shift.id);
+    await judgeAfresh(tx, await loadJudgedShifts(tx, ids), now, 'roster');
+    await touchRosters(
+      tx,
+      shifts.map(shift => shift.memberId),
+    );
+  }
+}
+
+/** A clock event or an attempt was stored. */
+export async function eventArrived(tx: Tx, event: EventColumns) {
+  // A late clock-in changes which phone the guard's following one is compared with.
+  const next =
+    event.kind === 'clock_in' ? await nextClockInShiftKeys(tx, event) : [];
+  const shifts = await loadJudgedShiftsByKey(tx, [event.shiftKey, ...next]);
+  await judgeAfresh(tx, shifts, event.receivedAt, 'evidence');
+}
+
+/** Takes each shift as `foldsOf` gave it, with the pings stored since. */
+export async function pingsArrived(
+  tx: Tx,
+  arrivals: (FoldedShift & { pings: StoredPing[] })[],
+  now: number,
+) {
+  const inOrder: FoldedShift[] = [];
+  const late: JudgedShift[] = [];
+  for (const { shift, folded, pings } of arrivals) {
+    const onward = foldOnward(folded, pings);
+    if (onward) {
+      inOrder.push({ shift, folded: onward });
+    } else {
+      late.push(shift);
+    }
+  }
+  const refolded = await foldAfresh(tx, late);
+  await judgeAndSave(tx, [...inOrder, ...refolded], now, 'evidence');
+}
+
+/** Its state, its note or the guard's explanation. */
+export async function flagChanged(tx: Tx, flag: FlagRow, now: number) {
+  await incrementCounters(tx, 'flagsVersion', [flag.agencyId]);
+  if (hasLine(flag.shiftStatus)) {
+    await updateLines(tx, flag.agencyId, [flag.shiftId], now);
+  }
+}
+
+/** HR overrode, reviewed or adjusted these guards' pay, in this period or a later one. */
+export const payDecided = (tx: Tx, period: Period, memberIds: string[]) =>
+  markStale(tx, period.agencyId, memberIds, period.startDate);

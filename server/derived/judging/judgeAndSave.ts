@@ -1,0 +1,74 @@
+import { isDeepStrictEqual } from 'node:util';
+import { judgeShift } from '@guard/core/judge/judgeShift';
+import { hasLine } from '@guard/core/pay/hasLine';
+import { SECOND } from '@guard/core/time/units';
+import { groupBy } from '../../platform/db/groupBy';
+import type { Tx } from '../../platform/db/types';
+import type { JudgedShift } from '../../records/judgedShifts';
+import { updateLines } from '../lines/updateLines';
+import { foldAfresh, type FoldedShift } from './fold';
+import { saveFlags } from './saveFlags';
+import { saveJudgings, saveStatuses, type Ruling } from './saveJudgings';
+
+export type Cause = 'evidence' | 'roster' | 'time';
+
+const MAX_CLOCK_SKEW_MS = 5 * SECOND;
+
+function rule({ shift, folded }: FoldedShift, now: number): Ruling {
+  // A server whose clock lags another's must not withdraw what that one raised.
+  const earlier = shift.state?.judgedAt ?? now;
+  const judgedAt =
+    earlier - now <= MAX_CLOCK_SKEW_MS ? Math.max(earlier, now) : now;
+  return {
+    shift,
+    state: { ...folded, judgedAt },
+    judgement: judgeShift(folded.facts, folded.trail, judgedAt),
+  };
+}
+
+const hasSameFlags = ({ shift: { state }, judgement }: Ruling) =>
+  state !== null &&
+  isDeepStrictEqual(
+    judgeShift(state.facts, state.trail, state.judgedAt).flags,
+    judgement.flags,
+  );
+
+/**
+ * Judges shifts at `now` and stores all that follows: state, status, flags and
+ * lines. Pings that raise nothing cost two statements, however many they are.
+ */
+export async function judgeAndSave(
+  tx: Tx,
+  shifts: FoldedShift[],
+  now: number,
+  cause: Cause,
+) {
+  const rulings = shifts.map(shift => rule(shift, now));
+  await saveJudgings(tx, rulings);
+  await saveStatuses(tx, rulings);
+  await saveFlags(
+    tx,
+    rulings.filter(ruling => cause === 'roster' || !hasSameFlags(ruling)),
+    { byEvidence: cause === 'evidence' },
+  );
+
+  // A cancelled shift may have had a line, but its row no longer says so.
+  const withLines = rulings.filter(
+    ({ shift, judgement }) =>
+      hasLine(shift.status) ||
+      hasLine(judgement.status) ||
+      shift.status === 'cancelled',
+  );
+  for (const [agencyId, group] of groupBy(withLines, r => r.shift.agencyId)) {
+    const ids = group.map(({ shift }) => shift.id);
+    await updateLines(tx, agencyId, ids, now);
+  }
+}
+
+/** The same, after a change to anything but their pings. */
+export const judgeAfresh = async (
+  tx: Tx,
+  shifts: JudgedShift[],
+  now: number,
+  cause: Cause,
+) => judgeAndSave(tx, await foldAfresh(tx, shifts), now, cause);

@@ -1,0 +1,121 @@
+import type { Judgement } from '@guard/core/judge/judgeShift';
+import { chunksOf } from '../../platform/db/chunks';
+import { groupBy } from '../../platform/db/groupBy';
+import { prepareInsert } from '../../platform/db/prepared';
+import type { Tx } from '../../platform/db/types';
+import { ON_MAP, type JudgedShift } from '../../records/judgedShifts';
+import { STATE_VERSION, type JudgingState } from '../../records/judgingState';
+import type { JudgingsTable } from '../../records/schema/evidenceTables';
+import { incrementCounters } from '../counters/changeCounters';
+
+export interface Ruling {
+  shift: JudgedShift;
+  state: JudgingState;
+  judgement: Judgement;
+}
+
+const wasOnMap = ({ shift }: Ruling) => shift.removedVersion === ON_MAP;
+const isOnMap = ({ judgement }: Ruling) => judgement.liveState !== null;
+
+const upsertSetting = (update: (keyof JudgingsTable)[]) =>
+  prepareInsert(
+    'judgings',
+    {
+      shiftKey: 'integer',
+      agencyId: 'text',
+      version: 'integer',
+      deadline: 'bigint',
+      liveVersion: 'bigint',
+      removedVersion: 'bigint',
+      state: 'text',
+    },
+    { key: ['shiftKey'], update },
+  );
+
+const saveStates = upsertSetting(['version', 'liveVersion', 'state']);
+const saveStatesAndDeadlines = upsertSetting([
+  'version',
+  'liveVersion',
+  'state',
+  'deadline',
+]);
+
+/**
+ * Each ping puts the deadline off. One that comes too soon only has the shift
+ * judged again, so its index is left alone until half of the wait is gone.
+ */
+function keepsDeadline({ shift, state, judgement }: Ruling) {
+  const { deadline } = shift;
+  const { nextDeadline } = judgement;
+  return (
+    deadline !== null &&
+    nextDeadline !== null &&
+    deadline <= nextDeadline &&
+    deadline > (state.judgedAt + nextDeadline) / 2
+  );
+}
+
+/** Stores each shift's state and deadline, and tells the live map. */
+export async function saveJudgings(tx: Tx, rulings: Ruling[]) {
+  const liveVersions = await incrementCounters(
+    tx,
+    'liveVersion',
+    rulings
+      .filter(ruling => wasOnMap(ruling) || isOnMap(ruling))
+      .map(({ shift }) => shift.agencyId),
+  );
+  const liveVersionOf = ({ shift }: Ruling) =>
+    liveVersions.get(shift.agencyId) ?? shift.removedVersion ?? 0;
+
+  const toRow = (ruling: Ruling) => ({
+    shiftKey: ruling.shift.key,
+    agencyId: ruling.shift.agencyId,
+    version: STATE_VERSION,
+    deadline: ruling.judgement.nextDeadline,
+    liveVersion: liveVersionOf(ruling),
+    removedVersion: 0,
+    state: JSON.stringify(ruling.state),
+  });
+  await saveStates(tx, rulings.filter(keepsDeadline).map(toRow));
+  await saveStatesAndDeadlines(
+    tx,
+    rulings.filter(ruling => !keepsDeadline(ruling)).map(toRow),
+  );
+
+  // Set apart, so that an ordinary ping leaves this column's index alone.
+  const moves = groupBy(
+    rulings.filter(ruling => wasOnMap(ruling) !== isOnMap(ruling)),
+    ruling => (isOnMap(ruling) ? ON_MAP : liveVersionOf(ruling)),
+  );
+  for (const [removedVersion, moved] of moves) {
+    for (const keys of chunksOf(moved.map(({ shift }) => shift.key))) {
+      await tx
+        .updateTable('judgings')
+        .set({ removedVersion })
+        .where('shiftKey', 'in', keys)
+        .execute();
+    }
+  }
+}
+
+/** Keeps each shift's own row in step with its judgement. */
+export async function saveStatuses(tx: Tx, rulings: Ruling[]) {
+  for (const { shift, state, judgement } of rulings) {
+    const { status, close } = judgement;
+    const { clockInAt } = state.facts;
+    const closedAt = close?.at ?? null;
+    const closedBy = close?.by ?? null;
+    if (
+      status !== shift.status ||
+      clockInAt !== shift.clockInAt ||
+      closedAt !== shift.closedAt ||
+      closedBy !== shift.closedBy
+    ) {
+      await tx
+        .updateTable('shifts')
+        .set({ status, clockInAt, closedAt, closedBy })
+        .where('key', '=', shift.key)
+        .execute();
+    }
+  }
+}

@@ -1,0 +1,18 @@
+import type { FastifyRequest } from 'fastify';
+import type { Database } from '../platform/db/database';
+import type { Route } from '../platform/http/route';
+import type { Clock } from '../platform/scheduling/clock';
+import type { PhotoStore } from '../platform/storage/photoStore';
+
+/** What each feature is given to register its routes with. */
+export interface Api {
+  route: Route;
+  database: Database;
+  clock: Clock;
+  photos: PhotoStore;
+  /** The folder with the Noto Sans files that PDFs embed. */
+  fontsDir: string;
+
+  /** Where people reach this server, for links. */
+  originOf(request: FastifyRequest): string;
+}

@@ -1,0 +1,74 @@
+import { auditCalls } from '@guard/core/api/audit';
+import { memberCalls } from '@guard/core/api/members';
+import { toIso } from '@guard/core/time/units';
+import { expect, test } from 'vitest';
+import { agencyForTest, serverForTest } from '../../testing/serverForTest';
+import {
+  createWorkingAgency,
+  JUST_AFTER_CUT_OFF,
+} from '../../testing/workingAgency';
+import { nameOf, sampleRequests } from '../testing/sampleRequests';
+
+test('an entry says who changed what, when, and from which value', async () => {
+  const { server, admin, hr, guard } = await agencyForTest();
+  const change = {
+    params: { id: guard.id },
+    body: { hourlyRate: '90', fullName: guard.member.fullName },
+  };
+  await hr.call(memberCalls.update, change);
+  await hr.call(memberCalls.update, change);
+
+  const { items } = await admin.call(auditCalls.list, {
+    query: { subjectId: guard.id },
+  });
+  expect(items.map(entry => entry.action)).toEqual([
+    'member.rate_changed',
+    'member.created',
+  ]);
+  expect(items[0]).toMatchObject({
+    at: toIso(server.clock.now()),
+    actorName: hr.member.fullName,
+    subject: guard.member.fullName,
+    details: [
+      { field: 'hourlyRate', from: '86.88', to: '90.00' },
+      { field: 'effectiveFrom', to: '2027-01-18' },
+    ],
+  });
+});
+
+test(
+  'every change that staff can make, and every export, leaves an entry',
+  { timeout: 180_000 },
+  async () => {
+    const server = await serverForTest({ now: JUST_AFTER_CUT_OFF });
+    const audited = server.app.calls.filter(
+      ({ access, method, path, reply }) =>
+        access !== 'anyone' &&
+        !access.includes('guard') &&
+        (method !== 'GET' || typeof reply === 'string') &&
+        path !== '/shifts/clashes',
+    );
+    for (const call of audited) {
+      const agency = await createWorkingAgency(server);
+      const admin = await agency.addMember('admin');
+      await admin.call(call, sampleRequests(agency)[nameOf(call)] as never);
+      const { items } = await admin.call(auditCalls.list, {
+        query: { limit: 1 },
+      });
+      expect.soft(items[0]?.actorId, nameOf(call)).toBe(admin.id);
+    }
+    expect(audited.length).toBeGreaterThan(25);
+  },
+);
+
+test('the database itself refuses to change or delete an entry', async () => {
+  const { database } = (await agencyForTest()).server;
+  await expect(
+    database.write(tx =>
+      tx.updateTable('auditEntries').set({ subject: '' }).execute(),
+    ),
+  ).rejects.toThrow('append-only');
+  await expect(
+    database.write(tx => tx.deleteFrom('auditEntries').execute()),
+  ).rejects.toThrow('append-only');
+});

@@ -1,0 +1,21 @@
+import { hash, verify } from '@node-rs/argon2';
+import { takeTurns } from '../../platform/scheduling/takeTurns';
+import { randomSecret } from '../../records/secrets';
+
+/** Node's few threads also sync every commit, so hashes may not fill them. */
+const inTurn = takeTurns(2);
+
+/** Argon2id with the library's defaults: 19 MiB and two passes. */
+export const hashPassword = (password: string) => inTurn(() => hash(password));
+
+let decoyHash: Promise<string> | undefined;
+
+/** Takes as long with no stored hash, so timing does not tell which addresses exist. */
+export async function passwordMatches(
+  storedHash: string | null | undefined,
+  password: string,
+) {
+  decoyHash ??= hashPassword(randomSecret());
+  const expected = storedHash ?? (await decoyHash);
+  return inTurn(() => verify(expected, password));
+}

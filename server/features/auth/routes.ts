@@ -1,0 +1,127 @@
+import { authCalls } from '@guard/core/api/auth';
+import type { Db, Tx } from '../../platform/db/types';
+import { ApiError, refusal } from '../../platform/http/errors';
+import { findLink, revokeInvite, spendLink } from '../../records/links';
+import { loadFullMember } from '../../records/members';
+import { endSessionsOf } from '../../records/sessions';
+import type { Api } from '../api';
+import { createAgency } from './createAgency';
+import { createGuessLimit } from './guessLimit';
+import { hashPassword, passwordMatches } from './passwords';
+import { endSession, type Sessions } from './sessions';
+
+const wrongSignIn = () =>
+  new ApiError(401, 'wrong_sign_in', 'The e-mail or password is wrong.');
+
+const findAccount = (db: Db, by: { email: string } | { id: string }) =>
+  db
+    .selectFrom('members')
+    .select(['id', 'passwordHash'])
+    .where(eb => eb.and({ ...by, active: 1 }))
+    .executeTakeFirst();
+
+/** Whoever knew the old password, or held an invite, is shut out. */
+async function setPassword(
+  tx: Tx,
+  memberId: string,
+  passwordHash: string,
+  keptSessionId?: string,
+) {
+  await tx
+    .updateTable('members')
+    .set({ passwordHash })
+    .where('id', '=', memberId)
+    .execute();
+  await endSessionsOf(tx, memberId, keptSessionId);
+  await revokeInvite(tx, memberId);
+}
+
+export function registerAuthRoutes(
+  { route, database, clock }: Api,
+  sessions: Sessions,
+) {
+  const guess = createGuessLimit(clock);
+
+  route(authCalls.setUp, async ({ body }) => {
+    // Checked before the costly hash, and again when the link is spent.
+    await findLink(database.read, 'setup', body.token, clock.now());
+    const passwordHash = await hashPassword(body.password);
+    return database.write(async tx => {
+      await spendLink(tx, 'setup', body.token, clock.now());
+      const { adminId } = await createAgency(tx, body, clock.now());
+      await setPassword(tx, adminId, passwordHash);
+      return sessions.open(tx, adminId);
+    });
+  });
+
+  route(authCalls.acceptInvite, async ({ body }) => {
+    await findLink(database.read, 'invite', body.token, clock.now());
+    const passwordHash = await hashPassword(body.password);
+    return database.write(async tx => {
+      const link = await spendLink(tx, 'invite', body.token, clock.now());
+      await setPassword(tx, link.memberId!, passwordHash);
+      return sessions.open(tx, link.memberId!);
+    });
+  });
+
+  route(authCalls.signIn, async ({ body: { email, password }, request }) => {
+    const account = await findAccount(database.read, { email });
+    const matches = await guess(email, request.ip, () =>
+      passwordMatches(account?.passwordHash, password),
+    );
+    if (!account || !matches) {
+      throw wrongSignIn();
+    }
+    return database.write(async tx => {
+      // The password may have been reset while it was being checked.
+      const current = await findAccount(tx, { id: account.id });
+      if (current?.passwordHash !== account.passwordHash) {
+        throw wrongSignIn();
+      }
+      return sessions.open(tx, account.id);
+    });
+  });
+
+  route(authCalls.refresh, ({ body }) =>
+    database.write(tx => sessions.refresh(tx, body.refreshToken)),
+  );
+
+  route(authCalls.signOut, ({ body }) =>
+    database.write(tx => endSession(tx, body.refreshToken)),
+  );
+
+  route(authCalls.me, ({ caller }) =>
+    loadFullMember(database.read, caller.memberId, clock.now()),
+  );
+
+  route(authCalls.changePassword, async ({ body, caller, request }) => {
+    const account = await findAccount(database.read, { id: caller.memberId });
+    const matches = await guess(caller.memberId, request.ip, () =>
+      passwordMatches(account?.passwordHash, body.currentPassword),
+    );
+    if (!matches) {
+      throw refusal(
+        'wrong_password',
+        'That is not your current password.',
+        'currentPassword',
+      );
+    }
+    const passwordHash = await hashPassword(body.newPassword);
+    return database.write(async tx => {
+      await setPassword(tx, caller.memberId, passwordHash, caller.sessionId);
+      return loadFullMember(tx, caller.memberId, clock.now());
+    });
+  });
+
+  route(authCalls.acknowledgePrivacy, ({ caller }) =>
+    database.write(async tx => {
+      await tx
+        .updateTable('members')
+        .set({ privacyAcknowledgedAt: clock.now() })
+        .where('id', '=', caller.memberId)
+        .where('privacyAcknowledgedAt', 'is', null)
+        .execute();
+      return loadFullMember(tx, caller.memberId, clock.now());
+    }),
+  );
+}

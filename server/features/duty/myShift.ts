@@ -1,0 +1,58 @@
+import { UPCOMING_DAYS, type MyShift } from '@guard/core/schemas/duty';
+import { DAY, toIso } from '@guard/core/time/units';
+import { selectIn } from '../../platform/db/selectIn';
+import type { Db } from '../../platform/db/types';
+import type { Caller } from '../../platform/http/caller';
+import { loadAgency } from '../../records/agencies';
+import { postsOf, toPost } from '../../records/posts';
+import { loadFacts } from '../../records/shiftEvidence';
+import { endingAfter, shiftsOf, toShift } from '../../records/shifts';
+
+async function loadOwnShifts(db: Db, caller: Caller, now: number) {
+  const own = endingAfter(shiftsOf(db, caller.agencyId), now - DAY)
+    .where('shifts.memberId', '=', caller.memberId)
+    .where('shifts.status', '<>', 'cancelled')
+    .orderBy('shifts.startAt');
+  const horizon = now + UPCOMING_DAYS * DAY;
+  const near = await own.where('shifts.startAt', '<=', horizon).execute();
+  // With nothing in the coming week, the guard is still told of the next shift.
+  const beyond = near.some(shift => shift.status === 'scheduled')
+    ? []
+    : await own.where('shifts.startAt', '>', horizon).limit(1).execute();
+
+  return (await loadFacts(db, [...near, ...beyond])).map(
+    ({ shift, clockIn }) => ({
+      ...toShift(shift),
+      breachGraceSec: clockIn?.graceSec ?? null,
+    }),
+  );
+}
+
+export async function loadMyShift(
+  db: Db,
+  caller: Caller,
+  now: number,
+): Promise<MyShift> {
+  const shifts = await loadOwnShifts(db, caller, now);
+  const shift =
+    shifts.findLast(each => each.status === 'active') ??
+    shifts.find(each => each.status === 'scheduled') ??
+    null;
+  const others = shifts.filter(each => each !== shift);
+  const postRows = await selectIn(
+    shifts.map(each => each.postId),
+    ids => postsOf(db, caller.agencyId).where('id', 'in', ids),
+  );
+  const posts = postRows.map(toPost);
+  return {
+    shift,
+    post: posts.find(post => post.id === shift?.postId) ?? null,
+    upcoming: others.filter(each => each.status === 'scheduled'),
+    recent: others.filter(each => each.status !== 'scheduled'),
+    posts,
+    agency: await loadAgency(db, caller.agencyId),
+    serverTime: toIso(now),
+    // Read before the shifts, so an edit in between makes the phone ask again.
+    rosterVersion: caller.rosterVersion,
+  };
+}

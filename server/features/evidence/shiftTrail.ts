@@ -1,0 +1,73 @@
+import { distanceOutsideM } from '@guard/core/geofence/boundary';
+import { closeOf, isOnTrail } from '@guard/core/judge/facts';
+import type { ShiftTrail, TrailPoint } from '@guard/core/schemas/ping';
+import type { Db } from '../../platform/db/types';
+import {
+  fromPingRow,
+  toLocationPing,
+  type StoredPing,
+} from '../../records/pings';
+import { loadRules } from '../../records/rulesInForce';
+import type { EventColumns } from '../../records/schema/evidenceTables';
+import { loadFacts } from '../../records/shiftEvidence';
+import type { ShiftRow } from '../../records/shifts';
+
+const asPing = (event: EventColumns): StoredPing => ({
+  ...event,
+  batteryPct: null,
+  verdict: event.insideAor ? 'inside' : 'outside',
+  mocked: event.mocked === 1,
+  clearlyOutside: event.mocked === 1,
+  clockUnverified: event.clockUnverified === 1,
+});
+
+/** Every stored fix of a shift between two times, both included. */
+export async function loadShiftTrail(
+  db: Db,
+  shift: ShiftRow,
+  range: { from: number | undefined; to: number | undefined },
+): Promise<ShiftTrail> {
+  const { from = 0, to = Number.MAX_SAFE_INTEGER } = range;
+  const { facts, events } = (await loadFacts(db, [shift]))[0]!;
+  const rulesAt = await loadRules(db, [shift]);
+  const pingRows = await db
+    .selectFrom('pings')
+    .selectAll()
+    .where('shiftKey', '=', shift.key)
+    .where('at', '>=', from)
+    .where('at', '<=', to)
+    .execute();
+
+  function toPoint(
+    ping: StoredPing,
+    source: TrailPoint['source'],
+    onTrail: boolean,
+  ): TrailPoint {
+    const outsideM = distanceOutsideM(rulesAt(shift, ping.at).aor, ping);
+    return {
+      ...toLocationPing(shift.id, ping),
+      source,
+      onTrail,
+      outsideM: Math.round(outsideM * 10) / 10,
+    };
+  }
+
+  const eventPoints = events
+    .filter(({ at }) => at >= from && at <= to)
+    .map(event =>
+      toPoint(
+        asPing(event),
+        event.kind,
+        !event.mocked && event.at <= closeOf(facts).at,
+      ),
+    );
+  const pingPoints = pingRows.map(row =>
+    toPoint(fromPingRow(row), 'ping', isOnTrail(facts, row.at)),
+  );
+  return {
+    aor: rulesAt(shift, range.from ?? shift.clockInAt ?? shift.startAt).aor,
+    points: [...eventPoints, ...pingPoints].sort(
+      (a, b) => Date.parse(a.at) - Date.parse(b.at),
+    ),
+  };
+}

@@ -1,0 +1,122 @@
+import { pacer } from '../../../platform/scheduling/pacer';
+import type { RowWithLines } from '../batches';
+import { LongDocument } from '../pdf/longDocument';
+import { entriesIn, hoursOf, type Entry } from './entries';
+import {
+  drawIdentity,
+  drawPageNumber,
+  drawSignatures,
+  drawSummary,
+  heightOfSummary,
+  letterheadDrawer,
+  SIGNATURES_TOP,
+  TABLE_TOP,
+  type Letterhead,
+} from './frame';
+import { PAGE, penFor, type Pen } from './pen';
+import {
+  drawEntry,
+  drawHead,
+  drawTotal,
+  HEAD_HEIGHT,
+  heightOfEntry,
+  TOTAL_HEIGHT,
+} from './table';
+
+const ROWS_TOP = TABLE_TOP + HEAD_HEIGHT;
+
+/** Usually one page. The last row always shares its page with the totals. */
+function paginate(pen: Pen, entries: Entry[], closingHeight: number) {
+  let page: { entry: Entry; y: number; height: number }[] = [];
+  const pages = [page];
+  let y = ROWS_TOP;
+  entries.forEach((entry, index) => {
+    const height = heightOfEntry(pen, entry);
+    const floor =
+      index === entries.length - 1
+        ? SIGNATURES_TOP - closingHeight
+        : PAGE.bottom - 20;
+    if (y + height > floor) {
+      page = [];
+      pages.push(page);
+      y = ROWS_TOP;
+    }
+    page.push({ entry, y, height });
+    y += height;
+  });
+  return { pages, bottom: y };
+}
+
+function formFor(pen: Pen, letterhead: Letterhead) {
+  const { period } = letterhead;
+  const drawLetterhead = letterheadDrawer(pen, letterhead);
+  const entriesOf = entriesIn(period);
+  // The first page has every word to shape, and takes a hundred times as long.
+  const pace = pacer();
+
+  /** One guard's shifts for one client. */
+  async function drawRecord(record: RowWithLines) {
+    const { row, lines } = record;
+    const { pages, bottom } = paginate(
+      pen,
+      entriesOf(lines),
+      TOTAL_HEIGHT + heightOfSummary(row),
+    );
+    for (const [index, page] of pages.entries()) {
+      if (index > 0) {
+        pen.endPage();
+      }
+      await pace();
+      drawLetterhead();
+      await pace();
+      drawIdentity(pen, record);
+      drawHead(pen, TABLE_TOP);
+      for (const { entry, y, height } of page) {
+        await pace();
+        drawEntry(pen, entry, y, height);
+      }
+      drawPageNumber(pen, index + 1, pages.length);
+    }
+    const paidShifts = lines.filter(line => line.paidMin > 0).length;
+    drawTotal(pen, hoursOf(row.buckets), paidShifts, bottom);
+    drawSummary(pen, record, period, bottom + TOTAL_HEIGHT);
+    await pace();
+    drawSignatures(pen, record);
+    pen.endPage();
+  }
+
+  function drawEmpty() {
+    drawLetterhead();
+    pen.text('There are no shifts to record.', PAGE.left, 116, { size: 10 });
+    pen.endPage();
+  }
+
+  return { drawRecord, drawEmpty };
+}
+
+/** Draws the next page only once the last has been taken, so nothing piles up. */
+export async function* writeDtr(
+  letterhead: Letterhead,
+  records: AsyncIterable<RowWithLines>,
+  fontsDir: string,
+): AsyncGenerator<Buffer> {
+  const { agencyName, period, asOf } = letterhead;
+  const doc = new LongDocument({
+    Title: `Daily Time Record, ${period.startDate} to ${period.endDate}`,
+    Author: agencyName,
+    // Not the time of the download, so a locked period always gives the same bytes.
+    CreationDate: new Date(asOf),
+  });
+  const form = formFor(await penFor(doc, fontsDir), letterhead);
+  let isEmpty = true;
+  for await (const record of records) {
+    isEmpty = false;
+    await form.drawRecord(record);
+    yield doc.read() ?? Buffer.alloc(0);
+  }
+  if (isEmpty) {
+    form.drawEmpty();
+  }
+  doc.end();
+  yield* doc as AsyncIterable<Buffer>;
+}

@@ -1,0 +1,43 @@
+import { flagCalls } from '@guard/core/api/flags';
+import { fetchPage, mapPage } from '../../platform/http/paging';
+import { filterFlags, findFlag, flagsOf, toFlag } from '../../records/flags';
+import type { Api } from '../api';
+import { changeFlag, explainFlag } from './changeFlag';
+import { summariseFlags } from './flagSummary';
+
+export function registerFlagRoutes({ route, database, clock }: Api) {
+  const { read } = database;
+
+  route(flagCalls.list, async ({ query, caller }) => {
+    const flags = filterFlags(flagsOf(read, caller), query);
+    const page = await fetchPage(flags, query, {
+      by: { 'flags.openedAt': 'integer', 'flags.key': 'integer' },
+      descending: true,
+    });
+    return mapPage(page, toFlag);
+  });
+
+  route(flagCalls.summary, ({ query, caller }) =>
+    summariseFlags(read, caller, query.since),
+  );
+
+  route(flagCalls.get, async ({ params, caller }) =>
+    toFlag(await findFlag(read, caller, params.id)),
+  );
+
+  route(flagCalls.update, ({ params, body, caller }) =>
+    database.write(async tx => {
+      const flag = await findFlag(tx, caller, params.id);
+      await changeFlag(tx, caller, flag, body, clock.now());
+      return toFlag(await findFlag(tx, caller, params.id));
+    }),
+  );
+
+  route(flagCalls.explain, ({ params, body, caller }) =>
+    database.write(async tx => {
+      const flag = await findFlag(tx, caller, params.id);
+      await explainFlag(tx, flag, body.explanation, clock.now());
+      return toFlag(await findFlag(tx, caller, params.id));
+    }),
+  );
+}

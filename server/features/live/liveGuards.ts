@@ -1,0 +1,96 @@
+import { excursionAt, judgeShift } from '@guard/core/judge/judgeShift';
+import type { LiveGuard } from '@guard/core/schemas/live';
+import { toIso, toIsoOrNull } from '@guard/core/time/units';
+import { prepareForList, type List } from '../../platform/db/prepared';
+import type { Db } from '../../platform/db/types';
+import { eachPage } from '../../platform/http/paging';
+import { ON_MAP } from '../../records/judgedShifts';
+import { readState } from '../../records/judgingState';
+import { toLocationPing } from '../../records/pings';
+
+/** Uploads get their turn between two reads of this many. */
+export const ROWS_PER_READ = 100;
+const REMOVED_MAX_ITEMS = 500;
+
+const judgingsOf = (db: Db, agencyId: string) =>
+  db.selectFrom('judgings').where('judgings.agencyId', '=', agencyId);
+
+/** Not joined to the judgings, or PostgreSQL walks every past shift to keep their order. */
+const loadNames = prepareForList('integer', (db, shiftKeys: List<number>) =>
+  db
+    .selectFrom('shifts')
+    .innerJoin('members', 'members.id', 'shifts.memberId')
+    .select(['key', 'shifts.id as shiftId', 'memberId', 'postId', 'fullName'])
+    .where('key', 'in', shiftKeys),
+);
+
+type Names = Awaited<ReturnType<typeof loadNames>>[number];
+
+function toLiveGuard(
+  judging: Parameters<typeof readState>[0],
+  row: Names,
+): LiveGuard | null {
+  const stored = readState(judging);
+  if (!stored) {
+    // The timer is about to judge it afresh, which sends it as a change.
+    return null;
+  }
+  const { facts, trail, judgedAt, lastPing, position } = stored;
+  const state = judgeShift(facts, trail, judgedAt).liveState;
+  const excursion = excursionAt(facts, trail, judgedAt);
+  return (
+    state && {
+      memberId: row.memberId,
+      fullName: row.fullName,
+      shiftId: row.shiftId,
+      postId: row.postId,
+      state,
+      startAt: toIso(facts.startAt),
+      endAt: toIso(facts.endAt),
+      clockInAt: toIsoOrNull(facts.clockInAt),
+      lastPing: lastPing && toLocationPing(row.shiftId, lastPing),
+      position: position && { ...position, at: toIso(position.at) },
+      outsideSince: toIsoOrNull(excursion?.since ?? null),
+      inBreach: excursion?.inBreach ?? false,
+    }
+  );
+}
+
+/** The guards on the map of whom there is news after `seenVersion`. */
+export async function* liveGuardBatches(
+  db: Db,
+  agencyId: string,
+  seenVersion: number,
+) {
+  const withNews = judgingsOf(db, agencyId)
+    .select(['shiftKey', 'version', 'state'])
+    .where('removedVersion', '=', ON_MAP)
+    .where('liveVersion', '>', seenVersion);
+  const order = { by: { shiftKey: 'integer' } } as const;
+  for await (const rows of eachPage(withNews, ROWS_PER_READ, order)) {
+    const shifts = await loadNames(
+      db,
+      rows.map(row => row.shiftKey),
+    );
+    const names = new Map(shifts.map(shift => [shift.key, shift]));
+    yield rows
+      .map(row => toLiveGuard(row, names.get(row.shiftKey)!))
+      .filter(guard => guard !== null);
+  }
+}
+
+/** The shifts that left the map after `seenVersion`; null if they are too many to list. */
+export async function loadRemovedIds(
+  db: Db,
+  agencyId: string,
+  seenVersion: number,
+) {
+  const rows = await judgingsOf(db, agencyId)
+    .innerJoin('shifts', 'shifts.key', 'judgings.shiftKey')
+    .select('shifts.id')
+    .where('removedVersion', '>', seenVersion)
+    .where('removedVersion', '<', ON_MAP)
+    .limit(REMOVED_MAX_ITEMS)
+    .execute();
+  return rows.length < REMOVED_MAX_ITEMS ? rows.map(row => row.id) : null;
+}

@@ -1,0 +1,64 @@
+import { liveCalls } from '@guard/core/api/live';
+import type { Live } from '@guard/core/schemas/live';
+import type { Db } from '../../platform/db/types';
+import { JsonStream } from '../../platform/http/jsonStream';
+import { eachPage } from '../../platform/http/paging';
+import { readCounters, readSince } from '../../records/changeCounters';
+import { postsOf, toPost } from '../../records/posts';
+import type { Api } from '../api';
+import { liveGuardBatches, loadRemovedIds, ROWS_PER_READ } from './liveGuards';
+
+function wholePicture(db: Db, agencyId: string, cursor: string) {
+  const manned = new Set<string>();
+  async function* guards() {
+    for await (const batch of liveGuardBatches(db, agencyId, 0)) {
+      batch.forEach(guard => manned.add(guard.postId));
+      yield batch;
+    }
+  }
+  async function* posts() {
+    for await (const batch of eachPage(postsOf(db, agencyId), ROWS_PER_READ, {
+      by: { sortName: 'text', id: 'text' },
+    })) {
+      yield batch
+        .filter(post => post.active || manned.has(post.id))
+        .map(toPost);
+    }
+  }
+  return new JsonStream<Live>({
+    full: true,
+    // Before the posts, which depend on them.
+    guards: guards(),
+    posts: posts(),
+    removedShiftIds: [],
+    cursor,
+  });
+}
+
+export function registerLiveRoutes({ route, database: { read } }: Api) {
+  route(liveCalls.get, async ({ query, caller: { agencyId } }) => {
+    const { liveVersion, setupVersion } = await readCounters(read, agencyId);
+    const [seenVersion = Infinity, seenSetup] = readSince(query.since);
+    const cursor = `${liveVersion}.${setupVersion}`;
+    const noNews = {
+      full: false,
+      posts: [],
+      guards: [],
+      removedShiftIds: [],
+      cursor,
+    };
+
+    // Posts and names rarely change; when one does, everything is sent again.
+    if (seenSetup === setupVersion && seenVersion <= liveVersion) {
+      if (seenVersion === liveVersion) {
+        return noNews;
+      }
+      const removedShiftIds = await loadRemovedIds(read, agencyId, seenVersion);
+      if (removedShiftIds) {
+        const guards = liveGuardBatches(read, agencyId, seenVersion);
+        return new JsonStream<Live>({ ...noNews, guards, removedShiftIds });
+      }
+    }
+    return wholePicture(read, agencyId, cursor);
+  });
+}

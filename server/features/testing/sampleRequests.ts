@@ -1,0 +1,246 @@
+import { randomUUID } from 'node:crypto';
+import type { Call } from '@guard/core/api/call';
+import type { Role } from '@guard/core/schemas/role';
+import { DAY, HOUR, toIso } from '@guard/core/time/units';
+import { sampleSelfie } from '../../demo/sampleSelfie';
+import { POST_CENTER } from '../../testing/testAgency';
+import type { LooseInput } from '../../testing/testClient';
+import {
+  JUST_AFTER_CUT_OFF as NOW,
+  type WorkingAgency,
+} from '../../testing/workingAgency';
+
+export interface SampleRequest extends LooseInput {
+  /** Who may make the call. Stated here apart from the call's own declaration. */
+  who: Role[] | 'anyone';
+}
+
+export const nameOf = ({ method, path }: Call) => `${method} ${path}`;
+
+const guards: Role[] = ['guard'];
+const admins: Role[] = ['admin'];
+const operations: Role[] = ['commander', 'admin'];
+const payroll: Role[] = ['hr', 'admin'];
+const paid: Role[] = ['guard', ...payroll];
+const staff: Role[] = ['commander', ...payroll];
+const members: Role[] = ['guard', ...staff];
+
+const about = ({ id }: { id: string }) => ({ params: { id } });
+const newEmail = () => `${randomUUID()}@example.com`;
+export const SAMPLE_PASSWORD = 'a long password';
+
+function accountRequests({
+  guard,
+}: WorkingAgency): Record<string, SampleRequest> {
+  const password = SAMPLE_PASSWORD;
+  const { refreshToken } = guard.session;
+  const person = { fullName: 'Sample Person', email: newEmail() };
+  const terms = { employeeNo: randomUUID(), hourlyRate: '90', restDay: 7 };
+  return {
+    'GET /health': { who: 'anyone' },
+    'GET /reachable': { who: 'anyone' },
+    'POST /auth/setup': {
+      who: 'anyone',
+      body: { token: 'spent', agencyName: 'Sample', ...person, password },
+    },
+    'POST /auth/login': {
+      who: 'anyone',
+      body: { email: person.email, password },
+    },
+    'POST /auth/accept-invite': {
+      who: 'anyone',
+      body: { token: 'spent', password },
+    },
+    'POST /auth/refresh': { who: 'anyone', body: { refreshToken } },
+    'POST /auth/logout': { who: 'anyone', body: { refreshToken: 'spent' } },
+    'GET /me': { who: members },
+    'POST /me/password': {
+      who: members,
+      body: { currentPassword: password, newPassword: password },
+    },
+    'POST /me/privacy-acknowledgement': { who: members },
+    'GET /agency': { who: members },
+    'PUT /agency': { who: admins, body: { pingIntervalSec: 30 } },
+    'GET /audit': { who: admins, query: { subjectId: guard.id } },
+    'GET /members': { who: staff },
+    'GET /members/:id': { who: staff, ...about(guard) },
+    'POST /members': {
+      who: payroll,
+      body: { role: 'guard', ...person, ...terms },
+    },
+    'PATCH /members/:id': { who: payroll, ...about(guard), body: terms },
+    'DELETE /members/:id': { who: payroll, ...about(guard) },
+    'GET /members/:id/deactivation': { who: payroll, ...about(guard) },
+    'GET /members/:id/pay-terms': { who: payroll, ...about(guard) },
+    'POST /members/:id/invite': { who: payroll, ...about(guard) },
+    'PUT /members/:id/reference-photo': {
+      who: payroll,
+      ...about(guard),
+      body: { photoBase64: sampleSelfie() },
+    },
+    'GET /members/:id/reference-photo': { who: members, ...about(guard) },
+  };
+}
+
+function rosterRequests({
+  guard,
+  post,
+  scheduled,
+}: WorkingAgency): Record<string, SampleRequest> {
+  const circle = { shape: 'circle', center: POST_CENTER, radiusM: 80 };
+  const corners = [
+    POST_CENTER,
+    { lat: 14.56, lng: 121.02 },
+    { lat: 14.56, lng: 121.03 },
+  ];
+  const shift = {
+    postId: post.id,
+    memberId: guard.id,
+    startAt: toIso(NOW + 3 * DAY),
+    endAt: toIso(NOW + 3 * DAY + HOUR),
+  };
+  const repeat = { weekdays: [4], until: '2027-01-29' };
+  return {
+    'GET /posts': { who: staff },
+    'GET /posts/:id': { who: staff, ...about(post) },
+    'POST /posts': {
+      who: operations,
+      body: { name: 'Gate', client: 'Sample', type: 'bank', ...circle },
+    },
+    'PATCH /posts/:id': {
+      who: operations,
+      ...about(post),
+      body: { shape: 'polygon', polygon: corners },
+    },
+    'DELETE /posts/:id': { who: operations, ...about(post) },
+    'GET /shifts': { who: staff, query: { memberId: guard.id } },
+    'GET /shifts/:id': { who: staff, ...about(scheduled) },
+    'POST /shifts': { who: operations, body: shift },
+    'POST /shifts/repeated': { who: operations, body: { ...shift, repeat } },
+    'POST /shifts/clashes': { who: operations, body: { ...scheduled } },
+    'PATCH /shifts/:id': {
+      who: operations,
+      ...about(scheduled),
+      body: { endAt: toIso(NOW + DAY + HOUR) },
+    },
+    'DELETE /shifts/:id': {
+      who: operations,
+      ...about(scheduled),
+      body: { reason: 'Sample' },
+    },
+  };
+}
+
+function dutyRequests({
+  phone,
+  active,
+  finished,
+  event,
+  flag,
+}: WorkingAgency): Record<string, SampleRequest> {
+  return {
+    'GET /me/shift': { who: guards },
+    'POST /attendance-events': { who: guards, body: phone.event('clock_out') },
+    'POST /pings': { who: guards, body: { pings: [phone.ping(NOW)] } },
+    'GET /attendance-events/:id/selfie': { who: members, ...about(event) },
+    'GET /shifts/:id/events': { who: members, ...about(finished) },
+    'GET /shifts/:id/attempts': { who: members, ...about(finished) },
+    'GET /shifts/:id/trail': { who: members, ...about(finished) },
+    'POST /shifts/:id/end': {
+      who: operations,
+      ...about(active),
+      body: { note: 'Sample' },
+    },
+    'GET /live': { who: staff },
+    'GET /flags': { who: members, query: { shiftId: finished.id } },
+    'GET /flags/summary': { who: staff },
+    'GET /flags/:id': { who: members, ...about(flag) },
+    'PATCH /flags/:id': {
+      who: operations,
+      ...about(flag),
+      body: { state: 'resolved', note: 'Sample' },
+    },
+    'POST /flags/:id/explanation': {
+      who: guards,
+      ...about(flag),
+      body: { explanation: 'Sample' },
+    },
+  };
+}
+
+function payRequests(agency: WorkingAgency): Record<string, SampleRequest> {
+  const { guard, post, finished, flag, period, line, adjustment, holiday } =
+    agency;
+  const query = { period: period.id, memberId: guard.id };
+  const params = { lineId: line.id };
+  const overrideReason = 'Sample';
+  return {
+    'GET /periods': { who: members },
+    'GET /periods/:id': { who: members, ...about(period) },
+    'GET /periods/:id/lock-check': { who: payroll, ...about(period) },
+    'POST /periods/:id/lock': { who: payroll, ...about(period) },
+    'GET /timesheets': { who: paid, query },
+    'GET /timesheets/totals': { who: paid, query },
+    'GET /timesheets/lines': { who: paid, query },
+    'GET /timesheets/places': { who: payroll, query },
+    'GET /shifts/:id/statement': { who: paid, ...about(finished) },
+    'GET /timesheets/review': { who: payroll, query },
+    'POST /timesheets/review': {
+      who: payroll,
+      body: { lines: [{ id: line.id }] },
+    },
+    'POST /timesheets/:lineId/override': {
+      who: payroll,
+      params,
+      body: { overrideMin: 480, overrideReason },
+    },
+    'POST /timesheets/:lineId/override-times': {
+      who: payroll,
+      params,
+      body: { from: finished.startAt, to: finished.endAt, overrideReason },
+    },
+    'POST /timesheets/give-back': {
+      who: payroll,
+      body: { flagIds: [flag.id], overrideReason },
+    },
+    'GET /timesheets/export.csv': { who: payroll, query },
+    'GET /timesheets/shifts.csv': { who: payroll, query },
+    'GET /timesheets/dtr.pdf': { who: payroll, query },
+    'GET /adjustments': { who: paid, query },
+    'POST /adjustments': {
+      who: payroll,
+      body: {
+        periodId: period.id,
+        memberId: guard.id,
+        amount: '-20',
+        reason: 'Sample',
+      },
+    },
+    'DELETE /adjustments/:id': { who: payroll, ...about(adjustment) },
+    'GET /holidays': { who: staff },
+    'GET /holidays/years/:year': { who: staff, params: { year: 2027 } },
+    'POST /holidays': {
+      who: payroll,
+      body: {
+        date: '2027-01-21',
+        name: 'Fiesta',
+        kind: 'special',
+        postIds: [post.id],
+      },
+    },
+    'PATCH /holidays/:id': {
+      who: payroll,
+      ...about(holiday),
+      body: { kind: 'regular' },
+    },
+    'DELETE /holidays/:id': { who: payroll, ...about(holiday) },
+  };
+}
+
+/** For every call: who may make it, and a good request about this agency's records. */
+export const sampleRequests = (agency: WorkingAgency) => ({
+  ...accountRequests(agency),
+  ...rosterRequests(agency),
+  ...dutyRequests(agency),
+  ...payRequests(agency),
+});

@@ -1,0 +1,54 @@
+import type { Period } from '@guard/core/periods/periodBook';
+import type { Page } from '@guard/core/schemas/fields';
+import type { ReviewItem } from '@guard/core/schemas/statement';
+import { afterLockOf } from '../../derived/current';
+import type { Db } from '../../platform/db/types';
+import { fetchPage, type PageRequest } from '../../platform/http/paging';
+import { giveWay } from '../../platform/scheduling/giveWay';
+import { evidenceJson } from '../../records/lines';
+import { presentLine, selectPricedLines } from '../../records/pricedLines';
+import { loadFlagNotes } from './flagNotes';
+
+const LINES_PER_TURN = 100;
+
+export async function reviewList(
+  db: Db,
+  period: Period,
+  {
+    show,
+    ...request
+  }: PageRequest & { show: 'unreviewed' | 'reviewed' | 'after_lock' },
+): Promise<Page<ReviewItem>> {
+  const lines = selectPricedLines(db, period.id);
+  const page = await fetchPage(
+    show === 'after_lock'
+      ? lines.where('evidenceAfterLock', 'is not', null)
+      : lines.where('review', '=', show),
+    request,
+    {
+      by: { stakeMin: 'integer', startAt: 'integer', id: 'text' },
+      descending: true,
+    },
+  );
+  const notesOf = await loadFlagNotes(
+    db,
+    page.items.map(line => line.shiftId),
+  );
+  const items: ReviewItem[] = [];
+  for (const line of page.items) {
+    const afterLock = await afterLockOf(db, period, line);
+    items.push(
+      Object.assign(presentLine(line), {
+        stakeMin: line.stakeMin,
+        notes: notesOf(line.shiftId),
+        endNote: evidenceJson.read(line.evidence).endNote,
+        afterLock,
+      }),
+    );
+    // Each difference prices a guard's whole period twice.
+    if (afterLock || items.length % LINES_PER_TURN === 0) {
+      await giveWay();
+    }
+  }
+  return { items, nextCursor: page.nextCursor };
+}

@@ -1,0 +1,73 @@
+import { timesheetCalls } from '@guard/core/api/timesheets';
+import { pricedPeriod } from '../../derived/current';
+import type { Caller } from '../../platform/http/caller';
+import { fetchPage, mapPage } from '../../platform/http/paging';
+import { presentLine, selectPricedLines } from '../../records/pricedLines';
+import { pageOfRows, placesOf, totalsOf } from '../../records/timesheetRows';
+import type { Api } from '../api';
+import { memberInView } from './access';
+import { registerAdjustmentRoutes } from './adjustmentRoutes';
+import { registerOverrideRoutes } from './overrideRoutes';
+import { reviewList } from './reviewList';
+import { statementOf } from './statement';
+
+export function registerTimesheetRoutes(api: Api) {
+  const { route, database, clock } = api;
+  const db = database.read;
+
+  /** Prices what the query is about, and narrows a guard's to their own. */
+  async function prepared<Query extends { period: string; memberId?: string }>(
+    caller: Caller,
+    query: Query,
+  ) {
+    const memberId = memberInView(caller, query.memberId);
+    await pricedPeriod(
+      database,
+      caller.agencyId,
+      query.period,
+      memberId ? [memberId] : undefined,
+    );
+    return { ...query, memberId };
+  }
+
+  route(timesheetCalls.table, async ({ caller, query }) =>
+    pageOfRows(db, await prepared(caller, query)),
+  );
+
+  route(timesheetCalls.totals, async ({ caller, query }) =>
+    totalsOf(db, await prepared(caller, query)),
+  );
+
+  route(timesheetCalls.places, async ({ caller, query }) =>
+    placesOf(db, (await prepared(caller, query)).period),
+  );
+
+  route(timesheetCalls.lines, async ({ caller, query }) => {
+    const { period, memberId } = await prepared(caller, query);
+    const lines = selectPricedLines(db, period);
+    const page = await fetchPage(
+      memberId ? lines.where('line.memberId', '=', memberId) : lines,
+      query,
+      {
+        by: { memberId: 'text', startAt: 'integer' },
+      },
+    );
+    return mapPage(page, presentLine);
+  });
+
+  route(timesheetCalls.review, async ({ caller, query }) => {
+    const { period } = await pricedPeriod(
+      database,
+      caller.agencyId,
+      query.period,
+    );
+    return reviewList(db, period, query);
+  });
+
+  route(timesheetCalls.statement, ({ caller, params }) =>
+    statementOf(database, caller, params.id, clock.now()),
+  );
+
+  registerOverrideRoutes(api);
+  registerAdjustmentRoutes(api);
+}

@@ -1,0 +1,59 @@
+import { Kysely, type CompiledQuery, type Dialect } from 'kysely';
+import type { DialectWords } from './dialect';
+import { migrate, type SchemaVersions } from './migrate';
+import type { Db, Tables } from './types';
+import { createWriteQueue, type Write } from './writeQueue';
+
+export interface Database {
+  /** Sees what is committed, at times just before it is on disk. It never waits. */
+  read: Db;
+  /**
+   * Runs `job` all or nothing, and resolves once it is on disk. Jobs run one
+   * at a time across every server, so a check inside one cannot be raced.
+   * A job should await nothing but `tx`.
+   */
+  write: Write;
+  /** The same, for a long job: those that `write` has waiting go first. */
+  writeUnhurried: Write;
+  /** Tells when jobs that could see one another's work have been undone together. */
+  onRollback(listener: () => void): void;
+  close(): Promise<void>;
+}
+
+export interface Connections {
+  reader: Dialect;
+  writer: Dialect;
+  /** Starts a transaction and takes the write lock. */
+  begin: CompiledQuery;
+  /** Where a commit does not sync itself, resolves once it is on disk. */
+  sync?(): Promise<void>;
+  afterClose?(): Promise<void>;
+  words: DialectWords;
+}
+
+/** Opens the database and brings its tables up to date. */
+export async function openDatabase(
+  connections: Connections,
+  versions: SchemaVersions,
+) {
+  const read = new Kysely<Tables>({ dialect: connections.reader });
+  const writer = new Kysely<Tables>({ dialect: connections.writer });
+  const { finished, ...writing } = createWriteQueue(writer, connections);
+  const database: Database = {
+    read,
+    ...writing,
+    async close() {
+      await finished();
+      await read.destroy();
+      await writer.destroy();
+      await connections.afterClose?.();
+    },
+  };
+  try {
+    await database.write(tx => migrate(tx, connections.words, versions));
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return database;
+}

@@ -1,0 +1,72 @@
+import {
+  CompiledQuery,
+  PostgresDialect,
+  type PostgresPoolClient,
+} from 'kysely';
+import pg from 'pg';
+import type { Connections } from './database';
+import { postgresWords } from './dialect';
+import { DatabaseOutage } from './outage';
+import { statementNames } from './prepared';
+
+const { INT8, NUMERIC } = pg.types.builtins;
+
+/** Instants and sums fit a JavaScript number, as they do from SQLite. */
+const types = new pg.TypeOverrides();
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, Number);
+
+/** Connection, resource, shutdown and disk faults; a standby; a stalled transaction. */
+const OUTAGE_STATE = /^(08|53|57|58|25006|25P03)/;
+
+function classify(error: unknown): never {
+  const queryAtFault =
+    error instanceof pg.DatabaseError && !OUTAGE_STATE.test(error.code ?? '');
+  throw queryAtFault ? error : new DatabaseOutage(error);
+}
+
+function pooled(connectionString: string, max: number) {
+  const pool = new pg.Pool({
+    connectionString,
+    max,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: 5_000,
+    // A server that freezes while it holds the write lock must not stop the others.
+    idle_in_transaction_session_timeout: 15_000,
+    query_timeout: 60_000,
+  });
+  // A lost connection also fails its query, and the pool then replaces it.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+
+  async function connect() {
+    const client = await pool.connect().catch((error: unknown) => {
+      throw new DatabaseOutage(error);
+    });
+    let broken = false;
+    const query = (text: string, values: unknown[]) =>
+      client
+        .query({ name: statementNames.get(text), text, values })
+        .catch(classify)
+        .catch((error: unknown) => {
+          broken ||= error instanceof DatabaseOutage;
+          throw error;
+        });
+    return {
+      query,
+      release: () => client.release(broken),
+    } as unknown as PostgresPoolClient;
+  }
+  return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
+}
+
+export const connectPostgres = (url: string): Connections => ({
+  reader: pooled(url, 8),
+  writer: pooled(url, 1),
+  // One writer at a time, as in SQLite, so every rule holds the same on both.
+  begin: CompiledQuery.raw(
+    `begin; select pg_advisory_xact_lock(hashtext('guard-attendance ' || current_schema()))`,
+  ),
+  words: postgresWords,
+});

@@ -1,0 +1,128 @@
+// Statements whose text is the same for any number of rows, so that each is
+// built and planned once. Building one costs more than running it for a ping.
+import {
+  CompiledQuery,
+  PostgresIntrospector,
+  sql,
+  type Compilable,
+  type RawBuilder,
+  type Selectable,
+} from 'kysely';
+import { postgresArray, type ColumnType } from './postgresArray';
+import type { Db, Tables, Tx } from './types';
+
+/** As the one parameter of an SQLite statement, runs it once for each row. */
+export class EachRow<Row> {
+  written: Row[] = [];
+
+  constructor(private readonly rows: readonly Row[]) {}
+
+  run(statement: { run(row: Row): { changes: number } }) {
+    this.written = this.rows.filter(row => statement.run(row).changes > 0);
+    return { changes: this.written.length, lastInsertRowid: 0 };
+  }
+}
+
+/** The name under which PostgreSQL keeps each of these statements, by its text. */
+export const statementNames = new Map<string, string>();
+
+const isPostgres = (db: Tx) => db.introspection instanceof PostgresIntrospector;
+
+function named(text: string) {
+  if (!statementNames.has(text)) {
+    statementNames.set(text, `prepared_${statementNames.size}`);
+  }
+  return text;
+}
+
+export type List<Value> = RawBuilder<Value>;
+
+const LIST = Symbol('list');
+
+/** A query with `in list`, for any number of values. */
+export function prepareForList<
+  Value extends string | number,
+  Row,
+  Source extends Db = Db,
+>(type: ColumnType, build: (db: Source, list: List<Value>) => Compilable<Row>) {
+  const compiled = new Map<boolean, CompiledQuery<Row>>();
+
+  function compile(db: Source, postgres: boolean) {
+    // The inner select hides the length, so PostgreSQL keeps one plan for all.
+    const list = postgres
+      ? sql<Value>`(select unnest((select ${LIST}::${sql.raw(type)}[])))`
+      : sql<Value>`(select value from json_each(${LIST}))`;
+    const query = build(db, list).compile();
+    named(query.sql);
+    compiled.set(postgres, query);
+    return query;
+  }
+
+  return async (source: Source, values: readonly Value[]): Promise<Row[]> => {
+    // What `build` makes from a select-only source is a select.
+    const db = source as Source & Tx;
+    if (values.length === 0) {
+      return [];
+    }
+    const postgres = isPostgres(db);
+    const query = compiled.get(postgres) ?? compile(db, postgres);
+    const list = postgres
+      ? postgresArray(type, values)
+      : JSON.stringify(values);
+    const parameters = query.parameters.map(each =>
+      each === LIST ? list : each,
+    );
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
+
+const quoted = (names: readonly string[]) =>
+  names.map(name => `"${name}"`).join(', ');
+
+/**
+ * Inserts any number of rows. One whose `key` is taken changes the `update`
+ * columns of the row that has it, or else is passed over. Returns the keys of
+ * the rows that were written.
+ */
+export function prepareInsert<
+  Table extends keyof Tables,
+  Row extends Selectable<Tables[Table]>,
+  Key extends keyof Row & string,
+>(
+  table: Table,
+  types: Record<keyof Row, ColumnType>,
+  { key, update }: { key: Key[]; update?: (keyof Row & string)[] },
+) {
+  const columns = Object.keys(types) as (keyof Row & string)[];
+  const changes = update?.map(name => `"${name}" = excluded."${name}"`);
+  const textWith = (source: string) =>
+    `insert into "${table}" (${quoted(columns)}) ${source}
+     on conflict (${quoted(key)})
+     do ${changes ? `update set ${changes.join(', ')}` : 'nothing'}`;
+  const onSqlite = textWith(`values (${columns.map(name => `@${name}`)})`);
+  const lists = columns.map(
+    (name, at) => `unnest($${at + 1}::${types[name]}[])`,
+  );
+  const onPostgres = named(
+    `${textWith(`select ${lists}`)} returning ${quoted(key)}`,
+  );
+
+  return async (tx: Tx, rows: readonly Row[]): Promise<Pick<Row, Key>[]> => {
+    if (rows.length === 0) {
+      return [];
+    }
+    if (isPostgres(tx)) {
+      const values = columns.map(name =>
+        postgresArray(
+          types[name],
+          rows.map(row => row[name]),
+        ),
+      );
+      const query = CompiledQuery.raw(onPostgres, values);
+      return (await tx.executeQuery<Pick<Row, Key>>(query)).rows;
+    }
+    const eachRow = new EachRow(rows);
+    await tx.executeQuery(CompiledQuery.raw(onSqlite, [eachRow]));
+    return eachRow.written;
+  };
+}

@@ -1,0 +1,35 @@
+import type { Agency } from '@guard/core/schemas/agency';
+import type { Db, Tx } from '../platform/db/types';
+
+export const loadAgency = (db: Db, agencyId: string): Promise<Agency> =>
+  db
+    .selectFrom('agencies')
+    .select([
+      'id',
+      'name',
+      'timezone',
+      'pingIntervalSec',
+      'breachGraceSec',
+      'accuracyLimitM',
+      'payPeriod',
+      'cutOff',
+    ])
+    .where('id', '=', agencyId)
+    .executeTakeFirstOrThrow();
+
+/** Keeps the limits that evidence is judged by, so no edit rewrites the past. */
+export async function recordLimits(
+  tx: Tx,
+  agency: Agency,
+  effectiveAt: number,
+) {
+  const { breachGraceSec, accuracyLimitM } = agency;
+  const limits = { breachGraceSec, accuracyLimitM };
+  await tx
+    .insertInto('agencyLimits')
+    .values({ agencyId: agency.id, effectiveAt, ...limits })
+    .onConflict(conflict =>
+      conflict.columns(['agencyId', 'effectiveAt']).doUpdateSet(limits),
+    )
+    .execute();
+}

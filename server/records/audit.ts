@@ -1,0 +1,44 @@
+import type {
+  AuditAction,
+  AuditDetail,
+  AuditValue,
+} from '@guard/core/schemas/audit';
+import type { Tx } from '../platform/db/types';
+
+/** Who acts. A command run on the server itself has no member. */
+export interface Actor {
+  agencyId: string;
+  memberId: string | null;
+}
+
+export interface AuditNote {
+  at: number;
+  action: AuditAction;
+  subjectId: string;
+  /** What a person would call the record, such as a guard's name. */
+  subject: string;
+  details?: AuditDetail[];
+}
+
+/** Call it in the job that makes the change, so both are kept or neither is. */
+export async function recordAudit(tx: Tx, actor: Actor, note: AuditNote) {
+  await tx
+    .insertInto('auditEntries')
+    .values({
+      ...note,
+      agencyId: actor.agencyId,
+      actorId: actor.memberId,
+      details: JSON.stringify(note.details ?? []),
+    })
+    .execute();
+}
+
+type Values = Record<string, AuditValue | undefined>;
+
+/** The values in `after` that differ from `before`; with no `before`, all of them. */
+export const detailsOf = (after: Values, before: Values = {}): AuditDetail[] =>
+  Object.entries(after).flatMap(([field, to]) =>
+    to === undefined || to === before[field]
+      ? []
+      : [{ field, from: before[field], to }],
+  );

@@ -1,0 +1,82 @@
+import { evidenceCalls } from '@guard/core/api/evidence';
+import type { AttendanceEvent } from '@guard/core/schemas/attendanceEvent';
+import { toIso } from '@guard/core/time/units';
+import type { Db } from '../platform/db/types';
+import type { EventColumns } from './schema/evidenceTables';
+
+/** Events of each shift's present guard: a reassigned shift sheds mocked ones. */
+export const standingEvents = (db: Db) =>
+  db
+    .selectFrom('attendanceEvents as events')
+    .innerJoin('shifts', join =>
+      join
+        .onRef('shifts.key', '=', 'events.shiftKey')
+        .onRef('shifts.memberId', '=', 'events.memberId'),
+    )
+    .selectAll('events');
+
+/** Clock-ins that took effect. */
+export const clockInsOf = (db: Db) =>
+  db
+    .selectFrom('attendanceEvents as clockIns')
+    .where('clockIns.kind', '=', 'clock_in')
+    .where('clockIns.mocked', '=', 0);
+
+/** Attempts, but for any that was sent again and taken. */
+export const unansweredAttempts = (db: Db) =>
+  db
+    .selectFrom('attempts')
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('attendanceEvents as events')
+            .select('events.id')
+            .whereRef('events.id', '=', 'attempts.id'),
+        ),
+      ),
+    );
+
+export const toAttendanceEvent = (
+  shiftId: string,
+  row: EventColumns,
+): AttendanceEvent => ({
+  id: row.id,
+  shiftId,
+  kind: row.kind,
+  at: toIso(row.at),
+  lat: row.lat,
+  lng: row.lng,
+  accuracyM: row.accuracyM,
+  insideAor: row.insideAor === 1,
+  mocked: row.mocked === 1,
+  biometricOk: row.biometricOk === 1,
+  queuedOffline: row.queuedOffline === 1,
+  clockUnverified: row.clockUnverified === 1,
+  deviceId: row.deviceId,
+  selfiePath: evidenceCalls.selfie.path.replace(':id', row.id),
+  receivedAt: toIso(row.receivedAt),
+});
+
+/** The event with this id, else the attempt. */
+export async function findSelfie(db: Db, agencyId: string, id: string) {
+  const from = (table: 'attendanceEvents' | 'attempts') =>
+    db
+      .selectFrom(table)
+      .select(['memberId', 'selfiePath'])
+      .where('id', '=', id)
+      .where('agencyId', '=', agencyId)
+      .executeTakeFirst();
+  return (await from('attendanceEvents')) ?? from('attempts');
+}
+
+/** The shift, if any, to which the guard next clocked in after this event. */
+export const nextClockInShiftKeys = async (db: Db, event: EventColumns) =>
+  (
+    await clockInsOf(db)
+      .select('shiftKey')
+      .where('memberId', '=', event.memberId)
+      .where('at', '>', event.at)
+      .orderBy('at')
+      .limit(1)
+      .execute()
+  ).map(row => row.shiftKey);

@@ -1,0 +1,74 @@
+import { judgedTimeSchema, spanSchema } from '@guard/core/pay/judgedTime';
+import { DAY_TYPES } from '@guard/core/schemas/holiday';
+import { MARKS } from '@guard/core/schemas/line';
+import { columnFormat } from '@guard/core/storage/storedFormat';
+import { z } from 'zod';
+import type { TimesheetLinesTable } from './schema/payrollTables';
+
+/** All that a line takes from its shift. When any of it changes, the line is reviewed again. */
+const evidenceSchema = z.object({
+  time: judgedTimeSchema,
+  clockInAt: z.number().nullable(),
+  clockOutAt: z.number().nullable(),
+  marks: z.array(z.enum(MARKS)),
+  refusedAttempts: z.number(),
+  strayPings: z.number(),
+  explanations: z.array(z.string()),
+  endNote: z.string().nullable(),
+  breachShrank: z.boolean(),
+});
+export type Evidence = z.infer<typeof evidenceSchema>;
+
+const reason = z.string();
+const overrideSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('minutes'), minutes: z.number(), reason }),
+  spanSchema.extend({ kind: z.literal('times'), reason }),
+  z.object({ kind: z.literal('flags'), spans: z.array(spanSchema), reason }),
+]);
+export type StoredOverride = z.infer<typeof overrideSchema>;
+
+/** What a line is priced by, kept so that a locked one can be priced again as it was. */
+const termsSchema = z.object({
+  hourlyRate: z.number(),
+  restDay: z.number().nullable(),
+  /** By date; any other is ordinary. */
+  dayTypes: z.record(z.string(), z.enum(DAY_TYPES)),
+});
+export type Terms = z.infer<typeof termsSchema>;
+
+const workDaySchema = z
+  .object({ startAt: z.number(), paidMin: z.number() })
+  .nullable();
+const bucketsSchema = z.record(z.string(), z.number());
+
+const pricingSchema = z.object({
+  postName: z.string(),
+  client: z.string(),
+  terms: termsSchema,
+  workDayBefore: workDaySchema,
+  workDayAfter: workDaySchema,
+  buckets: bucketsSchema,
+  pay: z.object({
+    grossPay: z.number(),
+    premiumPay: z.number(),
+    totalPay: z.number(),
+  }),
+});
+export type Pricing = z.infer<typeof pricingSchema>;
+
+export const evidenceJson = columnFormat(evidenceSchema);
+export const overrideJson = columnFormat(overrideSchema);
+export const pricingJson = columnFormat(pricingSchema);
+export const bucketsJson = columnFormat(bucketsSchema);
+
+export type LineRecord = TimesheetLinesTable;
+
+export const overrideOf = ({ override }: Pick<LineRecord, 'override'>) =>
+  override === null ? null : overrideJson.read(override);
+
+/** A client is typed anew on each of its posts. */
+export const clientKey = (client: string) =>
+  client.toLowerCase().replace(/\s+/g, ' ');
+
+export const totalMinutes = (buckets: Pricing['buckets']) =>
+  Object.values(buckets).reduce((sum, minutes) => sum + minutes, 0);

@@ -1,0 +1,99 @@
+import type { EventKind } from '@guard/core/schemas/attendanceEvent';
+import type { FlagState } from '@guard/core/schemas/flag';
+import type { FlagKind } from '@guard/core/schemas/flagKinds';
+import type { Generated } from 'kysely';
+import type { Bit } from '../../platform/db/types';
+
+/** What judging keeps on each shift's row. */
+export interface JudgedShiftColumns {
+  /** When a commander ended the duty. */
+  endedAt: number | null;
+  endNote: string | null;
+  /** Late evidence has at some time shortened or disproved a breach. */
+  breachShrank: Generated<Bit>;
+}
+
+export interface EventColumns {
+  id: string;
+  agencyId: string;
+  shiftKey: number;
+  memberId: string;
+  kind: EventKind;
+  at: number;
+  lat: number;
+  lng: number;
+  accuracyM: number;
+  insideAor: Bit;
+  mocked: Bit;
+  biometricOk: Bit;
+  queuedOffline: Bit;
+  clockUnverified: Bit;
+  deviceId: string;
+  selfiePath: string;
+  receivedAt: number;
+}
+
+/** There are millions, so each is packed small; see `records/pings.ts`. */
+export interface PingsTable {
+  at: number;
+  shiftKey: number;
+  latE7: number;
+  lngE7: number;
+  accuracyCm: number;
+  marks: number;
+  batteryPct: number | null;
+  id: Buffer;
+}
+
+/** A shift's place in the fold. All of it can be rebuilt from the evidence. */
+export interface JudgingsTable {
+  shiftKey: number;
+  agencyId: string;
+  version: number;
+  /** JSON; see `records/judgingState.ts`. */
+  state: string;
+  deadline: number | null;
+  /** The agency's `liveVersion` when the live map last had news of this shift. */
+  liveVersion: number;
+  /** The `liveVersion` at which it left the map: `ON_MAP` until then, 0 if never on it. */
+  removedVersion: number;
+}
+
+export interface FlagsTable {
+  key: Generated<number>;
+  id: string;
+  agencyId: string;
+  shiftKey: number;
+  memberId: string;
+  postId: string;
+  kind: FlagKind;
+  openedAt: number;
+  closedAt: number | null;
+  withdrawn: Bit;
+  possiblyGpsError: Bit;
+  /** The agency's `flagsVersion` when the flag was raised. */
+  raisedVersion: number;
+  state: FlagState;
+  note: string | null;
+  acknowledgedAt: number | null;
+  acknowledgedBy: string | null;
+  resolvedAt: number | null;
+  resolvedBy: string | null;
+  explanation: string | null;
+  explainedAt: number | null;
+}
+
+export interface EvidenceTables {
+  /** `graceSec` is the grace time in force at the event. */
+  attendanceEvents: EventColumns & { graceSec: number };
+  attempts: EventColumns & { code: string; reason: string };
+  pings: PingsTable;
+  judgings: JudgingsTable;
+  flags: FlagsTable;
+  /** Each rises in commit order, so a poll can ask for what came after it. */
+  changeCounters: {
+    agencyId: string;
+    liveVersion: number;
+    flagsVersion: number;
+  };
+}

@@ -1,0 +1,113 @@
+import type { HolidayKind } from '@guard/core/schemas/holiday';
+import type { OverrideStep } from '@guard/core/schemas/override';
+import type { Generated } from 'kysely';
+
+/** A period is stored once it holds something. */
+export interface PayPeriodsTable {
+  id: string;
+  agencyId: string;
+  startDate: string;
+  endDate: string;
+  /** JSON; null while the period is open. */
+  lock: string | null;
+  /** Set while every guard has to be priced afresh: how far that has got. */
+  sweepCursor: string | null;
+}
+
+export interface TimesheetLinesTable {
+  id: string;
+  agencyId: string;
+  periodId: string;
+  shiftId: string;
+  memberId: string;
+  postId: string;
+  startAt: number;
+  /** 0 while its shift is neither completed nor missed. */
+  standing: 0 | 1;
+  /** These four are JSON, read and written through `records/lines.ts`. */
+  evidence: string;
+  evidenceAfterLock: string | null;
+  override: string | null;
+  pricing: string | null;
+  revision: number;
+  changedSinceDecision: 0 | 1;
+  review: 'clear' | 'unreviewed' | 'reviewed';
+  stakeMin: number;
+  reviewedAt: number | null;
+  reviewedByName: string | null;
+}
+
+/** The sums of a guard's lines in one period: all of them, or those of one post or client. */
+export interface TimesheetRowsTable {
+  periodId: string;
+  scope: 'all' | 'post' | 'client';
+  scopeKey: string;
+  scopeName: string;
+  memberId: string;
+  fullName: string;
+  employeeNo: string | null;
+  sortName: string;
+  sortEmployeeNo: string;
+  searchText: string;
+  lines: number;
+  unreviewedLines: number;
+  overriddenLines: number;
+  scheduledMin: number;
+  verifiedMin: number;
+  deductedMin: number;
+  paidMin: number;
+  grossPay: number;
+  premiumPay: number;
+  totalPay: number;
+  adjustments: number;
+  /** JSON. */
+  buckets: string;
+}
+
+export interface PayrollTables {
+  /** `calendar` is JSON. `timezone` is the one that the open periods were cut in. */
+  payCalendars: { agencyId: string; calendar: string; timezone: string };
+  payPeriods: PayPeriodsTable;
+  timesheetLines: TimesheetLinesTable;
+  timesheetRows: TimesheetRowsTable;
+  /** Guards whose pricing and rows are out of date. */
+  staleTimesheets: { periodId: string; memberId: string };
+  overrideSteps: {
+    key: Generated<number>;
+    id: string;
+    lineId: string;
+    /** Whose line it was at the time. */
+    memberId: string;
+    at: number;
+    byName: string;
+    kind: OverrideStep['kind'];
+    fromMin: number;
+    toMin: number;
+    reason: string | null;
+    fromAt: number | null;
+    toAt: number | null;
+  };
+  adjustments: {
+    key: Generated<number>;
+    id: string;
+    agencyId: string;
+    periodId: string;
+    memberId: string;
+    lineId: string | null;
+    amount: number;
+    reason: string;
+    createdAt: number;
+    createdByName: string;
+    active: 0 | 1;
+  };
+  holidays: {
+    id: string;
+    agencyId: string;
+    date: string;
+    name: string;
+    kind: HolidayKind;
+    active: 0 | 1;
+  };
+  /** A holiday with none of these holds at every post. */
+  holidayPosts: { holidayId: string; postId: string };
+}

@@ -1,0 +1,89 @@
+import { authCalls } from '@guard/core/api/auth';
+import { evidenceCalls } from '@guard/core/api/evidence';
+import { flagCalls } from '@guard/core/api/flags';
+import { MINUTE } from '@guard/core/time/units';
+import Sqlite from 'better-sqlite3';
+import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import pg from 'pg';
+import { expect, test } from 'vitest';
+import { advanceSequences } from '../../features/maintenance/moveToPostgres';
+import { postgresWords, sqliteWords } from '../../platform/db/dialect';
+import { migrate } from '../../platform/db/migrate';
+import { databaseFileIn } from '../../platform/storage/dataDir';
+import { makePrivateFolder } from '../../platform/storage/durableFiles';
+import { serverForTest } from '../../testing/serverForTest';
+import { createSharedStorage } from '../../testing/sharedStorage';
+import type { TestMember } from '../../testing/testAgency';
+import { testPhone } from '../../testing/testPhone';
+import version1 from './testing/version1.json';
+import { SCHEMA_VERSIONS } from './versions';
+
+/** A database as its release left it, which this program has not yet opened. */
+async function storageAtVersion1() {
+  const storage = await createSharedStorage();
+  const connectionString = storage.env.DATABASE_URL;
+  await makePrivateFolder(storage.dataDir);
+  const db = new Kysely<any>({
+    dialect: connectionString
+      ? new PostgresDialect({ pool: new pg.Pool({ connectionString }) })
+      : new SqliteDialect({
+          database: new Sqlite(databaseFileIn(storage.dataDir)),
+        }),
+  });
+  await migrate(
+    db,
+    connectionString ? postgresWords : sqliteWords,
+    SCHEMA_VERSIONS.slice(0, 1),
+  );
+  const pings = version1.tables.pings.map(ping => ({
+    ...ping,
+    id: Buffer.from(ping.id, 'hex'),
+  }));
+  const tables = { ...version1.tables, pings, schemaVersions: [] };
+  for (const [table, rows] of Object.entries(tables)) {
+    if (rows.length > 0) {
+      await db.insertInto(table).values(rows).execute();
+    }
+  }
+  if (connectionString) {
+    await advanceSequences(db);
+  }
+  await db.destroy();
+  return storage;
+}
+
+test('a database at version 1 opens whole, with its sign-ins and a shift in progress', async () => {
+  const { now, adminAccessToken, guardRefreshToken, activeShiftId } = version1;
+  const storage = await storageAtVersion1();
+  const server = await serverForTest({
+    ...(await storage.serverOptions()),
+    now,
+  });
+
+  for (const [url, answer] of Object.entries(version1.answers)) {
+    const reply = await server.app.http.inject({
+      url,
+      headers: { authorization: `Bearer ${adminAccessToken}` },
+    });
+    if (typeof answer === 'string') {
+      expect(reply.body).toBe(answer);
+    } else {
+      expect(reply.json()).toMatchObject(answer);
+    }
+  }
+
+  const { accessToken } = await server.client().call(authCalls.refresh, {
+    body: { refreshToken: guardRefreshToken },
+  });
+  const guard = server.client(accessToken);
+  const phone = testPhone(server, guard as TestMember, { id: activeShiftId });
+  await phone.stay(now + MINUTE, now + MINUTE);
+  const flags = await guard.call(flagCalls.list, {
+    query: { shiftId: activeShiftId },
+  });
+  expect(flags.items).toMatchObject([{ kind: 'aor_breach', durationSec: 300 }]);
+  const trail = await guard.call(evidenceCalls.trail, {
+    params: { id: activeShiftId },
+  });
+  expect(trail.points).toHaveLength(7);
+});

@@ -1,0 +1,23 @@
+import type { SchemaVersions } from '../../platform/db/migrate';
+import { createAccountTables } from './migrations/accounts';
+import { renameCounters } from './migrations/counterNames';
+import { createEvidenceTables } from './migrations/evidence';
+import { createPayrollTables } from './migrations/payroll';
+import { createRosterTables } from './migrations/roster';
+import { indexRowSums } from './migrations/rowSums';
+import { addSettingsVersion } from './migrations/settingsVersion';
+
+/** The steps of each version, oldest first. A released version is never edited. */
+export const SCHEMA_VERSIONS: SchemaVersions = [
+  [
+    createAccountTables,
+    createRosterTables,
+    createEvidenceTables,
+    createPayrollTables,
+  ],
+  [addSettingsVersion, indexRowSums],
+  [
+    // Not yet released.
+    renameCounters,
+  ],
+];

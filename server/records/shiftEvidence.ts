@@ -1,0 +1,78 @@
+import type { ShiftFacts } from '@guard/core/judge/facts';
+import { groupBy } from '../platform/db/groupBy';
+import { selectIn } from '../platform/db/selectIn';
+import type { Db } from '../platform/db/types';
+import { clockInsOf, standingEvents } from './events';
+import type { JudgedShift } from './judgedShifts';
+import { loadPingMarks } from './pings';
+
+type RosteredShift = Pick<
+  JudgedShift,
+  'key' | 'startAt' | 'endAt' | 'endedAt' | 'status'
+>;
+
+const loadEvents = (db: Db, shiftKeys: number[]) =>
+  selectIn(shiftKeys, keys =>
+    standingEvents(db)
+      .select(eb =>
+        clockInsOf(db)
+          .select('clockIns.deviceId')
+          .where('clockIns.memberId', '=', eb.ref('events.memberId'))
+          .where('clockIns.at', '<', eb.ref('events.at'))
+          .orderBy('clockIns.at', 'desc')
+          .limit(1)
+          .as('previousDeviceId'),
+      )
+      .where('events.shiftKey', 'in', keys)
+      .orderBy('events.at'),
+  );
+
+type LoadedEvent = Awaited<ReturnType<typeof loadEvents>>[number];
+
+function withFacts<Shift extends RosteredShift>(
+  shift: Shift,
+  events: LoadedEvent[],
+) {
+  const effective = events.filter(event => !event.mocked);
+  const clockIn = effective.find(event => event.kind === 'clock_in');
+  const clockOut = effective.find(event => event.kind === 'clock_out');
+  const previousDeviceId = clockIn?.previousDeviceId ?? clockIn?.deviceId;
+  const facts: ShiftFacts = {
+    startAt: shift.startAt,
+    endAt: shift.endAt,
+    // Without a clock-in there is no trail for a grace time to apply to.
+    graceSec: clockIn?.graceSec ?? 0,
+    clockInAt: clockIn?.at ?? null,
+    clockOutAt: clockOut?.at ?? null,
+    endedAt: shift.endedAt,
+    mockedEventsAt: events.filter(event => event.mocked).map(({ at }) => at),
+    newDevice: clockIn?.deviceId !== previousDeviceId,
+    cancelled: shift.status === 'cancelled',
+  };
+  return { shift, facts, events, clockIn };
+}
+
+/** Each shift with its clock events, and the facts that follow from them. */
+export async function loadFacts<Shift extends RosteredShift>(
+  db: Db,
+  shifts: readonly Shift[],
+) {
+  const keys = shifts.map(shift => shift.key);
+  const events = groupBy(await loadEvents(db, keys), row => row.shiftKey);
+  return shifts.map(shift => withFacts(shift, events.get(shift.key) ?? []));
+}
+
+/** The same, with every stored ping. */
+export async function loadEvidence<Shift extends RosteredShift>(
+  db: Db,
+  shifts: readonly Shift[],
+) {
+  const pings = await loadPingMarks(
+    db,
+    shifts.map(shift => shift.key),
+  );
+  return (await loadFacts(db, shifts)).map(loaded => ({
+    ...loaded,
+    pings: pings.get(loaded.shift.key) ?? [],
+  }));
+}
