@@ -56,10 +56,10 @@ const pricingSchema = z.object({
 });
 export type Pricing = z.infer<typeof pricingSchema>;
 
-export const evidenceJson = columnFormat(evidenceSchema);
-export const overrideJson = columnFormat(overrideSchema);
-export const pricingJson = columnFormat(pricingSchema);
-export const bucketsJson = columnFormat(bucketsSchema);
+export const evidenceJson = columnFormat(z.compile(evidenceSchema));
+export const overrideJson = columnFormat(z.compile(overrideSchema));
+export const pricingJson = columnFormat(z.compile(pricingSchema));
+export const bucketsJson = columnFormat(z.compile(bucketsSchema));
 
 export type LineRecord = TimesheetLinesTable;
 
