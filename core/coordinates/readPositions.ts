@@ -11,7 +11,7 @@ export type PasteFault =
   | 'several_shapes'
   | 'too_long';
 
-export type PasteResult = { positions: LatLng[] } | { fault: PasteFault };
+type PasteResult = { positions: LatLng[] } | { fault: PasteFault };
 
 /** GeoJSON and WKT, which both put the longitude first. */
 const SHAPE_FORMAT =

@@ -5,7 +5,7 @@ import { edgesOf } from './polygon';
 /** A point written on the boundary can land a hair outside it in binary. */
 const ON_BOUNDARY_M = 0.001;
 
-export interface WayToBoundary {
+interface WayToBoundary {
   distanceM: number;
   /** The way to walk, in degrees clockwise from north. */
   bearingDeg: number;

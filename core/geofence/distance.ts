@@ -60,7 +60,7 @@ export function bearingDeg(from: LatLng, to: LatLng) {
 }
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 export const compassPointOf = (bearing: number): CompassPoint =>
   COMPASS_POINTS[Math.round(bearing / 45)] ?? 'N';

@@ -180,7 +180,7 @@ export function judgeShift(
   };
 }
 
-export interface Excursion {
+interface Excursion {
   since: number;
   /** It has outlasted the grace time, and is deducting. */
   inBreach: boolean;

@@ -12,7 +12,7 @@ import type { JudgedPing } from './judgedPing';
 import { pingsOnTrail, type JudgedFlag } from './trail';
 
 /** The part of the paid window that one flag covers. */
-export interface DeductedSpan extends Span {
+interface DeductedSpan extends Span {
   kind: DeductingKind;
   /** With `kind`, this names the flag. */
   openedAt: number;

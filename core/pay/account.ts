@@ -4,11 +4,11 @@ import type { SegmentKind } from '../schemas/statement';
 import { totalMs, type Span, subtractSpans } from '../time/spans';
 import type { JudgedTime, LostSpan } from './judgedTime';
 
-export interface Segment extends Span {
+interface Segment extends Span {
   kind: SegmentKind;
 }
 
-export type Shortfall = Span &
+type Shortfall = Span &
   Pick<Deduction, 'kind' | 'minutes' | 'sharedMin' | 'flagId'>;
 
 export const scheduledMinutes = ({ startAt, endAt }: JudgedTime) =>

@@ -2,7 +2,7 @@ import { addDays, dateAt, instantAt, weekdayOf } from '../time/calendar';
 import { MINUTE } from '../time/units';
 
 /** A stretch of one date that is wholly day or wholly night. */
-export interface DayPart {
+interface DayPart {
   date: string;
   weekday: number;
   night: boolean;

@@ -5,7 +5,7 @@ import {
   multiplierOf,
 } from './buckets';
 
-export interface PaidTime {
+interface PaidTime {
   /** Centavos an hour. */
   hourlyRate: number;
   buckets: BucketMinutes;

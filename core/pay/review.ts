@@ -2,11 +2,11 @@ import type { Mark, ReviewReason } from '../schemas/line';
 import { figuresOf } from './account';
 import type { JudgedTime } from './judgedTime';
 
-export const LONG_UNCONFIRMED_MIN = 30;
+const LONG_UNCONFIRMED_MIN = 30;
 /** A clock-out this long after the end is more than a handover. */
 export const STAYED_PAST_END_MIN = 15;
 
-export interface ReviewFacts {
+interface ReviewFacts {
   time: JudgedTime;
   marks: readonly Mark[];
   explained: boolean;

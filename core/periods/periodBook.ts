@@ -88,5 +88,3 @@ export function openPeriodBook(
     },
   };
 }
-
-export type PeriodBook = ReturnType<typeof openPeriodBook>;

@@ -8,7 +8,7 @@ import {
 } from '../time/calendar';
 import { DAY } from '../time/units';
 
-export const REPEAT_MAX_DAYS = 366;
+const REPEAT_MAX_DAYS = 366;
 
 export interface ShiftTimes {
   startAt: number;

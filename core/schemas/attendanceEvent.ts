@@ -3,7 +3,7 @@ import { instantSchema, requiredText } from './fields';
 import { photoBase64Schema } from './photo';
 import { judgedReportSchema, reportSchema } from './ping';
 
-export const eventKindSchema = z.enum(
+const eventKindSchema = z.enum(
   ['clock_in', 'clock_out'],
   'The kind is clock_in or clock_out.',
 );
@@ -43,4 +43,3 @@ export const attemptSchema = attendanceEventSchema.extend({
   code: z.string(),
   reason: z.string(),
 });
-export type Attempt = z.infer<typeof attemptSchema>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, pageQuery } from './fields';
 
-export const AUDIT_ACTIONS = [
+const AUDIT_ACTIONS = [
   'agency.created',
   'agency.changed',
   'member.created',

@@ -15,7 +15,6 @@ const ownShiftSchema = shiftSchema.extend({
   /** The grace time in force at the clock-in; null before it. */
   breachGraceSec: z.int().nullable(),
 });
-export type OwnShift = z.infer<typeof ownShiftSchema>;
 
 /** All that a phone needs to work offline. No shift is listed twice. */
 export const myShiftSchema = z.object({

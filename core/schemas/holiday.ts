@@ -13,7 +13,7 @@ export type DayType = (typeof DAY_TYPES)[number];
 export const HOLIDAY_KINDS = ['regular', 'special'] as const;
 export type HolidayKind = (typeof HOLIDAY_KINDS)[number];
 
-export const HOLIDAY_MAX_POSTS = 1000;
+const HOLIDAY_MAX_POSTS = 1000;
 
 const kindSchema = z.enum(HOLIDAY_KINDS, 'Choose regular or special.');
 

@@ -14,7 +14,7 @@ export const MARKS = [
 ] as const;
 export type Mark = (typeof MARKS)[number];
 
-export const REVIEW_REASONS = [
+const REVIEW_REASONS = [
   'missed',
   'late',
   'cut_short',

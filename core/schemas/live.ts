@@ -15,7 +15,7 @@ export type LiveState = (typeof LIVE_STATES)[number];
 export const sinceQuery = z.object({ since: optionalText(100).optional() });
 
 /** One per shift: a guard between two shifts is listed for each. */
-export const liveGuardSchema = z.object({
+const liveGuardSchema = z.object({
   memberId: idSchema,
   fullName: z.string(),
   shiftId: idSchema,

@@ -68,7 +68,6 @@ export const payTermsSchema = z.object({
   hourlyRate: pesosSchema,
   restDay: weekdaySchema.nullable(),
 });
-export type PayTerms = z.infer<typeof payTermsSchema>;
 
 const memberFields = z.object({
   role: roleSchema,

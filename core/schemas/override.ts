@@ -17,7 +17,7 @@ const NO_REASON = 'Give a reason.';
 
 export const reasonSchema = requiredText(NO_REASON, NOTE_MAX_LENGTH);
 
-export const overrideMinSchema = z
+const overrideMinSchema = z
   .int(MINUTES_RANGE)
   .min(0, MINUTES_RANGE)
   .max(OVERRIDE_MAX_MIN, MINUTES_RANGE);

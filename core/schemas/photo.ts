@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const PHOTO_MAX_BYTES = 2 * 1024 * 1024;
+const PHOTO_MAX_BYTES = 2 * 1024 * 1024;
 export const PHOTO_MAX_BASE64_LENGTH = Math.ceil(PHOTO_MAX_BYTES / 3) * 4;
 
 const NOT_A_JPEG = 'Send the photo as a JPEG in base64.';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { savedAorSchema } from './aor';
 import { idSchema, instantSchema, latLngSchema } from './fields';
 
-export const PINGS_MAX_PER_UPLOAD = 2000;
+const PINGS_MAX_PER_UPLOAD = 2000;
 
 export const verdictSchema = z.enum(['inside', 'outside', 'unknown']);
 
@@ -70,7 +70,6 @@ export const pingReceiptSchema = z.object({
   /** When this differs from the one in `GET /me/shift`, fetch that again. */
   rosterVersion: z.int(),
 });
-export type PingReceipt = z.infer<typeof pingReceiptSchema>;
 
 /** A report as the server judged it. */
 export const judgedReportSchema = reportSchema.extend({

@@ -39,7 +39,7 @@ export const postSchema = z
   .and(savedAorSchema);
 export type Post = z.infer<typeof postSchema>;
 
-export const postDetailsSchema = z.object({
+const postDetailsSchema = z.object({
   name: requiredText("Enter the post's name."),
   client: requiredText("Enter the client's name."),
   type: postTypeSchema,

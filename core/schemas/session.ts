@@ -16,7 +16,7 @@ const passwordSchema = (missing: string) =>
     .normalize('NFKC');
 
 const TOO_SHORT = `Use at least ${PASSWORD_MIN_LENGTH} characters.`;
-export const newPasswordSchema = passwordSchema(TOO_SHORT).min(
+const newPasswordSchema = passwordSchema(TOO_SHORT).min(
   PASSWORD_MIN_LENGTH,
   TOO_SHORT,
 );

@@ -12,7 +12,7 @@ import { overrideStepSchema } from './override';
 import { periodSchema } from './period';
 import { SHIFT_STATUSES } from './shift';
 
-export const SEGMENT_KINDS = [
+const SEGMENT_KINDS = [
   ...DEDUCTION_KINDS,
   'verified',
   'unconfirmed',
@@ -23,7 +23,7 @@ export type SegmentKind = (typeof SEGMENT_KINDS)[number];
 const stretchSchema = z.object({ from: instantSchema, to: instantSchema });
 
 /** What was written about a flag, by the commander and by the guard. */
-export const flagNoteSchema = z.object({
+const flagNoteSchema = z.object({
   flagId: idSchema,
   kind: flagKindSchema,
   openedAt: instantSchema,
@@ -33,7 +33,7 @@ export const flagNoteSchema = z.object({
 export type FlagNote = z.infer<typeof flagNoteSchema>;
 
 /** What the line would have been, had the late evidence beaten the lock. */
-export const afterLockSchema = z.object({
+const afterLockSchema = z.object({
   verifiedMin: z.int(),
   paidMin: z.int(),
   /** Plus when the guard is owed. */

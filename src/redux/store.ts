@@ -41,7 +41,7 @@ export const store = configureStore({
   devTools: __DEV__,
 });
 
-export type StoreState = ReturnType<typeof store.getState>;
+type StoreState = ReturnType<typeof store.getState>;
 export const useStoreSelector = useSelector.withTypes<StoreState>();
 export const useStoreDispatch = useDispatch.withTypes<typeof store.dispatch>();
 

@@ -6,7 +6,7 @@ import { shiftCalls } from '@guard/core/api/shifts';
 import { callApi } from '../../services/api/callApi';
 import { api, mutation, pagedQuery, query, toQueryResult } from '../api';
 
-export type SetUpProgress = Record<'post' | 'guard' | 'shift', boolean>;
+type SetUpProgress = Record<'post' | 'guard' | 'shift', boolean>;
 
 async function readSetUpProgress(): Promise<SetUpProgress> {
   const [posts, guards, shifts] = await Promise.all([

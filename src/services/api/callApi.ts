@@ -13,7 +13,7 @@ import {
 import { hasStatus, localFailure } from './ApiError';
 import { send, type Reply, type SendOptions } from './send';
 
-export interface CallOptions extends SendOptions {
+interface CallOptions extends SendOptions {
   /** Fails with a 401 instead of sending, unless this member is signed in. */
   asMemberId?: string;
 }

@@ -20,7 +20,7 @@ export interface DeviceStorage {
   outbox: KeyValueStore;
 }
 
-export type SecretName = 'tokens' | 'storage-key';
+type SecretName = 'tokens' | 'storage-key';
 
 export interface Secrets {
   read: (name: SecretName) => Promise<string | undefined>;

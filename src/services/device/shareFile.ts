@@ -1,7 +1,7 @@
 import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   type: string;
   base64: string;

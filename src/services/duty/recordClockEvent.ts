@@ -14,7 +14,7 @@ import { readinessAt } from './readiness';
 const CLOCK_CHECK_WAIT = 1.5 * SECOND;
 const ANSWER_WAIT = 3 * SECOND;
 
-export interface ClockRequest {
+interface ClockRequest {
   shiftId: string;
   kind: EventKind;
   selfieBase64: string;

@@ -19,7 +19,7 @@ const LONGEST_BACKOFF = MINUTE;
 /** An event that waited longer than this for its first try counts as queued. */
 const LIVE_FOR = 30 * SECOND;
 
-export interface OutboxState {
+interface OutboxState {
   pingCount: number;
   events: UnsentEvent[];
   oldestAt: number | null;

@@ -21,7 +21,7 @@ const blocked = new Set<PermissionName>();
 /** Null until first checked. */
 export const permissionsStore: Observable<Permissions | null> = state;
 
-export async function recheckPermissions() {
+async function recheckPermissions() {
   const permissions = await systemPermissions.check();
   for (const name of blocked) {
     if (permissions[name] === 'granted') {
