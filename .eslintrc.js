@@ -1,20 +1,52 @@
-/** The app's layers, top first. A layer imports only from those after it. */
-const appLayers = [
-  ['./src/navigation'],
-  ['./src/screens'],
-  ['./src/components', './src/hooks'],
-  ['./src/redux'],
-  ['./src/services'],
-  ['./src/i18n', './src/themes', './src/constants'],
-];
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
+const foldersIn = folder =>
+  readdirSync(path.join(__dirname, folder), { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .map(entry => `${folder}/${entry.name}`);
+
+/** Takes floors top first. Each imports only from those after it. */
+const downwardOnly = (root, floors) =>
+  floors.slice(1).map((floor, index) => ({
+    target: floor.map(name => `${root}/${name}`),
+    from: floors
+      .slice(0, index + 1)
+      .flatMap(above => above.map(name => `${root}/${name}`)),
+    message: `Imports run ${floors.map(names => names.join(', ')).join(' → ')}.`,
+  }));
+
+const features = foldersIn('./server/features');
 
 const importZones = [
-  ...appLayers.slice(1).map((layer, index) => ({
-    target: layer,
-    from: appLayers.slice(0, index + 1).flat(),
-    message:
-      'Imports run navigation → screens → components and hooks → redux → services → core.',
+  ...downwardOnly('./src', [
+    ['navigation'],
+    ['screens'],
+    ['components'],
+    ['hooks'],
+    ['redux'],
+    ['services'],
+    ['i18n', 'themes', 'constants'],
+  ]),
+  ...downwardOnly('./server', [
+    ['cli'],
+    ['demo'],
+    ['features'],
+    ['derived'],
+    ['records'],
+    ['platform'],
+  ]),
+  ...features.map(feature => ({
+    target: feature,
+    from: features.filter(other => other !== feature),
+    message: 'No feature imports another. Move what they share a floor down.',
   })),
+  {
+    target: './server/features',
+    from: foldersIn('./server/derived'),
+    message:
+      'Say what changed through derived/changes, and read through derived/current.',
+  },
   { target: './src', from: ['./server', './web'] },
   { target: './server', from: ['./src', './web'] },
   { target: './core', from: ['./src', './server', './web'] },
@@ -28,13 +60,9 @@ module.exports = {
   plugins: ['import'],
   ignorePatterns: ['dist', 'android', 'ios', 'coverage', '!.*.js'],
   settings: {
-    'import/extensions': ['.ts', '.tsx'],
-    'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
     'import/resolver': { typescript: true },
-    'import/ignore': ['node_modules'],
   },
   rules: {
-    'import/no-cycle': ['error', { ignoreExternal: true }],
     'import/no-restricted-paths': [
       'error',
       { basePath: __dirname, zones: importZones },
