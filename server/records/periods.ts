@@ -90,12 +90,6 @@ export async function assertPeriodsOpen(
   startAts.map(book.at).forEach(assertOpen);
 }
 
-export const isInLockedPeriod = async (
-  db: Db,
-  agencyId: string,
-  instant: number,
-) => (await loadBook(db, agencyId)).at(instant).lock !== null;
-
 /** Stores a period that is about to hold something, and notes that in `book`. */
 export async function storePeriod(
   tx: Tx,

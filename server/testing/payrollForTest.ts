@@ -133,4 +133,3 @@ export async function payrollForTest(
     },
   };
 }
-export type TestPayroll = Awaited<ReturnType<typeof payrollForTest>>;

@@ -1,7 +1,7 @@
 /** What a colour means. No state is told by its tone alone. */
 export type Tone = 'good' | 'bad' | 'warn' | 'neutral';
 
-export interface ToneColors {
+interface ToneColors {
   /** Bars, dots and filled shapes. */
   fill: string;
   /** Text and icons on `fill`. */

@@ -30,7 +30,7 @@ export const openStalePeriods = (db: Db, memberIds?: string[]) =>
     .orderBy('startDate');
 
 /** The open periods with stale pricing that `period` depends on, oldest first. */
-export async function stalePeriodsUpTo(
+async function stalePeriodsUpTo(
   db: Db,
   book: Book,
   period: Period,

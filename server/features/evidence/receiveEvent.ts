@@ -17,7 +17,7 @@ import { loadFacts } from '../../records/shiftEvidence';
 import type { Api } from '../api';
 
 /** Of mocked events, and of attempts: each keeps a photo, so they are bounded. */
-export const MAX_KEPT_PER_SHIFT = 50;
+const MAX_KEPT_PER_SHIFT = 50;
 
 const notYours = () =>
   new ApiError(

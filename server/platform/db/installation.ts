@@ -3,7 +3,7 @@ import type { Db } from './types';
 
 type Fact = 'signingSecret' | 'purpose';
 
-export async function readFact(db: Db, name: Fact) {
+async function readFact(db: Db, name: Fact) {
   const row = await db
     .selectFrom('installation')
     .select('value')

@@ -35,13 +35,13 @@ export const PHOTO_BODY_LIMIT = 3072 * KB;
 export const publicPage = () =>
   ({ schema: { hide: true }, config: { access: 'anyone' } }) as const;
 
-export interface FileContent {
+interface FileContent {
   content: Buffer | Readable | string;
   /** Offers the file as a download under this name. */
   fileName?: string;
 }
 
-export type RouteInput<C extends Call> = CallParsed<C> & {
+type RouteInput<C extends Call> = CallParsed<C> & {
   caller: C['access'] extends 'anyone' ? null : Caller;
   request: FastifyRequest;
   reply: FastifyReply;

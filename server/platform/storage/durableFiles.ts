@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 
-export async function syncToDisk(path: string) {
+async function syncToDisk(path: string) {
   const handle = await open(path, 'r');
   try {
     await handle.sync();

@@ -3,7 +3,7 @@ import type { OverrideStep } from '@guard/core/schemas/override';
 import type { Generated } from 'kysely';
 
 /** A period is stored once it holds something. */
-export interface PayPeriodsTable {
+interface PayPeriodsTable {
   id: string;
   agencyId: string;
   startDate: string;

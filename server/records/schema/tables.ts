@@ -10,7 +10,7 @@ import type { PayrollTables } from './payrollTables';
 
 // Instants are epoch milliseconds, dates `YYYY-MM-DD` and money centavos.
 
-export interface AgenciesTable {
+interface AgenciesTable {
   id: string;
   name: string;
   timezone: string;
@@ -60,7 +60,7 @@ export interface PostsTable {
   createdAt: number;
 }
 
-export interface ShiftsTable extends JudgedShiftColumns {
+interface ShiftsTable extends JudgedShiftColumns {
   /** What pings refer to: a uuid would take a third of each one's room. */
   key: Generated<number>;
   id: string;

@@ -1,5 +1,5 @@
 /** `denied` is the guard's to fix; `unavailable` is no camera, or one that failed. */
-export type CameraFault = 'denied' | 'unavailable';
+type CameraFault = 'denied' | 'unavailable';
 
 export interface SelfieCameraProps {
   onCaptured: (jpegBase64: string) => void;

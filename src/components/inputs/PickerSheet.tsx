@@ -15,7 +15,7 @@ import { Txt } from '../text/Txt';
 import type { Choice } from './Chips';
 import { SearchField } from './SearchField';
 
-export type PickerChoice<Value> = Choice<Value> & { detail?: string };
+type PickerChoice<Value> = Choice<Value> & { detail?: string };
 
 export interface PickerChoices<Value> {
   /** Undefined while they load. */

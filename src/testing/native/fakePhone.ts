@@ -6,7 +6,7 @@ import type {
   PermissionName,
 } from '../../services/device/systemPermissions';
 
-export type Radio =
+type Radio =
   | 'online'
   | 'airplane'
   /** Connected, but nothing passes, so each request runs into its timeout. */
@@ -16,7 +16,7 @@ export type Radio =
   /** Requests reach the server, and their replies are lost. */
   | 'replies_lost';
 
-export interface SentRequest {
+interface SentRequest {
   path: string;
   body: any;
   timeout?: number;

@@ -25,7 +25,7 @@ export interface PlacedArea {
   height: number;
 }
 
-export interface PlacedLabel extends Point {
+interface PlacedLabel extends Point {
   id: string;
   text: string;
   alert: boolean;

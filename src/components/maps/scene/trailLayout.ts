@@ -4,7 +4,7 @@ import type { TrailPoint } from './mapContent';
 /** Dots closer than this would hide one another. */
 const DOT_SPACING = 8;
 
-export interface TrailLeg {
+interface TrailLeg {
   verdict: 'inside' | 'outside';
   points: TrailPoint[];
 }
