@@ -3,7 +3,6 @@ import { hasLine } from '@guard/core/pay/hasLine';
 import type { Database } from '../../platform/db/database';
 import type { Db, Tx } from '../../platform/db/types';
 import type { Clock } from '../../platform/scheduling/clock';
-import { giveWay } from '../../platform/scheduling/giveWay';
 import {
   loadJudgedShiftsByKey,
   type JudgedShift,
@@ -72,7 +71,6 @@ export function createJudgingTimer(database: Database, clock: Clock) {
       await database.writeUnhurried(tx =>
         judgeSomeDue(tx, Math.max(startedAt, clock.now())),
       );
-      await giveWay();
     }
   };
 }

@@ -1,6 +1,5 @@
 import type { Database } from '../../platform/db/database';
 import type { Db, Tx } from '../../platform/db/types';
-import { giveWay } from '../../platform/scheduling/giveWay';
 import { loadBook } from '../../records/periods';
 import { openStalePeriods, priceSome } from './pricePeriod';
 
@@ -25,6 +24,5 @@ export async function priceAhead(database: Database) {
       return;
     }
     await database.writeUnhurried(priceOldest);
-    await giveWay();
   }
 }

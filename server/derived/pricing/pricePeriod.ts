@@ -4,7 +4,6 @@ import type { Database } from '../../platform/db/database';
 import { groupBy } from '../../platform/db/groupBy';
 import type { Db, Tx } from '../../platform/db/types';
 import { fetchPage } from '../../platform/http/paging';
-import { giveWay } from '../../platform/scheduling/giveWay';
 import type { LineRecord } from '../../records/lines';
 import { findPeriod, type Book } from '../../records/periods';
 import { selectPricedLines, type PricedLine } from '../../records/pricedLines';
@@ -117,7 +116,8 @@ export async function pricedPeriod(
   );
 
   if (!memberIds) {
-    for (let isPriced = due.length === 0; !isPriced; await giveWay()) {
+    let isPriced = due.length === 0;
+    while (!isPriced) {
       isPriced = await inJob(priceSome);
     }
     return current;

@@ -1,12 +1,13 @@
 import { hash, verify } from '@node-rs/argon2';
-import { takeTurns } from '../../platform/scheduling/takeTurns';
+import { createSemaphore } from '../../platform/scheduling/semaphore';
 import { randomSecret } from '../../records/secrets';
 
 /** Node's few threads also sync every commit, so hashes may not fill them. */
-const inTurn = takeTurns(2);
+const hashing = createSemaphore(2);
 
 /** Argon2id with the library's defaults: 19 MiB and two passes. */
-export const hashPassword = (password: string) => inTurn(() => hash(password));
+export const hashPassword = (password: string) =>
+  hashing.run(() => hash(password));
 
 let decoyHash: Promise<string> | undefined;
 
@@ -17,5 +18,5 @@ export async function passwordMatches(
 ) {
   decoyHash ??= hashPassword(randomSecret());
   const expected = storedHash ?? (await decoyHash);
-  return inTurn(() => verify(expected, password));
+  return hashing.run(() => verify(expected, password));
 }

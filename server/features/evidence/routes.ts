@@ -1,4 +1,5 @@
 import { evidenceCalls } from '@guard/core/api/evidence';
+import { queueLargeBodies } from '../../platform/http/bodyQueue';
 import { found, notFound } from '../../platform/http/errors';
 import { fetchPage, mapPage } from '../../platform/http/paging';
 import { KB, PHOTO_BODY_LIMIT } from '../../platform/http/route';
@@ -43,7 +44,7 @@ export function registerEvidenceRoutes(api: Api) {
       spareHeaders(reply);
       return { ...receipt, rosterVersion: caller.rosterVersion };
     },
-    { bodyLimit: PINGS_BODY_LIMIT, takesBursts: true },
+    { bodyLimit: PINGS_BODY_LIMIT, ...queueLargeBodies() },
   );
 
   route(evidenceCalls.events, async ({ params, query, caller }) => {

@@ -5,7 +5,7 @@ import type { PayPeriod } from '@guard/core/schemas/period';
 import type { TimesheetRow } from '@guard/core/schemas/timesheet';
 import { wallClockAt } from '@guard/core/time/calendar';
 import { stringify } from 'csv-stringify/sync';
-import { pacer } from '../../platform/scheduling/pacer';
+import { giveWay } from '../../platform/scheduling/giveWay';
 import { statusOf } from '../../records/lineReview';
 import type { RowWithLines } from './batches';
 import { bucketName, MARK_NAMES } from './wording';
@@ -44,14 +44,13 @@ async function* writeCsv<Item extends { buckets: Buckets }>(
     quoted_match: /[\r\n]/,
   } as const;
   yield Buffer.from(stringify([header], { ...format, bom: true }));
-  const pace = pacer();
   const cells = Object.values(columns);
   for await (const batch of batches) {
     const records = batch.map(item =>
       cells.map(cell => cell(item)).concat(minutesInEveryBucket(item.buckets)),
     );
     yield Buffer.from(stringify(records, format));
-    await pace();
+    await giveWay();
   }
 }
 

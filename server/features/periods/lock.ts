@@ -9,7 +9,6 @@ import type { Database } from '../../platform/db/database';
 import type { Db, Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { refusal } from '../../platform/http/errors';
-import { giveWay } from '../../platform/scheduling/giveWay';
 import { recordAudit } from '../../records/audit';
 import { checkYear } from '../../records/holidays';
 import { nameOf } from '../../records/members';
@@ -184,7 +183,8 @@ export async function lockPeriod(
   periodId: string,
   now: number,
 ) {
-  for (let locked = false; !locked; await giveWay()) {
+  let locked = false;
+  while (!locked) {
     locked = await database.writeUnhurried(tx =>
       tryToLock(tx, caller, periodId, now),
     );

@@ -9,8 +9,6 @@ import { evidenceJson } from '../../records/lines';
 import { presentLine, selectPricedLines } from '../../records/pricedLines';
 import { loadFlagNotes } from './flagNotes';
 
-const LINES_PER_TURN = 100;
-
 export async function reviewList(
   db: Db,
   period: Period,
@@ -46,9 +44,7 @@ export async function reviewList(
       }),
     );
     // Each difference prices a guard's whole period twice.
-    if (afterLock || items.length % LINES_PER_TURN === 0) {
-      await giveWay();
-    }
+    await giveWay();
   }
   return { items, nextCursor: page.nextCursor };
 }

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
+import { giveWay } from '../scheduling/giveWay';
 import { DatabaseOutage, isOutage } from './outage';
 import type { Tx } from './types';
 
@@ -114,12 +115,14 @@ export function createWriteQueue(
         draining ??= drain();
       });
 
+  const writeUnhurried: Write = job => writeIn(unhurried)(job).finally(giveWay);
+
   const onRollback = (listener: () => void) =>
     void rollbackListeners.push(listener);
 
   return {
     write: writeIn(waiting),
-    writeUnhurried: writeIn(unhurried),
+    writeUnhurried,
     onRollback,
     finished: async () => draining,
   };

@@ -9,7 +9,7 @@ import type { z } from 'zod';
 import { version } from '../../../package.json';
 import type { Clock } from '../scheduling/clock';
 import { notFound, refusal } from './errors';
-import { readJsonBody, UnreadBody } from './jsonBody';
+import { readJsonBody } from './jsonBody';
 import { DEFAULT_BODY_LIMIT, publicPage } from './route';
 import { sendError } from './sendError';
 import { validate } from './validate';
@@ -89,8 +89,7 @@ export async function createHttp({
   );
   http.setValidatorCompiler<z.ZodType>(({ schema }) => value => {
     try {
-      const isUnread = value instanceof UnreadBody;
-      return { value: isUnread ? value : validate(schema, value) };
+      return { value: validate(schema, value) };
     } catch (error) {
       return { error: error as Error };
     }

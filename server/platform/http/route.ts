@@ -7,14 +7,16 @@ import type {
 } from '@guard/core/api/call';
 import { errorSchema } from '@guard/core/schemas/fields';
 import type { Role } from '@guard/core/schemas/role';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  RouteShorthandOptions,
+} from 'fastify';
 import { z } from 'zod';
-import { createBurstLine } from './burstLine';
 import type { Caller } from './caller';
 import { notAllowed } from './errors';
-import { asLargeStep, parseJson, UnreadBody } from './jsonBody';
 import { JsonStream } from './jsonStream';
-import { validate } from './validate';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -22,7 +24,6 @@ declare module 'fastify' {
   }
   interface FastifyContextConfig {
     access?: Call['access'];
-    takesBursts?: boolean;
   }
 }
 
@@ -55,11 +56,7 @@ type RouteOutput<C extends Call> = C['reply'] extends FileReply
 export type Route = <C extends Call>(
   call: C,
   handler: (input: RouteInput<C>) => Promise<RouteOutput<C>>,
-  options?: {
-    bodyLimit?: number;
-    /** Large bodies come many at once, and should wait in line. */
-    takesBursts?: boolean;
-  },
+  options?: Pick<RouteShorthandOptions, 'bodyLimit' | 'config' | 'onSend'>,
 ) => void;
 
 function schemaOf(call: Call) {
@@ -99,17 +96,6 @@ export function createRouter(
     }
   };
 
-  const inLine = createBurstLine();
-  const handleInTurn = <Output>(
-    { bytes }: UnreadBody,
-    schema: z.ZodType,
-    handle: (body: unknown) => Promise<Output>,
-  ) =>
-    inLine(bytes.length, async () => {
-      const json = await asLargeStep(() => parseJson(bytes));
-      return handle(await asLargeStep(() => validate(schema, json)));
-    });
-
   const route: Route = (call, handler, options) => {
     calls.push(call);
     const isRead = call.method === 'GET';
@@ -117,8 +103,8 @@ export function createRouter(
       method: call.method,
       url: call.path,
       schema: schemaOf(call),
-      config: { access: call.access, takesBursts: options?.takesBursts },
-      bodyLimit: options?.bodyLimit ?? DEFAULT_BODY_LIMIT,
+      ...options,
+      config: { ...options?.config, access: call.access },
       // Replies to writes are small, and a ping should pay for no extra hook.
       ...(!isRead && { compress: false }),
       onRequest: call.access === 'anyone' ? [] : [admit(call.access)],
@@ -127,22 +113,10 @@ export function createRouter(
         if (isRead) {
           void reply.header('cache-control', 'no-store');
         }
-        const { params, query, caller } = request;
-        const handle = (body: unknown) => {
-          // The access hook and the validator have given these the call's types.
-          const input: unknown = {
-            params,
-            query,
-            body,
-            caller,
-            request,
-            reply,
-          };
-          return handler(input as RouteInput<typeof call>);
-        };
-        const output = await (request.body instanceof UnreadBody
-          ? handleInTurn(request.body, call.body!, handle)
-          : handle(request.body));
+        const { params, query, body, caller } = request;
+        // The access hook and the validator have given these the call's types.
+        const input: unknown = { params, query, body, caller, request, reply };
+        const output = await handler(input as RouteInput<typeof call>);
         if (output instanceof JsonStream) {
           return reply
             .type('application/json; charset=utf-8')

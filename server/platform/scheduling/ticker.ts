@@ -1,13 +1,13 @@
-import { takeTurns } from './takeTurns';
+import { createSemaphore } from './semaphore';
 
 /** Runs the registered tasks in turn, never two rounds at once. */
 export function createTicker() {
   const tasks: (() => Promise<void>)[] = [];
-  const inTurn = takeTurns();
+  const rounds = createSemaphore();
   let timer: NodeJS.Timeout | undefined;
 
   const runDue = () =>
-    inTurn(async () => {
+    rounds.run(async () => {
       for (const task of tasks) {
         await task();
       }
@@ -35,7 +35,7 @@ export function createTicker() {
     async stop() {
       clearTimeout(timer);
       timer = undefined;
-      await inTurn(async () => {});
+      await rounds.run(async () => {});
     },
   };
 }

@@ -1,4 +1,4 @@
-import { pacer } from '../../../platform/scheduling/pacer';
+import { giveWay } from '../../../platform/scheduling/giveWay';
 import type { RowWithLines } from '../batches';
 import { LongDocument } from '../pdf/longDocument';
 import { entriesIn, hoursOf, type Entry } from './entries';
@@ -51,8 +51,6 @@ function formFor(pen: Pen, letterhead: Letterhead) {
   const { period } = letterhead;
   const drawLetterhead = letterheadDrawer(pen, letterhead);
   const entriesOf = entriesIn(period);
-  // The first page has every word to shape, and takes a hundred times as long.
-  const pace = pacer();
 
   /** One guard's shifts for one client. */
   async function drawRecord(record: RowWithLines) {
@@ -66,13 +64,13 @@ function formFor(pen: Pen, letterhead: Letterhead) {
       if (index > 0) {
         pen.endPage();
       }
-      await pace();
+      await giveWay();
       drawLetterhead();
-      await pace();
+      await giveWay();
       drawIdentity(pen, record);
       drawHead(pen, TABLE_TOP);
       for (const { entry, y, height } of page) {
-        await pace();
+        await giveWay();
         drawEntry(pen, entry, y, height);
       }
       drawPageNumber(pen, index + 1, pages.length);
@@ -80,7 +78,7 @@ function formFor(pen: Pen, letterhead: Letterhead) {
     const paidShifts = lines.filter(line => line.paidMin > 0).length;
     drawTotal(pen, hoursOf(row.buckets), paidShifts, bottom);
     drawSummary(pen, record, period, bottom + TOTAL_HEIGHT);
-    await pace();
+    await giveWay();
     drawSignatures(pen, record);
     pen.endPage();
   }
