@@ -4,10 +4,10 @@ const TYPING_PAUSE_MS = 250;
 
 /** The value as it stood when the typing last paused. */
 export function useDebounced<T>(value: T) {
-  const [settled, setSettled] = useState(value);
+  const [debounced, setDebounced] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setDebounced(value), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [value]);
-  return settled;
+  return debounced;
 }

@@ -10,18 +10,18 @@ export function useSearch<Item>(
   wordsOf: (item: Item) => string,
   query: string,
 ) {
-  const settledQuery = useDeferredValue(query);
-  const isSearching = searchWords(settledQuery).length > 0;
+  const deferredQuery = useDeferredValue(query);
+  const isSearching = searchWords(deferredQuery).length > 0;
   const texts = useMemo(
     () => (isSearching ? items?.map(item => fold(wordsOf(item))) : undefined),
     [items, wordsOf, isSearching],
   );
   return useMemo(() => {
-    const words = searchWords(settledQuery);
+    const words = searchWords(deferredQuery);
     return texts
       ? items?.filter((_, index) =>
           words.every(word => texts[index]?.includes(word)),
         )
       : items;
-  }, [items, texts, settledQuery]);
+  }, [items, texts, deferredQuery]);
 }

@@ -1,4 +1,4 @@
-/** State that a service owns and screens watch. */
+/** State that a service owns and screens subscribe to. */
 export interface Observable<T> {
   get: () => T;
   /** Returns the function that unsubscribes. */

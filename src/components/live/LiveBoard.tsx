@@ -16,13 +16,13 @@ import { GuardDetails } from './GuardDetails';
 import { GuardSheet } from './GuardSheet';
 import { LiveHeader } from './LiveHeader';
 import { StateCounts } from './StateCounts';
-import { useEmptyWatchList } from './useEmptyWatchList';
+import { useEmptyList } from './useEmptyList';
 import { useGuardTrail } from './useGuardTrail';
 import { useLiveFilters } from './useLiveFilters';
 import { useLiveFocus } from './useLiveFocus';
-import { useWatches } from './useWatches';
-import { WatchList } from './WatchList';
-import { WatchMap } from './WatchMap';
+import { useLivePosts } from './useLivePosts';
+import { LivePostList } from './LivePostList';
+import { LivePostMap } from './LivePostMap';
 
 type Picture = Pick<Live, 'posts' | 'guards'>;
 
@@ -37,7 +37,7 @@ const Board = memo(function ({ posts, guards }: Picture) {
   const isWide = useIsWide();
   const [isMapOnly, setMapOnly] = useState(false);
   const filters = useLiveFilters();
-  const { all, shown, counts } = useWatches(
+  const { all, shown, counts } = useLivePosts(
     posts,
     guards,
     filters.search,
@@ -45,11 +45,11 @@ const Board = memo(function ({ posts, guards }: Picture) {
   );
   const { focus, focusOn, clearFocus } = useLiveFocus(all, filters.key);
   const trail = useGuardTrail(focus?.guard);
-  const empty = useEmptyWatchList(posts.length > 0, filters.clear);
+  const empty = useEmptyList(posts.length > 0, filters.clear);
 
   const details = focus?.guard && {
     guard: focus.guard,
-    post: focus.watch.site.post,
+    post: focus.site.post,
     trail,
     onClose: clearFocus,
   };
@@ -61,7 +61,7 @@ const Board = memo(function ({ posts, guards }: Picture) {
       <LiveHeader
         unmanned={
           posts.length > 0
-            ? all.filter(watch => watch.manning === 'unmanned').length
+            ? all.filter(each => each.manning === 'unmanned').length
             : undefined
         }
         isSearching={filters.isSearching}
@@ -87,8 +87,8 @@ const Board = memo(function ({ posts, guards }: Picture) {
 
   const map = (
     <>
-      <WatchMap
-        watches={details ? all : shown}
+      <LivePostMap
+        posts={details ? all : shown}
         focus={focus}
         trail={trail.points}
         filterKey={filters.key}
@@ -133,8 +133,8 @@ const Board = memo(function ({ posts, guards }: Picture) {
         {/* Unmounted, not hidden: a hidden list measures its rows at zero and draws them all. */}
         {!details && (
           <View style={[styles.list, styles.belowCounts]}>
-            <WatchList
-              watches={shown}
+            <LivePostList
+              posts={shown}
               empty={empty}
               onPostPress={focusOn}
               onGuardPress={focusOn}

@@ -2,19 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { DataList } from '../lists/DataList';
 import { Sheet } from '../sheets/Sheet';
 import { GuardRow } from './GuardRow';
-import { worstFirst, type Watch } from './manning';
+import { worstFirst, type LivePost } from './manning';
 
 interface Props {
-  watches: readonly Watch[];
+  posts: readonly LivePost[];
   shiftIds: readonly string[];
   onPick: (shiftId: string) => void;
   onClose: () => void;
 }
 
 /** Guards who stand too close together to be told apart on the map. */
-export function StackSheet({ watches, shiftIds, onPick, onClose }: Props) {
+export function StackSheet({ posts, shiftIds, onPick, onClose }: Props) {
   const { t } = useTranslation('live');
-  const rows = worstFirst(watches).flatMap(({ site: { post }, guards }) =>
+  const rows = worstFirst(posts).flatMap(({ site: { post }, guards }) =>
     guards
       .filter(guard => shiftIds.includes(guard.shiftId))
       .map(guard => ({ guard, post })),

@@ -1,7 +1,7 @@
 import type { LiveGuard, LiveState } from '@guard/core/schemas/live';
 import type { Post } from '@guard/core/schemas/post';
 import { MINUTE, toIso } from '@guard/core/time/units';
-import { watchesOf, worstFirst } from './manning';
+import { livePostsOf, worstFirst } from './manning';
 import { toSites } from './sites';
 
 const NOW = Date.parse('2027-01-18T06:00:00+08:00');
@@ -38,7 +38,7 @@ test('posts are ranked by whether anyone is known to be there', () => {
     ),
   );
   expect(
-    worstFirst(watchesOf(toSites(posts), guards, NOW)).map(
+    worstFirst(livePostsOf(toSites(posts), guards, NOW)).map(
       ({ site, manning }) => [site.post.name, manning],
     ),
   ).toEqual([

@@ -22,7 +22,7 @@ export const manningTones: Record<Manning, Tone> = {
   manned: 'good',
 };
 
-export interface Watch {
+export interface LivePost {
   site: Site;
   manning: Manning;
   onPost: number;
@@ -36,7 +36,7 @@ export interface Watch {
 const isEarly = (guard: LiveGuard, now: number) =>
   guard.state === 'not_clocked_in' && Date.parse(guard.startAt) > now;
 
-function watchOver(site: Site, guards: LiveGuard[], now: number): Watch {
+function livePostOf(site: Site, guards: LiveGuard[], now: number): LivePost {
   const expected = guards.filter(guard => !isEarly(guard, now));
   const onPost = expected.filter(guard => guard.state === 'on_post').length;
   let manning: Manning;
@@ -60,7 +60,7 @@ function watchOver(site: Site, guards: LiveGuard[], now: number): Watch {
 }
 
 /** Every post with its guards. A ping leaves their order alone, and with it the map's clusters. */
-export function watchesOf(
+export function livePostsOf(
   sites: readonly Site[],
   guards: readonly LiveGuard[],
   now: number,
@@ -68,11 +68,11 @@ export function watchesOf(
   const byPost = new Map(sites.map(({ post }) => [post.id, [] as LiveGuard[]]));
   guards.forEach(guard => byPost.get(guard.postId)?.push(guard));
   return sites.map(site =>
-    watchOver(site, byPost.get(site.post.id) ?? [], now),
+    livePostOf(site, byPost.get(site.post.id) ?? [], now),
   );
 }
 
-export const worstFirst = (watches: readonly Watch[]) =>
+export const worstFirst = (posts: readonly LivePost[]) =>
   WORST_FIRST.flatMap(manning =>
-    watches.filter(watch => watch.manning === manning),
+    posts.filter(each => each.manning === manning),
   );

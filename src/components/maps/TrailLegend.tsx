@@ -2,7 +2,7 @@ import type { Verdict } from '@guard/core/geofence/aor';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../layout/Stack';
 import { Txt } from '../text/Txt';
-import type { TrailPoint } from './scene/mapContent';
+import type { MapPing } from './scene/mapContent';
 import { StateGlyph } from './scene/StateGlyph';
 
 /** The trail's marks have the same shapes as these states. */
@@ -13,7 +13,7 @@ const GLYPHS = {
 } as const;
 const VERDICTS: Verdict[] = ['inside', 'outside', 'unknown'];
 
-export function TrailLegend({ trail }: { trail: readonly TrailPoint[] }) {
+export function TrailLegend({ trail }: { trail: readonly MapPing[] }) {
   const { t } = useTranslation('maps');
   return (
     <Row wrap gap="md">

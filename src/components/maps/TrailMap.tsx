@@ -5,12 +5,12 @@ import { radius } from '../../themes/metrics';
 import { Stack } from '../layout/Stack';
 import { Txt } from '../text/Txt';
 import { AorMap } from './AorMap';
-import type { MapMarker, TrailPoint } from './scene/mapContent';
+import type { MapMarker, MapPing } from './scene/mapContent';
 import { TrailLegend } from './TrailLegend';
 
 interface Props {
   aor: Aor;
-  trail: readonly TrailPoint[];
+  trail: readonly MapPing[];
   markers?: readonly MapMarker[];
   style?: StyleProp<ViewStyle>;
 }

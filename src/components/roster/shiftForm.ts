@@ -29,7 +29,7 @@ export interface ShiftValues {
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-/** The usual twelve-hour day watch, repeated for a week. */
+/** The usual twelve-hour day shift, repeated for a week. */
 export const blankShift = (start: {
   date: string;
   postId?: string;

@@ -9,7 +9,7 @@ import notifee, {
 import { Platform, Vibration } from 'react-native';
 import { i18n } from '../../i18n/i18n';
 
-export interface Notice {
+export interface Notification {
   /** A later notice with the same id replaces this one. */
   id: string;
   title: string;
@@ -20,14 +20,14 @@ export interface Notice {
 export interface Notifications {
   /** Call once, before the app is registered. */
   register: () => void;
-  show: (notice: Notice) => void;
+  show: (notice: Notification) => void;
   /** The system shows it even if the app has been killed by then. */
-  schedule: (notice: Notice, phoneTime: number) => void;
+  schedule: (notice: Notification, phoneTime: number) => void;
   cancel: (id: string) => void;
   cancelScheduled: (idPrefix: string) => void;
   vibrate: () => void;
   /** Android crashes unless the app is in front and may use location. */
-  startService: (notice: Notice) => void;
+  startService: (notice: Notification) => void;
   stopService: () => void;
 }
 
@@ -39,7 +39,7 @@ function inTurn(call: () => Promise<unknown>) {
 }
 
 async function notificationOf(
-  notice: Notice,
+  notice: Notification,
   channel: 'alerts' | 'onDuty',
   android?: NotificationAndroid,
 ): Promise<Notification> {

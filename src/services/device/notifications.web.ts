@@ -1,10 +1,10 @@
-import type { Notice, Notifications } from './notifications';
+import type { Notification, Notifications } from './notifications';
 import { changeSimulatedPhone, simulatedPhone } from './simulatedPhone';
 
 const SERVICE_ID = 'service';
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
 
-function display(id: string, notice?: Notice) {
+function display(id: string, notice?: Notification) {
   const { notices } = simulatedPhone.get();
   const others = notices.filter(shown => shown.id !== id);
   if (notice || others.length < notices.length) {

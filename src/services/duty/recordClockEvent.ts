@@ -45,7 +45,7 @@ function submit(event: QueuedEvent) {
     const finish = (result: ClockOutcome) => {
       clearTimeout(timer);
       stopListening();
-      stopWatching();
+      unsubscribe();
       const counts = !event.mocked || result.outcome === 'rejected';
       resolve(counts ? result : { outcome: 'mocked' });
     };
@@ -60,7 +60,7 @@ function submit(event: QueuedEvent) {
       }
     });
     enqueue(event);
-    const stopWatching = outboxStore.subscribe(() => {
+    const unsubscribe = outboxStore.subscribe(() => {
       if (!outboxStore.get().sending) {
         finish({ outcome: 'queued' });
       }

@@ -6,7 +6,7 @@ import { areasInView, placeLabels } from '../scene/areaLayout';
 import { metresPerPixel, positionAt, type Viewport } from '../scene/camera';
 import type { Pin } from '../scene/clusters';
 import { areaColors, verdictColor } from '../scene/mapColors';
-import type { MapArea, TrailPoint } from '../scene/mapContent';
+import type { MapArea, MapPing } from '../scene/mapContent';
 import { MapLabel } from '../scene/MapLabel';
 import { trailDots, trailLegs } from '../scene/trailLayout';
 import { toCoordinate } from './coordinates';
@@ -64,7 +64,7 @@ const AreaLabel = memo(function ({
 });
 
 export const GoogleTrail = memo(function (props: {
-  trail: readonly TrailPoint[];
+  trail: readonly MapPing[];
   viewport: Viewport;
 }) {
   const { colors } = useTheme();

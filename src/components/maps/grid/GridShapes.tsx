@@ -16,7 +16,7 @@ import {
   useMapGround,
   verdictColor,
 } from '../scene/mapColors';
-import type { AreaTone, TrailPoint } from '../scene/mapContent';
+import type { AreaTone, MapPing } from '../scene/mapContent';
 import { trailDots, trailLegs } from '../scene/trailLayout';
 import { gridScale } from './gridScale';
 
@@ -89,7 +89,7 @@ const Outline = memo(function (props: { path: string; tone?: AreaTone }) {
 });
 
 export const GridTrail = memo(function (props: {
-  trail: readonly TrailPoint[];
+  trail: readonly MapPing[];
   viewport: Viewport;
 }) {
   const { colors } = useTheme();

@@ -23,7 +23,7 @@ export interface MapMarker {
   selected?: boolean;
 }
 
-export interface TrailPoint extends LatLng {
+export interface MapPing extends LatLng {
   verdict: Verdict;
 }
 
@@ -40,7 +40,7 @@ export interface MapContent {
   /** This phone's position, with its accuracy ring. */
   ownFix?: Fix | null;
   /** In time order. */
-  trail?: readonly TrailPoint[];
+  trail?: readonly MapPing[];
   handles?: readonly MapHandle[];
   onPress?: (position: LatLng) => void;
   onMarkerPress?: (id: string) => void;

@@ -1,21 +1,21 @@
 import { isInView, projector, type Viewport } from './camera';
-import type { TrailPoint } from './mapContent';
+import type { MapPing } from './mapContent';
 
 /** Dots closer than this would hide one another. */
 const DOT_SPACING = 8;
 
 interface TrailLeg {
   verdict: 'inside' | 'outside';
-  points: TrailPoint[];
+  points: MapPing[];
 }
 
 /**
  * The lines of a trail. A step that leaves or returns counts as outside.
  * Unknown fixes are not joined, because the guard was probably never there.
  */
-export function trailLegs(trail: readonly TrailPoint[]) {
+export function trailLegs(trail: readonly MapPing[]) {
   const legs: TrailLeg[] = [];
-  let previous: TrailPoint | undefined;
+  let previous: MapPing | undefined;
   for (const point of trail.filter(each => each.verdict !== 'unknown')) {
     if (previous) {
       const verdict =
@@ -35,7 +35,7 @@ export function trailLegs(trail: readonly TrailPoint[]) {
 }
 
 /** The pings worth a dot of their own at this zoom. */
-export function trailDots(trail: readonly TrailPoint[], viewport: Viewport) {
+export function trailDots(trail: readonly MapPing[], viewport: Viewport) {
   const project = projector(viewport);
   const taken = new Set<string>();
   return trail.flatMap(ping => {

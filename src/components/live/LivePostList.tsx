@@ -12,10 +12,15 @@ import { DataList } from '../lists/DataList';
 import { Badge } from '../text/Badge';
 import { Txt } from '../text/Txt';
 import { GuardRow, isSameRow } from './GuardRow';
-import { manningTones, worstFirst, type Manning, type Watch } from './manning';
+import {
+  manningTones,
+  worstFirst,
+  type Manning,
+  type LivePost,
+} from './manning';
 
 interface Props {
-  watches: readonly Watch[];
+  posts: readonly LivePost[];
   empty: EmptyStateProps;
   onPostPress: (postId: string) => void;
   onGuardPress: (shiftId: string) => void;
@@ -31,12 +36,16 @@ interface Slice {
   expected?: number;
 }
 
-const slicesOf = ({ site: { post }, guards, ...watch }: Watch): Slice[] => [
-  { post, ...watch, isLast: guards.length === 0 },
+const slicesOf = ({
+  site: { post },
+  guards,
+  ...livePost
+}: LivePost): Slice[] => [
+  { post, ...livePost, isLast: guards.length === 0 },
   ...guards.map((guard, index) => ({
     post,
     guard,
-    manning: watch.manning,
+    manning: livePost.manning,
     isLast: index === guards.length - 1,
   })),
 ];
@@ -44,11 +53,12 @@ const slicesOf = ({ site: { post }, guards, ...watch }: Watch): Slice[] => [
 const keyOf = ({ post, guard }: Slice) => guard?.shiftId ?? post.id;
 const typeOf = ({ guard }: Slice) => (guard ? 'guard' : 'post');
 
-export const WatchList = memo(function ({ watches, empty, ...presses }: Props) {
-  const slices = useMemo(
-    () => worstFirst(watches).flatMap(slicesOf),
-    [watches],
-  );
+export const LivePostList = memo(function ({
+  posts,
+  empty,
+  ...presses
+}: Props) {
+  const slices = useMemo(() => worstFirst(posts).flatMap(slicesOf), [posts]);
   return (
     <DataList
       dense

@@ -6,26 +6,26 @@ import { shallowEqual } from 'react-redux';
 import { useSteady } from '../../hooks/useSteady';
 import { AorMap } from '../maps/AorMap';
 import { aorCorners } from '../maps/scene/camera';
-import type { MapMarker, TrailPoint } from '../maps/scene/mapContent';
-import type { Watch } from './manning';
+import type { MapMarker, MapPing } from '../maps/scene/mapContent';
+import type { LivePost } from './manning';
 import { StackSheet } from './StackSheet';
 import type { LiveFocus } from './useLiveFocus';
 
 interface Props {
-  watches: readonly Watch[];
+  posts: readonly LivePost[];
   focus?: LiveFocus;
-  trail?: readonly TrailPoint[];
+  trail?: readonly MapPing[];
   /** Changes with the filters, so that the view fits what they leave. */
   filterKey: string;
   onGuardPress: (shiftId: string) => void;
 }
 
-const areaOf = ({ site, manning }: Watch) =>
+const areaOf = ({ site, manning }: LivePost) =>
   site.areas[
     manning === 'unmanned' ? 'alert' : manning === 'vacant' ? 'muted' : 'normal'
   ];
 
-const extentOf = ({ site }: Watch, guards: readonly LiveGuard[]) => [
+const extentOf = ({ site }: LivePost, guards: readonly LiveGuard[]) => [
   ...aorCorners(site.post),
   // A guard on post is within the corners already.
   ...guards.flatMap(
@@ -33,8 +33,8 @@ const extentOf = ({ site }: Watch, guards: readonly LiveGuard[]) => [
   ),
 ];
 
-export function WatchMap({
-  watches,
+export function LivePostMap({
+  posts,
   focus,
   trail,
   filterKey,
@@ -43,11 +43,11 @@ export function WatchMap({
   const { t } = useTranslation(['live', 'maps']);
   const [stack, setStack] = useState<string[]>();
   const selectedId = focus?.guard?.shiftId;
-  const areas = useSteady(watches.map(areaOf), shallowEqual);
+  const areas = useSteady(posts.map(areaOf), shallowEqual);
 
   const markers = useMemo(() => {
     const stateNames = t('maps:state', { returnObjects: true });
-    return watches.flatMap(({ site, guards }) =>
+    return posts.flatMap(({ site, guards }) =>
       guards.map((guard): MapMarker => ({
         id: guard.shiftId,
         position: guard.position ?? site.center,
@@ -57,17 +57,14 @@ export function WatchMap({
         selected: guard.shiftId === selectedId,
       })),
     );
-  }, [watches, selectedId, t]);
+  }, [posts, selectedId, t]);
 
   const fitTo = focus
     ? [
-        ...extentOf(
-          focus.watch,
-          focus.guard ? [focus.guard] : focus.watch.guards,
-        ),
+        ...extentOf(focus, focus.guard ? [focus.guard] : focus.guards),
         ...(trail ?? []).filter(point => point.verdict === 'outside'),
       ]
-    : watches.flatMap(watch => extentOf(watch, watch.guards));
+    : posts.flatMap(each => extentOf(each, each.guards));
 
   return (
     <>
@@ -79,13 +76,13 @@ export function WatchMap({
         markers={markers}
         trail={trail}
         fitTo={fitTo}
-        fitKey={focus ? `${focus.watch.site.post.id} ${selectedId}` : filterKey}
+        fitKey={focus ? `${focus.site.post.id} ${selectedId}` : filterKey}
         onMarkerPress={onGuardPress}
         onStackPress={setStack}
       />
       {stack && (
         <StackSheet
-          watches={watches}
+          posts={posts}
           shiftIds={stack}
           onPick={onGuardPress}
           onClose={() => setStack(undefined)}

@@ -7,7 +7,7 @@ import { useCanCommand } from '../../hooks/useCanCommand';
 import type { EmptyStateProps } from '../feedback/EmptyState';
 
 /** What an empty list says: that the filters left nothing, or how a new agency begins. */
-export function useEmptyWatchList(hasPosts: boolean, clearFilters: () => void) {
+export function useEmptyList(hasPosts: boolean, clearFilters: () => void) {
   const { t } = useTranslation(['live', 'posts']);
   const navigation = useNavigation();
   const canCommand = useCanCommand();

@@ -3,7 +3,7 @@ import type { Post } from '@guard/core/schemas/post';
 import { useMemo } from 'react';
 import { useClock } from '../../hooks/useNow';
 import { useSearch } from '../../hooks/useSearch';
-import { watchesOf, type Watch } from './manning';
+import { livePostsOf, type LivePost } from './manning';
 import { toSites } from './sites';
 
 interface Entry {
@@ -14,19 +14,19 @@ interface Entry {
 const wordsOf = ({ post, guard }: Entry) =>
   `${post.name} ${post.client} ${guard?.fullName ?? ''}`;
 
-const entriesOf = ({ site: { post }, guards }: Watch): Entry[] => [
+const entriesOf = ({ site: { post }, guards }: LivePost): Entry[] => [
   { post },
   ...guards.map(guard => ({ post, guard })),
 ];
 
 /** Keeps some guards of each post. Its manning still speaks of them all. */
 const narrowed = (
-  watches: Watch[],
+  posts: LivePost[],
   keepsGuard: (guard: LiveGuard) => boolean,
   keepsEmptyPost: (post: Post) => boolean,
 ) =>
-  watches
-    .map(watch => ({ ...watch, guards: watch.guards.filter(keepsGuard) }))
+  posts
+    .map(each => ({ ...each, guards: each.guards.filter(keepsGuard) }))
     .filter(
       ({ guards, site }) => guards.length > 0 || keepsEmptyPost(site.post),
     );
@@ -41,7 +41,7 @@ function useLastDueAt(guards: readonly LiveGuard[]) {
 }
 
 /** The posts by name: `all` of them, and those `shown` under the search and the state filter. */
-export function useWatches(
+export function useLivePosts(
   posts: readonly Post[],
   guards: readonly LiveGuard[],
   search: string,
@@ -50,7 +50,7 @@ export function useWatches(
   const now = useLastDueAt(guards);
   const sites = useMemo(() => toSites(posts), [posts]);
   const all = useMemo(
-    () => watchesOf(sites, guards, now),
+    () => livePostsOf(sites, guards, now),
     [sites, guards, now],
   );
 
@@ -71,9 +71,7 @@ export function useWatches(
         )
       : all;
     const counts = { on_post: 0, outside: 0, stale: 0, not_clocked_in: 0 };
-    found.forEach(watch =>
-      watch.guards.forEach(guard => counts[guard.state]++),
-    );
+    found.forEach(each => each.guards.forEach(guard => counts[guard.state]++));
     const shown = state
       ? narrowed(
           found,
