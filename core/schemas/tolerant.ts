@@ -12,3 +12,12 @@ export const tolerant = <Reply>(schema: z.ZodType<Reply>) =>
     const { error } = schema.safeParse(reply, { reportInput: true });
     return !error || error.issues.every(isUnlistedWord);
   });
+
+/** A table by such a value: complete for today's, with one answer for the rest. */
+export const withFallback =
+  <Value extends string, Entry>(
+    table: Record<Value, Entry>,
+    other: NoInfer<Entry>,
+  ) =>
+  (value: Value): Entry =>
+    table[value] ?? other;

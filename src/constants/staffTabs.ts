@@ -1,4 +1,5 @@
 import type { Role } from '@guard/core/schemas/role';
+import { withFallback } from '@guard/core/schemas/tolerant';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -28,14 +29,15 @@ const OPERATIONS_TABS = ['LiveMap', 'Flags', 'Roster', 'Posts'] as const;
 const PAYROLL_TABS = ['Timesheets', 'Guards'] as const;
 
 /** Every screen of a role, as the side rail lists them. The first opens on sign-in. */
-export const TABS_OF_ROLE: Record<StaffRole, readonly StaffTab[]> = {
+const TABS_OF_ROLE: Record<StaffRole, readonly StaffTab[]> = {
   commander: OPERATIONS_TABS,
   hr: [...PAYROLL_TABS, 'LiveMap'],
   admin: [...OPERATIONS_TABS, ...PAYROLL_TABS, 'Settings'],
 };
+export const tabsOf = withFallback(TABS_OF_ROLE, ['More']);
 
 /** A narrow phone has room for four; the rest are behind More. */
-export const BAR_OF_ROLE: Record<StaffRole, readonly StaffTab[]> = {
-  ...TABS_OF_ROLE,
-  admin: ['LiveMap', 'Flags', 'Timesheets', 'More'],
-};
+export const barOf = withFallback<StaffRole, readonly StaffTab[]>(
+  { ...TABS_OF_ROLE, admin: ['LiveMap', 'Flags', 'Timesheets', 'More'] },
+  ['More'],
+);

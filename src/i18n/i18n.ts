@@ -16,6 +16,13 @@ declare module 'i18next' {
   }
 }
 
+/** A later server's value as words: "panic_alarm" reads "Panic alarm". */
+export const plainWords = (value: string) =>
+  value
+    .replace(/[._]|\B(?=[A-Z][a-z])/g, ' ')
+    .toLowerCase()
+    .replace(/^./, first => first.toUpperCase());
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
@@ -24,6 +31,9 @@ void i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,
+  // Types prove every other key, so this is `list.value` with a later value.
+  parseMissingKeyHandler: (key, given) =>
+    given ?? plainWords(key.slice(key.indexOf('.') + 1)),
   // React Native draws text, not HTML.
   interpolation: { escapeValue: false },
 });

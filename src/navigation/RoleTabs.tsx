@@ -6,11 +6,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TabParams } from '../constants/routes';
-import {
-  BAR_OF_ROLE,
-  TABS_OF_ROLE,
-  type StaffRole,
-} from '../constants/staffTabs';
+import { barOf, tabsOf, type StaffRole } from '../constants/staffTabs';
 import { useSession } from '../hooks/useSession';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { GuardTabs } from './GuardTabs';
@@ -48,7 +44,7 @@ function StaffTabs({ role }: { role: StaffRole }) {
     (props: BottomTabBarProps) => <StaffTabBar {...props} role={role} />,
     [role],
   );
-  const names = [...new Set([...TABS_OF_ROLE[role], ...BAR_OF_ROLE[role]])];
+  const names = [...new Set([...tabsOf(role), ...barOf(role)])];
   return (
     <Tabs.Navigator
       tabBar={tabBar}

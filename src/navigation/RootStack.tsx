@@ -56,7 +56,10 @@ export function RootStack() {
               <Stack.Screen name="SignIn" component={SignInScreen} />
             )}
             {stackRoutes
-              .filter(([, { roles }]) => member && roles.includes(member.role))
+              .filter(
+                ([, { roles }]) =>
+                  member && (roles === 'any' || roles.includes(member.role)),
+              )
               .map(([name, { component }]) => (
                 <Stack.Screen key={name} name={name} component={component} />
               ))}

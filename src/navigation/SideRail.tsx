@@ -11,7 +11,7 @@ import { Avatar } from '../components/headers/Avatar';
 import { Logo } from '../components/layout/Logo';
 import { Row, Stack } from '../components/layout/Stack';
 import { Txt } from '../components/text/Txt';
-import { TABS_OF_ROLE, type StaffRole } from '../constants/staffTabs';
+import { tabsOf, type StaffRole } from '../constants/staffTabs';
 import { useSession } from '../hooks/useSession';
 import { radius, space } from '../themes/metrics';
 import { themedStyles } from '../themes/theme';
@@ -29,7 +29,7 @@ export function SideRail({ role, stack }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
   const { member, agency } = useSession();
-  const tabs = TABS_OF_ROLE[role];
+  const tabs = tabsOf(role);
   const tabsRoute = stack.routes.find(route => route.name === 'Tabs');
   const current =
     (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? tabs[0];

@@ -2,7 +2,7 @@ import { useNavigation, type NavigationState } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlagAlerts } from '../components/flags/FlagAlerts';
-import { TABS_OF_ROLE } from '../constants/staffTabs';
+import { tabsOf } from '../constants/staffTabs';
 import { useIsWide } from '../hooks/useIsWide';
 import { SessionContext } from '../hooks/useSession';
 import { SideRail } from './SideRail';
@@ -23,7 +23,7 @@ export function StackLayout({ state, children }: StackLayoutProps) {
       {isStaff && isWide && <SideRail role={role} stack={state} />}
       <View role="main" style={styles.screens}>
         {children}
-        {isStaff && TABS_OF_ROLE[role].includes('Flags') && (
+        {isStaff && tabsOf(role).includes('Flags') && (
           <FlagAlerts
             onOpen={flagId => navigation.navigate('FlagDetail', { flagId })}
           />

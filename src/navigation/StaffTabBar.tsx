@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
-import { BAR_OF_ROLE, type StaffRole } from '../constants/staffTabs';
+import { barOf, type StaffRole } from '../constants/staffTabs';
 import { useIsWide } from '../hooks/useIsWide';
 import { themedStyles } from '../themes/theme';
 import { TabButton } from './TabButton';
@@ -15,7 +15,7 @@ export function StaffTabBar({
   if (useIsWide()) {
     return null;
   }
-  const tabs = BAR_OF_ROLE[role];
+  const tabs = barOf(role);
   const current = state.routes[state.index]?.name;
   const selected = tabs.find(tab => tab === current) ?? 'More';
   return (

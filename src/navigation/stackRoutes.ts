@@ -9,7 +9,7 @@ import { timesheetRoutes } from './routes/timesheets';
 interface StackRoute {
   component: ComponentType;
   path: string;
-  roles: readonly Role[];
+  roles: readonly Role[] | 'any';
   tab?: keyof TabParams;
 }
 

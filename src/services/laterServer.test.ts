@@ -1,17 +1,8 @@
 import { dutyCalls } from '@guard/core/api/duty';
 import { MINUTE } from '@guard/core/time/units';
 import { fakePhone } from '../testing/native/fakePhone';
+import { unknownIn } from '../testing/unknownIn';
 import { at, guardAtPost, trayTitles } from './duty/testing/guardAtPost';
-
-/** Gives these fields a value that this release does not know, and each record a new field. */
-const unknownIn =
-  (...fields: string[]) =>
-  (key: string, value: any) => {
-    if (value && fields.includes(key)) {
-      return Array.isArray(value) ? [...value, 'brand_new'] : 'brand_new';
-    }
-    return value?.id ? { ...value, newField: 1 } : value;
-  };
 
 test.each(['payPeriod', 'cutOff', 'role'])(
   'an unknown %s leaves the member signed in after a restart',

@@ -7,7 +7,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { Formatters } from '../../i18n/formatters';
-import { i18n } from '../../i18n/i18n';
+import { i18n, plainWords } from '../../i18n/i18n';
 import { handset } from '../../services/device/handset';
 import type { DutyShift } from '../../services/duty/dutyStore';
 import type { ClockStep, NextStep } from '../../services/duty/nextStep';
@@ -71,8 +71,12 @@ export function stepGuidance(
     case 'unavailable':
     case 'missed':
       return fixed(step.kind);
-    case 'done':
-      return fixed(CLOSINGS[step.shift.closedBy ?? 'auto']);
+    case 'done': {
+      const cause = step.shift.closedBy ?? 'auto';
+      return cause in CLOSINGS
+        ? fixed(CLOSINGS[cause])
+        : { ...fixed('ended'), title: plainWords(cause) };
+    }
     case 'no_shift':
       return {
         ...fixed('noShift'),

@@ -1,4 +1,5 @@
 import type { Flag, FlagState } from '@guard/core/schemas/flag';
+import { withFallback } from '@guard/core/schemas/tolerant';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { flagsApi } from '../../redux/endpoints/flags';
@@ -19,6 +20,7 @@ const NEXT_STATES: Record<FlagState, FlagState[]> = {
   acknowledged: ['resolved'],
   resolved: ['open'],
 };
+const nextStates = withFallback(NEXT_STATES, []);
 
 export function FlagActions(props: {
   flag: Flag;
@@ -28,7 +30,7 @@ export function FlagActions(props: {
   const { t } = useTranslation('flags');
   return (
     <Row wrap style={styles.actions}>
-      {NEXT_STATES[flag.state].map(to => (
+      {nextStates(flag.state).map(to => (
         <PillButton
           key={to}
           variant={to === 'resolved' ? 'primary' : 'secondary'}

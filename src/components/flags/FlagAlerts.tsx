@@ -15,7 +15,7 @@ import { IconButton } from '../buttons/IconButton';
 import { Tappable } from '../buttons/Tappable';
 import { Stack } from '../layout/Stack';
 import { Txt } from '../text/Txt';
-import { flagLooks } from './flagKinds';
+import { flagLook } from './flagKinds';
 
 const SHOWN_FOR = 10 * SECOND;
 
@@ -38,7 +38,7 @@ export function FlagAlerts({ onOpen }: Props) {
   }, [raised]);
 
   const flag =
-    raised?.find(each => flagLooks[each.kind].tone === 'bad') ?? raised?.[0];
+    raised?.find(each => flagLook(each.kind).tone === 'bad') ?? raised?.[0];
   if (!raised || !flag || raised === dismissed) {
     return null;
   }
@@ -66,7 +66,7 @@ function Alert(props: {
   const { t } = useTranslation('flags');
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { icon: Icon, tone } = flagLooks[kind];
+  const { icon: Icon, tone } = flagLook(kind);
   const { tint, fill, text } = useTheme().colors[tone];
   const title = t(props.hasCompany ? 'alertWithOthers' : 'alert', {
     kind: t(`kind.${kind}`),

@@ -4,7 +4,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Satellite from 'lucide-react-native/icons/satellite';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../text/Badge';
-import { flagLooks } from './flagKinds';
+import { flagLook } from './flagKinds';
 
 export function FlagStateBadge({ flag }: { flag: Flag }) {
   const { t } = useTranslation('flags');
@@ -12,7 +12,7 @@ export function FlagStateBadge({ flag }: { flag: Flag }) {
     return <Badge label={t('withdrawn')} />;
   }
   const look = {
-    open: { tone: flagLooks[flag.kind].tone },
+    open: { tone: flagLook(flag.kind).tone },
     acknowledged: { icon: Eye },
     resolved: { icon: Check, tone: 'good' as const },
   }[flag.state];

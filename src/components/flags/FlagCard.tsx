@@ -9,7 +9,7 @@ import { Txt } from '../text/Txt';
 import { FlagActions, type FlagMove } from './FlagActions';
 import { FlagStateBadge, GpsErrorBadge } from './FlagBadges';
 import { FlagHandling } from './FlagHandling';
-import { flagLooks } from './flagKinds';
+import { flagLook } from './flagKinds';
 import { FlagTiming } from './FlagTiming';
 
 interface Props {
@@ -21,7 +21,7 @@ interface Props {
 export const FlagCard = memo(function ({ flag, onOpen, onMove }: Props) {
   const { t } = useTranslation('flags');
   const { colors } = useTheme();
-  const { icon: Icon, tone: kindTone } = flagLooks[flag.kind];
+  const { icon: Icon, tone: kindTone } = flagLook(flag.kind);
   const isOver =
     flag.state === 'resolved' && (flag.withdrawn || !!flag.closedAt);
   const tone = isOver ? 'neutral' : kindTone;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { Txt } from '../text/Txt';
-import { flagLooks } from './flagKinds';
+import { flagLook } from './flagKinds';
 
 /** When a flag began, and how long it lasted or has lasted so far. */
 export function FlagTiming({ flag }: { flag: Flag }) {
@@ -19,7 +19,7 @@ export function FlagTiming({ flag }: { flag: Flag }) {
   if (!flag.closedAt && !flag.withdrawn) {
     const length = format.duration(now - Date.parse(flag.openedAt));
     return (
-      <Txt variant="caption" tone={flagLooks[flag.kind].tone}>
+      <Txt variant="caption" tone={flagLook(flag.kind).tone}>
         {t('ongoing', { began, length })}
       </Txt>
     );

@@ -1,6 +1,8 @@
 import type { FlagKind } from '@guard/core/schemas/flagKinds';
+import { withFallback } from '@guard/core/schemas/tolerant';
 import type { LucideIcon } from 'lucide-react-native';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
+import Flag from 'lucide-react-native/icons/flag';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinX from 'lucide-react-native/icons/map-pin-x';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -10,7 +12,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { Tone } from '../../themes/colors';
 
 /** Red says that a post is or was empty, amber that something needs a look. */
-export const flagLooks: Record<FlagKind, { icon: LucideIcon; tone: Tone }> = {
+const LOOKS: Record<FlagKind, { icon: LucideIcon; tone: Tone }> = {
   aor_breach: { icon: TriangleAlert, tone: 'bad' },
   missed_clock_in: { icon: UserX, tone: 'bad' },
   mock_location: { icon: MapPinX, tone: 'bad' },
@@ -19,3 +21,4 @@ export const flagLooks: Record<FlagKind, { icon: LucideIcon; tone: Tone }> = {
   missed_clock_out: { icon: AlarmClockOff, tone: 'warn' },
   new_device: { icon: Smartphone, tone: 'warn' },
 };
+export const flagLook = withFallback(LOOKS, { icon: Flag, tone: 'warn' });

@@ -13,7 +13,7 @@ import { FailureNotice } from '../feedback/FailureNotice';
 import { Avatar } from '../headers/Avatar';
 import { Row, Stack } from '../layout/Stack';
 import { distanceText } from '../maps/scene/distanceText';
-import { stateTones } from '../maps/scene/guardStates';
+import { stateTone } from '../maps/scene/guardStates';
 import { StateGlyph } from '../maps/scene/StateGlyph';
 import { TrailLegend } from '../maps/TrailLegend';
 import { Txt, type TxtProps } from '../text/Txt';
@@ -46,7 +46,7 @@ export function GuardDetails({
   return (
     <Stack role="region" aria-label={guard.fullName} style={styles.details}>
       <Row gap="md">
-        <Avatar name={guard.fullName} size={44} dot={stateTones[guard.state]} />
+        <Avatar name={guard.fullName} size={44} dot={stateTone(guard.state)} />
         <View style={styles.fill}>
           <Txt variant="heading" role="heading" aria-level={2}>
             {guard.fullName}

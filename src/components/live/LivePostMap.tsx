@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useSteady } from '../../hooks/useSteady';
+import { plainWords } from '../../i18n/i18n';
 import { AorMap } from '../maps/AorMap';
 import { aorCorners } from '../maps/scene/camera';
 import type { MapMarker, MapPing } from '../maps/scene/mapContent';
@@ -52,7 +53,7 @@ export function LivePostMap({
         id: guard.shiftId,
         position: guard.position ?? site.center,
         state: guard.state,
-        label: `${guard.fullName}, ${stateNames[guard.state]}`,
+        label: `${guard.fullName}, ${stateNames[guard.state] ?? plainWords(guard.state)}`,
         caption: guard.fullName,
         selected: guard.shiftId === selectedId,
       })),

@@ -36,6 +36,9 @@ export interface LivePost {
 const isEarly = (guard: LiveGuard, now: number) =>
   guard.state === 'not_clocked_in' && Date.parse(guard.startAt) > now;
 
+const isAway = ({ state }: LiveGuard) =>
+  state === 'outside' || state === 'not_clocked_in';
+
 function livePostOf(site: Site, guards: LiveGuard[], now: number): LivePost {
   const expected = guards.filter(guard => !isEarly(guard, now));
   const onPost = expected.filter(guard => guard.state === 'on_post').length;
@@ -46,9 +49,7 @@ function livePostOf(site: Site, guards: LiveGuard[], now: number): LivePost {
     manning = onPost < expected.length ? 'short' : 'manned';
   } else {
     // A silent guard may well be standing there.
-    manning = expected.some(guard => guard.state === 'stale')
-      ? 'unconfirmed'
-      : 'unmanned';
+    manning = expected.every(isAway) ? 'unmanned' : 'unconfirmed';
   }
   guards.sort(
     (one, other) =>

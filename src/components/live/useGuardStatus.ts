@@ -5,6 +5,7 @@ import { MINUTE, SECOND } from '@guard/core/time/units';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { roundedDown, useClock } from '../../hooks/useNow';
+import { plainWords } from '../../i18n/i18n';
 import type { Tone } from '../../themes/colors';
 import { distanceText } from '../maps/scene/distanceText';
 
@@ -70,5 +71,7 @@ export function useGuardStatus(
             ? t('status.dueNow')
             : t('status.late', { length: format.duration(span) }),
       };
+    default:
+      return { tone: 'neutral', text: plainWords(guard.state) };
   }
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { plainWords } from '../../i18n/i18n';
 import { isInView, projector, type Viewport } from './scene/camera';
 import { clusterMarkers, clusterStep, lonePin } from './scene/clusters';
 import type { MapMarker } from './scene/mapContent';
@@ -20,12 +21,13 @@ export function usePins(
     if (!markers || clusterZoom === null) {
       return markers?.map(lonePin) ?? [];
     }
-    const stateNames = t('state', { returnObjects: true });
+    const names = t('state', { returnObjects: true });
     const guards = t('guards');
     return clusterMarkers(
       markers,
       clusterZoom,
-      (state, tally) => `${stateNames[state]}: ${tally} ${guards}`,
+      (state, tally) =>
+        `${names[state] ?? plainWords(state)}: ${tally} ${guards}`,
     );
   }, [markers, clusterZoom, t]);
 

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFormat } from '../../hooks/useFormat';
+import { plainWords } from '../../i18n/i18n';
 import { Card } from '../cards/Card';
 import { Stack } from '../layout/Stack';
 import { Txt } from '../text/Txt';
@@ -31,7 +32,7 @@ export const AuditEntryCard = memo(({ entry }: { entry: AuditEntry }) => {
       return format.weekdayName(value);
     }
     if (field in WORDS_OF_FIELD && typeof value === 'string') {
-      return t(`${WORDS_OF_FIELD[field]}.${value}`, value);
+      return t(`${WORDS_OF_FIELD[field]}.${value}`, plainWords(value));
     }
     if (z.iso.date().safeParse(value).success) {
       return format.date(String(value));
@@ -60,7 +61,7 @@ export const AuditEntryCard = memo(({ entry }: { entry: AuditEntry }) => {
           {entry.details.map(({ field, from, to }) => (
             <Txt key={field} variant="caption">
               {t(from === undefined ? 'set' : 'changed', {
-                field: t(`field.${field}`, field),
+                field: t(`field.${field}`, plainWords(field)),
                 from: show(field, from ?? null),
                 to: show(field, to),
               })}

@@ -1,32 +1,34 @@
-import type { TimesheetLine } from '@guard/core/schemas/line';
+import type { ReviewReason, TimesheetLine } from '@guard/core/schemas/line';
+import { withFallback } from '@guard/core/schemas/tolerant';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import type { Tone } from '../../themes/colors';
 import { Row } from '../layout/Stack';
 import { Badge, type BadgeProps } from '../text/Badge';
 
-export const DEDUCTION_TONES = {
+const TONES = {
   absent: 'bad',
   late: 'warn',
   breach: 'bad',
   stale: 'neutral',
   left_early: 'warn',
 } as const;
+export const deductionTone = withFallback(TONES, 'warn');
 
 /** Reasons that no deduction or mark already tells. */
-const OTHER_REASONS = [
-  'long_unconfirmed',
-  'explained',
-  'breach_shrank',
-  'evidence_changed',
-] as const;
+const isUntold = (reason: ReviewReason) =>
+  reason !== 'missed' &&
+  reason !== 'late' &&
+  reason !== 'cut_short' &&
+  reason !== 'deducted' &&
+  reason !== 'marked';
 
 export function lineTone(line: TimesheetLine): Tone {
   if (line.paidMin >= line.scheduledMin) {
     return 'good';
   }
   return line.deductions.some(
-    ({ kind, givenBack }) => !givenBack && DEDUCTION_TONES[kind] === 'bad',
+    ({ kind, givenBack }) => !givenBack && deductionTone(kind) === 'bad',
   ) && line.overrideMin === null
     ? 'bad'
     : 'warn';
@@ -53,17 +55,15 @@ export function LineBadges({ line, withoutDeductions, forReview }: Props) {
     const time = kind === 'absent' || !minutes ? '' : format.minutes(minutes);
     badges.push({
       label: `${t(`segment.${kind}`)} ${time}`.trim(),
-      tone: DEDUCTION_TONES[kind],
+      tone: deductionTone(kind),
     });
   }
   if (line.overrideKind) {
     badges.push({ label: t(`overridden.${line.overrideKind}`), tone: 'good' });
   }
-  badges.push(...line.marks.map(mark => ({ label: t(`mark.${mark}.name`) })));
-  for (const reason of OTHER_REASONS) {
-    if (forReview && line.reviewReasons.includes(reason)) {
-      badges.push({ label: t(`reason.${reason}`), tone: 'warn' });
-    }
+  badges.push(...line.marks.map(mark => ({ label: t(`mark.${mark}`) })));
+  for (const reason of forReview ? line.reviewReasons.filter(isUntold) : []) {
+    badges.push({ label: t(`reason.${reason}`), tone: 'warn' });
   }
   if (line.verifiedMin === line.scheduledMin && !withoutDeductions) {
     badges.unshift({ label: t('fullyVerified'), tone: 'good' });
@@ -71,8 +71,8 @@ export function LineBadges({ line, withoutDeductions, forReview }: Props) {
 
   return badges.length > 0 ? (
     <Row wrap gap="xs">
-      {badges.map(badge => (
-        <Badge key={badge.label} {...badge} />
+      {badges.map((badge, index) => (
+        <Badge key={index} {...badge} />
       ))}
     </Row>
   ) : null;

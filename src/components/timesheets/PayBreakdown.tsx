@@ -1,5 +1,4 @@
 import { displayPesos } from '@guard/core/money/pesos';
-import { bucketNumber } from '@guard/core/pay/buckets';
 import type { TimesheetLine } from '@guard/core/schemas/line';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
@@ -21,7 +20,7 @@ export function PayBreakdown({ pay }: { pay: Pay }) {
     <>
       {pay.buckets.map(bucket => (
         <ValueRow
-          key={bucketNumber(bucket)}
+          key={wording.bucket(bucket)}
           label={`${wording.bucket(bucket)} (×${bucket.multiplier})`}
           value={format.minutes(bucket.minutes)}
         />

@@ -32,7 +32,8 @@ export function useWording() {
 
     deduction: ({ kind, from, to, minutes, sharedMin }: Deduction) =>
       [
-        t(`deduction.${kind}`, {
+        t([`deduction.${kind}`, 'deduction.other'], {
+          name: t(`segment.${kind}`),
           from: format.time(from),
           to: format.time(to),
           time: format.minutes(minutes),

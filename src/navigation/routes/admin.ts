@@ -1,4 +1,4 @@
-import { PAYROLL, ROLES } from '@guard/core/schemas/role';
+import { PAYROLL } from '@guard/core/schemas/role';
 import { AdoptSelfieScreen } from '../../screens/guards/AdoptSelfieScreen';
 import { GuardsScreen } from '../../screens/guards/GuardsScreen';
 import { MemberDetailScreen } from '../../screens/guards/MemberDetailScreen';
@@ -61,15 +61,15 @@ export const adminRoutes = {
     roles: ['admin'],
     tab: 'Settings',
   },
-  Profile: { component: ProfileScreen, path: 'profile', roles: ROLES },
+  Profile: { component: ProfileScreen, path: 'profile', roles: 'any' },
   ChangePassword: {
     component: NewPasswordScreen,
     path: 'profile/password',
-    roles: ROLES,
+    roles: 'any',
   },
   PrivacyNotice: {
     component: PrivacyNoticeScreen,
     path: 'privacy',
-    roles: ROLES,
+    roles: 'any',
   },
 } satisfies StackRoutes;

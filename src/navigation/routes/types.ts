@@ -12,7 +12,7 @@ export type StackRoutes = {
     component: ComponentType<ScreenProps<Name>>;
     /** Under `/app/`. Params that it does not name go in the query. */
     path: string;
-    roles: readonly Role[];
+    roles: readonly Role[] | 'any';
     /** The tab that lies beneath it when it is opened by its address. */
     tab?: keyof TabParams;
   };

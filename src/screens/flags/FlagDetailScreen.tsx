@@ -23,7 +23,7 @@ export function FlagDetailScreen({
   route,
   navigation,
 }: ScreenProps<'FlagDetail'>) {
-  const { t } = useTranslation('flags');
+  const { t } = useTranslation(['flags', 'app']);
   const canCommand = useCanCommand();
   const [move, setMove] = useState<FlagMove>();
   const query = flagsApi.useFlagQuery({ params: { id: route.params.flagId } });
@@ -43,7 +43,9 @@ export function FlagDetailScreen({
         <>
           <FlagCard flag={flag} />
           <Txt tone="muted">
-            {flag.withdrawn ? t('withdrawnMeans') : t(`means.${flag.kind}`)}
+            {flag.withdrawn
+              ? t('withdrawnMeans')
+              : t(`means.${flag.kind}`, t('app:unknownMeaning'))}
           </Txt>
           {flag.possiblyGpsError && !flag.withdrawn && (
             <Notice tone="warn" message={t('gpsErrorMeans')} />

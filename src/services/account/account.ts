@@ -39,5 +39,5 @@ export async function syncSession() {
   ]);
 }
 
-export const acknowledgePrivacy = () =>
+export const recordPrivacyAcknowledged = () =>
   callApi(authCalls.acknowledgePrivacy, {}).then(updateMember);

@@ -8,26 +8,20 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform, Vibration } from 'react-native';
 import { i18n } from '../../i18n/i18n';
-
-export interface Notification {
-  /** A later notice with the same id replaces this one. */
-  id: string;
-  title: string;
-  body: string;
-}
+import type { TrayNotice } from './trayNotice';
 
 /** Calls take effect in order and never throw: tracking must outlive them. */
 export interface Notifications {
   /** Call once, before the app is registered. */
   register: () => void;
-  show: (notice: Notification) => void;
+  show: (notice: TrayNotice) => void;
   /** The system shows it even if the app has been killed by then. */
-  schedule: (notice: Notification, phoneTime: number) => void;
+  schedule: (notice: TrayNotice, phoneTime: number) => void;
   cancel: (id: string) => void;
   cancelScheduled: (idPrefix: string) => void;
   vibrate: () => void;
   /** Android crashes unless the app is in front and may use location. */
-  startService: (notice: Notification) => void;
+  startService: (notice: TrayNotice) => void;
   stopService: () => void;
 }
 
@@ -39,7 +33,7 @@ function inTurn(call: () => Promise<unknown>) {
 }
 
 async function notificationOf(
-  notice: Notification,
+  notice: TrayNotice,
   channel: 'alerts' | 'onDuty',
   android?: NotificationAndroid,
 ): Promise<Notification> {

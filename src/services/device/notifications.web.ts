@@ -1,10 +1,11 @@
-import type { Notification, Notifications } from './notifications';
+import type { Notifications } from './notifications';
 import { changeSimulatedPhone, simulatedPhone } from './simulatedPhone';
+import type { TrayNotice } from './trayNotice';
 
 const SERVICE_ID = 'service';
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
 
-function display(id: string, notice?: Notification) {
+function display(id: string, notice?: TrayNotice) {
   const { notices } = simulatedPhone.get();
   const others = notices.filter(shown => shown.id !== id);
   if (notice || others.length < notices.length) {

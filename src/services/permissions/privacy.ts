@@ -2,7 +2,7 @@ import { phoneFormat } from '@guard/core/storage/storedFormat';
 import { z } from 'zod';
 import { createObservable, type Observable } from '../observable';
 import { persistentStore } from '../storage/persistentStore';
-import { acknowledgePrivacy as recordOnServer } from '../account/account';
+import { recordPrivacyAcknowledged } from '../account/account';
 import { session } from '../session/session';
 import { storedValue } from '../storage/storedValue';
 
@@ -30,7 +30,7 @@ export async function sendAcknowledgement() {
   const member = session.get()?.member;
   const unsent = member && unsentFor(member.id);
   if (unsent?.read()) {
-    await recordOnServer().then(unsent.remove, () => {});
+    await recordPrivacyAcknowledged().then(unsent.remove, () => {});
   }
 }
 

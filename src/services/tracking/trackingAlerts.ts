@@ -2,7 +2,8 @@ import { MINUTE, SECOND } from '@guard/core/time/units';
 import { i18n } from '../../i18n/i18n';
 import { toPhoneTime, trustedNow } from '../clock/trustedTime';
 import { inForeground } from '../device/appState';
-import { notifications, type Notification } from '../device/notifications';
+import { notifications } from '../device/notifications';
+import type { TrayNotice } from '../device/trayNotice';
 import { dutyStore } from '../duty/dutyStore';
 import { permissionsStore } from '../permissions/permissions';
 import { sessionExpired } from '../session/session';
@@ -11,7 +12,7 @@ import { trackingStore, type Tracking } from './tracker';
 /** How long past its time a ping may be before the system says that the app is gone. */
 const OVERDUE_AFTER = 3 * MINUTE;
 
-interface Warning extends Omit<Notification, 'id'> {
+interface Warning extends Omit<TrayNotice, 'id'> {
   /** The guard is told again each time this changes. */
   stage: string;
 }

@@ -4,7 +4,7 @@ import { Text, View } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '../../../themes/metrics';
 import { themedStyles, useTheme } from '../../../themes/theme';
 import { fonts } from '../../../themes/typography';
-import { stateTones } from './guardStates';
+import { stateTone } from './guardStates';
 import { StateGlyph } from './StateGlyph';
 
 const DIGIT_WIDTH = 8;
@@ -25,7 +25,7 @@ export const PinFace = memo(function ({ state, tally, selected }: Props) {
         <View
           style={[
             styles.cluster,
-            { borderColor: colors[stateTones[state]].fill },
+            { borderColor: colors[stateTone(state)].fill },
           ]}
         >
           <StateGlyph state={state} size={14} />

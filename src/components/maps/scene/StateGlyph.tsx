@@ -27,9 +27,8 @@ export const StateGlyph = memo(function ({ state, size = 16 }: Props) {
       </Svg>
     );
   }
-  return (
-    <View style={[styles[state], { width: size - 2, height: size - 2 }]} />
-  );
+  const shape = styles[state] ?? styles.stale;
+  return <View style={[shape, { width: size - 2, height: size - 2 }]} />;
 });
 
 const useStyles = themedStyles(colors => {

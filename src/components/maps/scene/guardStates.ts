@@ -1,20 +1,12 @@
 import type { LiveState } from '@guard/core/schemas/live';
+import { withFallback } from '@guard/core/schemas/tolerant';
 import type { Tone } from '../../../themes/colors';
 
-const STATES_WORST_FIRST: readonly LiveState[] = [
-  'outside',
-  'stale',
-  'not_clocked_in',
-  'on_post',
-];
-
 /** 0 for the worst state. */
-export const stateRank = (state: LiveState) =>
-  STATES_WORST_FIRST.indexOf(state);
+export const stateRank = withFallback<LiveState, number>(
+  { outside: 0, stale: 1, not_clocked_in: 2, on_post: 4 },
+  3,
+);
 
-export const stateTones: Record<LiveState, Tone> = {
-  on_post: 'good',
-  outside: 'bad',
-  stale: 'neutral',
-  not_clocked_in: 'neutral',
-};
+export const stateTone = (state: LiveState): Tone =>
+  state === 'on_post' ? 'good' : state === 'outside' ? 'bad' : 'neutral';

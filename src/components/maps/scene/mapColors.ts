@@ -30,4 +30,4 @@ export const verdictColor = (colors: Colors, verdict: Verdict) =>
     inside: colors.good.text,
     outside: colors.bad.fill,
     unknown: colors.neutral.fill,
-  })[verdict];
+  })[verdict] ?? colors.neutral.fill;

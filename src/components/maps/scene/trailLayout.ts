@@ -9,6 +9,9 @@ interface TrailLeg {
   points: MapPing[];
 }
 
+const isPlaced = ({ verdict }: MapPing) =>
+  verdict === 'inside' || verdict === 'outside';
+
 /**
  * The lines of a trail. A step that leaves or returns counts as outside.
  * Unknown fixes are not joined, because the guard was probably never there.
@@ -16,7 +19,7 @@ interface TrailLeg {
 export function trailLegs(trail: readonly MapPing[]) {
   const legs: TrailLeg[] = [];
   let previous: MapPing | undefined;
-  for (const point of trail.filter(each => each.verdict !== 'unknown')) {
+  for (const point of trail.filter(isPlaced)) {
     if (previous) {
       const verdict =
         previous.verdict === 'inside' && point.verdict === 'inside'

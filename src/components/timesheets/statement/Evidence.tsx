@@ -47,7 +47,7 @@ export function Evidence({ statement }: { statement: Statement }) {
       )}
       <FailureNotice error={attempts.error} onRetry={attempts.refetch} />
       {!!attempts.currentData?.length && (
-        <Section title={t('mark.refused_attempts.name')}>
+        <Section title={t('mark.refused_attempts')}>
           {attempts.currentData.map(attempt => (
             <Card key={attempt.id} bar="warn">
               <Txt variant="label">

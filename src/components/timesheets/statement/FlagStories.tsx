@@ -16,7 +16,7 @@ import { Badge } from '../../text/Badge';
 import { Txt } from '../../text/Txt';
 import { GiveBackDialog } from '../decisions/GiveBackDialog';
 import { returnableOf } from '../decisions/useDecisions';
-import { DEDUCTION_TONES } from '../LineBadges';
+import { deductionTone } from '../LineBadges';
 import { Quote } from '../Quote';
 import { joined, useWording } from '../useWording';
 
@@ -73,9 +73,7 @@ export function FlagStories({ statement, flags, forHr }: Props) {
           {deductions.map((deduction, index) => (
             <Card
               key={`${deduction.kind} ${deduction.from}`}
-              bar={
-                deduction.givenBack ? 'good' : DEDUCTION_TONES[deduction.kind]
-              }
+              bar={deduction.givenBack ? 'good' : deductionTone(deduction.kind)}
               footer={giveBackButton(deduction) || explainButton(told[index])}
             >
               <Txt>{wording.deduction(deduction)}</Txt>

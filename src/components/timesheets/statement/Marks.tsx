@@ -26,7 +26,7 @@ const ICONS: Record<Mark, LucideIcon> = {
 };
 
 export function Marks({ statement }: { statement: Statement }) {
-  const { t } = useTranslation('timesheets');
+  const { t } = useTranslation(['timesheets', 'app']);
   return statement.marks.length > 0 ? (
     <Section title={t('section.marks')}>
       {statement.marks.map(mark => (
@@ -34,8 +34,8 @@ export function Marks({ statement }: { statement: Statement }) {
           key={mark}
           tone={mark === 'mock' ? 'warn' : 'neutral'}
           icon={ICONS[mark]}
-          title={t(`mark.${mark}.name`)}
-          message={t(`mark.${mark}.meaning`)}
+          title={t(`mark.${mark}`)}
+          message={t(`markMeans.${mark}`, t('app:unknownMeaning'))}
         />
       ))}
       <Quote by={t('said.commander')} words={statement.endNote} />

@@ -1,4 +1,5 @@
 import type { SegmentKind, Statement } from '@guard/core/schemas/statement';
+import { withFallback } from '@guard/core/schemas/tolerant';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
@@ -17,6 +18,10 @@ export function Timeline({ statement }: { statement: Statement }) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
   const styles = useStyles();
+  const styleOf = withFallback<keyof typeof styles, ViewStyle>(
+    styles,
+    styles.other,
+  );
   const { segments, startAt, endAt, line } = statement;
   const paid = line?.overrideKind ? statement.paid : [];
 
@@ -50,7 +55,7 @@ export function Timeline({ statement }: { statement: Statement }) {
           {segments.map(segment => (
             <View
               key={segment.from}
-              style={[styles.placed, styles[segment.kind], place(segment)]}
+              style={[styles.placed, styleOf(segment.kind), place(segment)]}
             />
           ))}
         </View>
@@ -76,7 +81,7 @@ export function Timeline({ statement }: { statement: Statement }) {
         {kinds.map(kind => (
           <Row key={kind} gap="xs">
             <View style={styles.swatch}>
-              <View style={styles[kind]} />
+              <View style={styleOf(kind)} />
             </View>
             <Txt variant="caption">{t(`segment.${kind}`)}</Txt>
           </Row>
@@ -113,6 +118,7 @@ const useStyles = themedStyles(colors => {
     left_early: notThere,
     absent: { ...hollow, borderColor: colors.bad.fill, borderStyle: 'dashed' },
     remaining: { height: 2, backgroundColor: colors.outline },
+    other: { ...hollow, borderColor: colors.neutral.fill },
     paid: { height: 4, backgroundColor: colors.text },
   };
 });
