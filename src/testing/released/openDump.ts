@@ -2,7 +2,7 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { openSqlite } from '../../../server/platform/db/sqlite';
+import { openSqlite } from '../../../server/records/storage';
 
 /** An earlier release's database, opened by today's server. */
 export async function openDump(dumpFile: string) {

@@ -1,5 +1,4 @@
 import type { SegmentKind, Statement } from '@guard/core/schemas/statement';
-import { withFallback } from '@guard/core/schemas/tolerant';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
@@ -18,10 +17,7 @@ export function Timeline({ statement }: { statement: Statement }) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
   const styles = useStyles();
-  const styleOf = withFallback<keyof typeof styles, ViewStyle>(
-    styles,
-    styles.other,
-  );
+  const styleOf = (kind: SegmentKind | 'paid') => styles[kind] ?? styles.other;
   const { segments, startAt, endAt, line } = statement;
   const paid = line?.overrideKind ? statement.paid : [];
 
