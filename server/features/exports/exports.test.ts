@@ -103,7 +103,7 @@ test('names with ñ, commas, quotes or a formula are exported as the text they a
     Client: "'+Client",
     'Override Reason': "'=SUM(A1)\nsecond line",
   });
-  expect(pdfPages(await download('dtr')).join('\n')).toContain(
+  expect((await pdfPages(await download('dtr'))).join('\n')).toContain(
     'Peña, José "Jun"',
   );
 });
@@ -132,7 +132,7 @@ test('screen, CSV and PDF agree to the centavo, for a guard at two clients', asy
   const [screen] = await rows();
   const [guardsCsv] = await csv('guards');
   const shiftsCsv = await csv('shifts');
-  const pages = pdfPages(await download('dtr'));
+  const pages = await pdfPages(await download('dtr'));
   const byClient = [
     ...(await rows({ client: bank.client })),
     ...(await rows({ client: mall.client })),
@@ -153,7 +153,7 @@ test('screen, CSV and PDF agree to the centavo, for a guard at two clients', asy
   }
   // 713 + 527 + 571 minutes at 86.87.
   expect(screen.grossPay).toBe('2622.03');
-  expect(pdfPages(await download('dtr', { postId: mall.id }))).toEqual([
+  expect(await pdfPages(await download('dtr', { postId: mall.id }))).toEqual([
     pages[1],
   ]);
   expect(await csv('shifts', { client: bank.client })).toHaveLength(2);
@@ -171,7 +171,7 @@ test('the DTR shows every day, the times that HR entered, and three lines to sig
       overrideReason: 'Phone stolen',
     },
   });
-  const [page] = pdfPages(await download('dtr')).map(text =>
+  const [page] = (await pdfPages(await download('dtr'))).map(text =>
     text.replace(/\s+/g, ' '),
   );
   expect(page).toContain(
@@ -192,7 +192,7 @@ test('a crowded record runs onto a second page and loses no shift', async () => 
     await miss(`01-${day} 06:00`, `01-${day} 07:00`);
     await miss(`01-${day} 18:00`, `01-${day} 19:00`);
   }
-  const pages = pdfPages(await download('dtr'));
+  const pages = await pdfPages(await download('dtr'));
   expect(pages.map(page => page.includes('Total pay'))).toEqual([false, true]);
   expect(pages.join('\n').match(/Absent/g)).toHaveLength(32);
 });
@@ -204,7 +204,7 @@ test('the DTR wraps a long remark, and cuts what cannot fit', async () => {
   const long = await miss('01-19 06:00', '01-19 07:00', { guard });
   await override(await short.line(), 60, 'Logbook\nsigned\tin');
   await override(await long.line(), 60, 'Checked the logbook. '.repeat(20));
-  const [page] = pdfPages(await download('dtr'));
+  const [page] = await pdfPages(await download('dtr'));
   expect(page).toMatch(
     /SECURITY GUARD\nMagnolia [^\n]*\n[^\n]*Magnolia\nEMPLOYEE/,
   );
@@ -221,7 +221,9 @@ test('the DTR lists every hourly rate of the period', async () => {
     });
     await miss(`01-${day} 06:00`, `01-${day} 07:00`);
   }
-  expect(pdfPages(await download('dtr'))[0].replaceAll('\n', ' ')).toContain(
+  expect(
+    (await pdfPages(await download('dtr')))[0].replaceAll('\n', ' '),
+  ).toContain(
     'Hourly rate ₱118.00, ₱119.00, ₱120.00, ₱121.00, ₱122.00 Gross pay',
   );
 });
@@ -234,12 +236,12 @@ test('an export says that it is a draft until the lock, and is recorded', async 
   expect(await fileName()).toContain(
     '"payroll-2027-01-16-to-2027-01-31-draft.csv"',
   );
-  expect(pdfPages(await download('dtr'))).toEqual([
+  expect(await pdfPages(await download('dtr'))).toEqual([
     expect.stringContaining('DRAFT'),
   ]);
   await lock();
   expect(await fileName()).toContain('"payroll-2027-01-16-to-2027-01-31.csv"');
-  expect(pdfPages(await download('dtr'))[0]).not.toMatch(/draft/i);
+  expect((await pdfPages(await download('dtr')))[0]).not.toMatch(/draft/i);
   expect(await csv('shifts')).toEqual([]);
   const audit = await admin.call(auditCalls.list, {
     query: { subjectId: period.id },

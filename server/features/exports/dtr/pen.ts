@@ -1,77 +1,58 @@
-import { join } from 'node:path';
-import { Canvas, type Color, rgb } from '../pdf/canvas';
-import { fontAt } from '../pdf/fonts';
-import type { LongDocument } from '../pdf/longDocument';
-import { PLAIN } from '../pdf/typeface';
+import { fontOf, type Weight, WEIGHTS } from './fonts';
 
-export const INK = rgb('#111111');
-export const MUTED = rgb('#5F5F5F');
-export const RULE = rgb('#CFCFCF');
-export const TINT = rgb('#F3F5F3');
-export const GREEN = rgb('#23752A');
-export const AMBER = rgb('#8A5A00');
-export const WHITE = rgb('#FFFFFF');
+export const INK = '#111111';
+export const MUTED = '#5F5F5F';
+const RULE = '#CFCFCF';
+const TINT = '#F3F5F3';
+export const GREEN = '#23752A';
+export const AMBER = '#8A5A00';
+export const WHITE = '#FFFFFF';
 
 /** A4, in points. */
 export const PAGE = { left: 36, right: 559, width: 523, bottom: 806 };
 
-type Weight = 'Regular' | 'Medium' | 'Bold';
-
-export interface TextStyle {
+interface TextStyle {
   size?: number;
   weight?: Weight;
-  color?: Color;
+  color?: string;
   width?: number;
   /** Where a paragraph is cut. */
   height?: number;
   align?: 'left' | 'right';
 }
 
+const USUAL_SIZE = 8;
 const SMALLEST_SIZE = 6;
 
+/** The font has no tab. */
+const withoutTabs = (value: string) => value.replaceAll('\t', ' ');
+
 /** The few strokes that the form is drawn with. */
-export async function penFor(doc: LongDocument, fontsDir: string) {
-  const embed = async (weight: Weight) =>
-    doc.embed(await fontAt(join(fontsDir, `NotoSans-${weight}.ttf`)));
-  const faces = {
-    Regular: await embed('Regular'),
-    Medium: await embed('Medium'),
-    Bold: await embed('Bold'),
-  };
-  let canvas = new Canvas();
+export async function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
+  for (const weight of WEIGHTS) {
+    // @ts-expect-error pdfkit documents a fontkit font as a source; its types are older.
+    doc.registerFont(weight, await fontOf(fontsDir, weight));
+  }
 
-  const completed = ({
-    weight = 'Regular',
-    size = 8,
-    color = INK,
-    width = PAGE.width,
-    height = Infinity,
-  }: TextStyle) => ({ face: faces[weight], size, color, width, height });
+  const inFont = ({ weight = 'Regular', size = USUAL_SIZE }: TextStyle) =>
+    doc.font(weight, size);
 
-  function setParagraph(value: string, style: TextStyle) {
-    const { face, size, color, width, height } = completed(style);
-    const isOneLine =
-      PLAIN.test(value) && face.set(value, size).ems * size <= width;
-    return {
-      lines: isOneLine
-        ? [value]
-        : doc.linesOf(value.replaceAll('\t', ' '), face, {
-            size,
-            width,
-            height,
-          }),
-      lineHeight: face.font.lineHeight(size, true),
-      lettering: { face, size, color },
-    };
+  let fill: string | undefined;
+  function inColor(color: string) {
+    if (color !== fill) {
+      doc.fillColor((fill = color));
+    }
+    return doc;
   }
 
   function paragraph(value: string, x: number, top: number, style: TextStyle) {
-    const { lines, lineHeight, lettering } = setParagraph(value, style);
-    const { face, size } = lettering;
-    const first = top + (face.font.ascender * size) / 1000;
-    lines.forEach((line, index) =>
-      canvas.write(line, x, first + index * lineHeight, lettering),
-    );
+    const { color = INK, width = PAGE.width, height } = style;
+    inFont(style);
+    inColor(color).text(withoutTabs(value), x, top, {
+      width,
+      height,
+      ellipsis: true,
+    });
   }
 
   /** One line on the baseline `y`. Text too long for its width is set smaller, then cut. */
@@ -79,35 +60,39 @@ export async function penFor(doc: LongDocument, fontsDir: string) {
     if (!value) {
       return;
     }
-    const { face, size, color, width } = completed(style);
+    const { size = USUAL_SIZE, color = INK, width = PAGE.width } = style;
     const line = value.replace(/\s{2,}|[^\S ]/g, ' ');
-    const natural = face.set(line, size).ems * size;
+    inFont(style);
+    const natural = style.width || style.align ? doc.widthOfString(line) : 0;
     const fitted = size * Math.min(1, width / natural);
     if (fitted < SMALLEST_SIZE) {
       paragraph(line, x, y - 11, { ...style, size: SMALLEST_SIZE, height: 18 });
       return;
     }
     const indent = style.align === 'right' ? Math.max(0, width - natural) : 0;
-    const lettering = { face, size: fitted, color };
-    canvas.write(line, x + indent, y, lettering);
+    inColor(color)
+      .fontSize(fitted)
+      .text(line, x + indent, y, { baseline: 'alphabetic', lineBreak: false });
   }
 
   return {
     text,
     paragraph,
-    heightOf(value: string, style: TextStyle) {
-      const { lines, lineHeight } = setParagraph(value, style);
-      return lines.length * lineHeight;
-    },
+    heightOf: (value: string, style: TextStyle) =>
+      inFont(style).heightOfString(withoutTabs(value), { width: style.width }),
     rule(x: number, y: number, width: number, color = RULE, thickness = 0.5) {
-      canvas.stroke(x, y, width, color, thickness);
+      doc
+        .moveTo(x, y)
+        .lineTo(x + width, y)
+        .lineWidth(thickness)
+        .stroke(color);
     },
     band(y: number, height: number, color = TINT) {
-      canvas.fill(PAGE.left, y, PAGE.width, height, color);
+      inColor(color).rect(PAGE.left, y, PAGE.width, height).fill();
     },
-    endPage() {
-      doc.writePage(canvas.operators());
-      canvas = new Canvas();
+    addPage() {
+      doc.addPage();
+      fill = undefined;
     },
   };
 }

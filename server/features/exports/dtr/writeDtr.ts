@@ -1,6 +1,6 @@
+import PDFDocument from 'pdfkit';
 import { giveWay } from '../../../platform/scheduling/giveWay';
 import type { RowWithLines } from '../batches';
-import { LongDocument } from '../pdf/longDocument';
 import { entriesIn, hoursOf, type Entry } from './entries';
 import {
   drawIdentity,
@@ -61,9 +61,7 @@ function formFor(pen: Pen, letterhead: Letterhead) {
       TOTAL_HEIGHT + heightOfSummary(row),
     );
     for (const [index, page] of pages.entries()) {
-      if (index > 0) {
-        pen.endPage();
-      }
+      pen.addPage();
       await giveWay();
       drawLetterhead();
       await giveWay();
@@ -80,13 +78,12 @@ function formFor(pen: Pen, letterhead: Letterhead) {
     drawSummary(pen, record, period, bottom + TOTAL_HEIGHT);
     await giveWay();
     drawSignatures(pen, record);
-    pen.endPage();
   }
 
   function drawEmpty() {
+    pen.addPage();
     drawLetterhead();
     pen.text('There are no shifts to record.', PAGE.left, 116, { size: 10 });
-    pen.endPage();
   }
 
   return { drawRecord, drawEmpty };
@@ -99,11 +96,20 @@ export async function* writeDtr(
   fontsDir: string,
 ): AsyncGenerator<Buffer> {
   const { agencyName, period, asOf } = letterhead;
-  const doc = new LongDocument({
-    Title: `Daily Time Record, ${period.startDate} to ${period.endDate}`,
-    Author: agencyName,
-    // Not the time of the download, so a locked period always gives the same bytes.
-    CreationDate: new Date(asOf),
+  const doc = new PDFDocument({
+    size: 'A4',
+    lang: 'en',
+    autoFirstPage: false,
+    fontLayoutCache: false,
+    pdfVersion: '1.5',
+    // @ts-expect-error pdfkit's types are older than this option.
+    objectStreams: true,
+    info: {
+      Title: `Daily Time Record, ${period.startDate} to ${period.endDate}`,
+      Author: agencyName,
+      // Not the time of the download, so a locked period always gives the same bytes.
+      CreationDate: new Date(asOf),
+    },
   });
   const form = formFor(await penFor(doc, fontsDir), letterhead);
   let isEmpty = true;
