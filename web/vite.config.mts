@@ -13,12 +13,12 @@ const fromRoot = (path: string) =>
   fileURLToPath(new URL(`../${path}`, import.meta.url));
 
 /** Without this, animations freeze and a sheet's backdrop does nothing, with no error. */
-const worklets: Plugin = {
+const worklets = (include: RegExp): Plugin => ({
   name: 'worklets',
   transform: {
     filter: {
       id: {
-        include: /\.[jt]sx?$/,
+        include,
         exclude:
           /node_modules\/(?!@gorhom|react-native-(reanimated|worklets|gesture-handler))/,
       },
@@ -42,14 +42,26 @@ const worklets: Plugin = {
       return result?.code;
     },
   },
-};
+});
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
+const extensions = [
+  ...EXTENSIONS.map(end => `.web${end}`),
+  ...EXTENSIONS,
+  '.json',
+];
+
+const libraryFixes = {
+  // react-native-toast-message ships JSX in .js files.
+  moduleTypes: { '.js': 'jsx' },
+  // react-native-curved-bottom-bar re-exports a type as a value.
+  shimMissingExports: true,
+} as const;
 
 export default defineConfig(({ mode }) => ({
   root: fromRoot('web'),
   base: '/app/',
-  plugins: [worklets],
+  plugins: [worklets(/\.[jt]sx?$/)],
   define: {
     global: 'globalThis',
     __DEV__: mode === 'development',
@@ -59,11 +71,15 @@ export default defineConfig(({ mode }) => ({
       { find: /^react-native$/, replacement: 'react-native-web' },
       { find: zones.ZONES_REQUEST, replacement: zones.writeTimeZones() },
     ],
-    extensions: [
-      ...EXTENSIONS.map(end => `.web${end}`),
-      ...EXTENSIONS,
-      '.json',
-    ],
+    extensions,
+  },
+  // The dev server bundles the libraries apart from the app.
+  optimizeDeps: {
+    rolldownOptions: {
+      ...libraryFixes,
+      plugins: [worklets(/\.js$/)],
+      resolve: { extensions },
+    },
   },
   build: {
     outDir: fromRoot('dist/app'),
@@ -73,10 +89,7 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: {
       // Libraries' "use client" lines mean nothing to a browser-only app.
       checks: { moduleLevelDirective: false, bundlerTimings: false },
-      // react-native-toast-message ships JSX in .js files.
-      moduleTypes: { '.js': 'jsx' },
-      // react-native-curved-bottom-bar re-exports a type as a value.
-      shimMissingExports: true,
+      ...libraryFixes,
     },
   },
 }));
