@@ -66,7 +66,7 @@ test('a change reaches an open screen by itself, and only that change is sent', 
     );
 
   await openTab(page, 'Posts');
-  await site.settle();
+  await site.waitForIdle();
   const asked: string[] = [];
   page.on('request', request => asked.push(new URL(request.url()).pathname));
   await site.pass(5 * SECOND, SECOND);
@@ -89,7 +89,7 @@ test('a ping redraws only the pins and rows that it changes', async () => {
       await expect
         .poll(() => pin(page, 'José Peña').boundingBox())
         .not.toEqual(place);
-      await site.settle();
+      await site.waitForIdle();
     });
     return redrawn.join('\n');
   };
@@ -98,7 +98,7 @@ test('a ping redraws only the pins and rows that it changes', async () => {
   expect(await redrawnBy(40)).toBe('');
 
   await page.getByRole('button', { name: 'Zoom out' }).click();
-  await site.settle();
+  await site.waitForIdle();
   const onLeaving = await redrawnBy(160);
   expect(onLeaving).toContain('José Peña, Outside AOR');
   expect(onLeaving).toContain('1 of 2 on post');
@@ -109,7 +109,7 @@ test('beneath a screen opened by its address, the map loads only once it is seen
   const { site, commander } = await agencySiteForTest();
   const page = await site.open({ as: commander, path: 'profile' });
   await see(page, commander.member.email);
-  await site.settle();
+  await site.waitForIdle();
   expect(await page.getByText('Nobody on duty').count()).toBe(0);
 
   await press(page, 'Back');

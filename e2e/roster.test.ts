@@ -104,7 +104,7 @@ test('on a phone, a long picker draws only the choices near the view', async () 
   }
   await page.goto(`${site.url}/app/shift`);
   await see(page, 'Save');
-  await site.settle();
+  await site.waitForIdle();
   await press(page, /^Guard:/);
   await see(page, /^Sample guard/);
   expect(await page.getByRole('radio').count()).toBeLessThan(40);

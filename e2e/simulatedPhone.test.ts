@@ -15,7 +15,7 @@ test("the simulated phone's airplane mode cuts every call, outlasts a reload, an
   const shift = await agency.addShift({ guard, post });
   const page = await site.open({ as: guard, size: 'phone' });
   await finishFirstRun(page);
-  await site.settle();
+  await site.waitForIdle();
   await setSwitch(page, 'Airplane mode', true);
   const calls: string[] = [];
   page.on('request', request => {

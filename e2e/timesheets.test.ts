@@ -198,7 +198,7 @@ test('a line whose evidence changes while HR reads it stays listed', async () =>
   const { openAsHr, reviewPath, silent, site } = await cutOffDay();
   const page = await openAsHr(reviewPath);
   await see(page, 'from 10:00 to 10:25: 25 min deducted');
-  await site.settle();
+  await site.waitForIdle();
   const { startAt } = silent.shift;
   await silent.phone.send([
     silent.phone.ping(Date.parse(startAt) + 4 * HOUR + 5 * MINUTE),
@@ -373,7 +373,7 @@ test('a long table pages as it scrolls, and keeps its place and few rows while c
   const lastRow = page.getByRole('row', { name: /Sample 249/ });
   await lastRow.click();
   await see(page, 'Add adjustment');
-  await site.settle();
+  await site.waitForIdle();
   expect(await page.locator('[role=row]').count()).toBeLessThan(60);
 
   await press(page, 'Back');

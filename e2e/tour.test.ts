@@ -55,7 +55,7 @@ async function loaded(page: Page) {
     .filter({ visible: true })
     .first()
     .waitFor();
-  await site.settle();
+  await site.waitForIdle();
   const spinners = page.locator('[role=progressbar]:has(svg)');
   await expect.poll(() => spinners.filter({ visible: true }).count()).toBe(0);
 }

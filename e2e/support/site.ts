@@ -71,7 +71,7 @@ export async function startSite({ prepare, ...options }: SiteOptions = {}) {
   }
 
   /** Gives the pages time to send what they have, and to read the replies. */
-  async function settle() {
+  async function waitForIdle() {
     for (let quiet = 0, waited = 0; quiet < 3 && waited < 150; waited++) {
       await sleep(15);
       quiet = inFlight.size === 0 ? quiet + 1 : 0;
@@ -82,12 +82,12 @@ export async function startSite({ prepare, ...options }: SiteOptions = {}) {
   /** Skips ahead in steps. Each page's due timers fire once per step. */
   async function pass(milliseconds: number, step = 15_000) {
     for (let left = milliseconds; left > 0; left -= step) {
-      await settle();
+      await waitForIdle();
       const skipped = Math.min(step, left);
       server.clock.set(server.clock.now() + skipped);
       await Promise.all(devices.map(({ clock }) => clock.fastForward(skipped)));
     }
-    await settle();
+    await waitForIdle();
     await server.app.runDue();
   }
 
@@ -96,7 +96,7 @@ export async function startSite({ prepare, ...options }: SiteOptions = {}) {
     await server.close();
   }
 
-  return { server, url, open, pass, settle, close, pageErrors };
+  return { server, url, open, pass, waitForIdle, close, pageErrors };
 }
 export type Site = Awaited<ReturnType<typeof startSite>>;
 

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import pg from 'pg';
-import { IN_MEMORY } from '../platform/db/sqlite';
-import { openPostgres, openSqlite } from '../records/storage';
+import type { Database } from '../platform/db/database';
+import { openStorage } from '../records/storage';
 
 /** Set when the suite runs on PostgreSQL. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;
@@ -18,7 +21,16 @@ export async function createPostgresSchema(serverUrl: string) {
   return url.href;
 }
 
-export const openTestDatabase = async () =>
-  postgresUrl
-    ? openPostgres(await createPostgresSchema(postgresUrl))
-    : openSqlite(IN_MEMORY);
+/** An empty database, opened as the server opens it. Closing it removes its files. */
+export async function openTestDatabase(): Promise<Database> {
+  const dataDir = await mkdtemp(join(tmpdir(), 'guard-test-'));
+  const databaseUrl = postgresUrl && (await createPostgresSchema(postgresUrl));
+  const database = await openStorage({ dataDir, databaseUrl });
+  return {
+    ...database,
+    async close() {
+      await database.close();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}

@@ -174,7 +174,7 @@ export async function receiveEvent(
   const repeat = await findRepeat(database.read, caller, upload.id);
   if (repeat) {
     // The phone will now forget the event, so the twin's commit must be on disk.
-    await database.write(async () => {});
+    await database.flush();
     return repeat;
   }
   const selfie = Buffer.from(upload.selfieBase64, 'base64');

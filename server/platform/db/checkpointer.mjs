@@ -1,4 +1,4 @@
-// A thread that copies SQLite's log into the database file when asked.
+// A thread that copies SQLite's WAL into the database file when asked.
 import { parentPort, workerData } from 'node:worker_threads';
 import Sqlite from 'better-sqlite3';
 

@@ -26,6 +26,37 @@ async function emptyDatabase() {
   return database;
 }
 
+describe('the reading side', () => {
+  test('sees no row before its commit, and none that is rolled back', async () => {
+    const database = await emptyDatabase();
+    await database.write(tx => insert(tx, 'kept'));
+    let seenDuring: string[] = [];
+    const undone = database.write(async tx => {
+      await insert(tx, 'undone');
+      seenDuring = await namesIn(database);
+      throw new Error('refused');
+    });
+    await expect(undone).rejects.toThrow('refused');
+    expect(seenDuring).toEqual(['kept']);
+    expect(await namesIn(database)).toEqual(['kept']);
+  });
+
+  test('cannot write, even when passed off as a transaction', async () => {
+    const database = await emptyDatabase();
+    await database.write(tx => insert(tx, 'kept'));
+    const read = database.read as Tx;
+    for (const write of [
+      async () => insert(read, 'added'),
+      async () => read.updateTable('installation').set({ name: '' }).execute(),
+      async () => read.schema.dropTable('installation').execute(),
+      async () => sql`delete from installation`.execute(read),
+    ]) {
+      await expect(write()).rejects.toThrow('only selects');
+    }
+    expect(await namesIn(database)).toEqual(['kept']);
+  });
+});
+
 describe('writes that wait together', () => {
   test('share a commit, which readers neither wait for nor see early', async () => {
     const database = await (await createSharedStorage()).open();

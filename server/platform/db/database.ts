@@ -1,5 +1,10 @@
-import { Kysely, type CompiledQuery, type Dialect } from 'kysely';
-import type { DialectWords } from './dialect';
+import {
+  Kysely,
+  type CompiledQuery,
+  type Dialect,
+  type KyselyPlugin,
+} from 'kysely';
+import type { Ddl } from './ddl';
 import { migrate, type SchemaVersions } from './migrate';
 import type { Db, Tables } from './types';
 import { createWriteQueue, type Write } from './writeQueue';
@@ -15,6 +20,8 @@ export interface Database {
   write: Write;
   /** The same, for a long job: those that `write` has waiting go first. */
   writeUnhurried: Write;
+  /** Resolves once all that `read` has seen is on disk. */
+  flush(): Promise<void>;
   /** Tells when jobs that could see one another's work have been undone together. */
   onRollback(listener: () => void): void;
   close(): Promise<void>;
@@ -28,20 +35,35 @@ export interface Connections {
   /** Where a commit does not sync itself, resolves once it is on disk. */
   sync?(): Promise<void>;
   afterClose?(): Promise<void>;
-  words: DialectWords;
+  ddl: Ddl;
 }
+
+/** A write through `read` would pass by the queue, its lock and its sync. */
+const selectsOnly: KyselyPlugin = {
+  transformQuery({ node }) {
+    if (node.kind !== 'SelectQueryNode') {
+      throw new Error('database.read only selects. Use database.write.');
+    }
+    return node;
+  },
+  transformResult: async ({ result }) => result,
+};
 
 /** Opens the database and brings its tables up to date. */
 export async function openDatabase(
   connections: Connections,
   versions: SchemaVersions,
 ) {
-  const read = new Kysely<Tables>({ dialect: connections.reader });
+  const read = new Kysely<Tables>({
+    dialect: connections.reader,
+    plugins: [selectsOnly],
+  });
   const writer = new Kysely<Tables>({ dialect: connections.writer });
   const { finished, ...writing } = createWriteQueue(writer, connections);
   const database: Database = {
     read,
     ...writing,
+    flush: () => writing.write(async () => {}),
     async close() {
       await finished();
       await read.destroy();
@@ -50,7 +72,7 @@ export async function openDatabase(
     },
   };
   try {
-    await database.write(tx => migrate(tx, connections.words, versions));
+    await database.write(tx => migrate(tx, connections.ddl, versions));
   } catch (error) {
     await database.close();
     throw error;

@@ -1,20 +1,13 @@
-import type { DialectWords } from './dialect';
+import type { Ddl } from './ddl';
 import type { Tx } from './types';
 
-export type SchemaVersions = ((
-  tx: Tx,
-  words: DialectWords,
-) => Promise<unknown>)[][];
+export type SchemaVersions = ((tx: Tx, ddl: Ddl) => Promise<unknown>)[][];
 
 /**
  * Runs as one write job. Kysely's migrator would use no transaction on SQLite,
  * so a crash could leave half a version behind.
  */
-export async function migrate(
-  tx: Tx,
-  words: DialectWords,
-  versions: SchemaVersions,
-) {
+export async function migrate(tx: Tx, ddl: Ddl, versions: SchemaVersions) {
   await tx.schema
     .createTable('schemaVersions')
     .ifNotExists()
@@ -33,7 +26,7 @@ export async function migrate(
   }
   for (const steps of versions.slice(version)) {
     for (const step of steps) {
-      await step(tx, words);
+      await step(tx, ddl);
     }
     version += 1;
     await tx.insertInto('schemaVersions').values({ version }).execute();

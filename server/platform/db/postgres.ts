@@ -5,7 +5,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import type { Connections } from './database';
-import { postgresWords } from './dialect';
+import { postgresDdl } from './ddl';
 import { DatabaseOutage } from './outage';
 import { statementNames } from './prepared';
 
@@ -68,5 +68,5 @@ export const connectPostgres = (url: string): Connections => ({
   begin: CompiledQuery.raw(
     `begin; select pg_advisory_xact_lock(hashtext('guard-attendance ' || current_schema()))`,
   ),
-  words: postgresWords,
+  ddl: postgresDdl,
 });

@@ -2,38 +2,30 @@ import { closeSync, openSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect } from 'kysely';
 import type { Connections } from './database';
-import { sqliteWords } from './dialect';
-import { keepLog } from './sqliteLog';
+import { sqliteDdl } from './ddl';
+import { manageWal } from './sqliteWal';
 import { withStatementCache } from './sqliteStatements';
 
-export const IN_MEMORY = ':memory:';
-
 export function connectSqlite(file: string): Connections {
-  const onDisk = file !== IN_MEMORY;
-  if (onDisk) {
-    // SQLite gives its log files the permissions of this one.
-    closeSync(openSync(file, 'a', 0o600));
-  }
+  // SQLite gives its WAL files the permissions of this one.
+  closeSync(openSync(file, 'a', 0o600));
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
   connection.pragma('foreign_keys = ON');
   connection.pragma('temp_store = MEMORY');
   const writer = withStatementCache(connection);
-  const spare = onDisk
-    ? withStatementCache(new Sqlite(file, { readonly: true }))
-    : writer;
+  const spare = withStatementCache(new Sqlite(file, { readonly: true }));
   // Any other connection loses its whole page cache at each commit.
   const reader = {
     prepare: (text: string) =>
       (writer.inTransaction ? spare : writer).prepare(text),
     close: spare.close,
-    inTransaction: false,
   };
   return {
     writer: new SqliteDialect({ database: writer }),
     reader: new SqliteDialect({ database: reader }),
     begin: CompiledQuery.raw('begin immediate'),
-    ...(onDisk && keepLog(connection)),
-    words: sqliteWords,
+    ...manageWal(connection),
+    ddl: sqliteDdl,
   };
 }

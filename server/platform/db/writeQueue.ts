@@ -38,7 +38,7 @@ export function createWriteQueue(
 
   async function runBehindSavepoint(tx: Tx, job: Waiting) {
     await tx.executeQuery(SAVEPOINT);
-    const settle = await job.run(tx).catch(async (error: unknown) => {
+    const answer = await job.run(tx).catch(async (error: unknown) => {
       if (isOutage(error)) {
         throw error;
       }
@@ -46,20 +46,20 @@ export function createWriteQueue(
       return () => job.reject(error);
     });
     await tx.executeQuery(RELEASE);
-    return settle;
+    return answer;
   }
 
-  /** Adds each job to `taken` as it starts, and settles none before the commit. */
+  /** Adds each job to `taken` as it starts, and answers none before the commit. */
   async function transact(tx: Tx, line: Waiting[], taken: Waiting[]) {
     try {
       await tx.executeQuery(begin);
       const deadline = performance.now() + COMMIT_BUDGET_MS;
-      const settlers: (() => void)[] = [];
+      const answers: (() => void)[] = [];
       do {
         const job = (taken.length === 0 ? line : waiting).shift()!;
         taken.push(job);
         // If the first job fails, there is nothing else to keep.
-        settlers.push(
+        answers.push(
           await (taken.length === 1
             ? job.run(tx)
             : runBehindSavepoint(tx, job)),
@@ -71,7 +71,7 @@ export function createWriteQueue(
         .catch((error: unknown) => {
           throw isOutage(error) ? error : new DatabaseOutage(error);
         });
-      settlers.forEach(settle => settle());
+      answers.forEach(answer => answer());
     } catch (error) {
       if (taken.length > 1) {
         rollbackListeners.forEach(listener => listener());

@@ -7,7 +7,7 @@ import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
 import pg from 'pg';
 import { expect, test } from 'vitest';
 import { advanceSequences } from '../../features/maintenance/moveToPostgres';
-import { postgresWords, sqliteWords } from '../../platform/db/dialect';
+import { postgresDdl, sqliteDdl } from '../../platform/db/ddl';
 import { migrate } from '../../platform/db/migrate';
 import { databaseFileIn } from '../../platform/storage/dataDir';
 import { makePrivateFolder } from '../../platform/storage/durableFiles';
@@ -32,7 +32,7 @@ async function storageAtVersion1() {
   });
   await migrate(
     db,
-    connectionString ? postgresWords : sqliteWords,
+    connectionString ? postgresDdl : sqliteDdl,
     SCHEMA_VERSIONS.slice(0, 1),
   );
   const pings = version1.tables.pings.map(ping => ({

@@ -1,4 +1,4 @@
-import type { DialectWords } from '../../../platform/db/dialect';
+import type { Ddl } from '../../../platform/db/ddl';
 import type { Tx } from '../../../platform/db/types';
 import {
   addIndex,
@@ -9,7 +9,7 @@ import {
   required,
 } from './columns';
 
-export async function createAccountTables(tx: Tx, words: DialectWords) {
+export async function createAccountTables(tx: Tx, ddl: Ddl) {
   await tx.schema
     .createTable('installation')
     .addColumn('name', 'text', primaryKey)
@@ -48,7 +48,7 @@ export async function createAccountTables(tx: Tx, words: DialectWords) {
     .addColumn('email', 'text', column => column.notNull().unique())
     .addColumn('employeeNo', 'text')
     .addColumn('employeeKey', 'text')
-    .addColumn('sortName', words.sortedText, required)
+    .addColumn('sortName', ddl.sortedText, required)
     .addColumn('searchText', 'text', required)
     .addColumn('referencePhotoPath', 'text')
     .addColumn('active', 'integer', required)
@@ -97,7 +97,7 @@ export async function createAccountTables(tx: Tx, words: DialectWords) {
 
   await tx.schema
     .createTable('auditEntries')
-    .addColumn('key', words.serial, primaryKey)
+    .addColumn('key', ddl.serial, primaryKey)
     .addColumn('agencyId', 'text', belongsTo('agencies.id'))
     .addColumn('at', 'bigint', required)
     .addColumn('actorId', 'text', column => column.references('members.id'))
@@ -108,5 +108,5 @@ export async function createAccountTables(tx: Tx, words: DialectWords) {
     .execute();
   await addIndex(tx, 'auditEntries', ['agencyId', 'key']);
   await addIndex(tx, 'auditEntries', ['subjectId', 'key']);
-  await makeAppendOnly(tx, words, 'auditEntries');
+  await makeAppendOnly(tx, ddl, 'auditEntries');
 }

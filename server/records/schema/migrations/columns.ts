@@ -1,5 +1,5 @@
 import { sql, type ColumnDefinitionBuilder } from 'kysely';
-import type { DialectWords } from '../../../platform/db/dialect';
+import type { Ddl } from '../../../platform/db/ddl';
 import type { Tx } from '../../../platform/db/types';
 
 type Column = ColumnDefinitionBuilder;
@@ -21,12 +21,8 @@ export const addIndex = (tx: Tx, table: string, columns: string[]) =>
     .columns(columns)
     .execute();
 
-export async function makeAppendOnly(
-  tx: Tx,
-  words: DialectWords,
-  table: string,
-) {
-  for (const statement of words.appendOnly(table)) {
+export async function makeAppendOnly(tx: Tx, ddl: Ddl, table: string) {
+  for (const statement of ddl.appendOnly(table)) {
     await sql.raw(statement).execute(tx);
   }
 }

@@ -1,5 +1,5 @@
 import { sql, type SqlBool } from 'kysely';
-import type { DialectWords } from '../../../platform/db/dialect';
+import type { Ddl } from '../../../platform/db/ddl';
 import type { Tx } from '../../../platform/db/types';
 import {
   addIndex,
@@ -49,7 +49,7 @@ async function createEvents(tx: Tx) {
  * The column order leaves PostgreSQL no padding. There is no foreign key, which
  * it would check row by row: a ping is only written under its loaded shift.
  */
-const createPings = (tx: Tx, words: DialectWords) =>
+const createPings = (tx: Tx, ddl: Ddl) =>
   tx.schema
     .createTable('pings')
     .addColumn('at', 'bigint', required)
@@ -61,7 +61,7 @@ const createPings = (tx: Tx, words: DialectWords) =>
     .addColumn('batteryPct', 'smallint')
     .addColumn('id', 'bytea', required)
     .addPrimaryKeyConstraint('pings_key', ['shiftKey', 'at'])
-    .modifyEnd(words.clustered)
+    .modifyEnd(ddl.clustered)
     .execute();
 
 async function createJudgings(tx: Tx) {
@@ -104,10 +104,10 @@ async function createJudgings(tx: Tx) {
     .execute();
 }
 
-async function createFlags(tx: Tx, words: DialectWords) {
+async function createFlags(tx: Tx, ddl: Ddl) {
   await tx.schema
     .createTable('flags')
-    .addColumn('key', words.serial, primaryKey)
+    .addColumn('key', ddl.serial, primaryKey)
     .addColumn('id', 'text', column => column.notNull().unique())
     .addColumn('agencyId', 'text', belongsTo('agencies.id'))
     .addColumn('shiftKey', 'bigint', belongsTo('shifts.key'))
@@ -150,12 +150,12 @@ async function createFlags(tx: Tx, words: DialectWords) {
   await addIndex(tx, 'flags', ['shiftKey', 'agencyId', ...newest]);
 }
 
-export async function createEvidenceTables(tx: Tx, words: DialectWords) {
+export async function createEvidenceTables(tx: Tx, ddl: Ddl) {
   await createEvents(tx);
-  await createPings(tx, words);
+  await createPings(tx, ddl);
   await createJudgings(tx);
-  await createFlags(tx, words);
+  await createFlags(tx, ddl);
   for (const evidence of ['attendanceEvents', 'attempts', 'pings']) {
-    await makeAppendOnly(tx, words, evidence);
+    await makeAppendOnly(tx, ddl, evidence);
   }
 }

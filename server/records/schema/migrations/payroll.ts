@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { DialectWords } from '../../../platform/db/dialect';
+import type { Ddl } from '../../../platform/db/ddl';
 import type { Tx } from '../../../platform/db/types';
 import {
   addIndex,
@@ -31,7 +31,7 @@ async function createPeriodTables(tx: Tx) {
   await addIndex(tx, 'payPeriods', ['agencyId', 'startDate']);
 }
 
-async function createLineTables(tx: Tx, words: DialectWords) {
+async function createLineTables(tx: Tx, ddl: Ddl) {
   await tx.schema
     .createTable('timesheetLines')
     .addColumn('id', 'text', primaryKey)
@@ -72,7 +72,7 @@ async function createLineTables(tx: Tx, words: DialectWords) {
 
   await tx.schema
     .createTable('overrideSteps')
-    .addColumn('key', words.serial, primaryKey)
+    .addColumn('key', ddl.serial, primaryKey)
     .addColumn('id', 'text', required)
     .addColumn('lineId', 'text', belongsTo('timesheetLines.id'))
     .addColumn('memberId', 'text', belongsTo('members.id'))
@@ -86,11 +86,11 @@ async function createLineTables(tx: Tx, words: DialectWords) {
     .addColumn('toAt', 'bigint')
     .execute();
   await addIndex(tx, 'overrideSteps', ['lineId', 'key']);
-  await makeAppendOnly(tx, words, 'overrideSteps');
+  await makeAppendOnly(tx, ddl, 'overrideSteps');
 
   await tx.schema
     .createTable('adjustments')
-    .addColumn('key', words.serial, primaryKey)
+    .addColumn('key', ddl.serial, primaryKey)
     .addColumn('id', 'text', column => column.notNull().unique())
     .addColumn('agencyId', 'text', belongsTo('agencies.id'))
     .addColumn('periodId', 'text', belongsTo('payPeriods.id'))
@@ -108,18 +108,18 @@ async function createLineTables(tx: Tx, words: DialectWords) {
   await addIndex(tx, 'adjustments', ['lineId']);
 }
 
-async function createRowTables(tx: Tx, words: DialectWords) {
+async function createRowTables(tx: Tx, ddl: Ddl) {
   await tx.schema
     .createTable('timesheetRows')
     .addColumn('periodId', 'text', required)
     .addColumn('scope', 'text', required)
-    .addColumn('scopeKey', words.sortedText, required)
-    .addColumn('sortName', words.sortedText, required)
+    .addColumn('scopeKey', ddl.sortedText, required)
+    .addColumn('sortName', ddl.sortedText, required)
     .addColumn('memberId', 'text', belongsTo('members.id'))
     .addColumn('scopeName', 'text', required)
     .addColumn('fullName', 'text', required)
     .addColumn('employeeNo', 'text')
-    .addColumn('sortEmployeeNo', words.sortedText, required)
+    .addColumn('sortEmployeeNo', ddl.sortedText, required)
     .addColumn('searchText', 'text', required)
     .addColumn('lines', 'integer', required)
     .addColumn('unreviewedLines', 'integer', required)
@@ -153,7 +153,7 @@ async function createRowTables(tx: Tx, words: DialectWords) {
     .addColumn('periodId', 'text', required)
     .addColumn('memberId', 'text', required)
     .addPrimaryKeyConstraint('staleTimesheets_key', ['periodId', 'memberId'])
-    .modifyEnd(words.clustered)
+    .modifyEnd(ddl.clustered)
     .execute();
 }
 
@@ -177,9 +177,9 @@ async function createHolidayTables(tx: Tx) {
     .execute();
 }
 
-export async function createPayrollTables(tx: Tx, words: DialectWords) {
+export async function createPayrollTables(tx: Tx, ddl: Ddl) {
   await createPeriodTables(tx);
-  await createLineTables(tx, words);
-  await createRowTables(tx, words);
+  await createLineTables(tx, ddl);
+  await createRowTables(tx, ddl);
   await createHolidayTables(tx);
 }

@@ -1,8 +1,8 @@
-import type { DialectWords } from '../../../platform/db/dialect';
+import type { Ddl } from '../../../platform/db/ddl';
 import type { Tx } from '../../../platform/db/types';
 import { addIndex, belongsTo, primaryKey, required } from './columns';
 
-export async function createRosterTables(tx: Tx, words: DialectWords) {
+export async function createRosterTables(tx: Tx, ddl: Ddl) {
   await tx.schema
     .createTable('posts')
     .addColumn('id', 'text', primaryKey)
@@ -10,7 +10,7 @@ export async function createRosterTables(tx: Tx, words: DialectWords) {
     .addColumn('name', 'text', required)
     .addColumn('client', 'text', required)
     .addColumn('type', 'text', required)
-    .addColumn('sortName', words.sortedText, required)
+    .addColumn('sortName', ddl.sortedText, required)
     .addColumn('searchText', 'text', required)
     .addColumn('aor', 'text', required)
     .addColumn('active', 'integer', required)
@@ -28,7 +28,7 @@ export async function createRosterTables(tx: Tx, words: DialectWords) {
 
   await tx.schema
     .createTable('shifts')
-    .addColumn('key', words.serial, primaryKey)
+    .addColumn('key', ddl.serial, primaryKey)
     .addColumn('id', 'text', column => column.notNull().unique())
     .addColumn('agencyId', 'text', belongsTo('agencies.id'))
     .addColumn('postId', 'text', belongsTo('posts.id'))

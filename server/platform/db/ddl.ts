@@ -1,7 +1,7 @@
 import { sql, type Expression } from 'kysely';
 
-/** The few words of a table's definition that the two databases spell differently. */
-export interface DialectWords {
+/** The few parts of a table's definition that the two databases spell differently. */
+export interface Ddl {
   /** The type of an integer primary key that numbers itself. */
   serial: Expression<unknown>;
   /** Text that sorts by code point, whatever the database's locale. */
@@ -12,7 +12,7 @@ export interface DialectWords {
   appendOnly(table: string): string[];
 }
 
-export const sqliteWords: DialectWords = {
+export const sqliteDdl: Ddl = {
   serial: sql`integer`,
   sortedText: sql`text`,
   clustered: sql`without rowid`,
@@ -24,7 +24,7 @@ export const sqliteWords: DialectWords = {
     ),
 };
 
-export const postgresWords: DialectWords = {
+export const postgresDdl: Ddl = {
   serial: sql`bigserial`,
   sortedText: sql`text collate "C"`,
   clustered: sql``,

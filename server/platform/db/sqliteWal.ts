@@ -4,17 +4,17 @@ import { open, type FileHandle } from 'node:fs/promises';
 import { Worker } from 'node:worker_threads';
 import type Sqlite from 'better-sqlite3';
 
-/** A longer log copies fewer pages, but its flush holds up the commits' syncs. */
-const LOG_PAGES = 8000;
+/** A longer WAL copies fewer pages, but its flush holds up the commits' syncs. */
+const WAL_PAGES = 8000;
 /** Few enough to copy while writes wait. */
 const LAST_PAGES = 200;
 const MAX_ROUNDS = 5;
 
 /**
- * Does SQLite's waiting for the disk on other threads: the sync of the log
- * after each commit, and the checkpoints that copy the log into the database.
+ * Does SQLite's waiting for the disk on other threads: the sync of the WAL
+ * after each commit, and the checkpoints that copy the WAL into the database.
  */
-export function keepLog(connection: Sqlite.Database, logPages = LOG_PAGES) {
+export function manageWal(connection: Sqlite.Database, walPages = WAL_PAGES) {
   // SQLite still syncs whatever keeps the file sound; `sync` adds each commit.
   connection.pragma('synchronous = NORMAL');
   connection.pragma('wal_autocheckpoint = 0');
@@ -22,17 +22,17 @@ export function keepLog(connection: Sqlite.Database, logPages = LOG_PAGES) {
     'pragma wal_checkpoint(noop)',
   );
 
-  // The log lies beside the real file, wherever a link to it may be.
+  // The WAL lies beside the real file, wherever a link to it may be.
   const file = realpathSync(connection.name);
 
   // Closing a handle drops this process's locks on the file, so they stay open.
-  let log: FileHandle | undefined;
+  let wal: FileHandle | undefined;
   let database: FileHandle | undefined;
   let checkpointer: Worker | undefined;
   let copying: Promise<void> | undefined;
   let isCaughtUp = false;
   let hasFailed = false;
-  let copyAt = logPages;
+  let copyAt = walPages;
 
   function pagesLeft() {
     const pages = status.get()!;
@@ -68,22 +68,22 @@ export function keepLog(connection: Sqlite.Database, logPages = LOG_PAGES) {
   }
 
   /** A failed sync may have dropped pages, and a second one would not say so. */
-  function rewriteFromLog() {
+  function rewriteFromWal() {
     if (connection.pragma('wal_checkpoint(truncate)', { simple: true })) {
-      throw new Error('The log is in use, so it cannot be repaired yet.');
+      throw new Error('The WAL is in use, so it cannot be repaired yet.');
     }
     hasFailed = false;
   }
 
   async function syncAndTrim() {
-    log ??= await open(`${file}-wal`, 'r+');
-    await log.datasync();
+    wal ??= await open(`${file}-wal`, 'r+');
+    await wal.datasync();
     if (isCaughtUp) {
       isCaughtUp = false;
-      // With nothing left in it, the log starts over at the next write.
+      // With nothing left in it, the WAL starts over at the next write.
       await checkpoint();
       // A long reader, such as a backup, can hold it back.
-      copyAt = pagesLeft() + logPages;
+      copyAt = pagesLeft() + walPages;
     } else if (!copying && pagesLeft() >= copyAt) {
       copying = catchUp()
         .then(
@@ -95,10 +95,10 @@ export function keepLog(connection: Sqlite.Database, logPages = LOG_PAGES) {
   }
 
   return {
-    /** Call it after each commit, and begin no write until it settles. */
+    /** Call it after each commit, and begin no write until it has ended. */
     async sync() {
       if (hasFailed) {
-        rewriteFromLog();
+        rewriteFromWal();
       }
       await syncAndTrim().catch((error: unknown) => {
         hasFailed = true;
@@ -108,7 +108,7 @@ export function keepLog(connection: Sqlite.Database, logPages = LOG_PAGES) {
     async afterClose() {
       await copying;
       await checkpointer?.terminate();
-      await log?.close();
+      await wal?.close();
       await database?.close();
     },
   };

@@ -8,16 +8,16 @@ import {
   createSharedStorage,
   folderForTest,
 } from '../../testing/sharedStorage';
-import { keepLog } from './sqliteLog';
+import { manageWal } from './sqliteWal';
 
-const LOG_PAGES = 50;
+const WAL_PAGES = 50;
 const PAGE_BYTES = 4096;
 
 async function logForTest() {
   const file = join(await folderForTest(), 'log.sqlite');
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
-  const log = keepLog(connection, LOG_PAGES);
+  const log = manageWal(connection, WAL_PAGES);
   onTestFinished(async () => {
     connection.close();
     await log.afterClose();
@@ -88,7 +88,7 @@ test('a long reader holds the log back, but no write', async () => {
   await addPage();
   const backup = new Sqlite(file, { readonly: true });
   backup.exec('begin; select count(*) from filler');
-  while (pagesInLog() < 10 * LOG_PAGES) {
+  while (pagesInLog() < 10 * WAL_PAGES) {
     await addPage();
   }
   backup.close();
@@ -96,7 +96,7 @@ test('a long reader holds the log back, but no write', async () => {
   while (pagesInLog() >= longest) {
     await addPage();
   }
-  expect(pagesInLog()).toBeLessThan(LOG_PAGES);
+  expect(pagesInLog()).toBeLessThan(WAL_PAGES);
 });
 
 test('after a failed sync, nothing is acknowledged on the strength of that log', async () => {
