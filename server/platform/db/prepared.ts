@@ -8,10 +8,14 @@ import {
   type RawBuilder,
   type Selectable,
 } from 'kysely';
-import { postgresArray, type ColumnType } from './postgresArray';
 import type { Db, Tables, Tx } from './types';
 
-/** As the one parameter of an SQLite statement, runs it once for each row. */
+type ColumnType = 'smallint' | 'integer' | 'bigint' | 'text' | 'bytea';
+
+/**
+ * As the one parameter of an SQLite statement, runs it once for each row. A
+ * query for each row would cost a backlog a fifth more CPU time.
+ */
 export class EachRow<Row> {
   written: Row[] = [];
 
@@ -66,9 +70,7 @@ export function prepareForList<
     }
     const postgres = isPostgres(db);
     const query = compiled.get(postgres) ?? compile(db, postgres);
-    const list = postgres
-      ? postgresArray(type, values)
-      : JSON.stringify(values);
+    const list = postgres ? values : JSON.stringify(values);
     const parameters = query.parameters.map(each =>
       each === LIST ? list : each,
     );
@@ -112,12 +114,7 @@ export function prepareInsert<
       return [];
     }
     if (isPostgres(tx)) {
-      const values = columns.map(name =>
-        postgresArray(
-          types[name],
-          rows.map(row => row[name]),
-        ),
-      );
+      const values = columns.map(name => rows.map(row => row[name]));
       const query = CompiledQuery.raw(onPostgres, values);
       return (await tx.executeQuery<Pick<Row, Key>>(query)).rows;
     }
