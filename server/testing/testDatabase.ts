@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync, statfsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -21,9 +22,18 @@ export async function createPostgresSchema(serverUrl: string) {
   return url.href;
 }
 
+const RAM_DISK = '/dev/shm';
+const BLOCKS_IN_A_GB = 2 ** 18;
+
+/** A sync costs nothing on Linux's RAM disk, but a container's is too small. */
+const scratchDir =
+  existsSync(RAM_DISK) && statfsSync(RAM_DISK).bavail > BLOCKS_IN_A_GB
+    ? RAM_DISK
+    : tmpdir();
+
 /** An empty database, opened as the server opens it. Closing it removes its files. */
 export async function openTestDatabase(): Promise<Database> {
-  const dataDir = await mkdtemp(join(tmpdir(), 'guard-test-'));
+  const dataDir = await mkdtemp(join(scratchDir, 'guard-test-'));
   const databaseUrl = postgresUrl && (await createPostgresSchema(postgresUrl));
   const database = await openStorage({ dataDir, databaseUrl });
   return {
