@@ -2,6 +2,7 @@ import { healthCalls } from '@guard/core/api/health';
 import { createJudgingTimer } from './derived/judging/timer';
 import { priceAhead } from './derived/pricing/priceAhead';
 import { FEATURES } from './features';
+import { createAct } from './features/act';
 import type { Api } from './features/api';
 import { createCallerLookup } from './features/auth/callers';
 import { registerAuthRoutes } from './features/auth/routes';
@@ -56,6 +57,7 @@ export async function buildApp(options: AppOptions) {
 
   const api: Api = {
     route,
+    act: createAct(route, database, clock),
     database,
     clock,
     photos,

@@ -3,10 +3,12 @@ import type { Database } from '../platform/db/database';
 import type { Route } from '../platform/http/route';
 import type { Clock } from '../platform/scheduling/clock';
 import type { PhotoStore } from '../platform/storage/photoStore';
+import type { Act } from './act';
 
 /** What each feature is given to register its routes with. */
 export interface Api {
   route: Route;
+  act: Act;
   database: Database;
   clock: Clock;
   photos: PhotoStore;

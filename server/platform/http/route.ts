@@ -42,7 +42,7 @@ interface FileContent {
   fileName?: string;
 }
 
-type RouteInput<C extends Call> = CallParsed<C> & {
+export type RouteInput<C extends Call> = CallParsed<C> & {
   caller: C['access'] extends 'anyone' ? null : Caller;
   request: FastifyRequest;
   reply: FastifyReply;
