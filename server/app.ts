@@ -15,6 +15,7 @@ import { createRouter } from './platform/http/route';
 import { loggable } from './platform/http/sendError';
 import { createTicker } from './platform/scheduling/ticker';
 import type { PhotoStore } from './platform/storage/photoStore';
+import { createPhotoSweep } from './records/keptPhotos';
 import { claimPurpose } from './records/purpose';
 
 export const DEFAULT_RATE_LIMIT_PER_MIN = 600;
@@ -53,6 +54,7 @@ export async function buildApp(options: AppOptions) {
   const ticker = createTicker();
   ticker.add(createJudgingTimer(database, clock));
   ticker.add(() => priceAhead(database));
+  ticker.add(createPhotoSweep({ database, photos }, clock));
   http.addHook('onClose', ticker.stop);
 
   const api: Api = {

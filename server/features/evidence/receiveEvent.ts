@@ -11,6 +11,7 @@ import { ApiError, found, refusal } from '../../platform/http/errors';
 import { isJpeg } from '../../platform/storage/jpeg';
 import { toAttendanceEvent } from '../../records/events';
 import { loadJudgedShifts, type JudgedShift } from '../../records/judgedShifts';
+import { writeWithPhoto } from '../../records/keptPhotos';
 import { loadRules } from '../../records/rulesInForce';
 import type { EventColumns } from '../../records/schema/evidenceTables';
 import { loadFacts } from '../../records/shiftEvidence';
@@ -113,8 +114,11 @@ async function keepsAttempt(db: Db, { row }: Review) {
   const kept = await db
     .selectFrom('attempts')
     .select('id')
-    .where('shiftKey', '=', row.shiftKey)
-    .where('memberId', '=', row.memberId)
+    .where(eb =>
+      eb('id', '=', row.id).or(
+        eb.and({ shiftKey: row.shiftKey, memberId: row.memberId }),
+      ),
+    )
     .execute();
   return (
     kept.length < MAX_KEPT_PER_SHIFT && !kept.some(({ id }) => id === row.id)
@@ -156,7 +160,6 @@ async function record(
     await tx
       .insertInto('attempts')
       .values({ ...row, code: fault.code, reason: fault.message })
-      .onConflict(conflict => conflict.doNothing())
       .execute();
     await eventArrived(tx, row);
   }
@@ -168,7 +171,7 @@ export async function receiveEvent(
   caller: Caller,
   upload: EventUpload,
 ) {
-  // Reviewed before the write as well, so that a refused event leaves no photo.
+  // Reviewed before the write as well, so that a refused event costs no sync.
   const preview = await review(database.read, caller, upload, clock.now());
   // Asked second: a twin of this request may have been committed in between.
   const repeat = await findRepeat(database.read, caller, upload.id);
@@ -189,9 +192,10 @@ export async function receiveEvent(
     throw preview.fault;
   }
 
-  const selfiePath = await photos.save(selfie);
-  const outcome = await database.write(
-    async tx =>
+  const outcome = await writeWithPhoto(
+    { database, photos },
+    selfie,
+    async (tx, selfiePath) =>
       (await findRepeat(tx, caller, upload.id)) ??
       record(tx, await review(tx, caller, upload, clock.now()), selfiePath),
   );

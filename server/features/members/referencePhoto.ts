@@ -1,9 +1,10 @@
 import { memberCalls } from '@guard/core/api/members';
-import type { Db } from '../../platform/db/types';
+import type { Db, Tx } from '../../platform/db/types';
 import { found, notFound, refusal } from '../../platform/http/errors';
 import { PHOTO_BODY_LIMIT } from '../../platform/http/route';
 import { isJpeg } from '../../platform/storage/jpeg';
 import { detailsOf, recordAudit } from '../../records/audit';
+import { releasePhoto, writeWithPhoto } from '../../records/keptPhotos';
 import { findMember, loadFullMember } from '../../records/members';
 import type { Api } from '../api';
 import { findManagedMember } from './access';
@@ -36,13 +37,8 @@ export function registerReferencePhotoRoutes(api: Api) {
   route(
     memberCalls.setReferencePhoto,
     async ({ params: { id }, body: { photoBase64, eventId }, caller }) => {
-      // Checked first as well, so that a refused request leaves no file.
-      await findManagedMember(database.read, caller, id);
-      const referencePhotoPath = photoBase64
-        ? await photos.save(decodePhoto(photoBase64))
-        : await selfieOf(database.read, id, eventId!);
-      return database.write(async tx => {
-        const member = await findManagedMember(tx, caller, id);
+      async function replace(tx: Tx, referencePhotoPath: string) {
+        const before = await findManagedMember(tx, caller, id);
         await tx
           .updateTable('members')
           .set({ referencePhotoPath })
@@ -52,11 +48,23 @@ export function registerReferencePhotoRoutes(api: Api) {
           at: clock.now(),
           action: 'member.photo_changed',
           subjectId: id,
-          subject: member.fullName,
+          subject: before.fullName,
           details: detailsOf({ fromClockIn: eventId !== undefined }),
         });
-        return loadFullMember(tx, id, clock.now());
-      });
+        return { before, member: await loadFullMember(tx, id, clock.now()) };
+      }
+
+      // Checked first as well, so that a refused request costs no sync.
+      await findManagedMember(database.read, caller, id);
+      const { before, member } = await (photoBase64
+        ? writeWithPhoto(api, decodePhoto(photoBase64), replace)
+        : database.write(async tx =>
+            replace(tx, await selfieOf(tx, id, eventId!)),
+          ));
+      if (before.referencePhotoPath) {
+        await releasePhoto(api, before.referencePhotoPath);
+      }
+      return member;
     },
     { bodyLimit: PHOTO_BODY_LIMIT },
   );

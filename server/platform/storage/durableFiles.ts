@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, resolve } from 'node:path';
+import { existsSync } from 'node:fs';
+import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { basename, dirname, join, resolve } from 'node:path';
 
 async function syncToDisk(path: string) {
   const handle = await open(path, 'r');
@@ -38,6 +39,16 @@ export async function publishDurably(
     throw error;
   }
   await syncToDisk(dirname(file));
+}
+
+/** Removes what an interrupted `publishDurably` left of `file`. */
+export async function removeDraftsOf(file: string) {
+  const folder = dirname(file);
+  for (const name of existsSync(folder) ? await readdir(folder) : []) {
+    if (name.startsWith(`${basename(file)}.`) && name.endsWith('.draft')) {
+      await rm(join(folder, name), { force: true });
+    }
+  }
 }
 
 export const writeDurably = (file: string, content: Buffer) =>

@@ -1,21 +1,63 @@
 import { createHash } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { writeDurably } from './durableFiles';
+import { MINUTE } from '@guard/core/time/units';
+import {
+  makePrivateFolder,
+  removeDraftsOf,
+  writeDurably,
+} from './durableFiles';
 
-export interface PhotoStore {
-  /** Returns the photo's path once it is on disk. Call it before the write job. */
-  save(jpeg: Buffer): Promise<string>;
-  read(path: string): Promise<Buffer>;
+/** Longer than a request holds a photo between saving it and its commit. */
+const ABANDONED_AFTER = 5 * MINUTE;
+
+/**
+ * A photo is named by its hash, so it never changes and a resend adds no file.
+ * Until it is confirmed or removed it is pending: an empty file marks it, so
+ * that it can be found after a crash. Save through `records/keptPhotos.ts`.
+ */
+export function createPhotoStore(folder: string) {
+  const marks = join(folder, 'pending');
+  const markOf = (path: string) =>
+    join(marks, Buffer.from(path).toString('hex'));
+  const confirm = (path: string) => rm(markOf(path), { force: true });
+
+  async function markPending(path: string) {
+    await makePrivateFolder(marks);
+    await writeFile(markOf(path), '', { mode: 0o600 });
+  }
+
+  return {
+    /** Returns the path of the pending photo, once it is on disk. */
+    async save(jpeg: Buffer) {
+      const hash = createHash('sha256').update(jpeg).digest('hex');
+      const path = `${hash.slice(0, 2)}/${hash.slice(2)}.jpg`;
+      await markPending(path);
+      await writeDurably(join(folder, path), jpeg);
+      return path;
+    },
+    read: (path: string): Promise<Buffer> => readFile(join(folder, path)),
+    has: (path: string) => existsSync(join(folder, path)),
+    markPending,
+    confirm,
+    async remove(path: string) {
+      await rm(join(folder, path), { force: true });
+      await confirm(path);
+    },
+    /** Photos that a crash or an outage left pending. Their drafts are removed. */
+    async *abandoned() {
+      for (const mark of existsSync(marks) ? await readdir(marks) : []) {
+        const path = Buffer.from(mark, 'hex').toString();
+        // Its request may confirm it at any moment.
+        const marked = await stat(join(marks, mark)).catch(() => null);
+        const isOld = marked && Date.now() - marked.mtimeMs > ABANDONED_AFTER;
+        if (isOld && path.endsWith('.jpg')) {
+          await removeDraftsOf(join(folder, path));
+          yield path;
+        }
+      }
+    },
+  };
 }
-
-/** A photo is named by its hash, so it never changes and a resend adds no file. */
-export const createPhotoStore = (folder: string): PhotoStore => ({
-  async save(jpeg) {
-    const hash = createHash('sha256').update(jpeg).digest('hex');
-    const path = `${hash.slice(0, 2)}/${hash.slice(2)}.jpg`;
-    await writeDurably(join(folder, path), jpeg);
-    return path;
-  },
-  read: path => readFile(join(folder, path)),
-});
+export type PhotoStore = ReturnType<typeof createPhotoStore>;
