@@ -15,6 +15,7 @@ import { createRouter } from './platform/http/route';
 import { loggable } from './platform/http/sendError';
 import { createTicker } from './platform/scheduling/ticker';
 import type { PhotoStore } from './platform/storage/photoStore';
+import { createKeyPurge } from './records/idempotencyKeys';
 import { createPhotoSweep } from './records/keptPhotos';
 import { claimPurpose } from './records/purpose';
 
@@ -55,6 +56,7 @@ export async function buildApp(options: AppOptions) {
   ticker.add(createJudgingTimer(database, clock));
   ticker.add(() => priceAhead(database));
   ticker.add(createPhotoSweep({ database, photos }, clock));
+  ticker.add(createKeyPurge(database));
   http.addHook('onClose', ticker.stop);
 
   const api: Api = {

@@ -38,3 +38,6 @@ export type CallReply<C extends Call> = z.output<C['reply']>;
 
 /** Every reply carries the server's clock, in epoch milliseconds. */
 export const SERVER_TIME_HEADER = 'x-server-time';
+
+/** A write that is sent again with the same value is done once. */
+export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';

@@ -1,28 +1,92 @@
-import type { Call, CallReply } from '@guard/core/api/call';
+import {
+  IDEMPOTENCY_KEY_HEADER,
+  type Call,
+  type CallReply,
+} from '@guard/core/api/call';
+import { z } from 'zod';
 import type { Database } from '../platform/db/database';
 import type { Tx } from '../platform/db/types';
-import type { Route, RouteInput } from '../platform/http/route';
+import type { Route, RouteInput, RouteOptions } from '../platform/http/route';
 import type { Clock } from '../platform/scheduling/clock';
+import { answerOnce } from '../records/idempotencyKeys';
 
-/**
- * Serves a signed-in write as one job, which returns the reply. `prepare` does
- * slow work beforehand, so that the job is short.
- */
-export type Act = <C extends Call>(
-  call: C,
-  job: (
-    tx: Tx,
-    input: RouteInput<C> & { now: number },
-  ) => Promise<CallReply<C>>,
-  prepare?: (input: RouteInput<C>) => Promise<unknown>,
-) => void;
+/** Inside a write job: does the work, or gives a repeat the first reply. */
+type Once<Reply> = (tx: Tx, work: () => Promise<Reply>) => Promise<Reply>;
 
-export const createAct =
-  (route: Route, database: Database, clock: Clock): Act =>
-  (call, job, prepare) =>
-    route(call, async input => {
-      await prepare?.(input);
-      return database.write(tx =>
-        job(tx, { ...input, now: clock.now() }),
-      ) as never;
-    });
+export interface Act {
+  /**
+   * Serves a signed-in write as one job, which returns the reply. A repeat with
+   * the same `Idempotency-Key` gets that reply again, and the job is not run.
+   * `prepare` does slow work beforehand, so that the job is short. It also runs
+   * for a repeat, so it must be harmless to do twice.
+   */
+  <C extends Call, Prepared = unknown>(
+    call: C,
+    job: (
+      tx: Tx,
+      input: RouteInput<C> & { now: number; prepared: Prepared },
+    ) => Promise<CallReply<C>>,
+    prepare?: (input: RouteInput<C>) => Promise<Prepared>,
+    options?: RouteOptions,
+  ): void;
+  /** The same, for a handler that starts the job itself, having work to do around it. */
+  around<C extends Call>(
+    call: C,
+    handler: (
+      input: RouteInput<C>,
+      once: Once<CallReply<C>>,
+    ) => Promise<CallReply<C>>,
+    options?: RouteOptions,
+  ): void;
+}
+
+const KEY_LENGTH = 'An Idempotency-Key has 1 to 255 characters.';
+
+const headers = z.object({
+  [IDEMPOTENCY_KEY_HEADER]: z
+    .string()
+    .min(1, KEY_LENGTH)
+    .max(255, KEY_LENGTH)
+    .optional()
+    .describe(
+      'A random value, such as a UUID. Sent again within 24 hours, the request changes nothing more and gets the first answer.',
+    ),
+});
+
+export function createAct(route: Route, database: Database, clock: Clock) {
+  const act: Act = (call, job, prepare, options) =>
+    act.around(
+      call,
+      async (input, once) => {
+        // The first copy's success may be why a repeat fails here, so the
+        // failure counts only once the job is known to be needed.
+        const preparing = prepare?.(input);
+        await Promise.allSettled([preparing]);
+        return database.write(tx =>
+          once(tx, async () => {
+            const prepared = (await preparing)!;
+            return job(tx, { ...input, now: clock.now(), prepared });
+          }),
+        );
+      },
+      options,
+    );
+
+  act.around = (call, handler, options) =>
+    route(
+      call,
+      input => {
+        const { caller, params, query, body } = input.request;
+        const key = input.request.headers[IDEMPOTENCY_KEY_HEADER];
+        const request = [call.method, call.path, params, query, body];
+        return handler(input, (tx, work) =>
+          caller && typeof key === 'string'
+            ? answerOnce(tx, { memberId: caller.memberId, key, request }, work)
+            : work(),
+        ) as never;
+      },
+      { ...options, schema: { headers } },
+    );
+
+  return act;
+}

@@ -4,36 +4,33 @@ import { loadAgency, recordLimits } from '../../records/agencies';
 import { detailsOf, recordAudit } from '../../records/audit';
 import type { Api } from '../api';
 
-export function registerAgencyRoutes({ route, database, clock }: Api) {
+export function registerAgencyRoutes({ route, act, database }: Api) {
   route(agencyCalls.get, ({ caller }) =>
     loadAgency(database.read, caller.agencyId),
   );
 
-  route(agencyCalls.update, ({ body, caller }) =>
-    database.write(async tx => {
-      const { agencyId } = caller;
-      const now = clock.now();
-      const before = await loadAgency(tx, agencyId);
-      const details = detailsOf(body, before);
-      if (details.length === 0) {
-        return before;
-      }
-      await tx
-        .updateTable('agencies')
-        .set(body)
-        .where('id', '=', agencyId)
-        .execute();
-      const agency = await loadAgency(tx, agencyId);
-      await recordLimits(tx, agency, now);
-      await agencyChanged(tx, agencyId);
-      await recordAudit(tx, caller, {
-        at: now,
-        action: 'agency.changed',
-        subjectId: agencyId,
-        subject: agency.name,
-        details,
-      });
-      return agency;
-    }),
-  );
+  act(agencyCalls.update, async (tx, { body, caller, now }) => {
+    const { agencyId } = caller;
+    const before = await loadAgency(tx, agencyId);
+    const details = detailsOf(body, before);
+    if (details.length === 0) {
+      return before;
+    }
+    await tx
+      .updateTable('agencies')
+      .set(body)
+      .where('id', '=', agencyId)
+      .execute();
+    const agency = await loadAgency(tx, agencyId);
+    await recordLimits(tx, agency, now);
+    await agencyChanged(tx, agencyId);
+    await recordAudit(tx, caller, {
+      at: now,
+      action: 'agency.changed',
+      subjectId: agencyId,
+      subject: agency.name,
+      details,
+    });
+    return agency;
+  });
 }

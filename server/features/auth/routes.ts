@@ -1,6 +1,7 @@
 import { authCalls } from '@guard/core/api/auth';
 import type { Db, Tx } from '../../platform/db/types';
 import { ApiError, refusal } from '../../platform/http/errors';
+import type { RouteInput } from '../../platform/http/route';
 import { findLink, revokeInvite, spendLink } from '../../records/links';
 import { loadFullMember } from '../../records/members';
 import { endSessionsOf } from '../../records/sessions';
@@ -37,7 +38,7 @@ async function setPassword(
 }
 
 export function registerAuthRoutes(
-  { route, database, clock }: Api,
+  { route, act, database, clock }: Api,
   sessions: Sessions,
 ) {
   const guess = createGuessLimit(clock);
@@ -94,7 +95,11 @@ export function registerAuthRoutes(
     loadFullMember(database.read, caller.memberId, clock.now()),
   );
 
-  route(authCalls.changePassword, async ({ body, caller, request }) => {
+  async function hashNewPassword({
+    body,
+    caller,
+    request,
+  }: RouteInput<typeof authCalls.changePassword>) {
     const account = await findAccount(database.read, { id: caller.memberId });
     const matches = await guess(caller.memberId, request.ip, () =>
       passwordMatches(account?.passwordHash, body.currentPassword),
@@ -106,22 +111,25 @@ export function registerAuthRoutes(
         'currentPassword',
       );
     }
-    const passwordHash = await hashPassword(body.newPassword);
-    return database.write(async tx => {
-      await setPassword(tx, caller.memberId, passwordHash, caller.sessionId);
-      return loadFullMember(tx, caller.memberId, clock.now());
-    });
-  });
+    return hashPassword(body.newPassword);
+  }
 
-  route(authCalls.acknowledgePrivacy, ({ caller }) =>
-    database.write(async tx => {
-      await tx
-        .updateTable('members')
-        .set({ privacyAcknowledgedAt: clock.now() })
-        .where('id', '=', caller.memberId)
-        .where('privacyAcknowledgedAt', 'is', null)
-        .execute();
-      return loadFullMember(tx, caller.memberId, clock.now());
-    }),
+  act(
+    authCalls.changePassword,
+    async (tx, { caller, now, prepared }) => {
+      await setPassword(tx, caller.memberId, prepared, caller.sessionId);
+      return loadFullMember(tx, caller.memberId, now);
+    },
+    hashNewPassword,
   );
+
+  act(authCalls.acknowledgePrivacy, async (tx, { caller, now }) => {
+    await tx
+      .updateTable('members')
+      .set({ privacyAcknowledgedAt: now })
+      .where('id', '=', caller.memberId)
+      .where('privacyAcknowledgedAt', 'is', null)
+      .execute();
+    return loadFullMember(tx, caller.memberId, now);
+  });
 }

@@ -5,7 +5,7 @@ import type { Api } from '../api';
 import { changeFlag, explainFlag } from './changeFlag';
 import { summariseFlags } from './flagSummary';
 
-export function registerFlagRoutes({ route, database, clock }: Api) {
+export function registerFlagRoutes({ route, act, database }: Api) {
   const { read } = database;
 
   route(flagCalls.list, async ({ query, caller }) => {
@@ -25,19 +25,15 @@ export function registerFlagRoutes({ route, database, clock }: Api) {
     toFlag(await findFlag(read, caller, params.id)),
   );
 
-  route(flagCalls.update, ({ params, body, caller }) =>
-    database.write(async tx => {
-      const flag = await findFlag(tx, caller, params.id);
-      await changeFlag(tx, caller, flag, body, clock.now());
-      return toFlag(await findFlag(tx, caller, params.id));
-    }),
-  );
+  act(flagCalls.update, async (tx, { params, body, caller, now }) => {
+    const flag = await findFlag(tx, caller, params.id);
+    await changeFlag(tx, caller, flag, body, now);
+    return toFlag(await findFlag(tx, caller, params.id));
+  });
 
-  route(flagCalls.explain, ({ params, body, caller }) =>
-    database.write(async tx => {
-      const flag = await findFlag(tx, caller, params.id);
-      await explainFlag(tx, flag, body.explanation, clock.now());
-      return toFlag(await findFlag(tx, caller, params.id));
-    }),
-  );
+  act(flagCalls.explain, async (tx, { params, body, caller, now }) => {
+    const flag = await findFlag(tx, caller, params.id);
+    await explainFlag(tx, flag, body.explanation, now);
+    return toFlag(await findFlag(tx, caller, params.id));
+  });
 }

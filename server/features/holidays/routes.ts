@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { holidayCalls } from '@guard/core/api/holidays';
 import type { Holiday } from '@guard/core/schemas/holiday';
+import type { Tx } from '../../platform/db/types';
 import { fetchPage } from '../../platform/http/paging';
 import type { Actor } from '../../records/audit';
 import {
@@ -12,19 +13,18 @@ import {
 import type { Api } from '../api';
 import { saveHoliday } from './saveHoliday';
 
-export function registerHolidayRoutes({ route, database, clock }: Api) {
-  const change = (actor: Actor, id: string, changes: Partial<Holiday>) =>
-    database.write(async tx => {
-      const before = await findHoliday(tx, actor.agencyId, id);
-      return saveHoliday(
-        tx,
-        actor,
-        { ...before, ...changes },
-        before,
-        clock.now(),
-      );
-    });
+async function change(
+  tx: Tx,
+  actor: Actor,
+  id: string,
+  changes: Partial<Holiday>,
+  now: number,
+) {
+  const before = await findHoliday(tx, actor.agencyId, id);
+  return saveHoliday(tx, actor, { ...before, ...changes }, before, now);
+}
 
+export function registerHolidayRoutes({ route, act, database }: Api) {
   route(holidayCalls.list, async ({ caller, query }) => {
     const page = await fetchPage(
       selectHolidays(database.read, caller.agencyId, query.year),
@@ -40,18 +40,16 @@ export function registerHolidayRoutes({ route, database, clock }: Api) {
     checkYear(database.read, caller.agencyId, params.year),
   );
 
-  route(holidayCalls.create, ({ caller, body }) => {
+  act(holidayCalls.create, (tx, { caller, body, now }) => {
     const holiday = { id: randomUUID(), postIds: [], active: true, ...body };
-    return database.write(tx =>
-      saveHoliday(tx, caller, holiday, null, clock.now()),
-    );
+    return saveHoliday(tx, caller, holiday, null, now);
   });
 
-  route(holidayCalls.update, ({ caller, params, body }) =>
-    change(caller, params.id, body),
+  act(holidayCalls.update, (tx, { caller, params, body, now }) =>
+    change(tx, caller, params.id, body, now),
   );
 
-  route(holidayCalls.remove, ({ caller, params }) =>
-    change(caller, params.id, { active: false }),
+  act(holidayCalls.remove, (tx, { caller, params, now }) =>
+    change(tx, caller, params.id, { active: false }, now),
   );
 }

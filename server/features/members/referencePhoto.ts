@@ -32,37 +32,43 @@ async function selfieOf(db: Db, memberId: string, eventId: string) {
 }
 
 export function registerReferencePhotoRoutes(api: Api) {
-  const { route, database, clock, photos } = api;
+  const { route, act, database, clock, photos } = api;
 
-  route(
+  act.around(
     memberCalls.setReferencePhoto,
-    async ({ params: { id }, body: { photoBase64, eventId }, caller }) => {
-      async function replace(tx: Tx, referencePhotoPath: string) {
-        const before = await findManagedMember(tx, caller, id);
-        await tx
-          .updateTable('members')
-          .set({ referencePhotoPath })
-          .where('id', '=', id)
-          .execute();
-        await recordAudit(tx, caller, {
-          at: clock.now(),
-          action: 'member.photo_changed',
-          subjectId: id,
-          subject: before.fullName,
-          details: detailsOf({ fromClockIn: eventId !== undefined }),
+    async (
+      { params: { id }, body: { photoBase64, eventId }, caller },
+      once,
+    ) => {
+      let replacedPath: string | null = null;
+      const replace = (tx: Tx, referencePhotoPath: string) =>
+        once(tx, async () => {
+          const before = await findManagedMember(tx, caller, id);
+          replacedPath = before.referencePhotoPath;
+          await tx
+            .updateTable('members')
+            .set({ referencePhotoPath })
+            .where('id', '=', id)
+            .execute();
+          await recordAudit(tx, caller, {
+            at: clock.now(),
+            action: 'member.photo_changed',
+            subjectId: id,
+            subject: before.fullName,
+            details: detailsOf({ fromClockIn: eventId !== undefined }),
+          });
+          return loadFullMember(tx, id, clock.now());
         });
-        return { before, member: await loadFullMember(tx, id, clock.now()) };
-      }
 
       // Checked first as well, so that a refused request costs no sync.
       await findManagedMember(database.read, caller, id);
-      const { before, member } = await (photoBase64
+      const member = await (photoBase64
         ? writeWithPhoto(api, decodePhoto(photoBase64), replace)
         : database.write(async tx =>
             replace(tx, await selfieOf(tx, id, eventId!)),
           ));
-      if (before.referencePhotoPath) {
-        await releasePhoto(api, before.referencePhotoPath);
+      if (replacedPath) {
+        await releasePhoto(api, replacedPath);
       }
       return member;
     },

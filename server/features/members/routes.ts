@@ -3,7 +3,7 @@ import { toPesos } from '@guard/core/money/pesos';
 import type { MemberChange } from '@guard/core/schemas/member';
 import { STAFF } from '@guard/core/schemas/role';
 import { holdsWords } from '../../platform/db/search';
-import { toBit } from '../../platform/db/types';
+import { toBit, type Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { fetchPage, wholePage } from '../../platform/http/paging';
 import { createMember } from '../../records/createMember';
@@ -23,22 +23,27 @@ import { assertMayManage, findManagedMember } from './access';
 import { changeMember } from './changeMember';
 import { registerReferencePhotoRoutes } from './referencePhoto';
 
+async function change(
+  tx: Tx,
+  caller: Caller,
+  id: string,
+  fields: MemberChange,
+  now: number,
+) {
+  const member = await findManagedMember(tx, caller, id);
+  assertMayManage(caller, fields.role ?? member.role);
+  await changeMember(tx, caller, member, fields, now);
+  return loadFullMember(tx, id, now);
+}
+
 export function registerMemberRoutes(api: Api) {
-  const { route, database, clock, originOf } = api;
+  const { route, act, database, clock, originOf } = api;
   const { read } = database;
 
   const present = async (caller: Caller, rows: MemberRow[]) =>
     caller.role === 'commander'
       ? rows.map(withoutPay)
       : withPay(read, rows, clock.now());
-
-  const change = (caller: Caller, id: string, fields: MemberChange) =>
-    database.write(async tx => {
-      const member = await findManagedMember(tx, caller, id);
-      assertMayManage(caller, fields.role ?? member.role);
-      await changeMember(tx, caller, member, fields, clock.now());
-      return loadFullMember(tx, id, clock.now());
-    });
 
   route(memberCalls.list, async ({ query, caller }) => {
     const { search, role, active } = query;
@@ -63,20 +68,17 @@ export function registerMemberRoutes(api: Api) {
     return (await present(caller, [row]))[0]!;
   });
 
-  route(memberCalls.create, ({ body, caller }) =>
-    database.write(async tx => {
-      assertMayManage(caller, body.role);
-      const id = await createMember(tx, caller, body, clock.now());
-      return loadFullMember(tx, id, clock.now());
-    }),
+  act(memberCalls.create, async (tx, { body, caller, now }) => {
+    assertMayManage(caller, body.role);
+    return loadFullMember(tx, await createMember(tx, caller, body, now), now);
+  });
+
+  act(memberCalls.update, (tx, { params, body, caller, now }) =>
+    change(tx, caller, params.id, body, now),
   );
 
-  route(memberCalls.update, ({ params, body, caller }) =>
-    change(caller, params.id, body),
-  );
-
-  route(memberCalls.deactivate, ({ params, caller }) =>
-    change(caller, params.id, { active: false }),
+  act(memberCalls.deactivate, (tx, { params, caller, now }) =>
+    change(tx, caller, params.id, { active: false }, now),
   );
 
   route(memberCalls.deactivationEffect, async ({ params, caller }) => {
@@ -106,12 +108,10 @@ export function registerMemberRoutes(api: Api) {
     );
   });
 
-  route(memberCalls.invite, ({ params, caller, request }) =>
-    database.write(async tx => {
-      const member = await findManagedMember(tx, caller, params.id);
-      return createInvite(tx, caller, member, originOf(request), clock.now());
-    }),
-  );
+  act(memberCalls.invite, async (tx, { params, caller, request, now }) => {
+    const member = await findManagedMember(tx, caller, params.id);
+    return createInvite(tx, caller, member, originOf(request), now);
+  });
 
   registerReferencePhotoRoutes(api);
 }

@@ -1,21 +1,26 @@
 import { postCalls } from '@guard/core/api/posts';
 import type { PostChange } from '@guard/core/schemas/post';
 import { holdsWords } from '../../platform/db/search';
-import { toBit } from '../../platform/db/types';
+import { toBit, type Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { fetchPage, mapPage } from '../../platform/http/paging';
 import { findPost, postsOf, toPost } from '../../records/posts';
 import type { Api } from '../api';
 import { changePost, createPost } from './savePost';
 
-export function registerPostRoutes({ route, database, clock }: Api) {
-  const change = (caller: Caller, id: string, fields: PostChange) =>
-    database.write(async tx => {
-      const post = await findPost(tx, caller.agencyId, id);
-      await changePost(tx, caller, post, fields, clock.now());
-      return findPost(tx, caller.agencyId, id);
-    });
+async function change(
+  tx: Tx,
+  caller: Caller,
+  id: string,
+  fields: PostChange,
+  now: number,
+) {
+  const post = await findPost(tx, caller.agencyId, id);
+  await changePost(tx, caller, post, fields, now);
+  return findPost(tx, caller.agencyId, id);
+}
 
+export function registerPostRoutes({ route, act, database }: Api) {
   route(postCalls.list, async ({ query, caller }) => {
     let posts = postsOf(database.read, caller.agencyId);
     if (query.search) {
@@ -34,18 +39,16 @@ export function registerPostRoutes({ route, database, clock }: Api) {
     findPost(database.read, caller.agencyId, params.id),
   );
 
-  route(postCalls.create, ({ body, caller }) =>
-    database.write(async tx => {
-      const id = await createPost(tx, caller, body, clock.now());
-      return findPost(tx, caller.agencyId, id);
-    }),
+  act(postCalls.create, async (tx, { body, caller, now }) => {
+    const id = await createPost(tx, caller, body, now);
+    return findPost(tx, caller.agencyId, id);
+  });
+
+  act(postCalls.update, (tx, { params, body, caller, now }) =>
+    change(tx, caller, params.id, body, now),
   );
 
-  route(postCalls.update, ({ params, body, caller }) =>
-    change(caller, params.id, body),
-  );
-
-  route(postCalls.deactivate, ({ params, caller }) =>
-    change(caller, params.id, { active: false }),
+  act(postCalls.deactivate, (tx, { params, caller, now }) =>
+    change(tx, caller, params.id, { active: false }, now),
   );
 }

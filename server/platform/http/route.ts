@@ -52,11 +52,16 @@ type RouteOutput<C extends Call> = C['reply'] extends FileReply
   ? FileContent
   : CallReply<C> | JsonStream<CallReply<C>>;
 
+export type RouteOptions = Pick<
+  RouteShorthandOptions,
+  'bodyLimit' | 'config' | 'onSend' | 'schema'
+>;
+
 /** Serves a declared call: its access rule, validation and OpenAPI entry. */
 export type Route = <C extends Call>(
   call: C,
   handler: (input: RouteInput<C>) => Promise<RouteOutput<C>>,
-  options?: Pick<RouteShorthandOptions, 'bodyLimit' | 'config' | 'onSend'>,
+  options?: RouteOptions,
 ) => void;
 
 function schemaOf(call: Call) {
@@ -102,8 +107,8 @@ export function createRouter(
     http.route({
       method: call.method,
       url: call.path,
-      schema: schemaOf(call),
       ...options,
+      schema: { ...schemaOf(call), ...options?.schema },
       config: { ...options?.config, access: call.access },
       // Replies to writes are small, and a ping should pay for no extra hook.
       ...(!isRead && { compress: false }),

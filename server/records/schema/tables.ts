@@ -97,6 +97,12 @@ interface RosterTables {
   };
   /** One-time links. One with no member sets up an agency. */
   links: { tokenHash: string; memberId: string | null; expiresAt: number };
+  idempotencyKeys: {
+    key: Generated<number>;
+    keyHash: string;
+    requestHash: string;
+    encryptedAnswer: Buffer;
+  };
   posts: PostsTable;
   postAors: { postId: string; effectiveAt: number; aor: string };
   shifts: ShiftsTable;

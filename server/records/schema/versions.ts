@@ -2,6 +2,7 @@ import type { SchemaVersions } from '../../platform/db/migrate';
 import { createAccountTables } from './migrations/accounts';
 import { renameCounters } from './migrations/counterNames';
 import { createEvidenceTables } from './migrations/evidence';
+import { createIdempotencyKeys } from './migrations/idempotencyKeys';
 import { createPayrollTables } from './migrations/payroll';
 import { createRosterTables } from './migrations/roster';
 import { indexRowSums } from './migrations/rowSums';
@@ -19,5 +20,6 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
   [
     // Not yet released.
     renameCounters,
+    createIdempotencyKeys,
   ],
 ];
