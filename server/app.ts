@@ -1,4 +1,5 @@
 import { healthCalls } from '@guard/core/api/health';
+import { createClockRecovery } from './derived/clockRecovery';
 import { createJudgingTimer } from './derived/judging/timer';
 import { priceAhead } from './derived/pricing/priceAhead';
 import { FEATURES } from './features';
@@ -13,6 +14,7 @@ import { serveBrowserApp } from './platform/http/browserApp';
 import { createHttp, type HttpOptions } from './platform/http/createHttp';
 import { createRouter } from './platform/http/route';
 import { loggable } from './platform/http/sendError';
+import { watchClock } from './platform/scheduling/clock';
 import { createTicker } from './platform/scheduling/ticker';
 import type { PhotoStore } from './platform/storage/photoStore';
 import { createKeyPurge } from './records/idempotencyKeys';
@@ -39,7 +41,8 @@ export interface AppOptions extends HttpOptions {
 
 /** The whole server, not yet listening. Routes can be added until it is. */
 export async function buildApp(options: AppOptions) {
-  const { database, clock, photos, publicUrl, demo = false } = options;
+  const { database, photos, publicUrl, demo = false } = options;
+  const clock = watchClock(options.clock);
   await claimPurpose(database, demo ? 'demo' : 'real');
 
   const http = await createHttp(options);
@@ -53,6 +56,7 @@ export async function buildApp(options: AppOptions) {
     ),
   );
   const ticker = createTicker();
+  ticker.add(createClockRecovery(database, clock));
   ticker.add(createJudgingTimer(database, clock));
   ticker.add(() => priceAhead(database));
   ticker.add(createPhotoSweep({ database, photos }, clock));

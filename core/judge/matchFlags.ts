@@ -40,10 +40,13 @@ export function matchFlags<Standing extends FlagEdges>(
   return { kept, raised, withdrawn };
 }
 
-const breachSpans = (flags: readonly FlagEdges[], lastingUntil: number) =>
+const breachSpans = (flags: readonly FlagEdges[], until: number) =>
   flags
     .filter(flag => flag.kind === 'aor_breach')
-    .map(flag => ({ from: flag.openedAt, to: flag.closedAt ?? lastingUntil }));
+    .map(flag => ({
+      from: flag.openedAt,
+      to: Math.min(flag.closedAt ?? until, until),
+    }));
 
 /** Whether time that was in breach, as far as `knownUntil`, no longer is. */
 export const hasBreachShrunk = (

@@ -26,6 +26,14 @@ async function storeLink(tx: Tx, memberId: string | null, now: number) {
 export const revokeInvite = (tx: Tx, memberId: string) =>
   tx.deleteFrom('links').where('memberId', '=', memberId).execute();
 
+/** Those made in the future were made now. */
+export const redateLinks = (tx: Tx, now: number) =>
+  tx
+    .updateTable('links')
+    .set({ expiresAt: now + LINK_LIFE })
+    .where('expiresAt', '>', now + LINK_LIFE)
+    .execute();
+
 /** A one-time link that creates an agency. */
 export async function createSetUpLink(tx: Tx, origin: string, now: number) {
   const { token } = await storeLink(tx, null, now);

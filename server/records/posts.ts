@@ -1,7 +1,7 @@
 import type { Aor } from '@guard/core/geofence/aor';
 import type { Post } from '@guard/core/schemas/post';
 import type { Selectable } from 'kysely';
-import type { Db } from '../platform/db/types';
+import type { Db, Tx } from '../platform/db/types';
 import { found } from '../platform/http/errors';
 import type { PostsTable } from './schema/tables';
 
@@ -27,3 +27,17 @@ export async function findPost(db: Db, agencyId: string, id: string) {
     .executeTakeFirst();
   return toPost(found(row, 'post'));
 }
+
+export const recordAor = (
+  tx: Tx,
+  postId: string,
+  aor: string,
+  effectiveAt: number,
+) =>
+  tx
+    .insertInto('postAors')
+    .values({ postId, effectiveAt, aor })
+    .onConflict(conflict =>
+      conflict.columns(['postId', 'effectiveAt']).doUpdateSet({ aor }),
+    )
+    .execute();

@@ -1,8 +1,9 @@
 import type { Aor } from '@guard/core/geofence/aor';
 import { groupBy } from '../platform/db/groupBy';
 import { prepareForList, type List } from '../platform/db/prepared';
-import type { Db } from '../platform/db/types';
-import { readAor } from './posts';
+import type { Db, Tx } from '../platform/db/types';
+import { loadAgency, recordLimits } from './agencies';
+import { readAor, recordAor } from './posts';
 
 export interface Rules {
   aor: Aor;
@@ -94,4 +95,30 @@ export async function loadRules(
     );
     return { aor, accuracyLimitM, breachGraceSec };
   };
+}
+
+/** Edits dated after `instant` take effect `now` instead. False if there are none. */
+export async function redateRules(tx: Tx, instant: number, now: number) {
+  const aors = await tx
+    .deleteFrom('postAors')
+    .where('effectiveAt', '>', instant)
+    .returning('postId')
+    .execute();
+  for (const { postId } of aors) {
+    const { aor } = await tx
+      .selectFrom('posts')
+      .select('aor')
+      .where('id', '=', postId)
+      .executeTakeFirstOrThrow();
+    await recordAor(tx, postId, aor, now);
+  }
+  const limits = await tx
+    .deleteFrom('agencyLimits')
+    .where('effectiveAt', '>', instant)
+    .returning('agencyId')
+    .execute();
+  for (const { agencyId } of limits) {
+    await recordLimits(tx, await loadAgency(tx, agencyId), now);
+  }
+  return aors.length + limits.length > 0;
 }

@@ -6,3 +6,11 @@ export const endSessionsOf = (tx: Tx, memberId: string, exceptId = '') =>
     .where('memberId', '=', memberId)
     .where('id', '!=', exceptId)
     .execute();
+
+/** Those last used in the future were last used now. */
+export const redateSessions = (tx: Tx, now: number) =>
+  tx
+    .updateTable('sessions')
+    .set({ refreshedAt: now })
+    .where('refreshedAt', '>', now)
+    .execute();

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { judgeShift } from '@guard/core/judge/judgeShift';
 import { hasLine } from '@guard/core/pay/hasLine';
-import { SECOND } from '@guard/core/time/units';
 import { groupBy } from '../../platform/db/groupBy';
 import type { Tx } from '../../platform/db/types';
+import { MAX_CLOCK_SKEW_MS } from '../../platform/scheduling/clock';
 import type { JudgedShift } from '../../records/judgedShifts';
 import { updateLines } from '../lines/updateLines';
 import { foldAfresh, type FoldedShift } from './fold';
@@ -11,8 +11,6 @@ import { saveFlags } from './saveFlags';
 import { saveJudgings, saveStatuses, type Ruling } from './saveJudgings';
 
 export type Cause = 'evidence' | 'roster' | 'time';
-
-const MAX_CLOCK_SKEW_MS = 5 * SECOND;
 
 function rule({ shift, folded }: FoldedShift, now: number): Ruling {
   // A server whose clock lags another's must not withdraw what that one raised.

@@ -95,7 +95,8 @@ export async function saveFlags(
     if (shrankBreach(ruling, standingOf(ruling))) {
       await tx
         .updateTable('shifts')
-        .set({ breachShrank: 1 })
+        .set({ breachShrankAt: ruling.state.judgedAt })
+        .where('breachShrankAt', 'is', null)
         .where('key', '=', ruling.shift.key)
         .execute();
     }

@@ -1,4 +1,4 @@
-import type { Judgement } from '@guard/core/judge/judgeShift';
+import { judgeShift, type Judgement } from '@guard/core/judge/judgeShift';
 import { chunksOf } from '../../platform/db/chunks';
 import { groupBy } from '../../platform/db/groupBy';
 import { prepareInsert } from '../../platform/db/prepared';
@@ -25,6 +25,7 @@ const upsertSetting = (update: (keyof JudgingsTable)[]) =>
       agencyId: 'text',
       version: 'integer',
       deadline: 'bigint',
+      clockReadAt: 'bigint',
       liveVersion: 'bigint',
       removedVersion: 'bigint',
       state: 'text',
@@ -32,13 +33,22 @@ const upsertSetting = (update: (keyof JudgingsTable)[]) =>
     { key: ['shiftKey'], update },
   );
 
-const saveStates = upsertSetting(['version', 'liveVersion', 'state']);
-const saveStatesAndDeadlines = upsertSetting([
+const ALWAYS_SAVED = [
   'version',
   'liveVersion',
   'state',
-  'deadline',
-]);
+  'clockReadAt',
+] as const;
+const saveStates = upsertSetting([...ALWAYS_SAVED]);
+const saveStatesAndDeadlines = upsertSetting([...ALWAYS_SAVED, 'deadline']);
+
+/**
+ * Whether a deadline has passed since the latest evidence. None has for a live
+ * ping, so it adds nothing to the index of `clockReadAt`.
+ */
+const restsOnClock = ({ state: { facts, trail }, judgement }: Ruling) =>
+  judgeShift(facts, trail, trail.last?.at ?? 0).nextDeadline !==
+  judgement.nextDeadline;
 
 /**
  * Each ping puts the deadline off. One that comes too soon only has the shift
@@ -72,6 +82,7 @@ export async function saveJudgings(tx: Tx, rulings: Ruling[]) {
     agencyId: ruling.shift.agencyId,
     version: STATE_VERSION,
     deadline: ruling.judgement.nextDeadline,
+    clockReadAt: restsOnClock(ruling) ? ruling.state.judgedAt : null,
     liveVersion: liveVersionOf(ruling),
     removedVersion: 0,
     state: JSON.stringify(ruling.state),

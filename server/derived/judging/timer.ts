@@ -67,10 +67,10 @@ export function createJudgingTimer(database: Database, clock: Clock) {
       isFirstTick = false;
     }
     const startedAt = clock.now();
-    while ((await dueKeys(database.read, startedAt, 1)).length > 0) {
-      await database.writeUnhurried(tx =>
-        judgeSomeDue(tx, Math.max(startedAt, clock.now())),
-      );
+    // The clock may be put right halfway through.
+    const dueBy = () => Math.min(startedAt, clock.now());
+    while ((await dueKeys(database.read, dueBy(), 1)).length > 0) {
+      await database.writeUnhurried(tx => judgeSomeDue(tx, clock.now()));
     }
   };
 }

@@ -55,7 +55,7 @@ export async function loadFindings(db: Db, shiftIds: string[], now: number) {
       refusedAttempts: attempts.get(shift.key) ?? 0,
       storedPings: pings.length,
       endNote: shift.endNote,
-      breachShrank: shift.breachShrank === 1,
+      breachShrank: shift.breachShrankAt !== null,
     });
   }
   return findings;

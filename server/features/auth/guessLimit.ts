@@ -29,7 +29,7 @@ export function createGuessLimit(clock: Clock) {
   ) {
     const { count: counted = 0, lastAt = 0 } = failures.get(key) ?? {};
     const elapsed = clock.now() - lastAt;
-    const count = elapsed < FORGET_AFTER ? counted : 0;
+    const count = elapsed >= 0 && elapsed < FORGET_AFTER ? counted : 0;
     const pause = Math.min(2 ** (count - FREE_FAILURES) * SECOND, LONGEST_WAIT);
     const waitMs = Math.max(
       count < FREE_FAILURES ? 0 : pause - elapsed,

@@ -10,6 +10,8 @@ import type { Tokens } from './tokens';
 
 /** A sign-in that goes unused for this long has ended. */
 const IDLE_LIFE = 60 * DAY;
+/** A member's latest sessions may only look idle, to a clock that runs ahead. */
+const NEVER_PURGED = 10;
 
 /** A refresh token is `<session id>.<secret>`. */
 const sessionIdOf = (refreshToken: string) => /^[\w-]*/.exec(refreshToken)![0];
@@ -59,6 +61,14 @@ export function createSessions(tokens: Tokens, clock: Clock) {
       .deleteFrom('sessions')
       .where('memberId', '=', memberId)
       .where('refreshedAt', '<', clock.now() - IDLE_LIFE)
+      .where('id', 'not in', eb =>
+        eb
+          .selectFrom('sessions')
+          .select('id')
+          .where('memberId', '=', memberId)
+          .orderBy('refreshedAt', 'desc')
+          .limit(NEVER_PURGED),
+      )
       .execute();
     await tx
       .insertInto('sessions')

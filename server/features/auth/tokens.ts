@@ -15,6 +15,9 @@ interface Claims {
   exp: number;
 }
 
+/** A token with more left was signed while the clock ran ahead. */
+const LONGEST_LIFE = 2 * ACCESS_TOKEN_LIFE;
+
 export async function createTokens(
   http: FastifyInstance,
   database: Database,
@@ -48,7 +51,8 @@ export async function createTokens(
     sessionOf(accessToken: string) {
       try {
         const { sid, exp } = verified.memo(accessToken);
-        return clock.now() < exp * SECOND ? sid : null;
+        const lifeLeft = exp * SECOND - clock.now();
+        return lifeLeft > 0 && lifeLeft < LONGEST_LIFE ? sid : null;
       } catch {
         return null;
       }

@@ -8,6 +8,7 @@ import { searchColumns } from '../../platform/db/search';
 import { toBit, type Tx } from '../../platform/db/types';
 import { validate } from '../../platform/http/validate';
 import { detailsOf, recordAudit, type Actor } from '../../records/audit';
+import { recordAor } from '../../records/posts';
 
 const storedAor = (fields: object) =>
   JSON.stringify(validate(aorSchema, fields));
@@ -33,15 +34,6 @@ const columnsOf = (post: NewPost) => ({
   aor: storedAor(post),
   ...searchColumns(post.name, post.client),
 });
-
-const recordAor = (tx: Tx, postId: string, aor: string, effectiveAt: number) =>
-  tx
-    .insertInto('postAors')
-    .values({ postId, effectiveAt, aor })
-    .onConflict(conflict =>
-      conflict.columns(['postId', 'effectiveAt']).doUpdateSet({ aor }),
-    )
-    .execute();
 
 export async function createPost(
   tx: Tx,
@@ -76,7 +68,7 @@ export async function changePost(
   change: PostChange,
   now: number,
 ) {
-  const { id, agencyId } = before;
+  const { id } = before;
   // New corners alone, or a new centre alone, say which shape is meant.
   const isPolygon = Boolean(change.polygon);
   const isCircle = Boolean(change.center ?? change.radiusM);

@@ -16,3 +16,25 @@ export function createManualClock(start: number) {
   };
 }
 export type ManualClock = ReturnType<typeof createManualClock>;
+
+/** How far the clocks of two servers may differ, both being right. */
+export const MAX_CLOCK_SKEW_MS = 5000;
+
+/** The same clock, counting the readings that were earlier than the one before. */
+export function watchClock(clock: Clock) {
+  let previous = -Infinity;
+  let setBacks = 0;
+  function now() {
+    const reading = clock.now();
+    setBacks += Number(reading < previous);
+    return (previous = reading);
+  }
+  return {
+    now,
+    timesSetBack() {
+      now();
+      return setBacks;
+    },
+  };
+}
+export type WatchedClock = ReturnType<typeof watchClock>;

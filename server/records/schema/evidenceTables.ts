@@ -9,8 +9,8 @@ export interface JudgedShiftColumns {
   /** When a commander ended the duty. */
   endedAt: number | null;
   endNote: string | null;
-  /** Late evidence has at some time shortened or disproved a breach. */
-  breachShrank: Generated<Bit>;
+  /** When late evidence first shortened or disproved a breach. */
+  breachShrankAt: number | null;
 }
 
 export interface EventColumns {
@@ -53,6 +53,8 @@ export interface JudgingsTable {
   /** JSON; see `records/judgingState.ts`. */
   state: string;
   deadline: number | null;
+  /** The time that the judgement rests on; null if the evidence alone gives it. */
+  clockReadAt: number | null;
   /** The agency's `liveVersion` when the live map last had news of this shift. */
   liveVersion: number;
   /** The `liveVersion` at which it left the map: `ON_MAP` until then, 0 if never on it. */

@@ -1,5 +1,6 @@
 import type { SchemaVersions } from '../../platform/db/migrate';
 import { createAccountTables } from './migrations/accounts';
+import { addClockReadings } from './migrations/clockReadings';
 import { renameCounters } from './migrations/counterNames';
 import { createEvidenceTables } from './migrations/evidence';
 import { createIdempotencyKeys } from './migrations/idempotencyKeys';
@@ -21,5 +22,6 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
     // Not yet released.
     renameCounters,
     createIdempotencyKeys,
+    addClockReadings,
   ],
 ];
