@@ -5,6 +5,7 @@ import {
   eventUploadSchema,
 } from '../schemas/attendanceEvent';
 import { idParams, pageOf, pageQuery } from '../schemas/fields';
+import { noteBatchSchema } from '../schemas/phoneNote';
 import {
   pingBatchSchema,
   pingReceiptSchema,
@@ -30,6 +31,14 @@ export const evidenceCalls = {
     summary: 'Upload pings in any order; a bad one never fails the others',
     access: ['guard'],
     body: pingBatchSchema,
+    reply: pingReceiptSchema,
+  },
+  sendNotes: {
+    method: 'POST',
+    path: '/phone-notes',
+    summary: 'Upload what the phone noted of its own state; no minute changes',
+    access: ['guard'],
+    body: noteBatchSchema,
     reply: pingReceiptSchema,
   },
   events: {

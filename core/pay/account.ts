@@ -1,5 +1,6 @@
 import { roundToMinutes } from '../judge/minutes';
 import type { Deduction, Figures } from '../schemas/line';
+import { NO_REASON, type SilenceReason } from '../schemas/phoneNote';
 import type { SegmentKind } from '../schemas/statement';
 import { totalMs, type Span, subtractSpans } from '../time/spans';
 import type { JudgedTime, LostSpan } from './judgedTime';
@@ -9,6 +10,7 @@ interface Segment extends Span {
 }
 
 type Shortfall = Span &
+  SilenceReason &
   Pick<Deduction, 'kind' | 'minutes' | 'sharedMin' | 'flagId'>;
 
 export const scheduledMinutes = ({ startAt, endAt }: JudgedTime) =>
@@ -82,15 +84,12 @@ export function shortfallsOf(time: JudgedTime): Shortfall[] {
   const edges = edgesWithMinutes(time).flatMap(({ kind, from, to, minutes }) =>
     kind === 'remaining' || minutes === 0
       ? []
-      : [{ kind, from, to, minutes, sharedMin: 0, flagId: null }],
+      : [{ kind, from, to, minutes, sharedMin: 0, flagId: null, ...NO_REASON }],
   );
   const ownLengths = time.lost.map(span => totalMs(ownTime(span, time.lost)));
   const shares = apportion(time.deductedMin, ownLengths);
   const flagged = time.lost.map((span, index) => ({
-    kind: span.kind,
-    from: span.from,
-    to: span.to,
-    flagId: span.flagId,
+    ...span,
     minutes: shares[index] ?? 0,
     sharedMin: roundToMinutes(totalMs([span]) - (ownLengths[index] ?? 0)),
   }));

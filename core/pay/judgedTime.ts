@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Assessment } from '../judge/assessShift';
 import type { ShiftFacts } from '../judge/facts';
+import { silenceReasonSchema, type SilenceReason } from '../schemas/phoneNote';
 import { hasLine } from './hasLine';
 
 export const spanSchema = z.object({ from: z.number(), to: z.number() });
@@ -8,6 +9,7 @@ export const spanSchema = z.object({ from: z.number(), to: z.number() });
 const lostSpanSchema = spanSchema.extend({
   kind: z.enum(['breach', 'stale']),
   flagId: z.string().nullable(),
+  ...silenceReasonSchema.shape,
 });
 export type LostSpan = z.infer<typeof lostSpanSchema>;
 
@@ -28,10 +30,16 @@ export const judgedTimeSchema = z.object({
 });
 export type JudgedTime = z.infer<typeof judgedTimeSchema>;
 
+interface StoredFlag extends Partial<SilenceReason> {
+  id: string;
+  kind: string;
+  openedAt: number;
+}
+
 export function judgedTimeOf(
   { startAt, endAt, clockInAt }: ShiftFacts,
   assessment: Assessment,
-  flags: readonly { id: string; kind: string; openedAt: number }[],
+  flags: readonly StoredFlag[],
   now: number,
 ): JudgedTime {
   const within = (instant: number) =>
@@ -47,14 +55,17 @@ export function judgedTimeOf(
     window:
       assessment.window ??
       (arrival === null ? null : { from: arrival, to: arrival }),
-    lost: assessment.lost.map(({ from, to, kind, openedAt }) => ({
-      from,
-      to,
-      kind: kind === 'aor_breach' ? 'breach' : 'stale',
-      flagId:
-        flags.find(flag => flag.kind === kind && flag.openedAt === openedAt)
-          ?.id ?? null,
-    })),
+    lost: assessment.lost.map(({ from, to, kind, openedAt }) => {
+      const flag = flags.find(f => f.kind === kind && f.openedAt === openedAt);
+      return {
+        from,
+        to,
+        kind: kind === 'aor_breach' ? 'breach' : 'stale',
+        flagId: flag?.id ?? null,
+        cause: flag?.cause ?? null,
+        batteryPct: flag?.batteryPct ?? null,
+      };
+    }),
     unconfirmed: assessment.unconfirmed,
     verifiedMin,
     deductedMin,

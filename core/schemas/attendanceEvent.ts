@@ -14,6 +14,11 @@ export const eventUploadSchema = reportSchema.extend({
   biometricOk: z.boolean('Say whether the biometric check passed.'),
   deviceId: requiredText("Give the phone's device id."),
   queuedOffline: z.boolean('Say whether the event was queued offline.'),
+  queuedUntil: instantSchema
+    .optional()
+    .describe(
+      "The time of this shift's last evidence that is still to be sent.",
+    ),
   selfieBase64: photoBase64Schema,
 });
 export type EventUpload = z.output<typeof eventUploadSchema>;

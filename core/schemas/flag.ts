@@ -8,6 +8,7 @@ import {
   pageQuery,
   requiredText,
 } from './fields';
+import { silenceReasonSchema } from './phoneNote';
 
 export const FLAG_STATES = ['open', 'acknowledged', 'resolved'] as const;
 export type FlagState = (typeof FLAG_STATES)[number];
@@ -34,6 +35,7 @@ export const flagSchema = z.object({
   /** Disproved by later evidence. */
   withdrawn: z.boolean(),
   possiblyGpsError: z.boolean(),
+  ...silenceReasonSchema.shape,
 
   state: flagStateSchema,
   note: z.string().nullable(),

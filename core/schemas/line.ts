@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DAY_TYPES } from './holiday';
 import { idSchema, instantSchema, pesosSchema } from './fields';
+import { silenceReasonSchema } from './phoneNote';
 
 export const MARKS = [
   'offline',
@@ -61,6 +62,7 @@ export const deductionSchema = z.object({
   /** Set for a breach or a stale stretch, which HR can give back. */
   flagId: idSchema.nullable(),
   givenBack: z.boolean(),
+  ...silenceReasonSchema.shape,
 });
 export type Deduction = z.infer<typeof deductionSchema>;
 

@@ -43,13 +43,17 @@ export type RejectedPing = z.infer<typeof rejectedPingSchema>;
 
 const anyIdSchema = z.object({ id: z.string().max(100) });
 
-const malformedPingSchema = z.unknown().transform((sent): RejectedPing => ({
-  id: anyIdSchema.safeParse(sent).data?.id ?? null,
-  message: pingUploadSchema.safeParse(sent).error?.issues[0]?.message ?? '',
-  code: 'malformed',
-}));
+/** A malformed item becomes its own rejection, so it cannot fail the others. */
+export const orRejected = <Item extends z.ZodType>(item: Item) =>
+  z.union([
+    item,
+    z.unknown().transform((sent): RejectedPing => ({
+      id: anyIdSchema.safeParse(sent).data?.id ?? null,
+      message: item.safeParse(sent).error?.issues[0]?.message ?? '',
+      code: 'malformed',
+    })),
+  ]);
 
-/** A malformed ping becomes its own rejection, so it cannot fail the others. */
 export const pingBatchSchema = z.object({
   pings: z
     .array(z.unknown(), 'Send a list of pings.')
@@ -60,7 +64,7 @@ export const pingBatchSchema = z.object({
     .describe(
       'Each is {id, shiftId, at, lat, lng, accuracyM, batteryPct, mocked?, clockUnverified?}.',
     )
-    .pipe(z.array(z.union([pingUploadSchema, malformedPingSchema]))),
+    .pipe(z.array(orRejected(pingUploadSchema))),
 });
 
 export const pingReceiptSchema = z.object({

@@ -23,6 +23,7 @@ import {
 } from './counters/versions';
 import { foldAfresh, foldOnward, type FoldedShift } from './judging/fold';
 import { judgeAfresh, judgeAndSave } from './judging/judgeAndSave';
+import { saveSilenceReasons } from './judging/saveSilenceReasons';
 import { recutPeriods } from './lines/recutPeriods';
 import { updateLines } from './lines/updateLines';
 import { datesPaidBy } from './pricing/dayTypes';
@@ -124,6 +125,16 @@ export async function pingsArrived(
   }
   const refolded = await foldAfresh(tx, late);
   await judgeAndSave(tx, [...inOrder, ...refolded], now, 'evidence');
+}
+
+/** One guard's phone notes were stored for these shifts. */
+export async function notesArrived(tx: Tx, shifts: JudgedShift[], now: number) {
+  for (const { key, id, agencyId, status } of shifts) {
+    const changed = await saveSilenceReasons(tx, [key]);
+    if (changed.length > 0 && hasLine(status)) {
+      await updateLines(tx, agencyId, [id], now);
+    }
+  }
 }
 
 /** Its state, its note or the guard's explanation. */

@@ -76,6 +76,8 @@ export const toFlag = (row: FlagRow): Flag => ({
       : Math.round((row.closedAt - row.openedAt) / SECOND),
   withdrawn: row.withdrawn === 1,
   possiblyGpsError: row.possiblyGpsError === 1,
+  cause: row.withdrawn ? null : row.cause,
+  batteryPct: row.withdrawn ? null : row.batteryPct,
   state: row.state,
   note: row.note,
   acknowledgedAt: toIsoOrNull(row.acknowledgedAt),

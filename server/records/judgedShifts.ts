@@ -24,6 +24,8 @@ const judgedShifts = (db: Db) =>
       'state',
       'deadline',
       'removedVersion',
+      'queuedUntil',
+      'backlogBeganAt',
     ]);
 
 type Row = InferResult<ReturnType<typeof judgedShifts>>[number];

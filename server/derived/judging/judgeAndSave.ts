@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { judgeShift } from '@guard/core/judge/judgeShift';
 import { hasLine } from '@guard/core/pay/hasLine';
 import { groupBy } from '../../platform/db/groupBy';
 import type { Tx } from '../../platform/db/types';
 import { MAX_CLOCK_SKEW_MS } from '../../platform/scheduling/clock';
 import type { JudgedShift } from '../../records/judgedShifts';
 import { updateLines } from '../lines/updateLines';
+import { judgeAwaitingBacklog } from './backlog';
 import { foldAfresh, type FoldedShift } from './fold';
 import { saveFlags } from './saveFlags';
 import { saveJudgings, saveStatuses, type Ruling } from './saveJudgings';
@@ -20,14 +20,14 @@ function rule({ shift, folded }: FoldedShift, now: number): Ruling {
   return {
     shift,
     state: { ...folded, judgedAt },
-    judgement: judgeShift(folded.facts, folded.trail, judgedAt),
+    judgement: judgeAwaitingBacklog(shift, folded, judgedAt),
   };
 }
 
-const hasSameFlags = ({ shift: { state }, judgement }: Ruling) =>
-  state !== null &&
+const hasSameFlags = ({ shift, judgement }: Ruling) =>
+  shift.state !== null &&
   isDeepStrictEqual(
-    judgeShift(state.facts, state.trail, state.judgedAt).flags,
+    judgeAwaitingBacklog(shift, shift.state, shift.state.judgedAt).flags,
     judgement.flags,
   );
 

@@ -10,6 +10,7 @@ import type { JudgedShift } from '../../records/judgedShifts';
 import type { FlagsTable } from '../../records/schema/evidenceTables';
 import { incrementCounters } from '../counters/changeCounters';
 import type { Ruling } from './saveJudgings';
+import { saveSilenceReasons } from './saveSilenceReasons';
 
 /** A ping that ends a breach within this long is the guard's return, not late evidence. */
 const PROMPT_UPLOAD_MS = 2 * MINUTE;
@@ -52,6 +53,9 @@ function shrankBreach(
   return hasBreachShrunk(standing, judgement.flags, knownUntil);
 }
 
+const wentSilent = ({ judgement }: Ruling) =>
+  judgement.flags.some(flag => flag.kind === 'stale_location');
+
 /** Raises, moves and withdraws stored flags until they match the judgement. */
 export async function saveFlags(
   tx: Tx,
@@ -90,6 +94,10 @@ export async function saveFlags(
   for (const rows of chunksOf(raisedRows)) {
     await tx.insertInto('flags').values(rows).execute();
   }
+  await saveSilenceReasons(
+    tx,
+    rulings.filter(wentSilent).map(({ shift }) => shift.key),
+  );
 
   for (const ruling of byEvidence ? rulings : []) {
     if (shrankBreach(ruling, standingOf(ruling))) {

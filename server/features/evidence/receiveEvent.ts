@@ -42,6 +42,7 @@ interface Review {
   shift: JudgedShift;
   row: Omit<EventColumns, 'selfiePath'>;
   graceSec: number;
+  queuedUntil: string | undefined;
   fault: ApiError | null;
 }
 
@@ -103,7 +104,13 @@ async function review(
     deviceId: upload.deviceId,
     receivedAt: now,
   };
-  return { shift, row, graceSec: rules.breachGraceSec, fault };
+  return {
+    shift,
+    row,
+    graceSec: rules.breachGraceSec,
+    queuedUntil: upload.queuedUntil,
+    fault,
+  };
 }
 
 /** A guard who was offline could not be told in time, so HR should see the attempt. */
@@ -133,6 +140,20 @@ const isSelfieUsed = async (db: Db, agencyId: string, selfiePath: string) =>
     .where('agencyId', '=', agencyId)
     .executeTakeFirst()) !== undefined;
 
+/** Only the clock-in that counts may announce a backlog, so a shift waits once. */
+async function expectBacklog(tx: Tx, { row, queuedUntil }: Review) {
+  if (queuedUntil && row.kind === 'clock_in' && !row.mocked) {
+    await tx
+      .updateTable('shifts')
+      .set({
+        queuedUntil: Date.parse(queuedUntil),
+        backlogBeganAt: row.receivedAt,
+      })
+      .where('key', '=', row.shiftKey)
+      .execute();
+  }
+}
+
 /** Returns a refusal rather than throwing it, which would undo the attempt. */
 async function record(
   tx: Tx,
@@ -153,6 +174,7 @@ async function record(
       .insertInto('attendanceEvents')
       .values({ ...row, graceSec })
       .execute();
+    await expectBacklog(tx, reviewed);
     await eventArrived(tx, row);
     return toAttendanceEvent(shift.id, row);
   }

@@ -15,6 +15,7 @@ import type { Api } from '../api';
 import { createPingIntake } from './pingIntake';
 import { receiveEvent } from './receiveEvent';
 import { loadShiftTrail } from './shiftTrail';
+import { storeNotes } from './storeNotes';
 
 /** Fits the most pings that an upload may hold, with room to spare. */
 const PINGS_BODY_LIMIT = 1024 * KB;
@@ -46,6 +47,13 @@ export function registerEvidenceRoutes(api: Api) {
     },
     { bodyLimit: PINGS_BODY_LIMIT, ...queueLargeBodies() },
   );
+
+  route(evidenceCalls.sendNotes, async ({ body, caller }) => ({
+    ...(await api.database.write(tx =>
+      storeNotes(tx, caller.memberId, body.notes, api.clock.now()),
+    )),
+    rosterVersion: caller.rosterVersion,
+  }));
 
   route(evidenceCalls.events, async ({ params, query, caller }) => {
     const shift = await findShift(read, caller, params.id);

@@ -142,6 +142,19 @@ function dutyRequests({
     'GET /me/shift': { who: guards },
     'POST /attendance-events': { who: guards, body: phone.event('clock_out') },
     'POST /pings': { who: guards, body: { pings: [phone.ping(NOW)] } },
+    'POST /phone-notes': {
+      who: guards,
+      body: {
+        notes: [
+          {
+            id: randomUUID(),
+            shiftId: active.id,
+            at: toIso(NOW),
+            kind: 'no_fix',
+          },
+        ],
+      },
+    },
     'GET /attendance-events/:id/selfie': { who: members, ...about(event) },
     'GET /shifts/:id/events': { who: members, ...about(finished) },
     'GET /shifts/:id/attempts': { who: members, ...about(finished) },

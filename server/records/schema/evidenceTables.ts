@@ -1,11 +1,15 @@
 import type { EventKind } from '@guard/core/schemas/attendanceEvent';
 import type { FlagState } from '@guard/core/schemas/flag';
 import type { FlagKind } from '@guard/core/schemas/flagKinds';
+import type { SilenceReason } from '@guard/core/schemas/phoneNote';
 import type { Generated } from 'kysely';
 import type { Bit } from '../../platform/db/types';
 
 /** What judging keeps on each shift's row. */
 export interface JudgedShiftColumns {
+  /** How far the evidence queued behind the clock-in reaches, and when that clock-in came. */
+  queuedUntil: number | null;
+  backlogBeganAt: number | null;
   /** When a commander ended the duty. */
   endedAt: number | null;
   endNote: string | null;
@@ -61,7 +65,7 @@ export interface JudgingsTable {
   removedVersion: number;
 }
 
-export interface FlagsTable {
+export interface FlagsTable extends SilenceReason {
   key: Generated<number>;
   id: string;
   agencyId: string;
@@ -90,6 +94,13 @@ export interface EvidenceTables {
   attendanceEvents: EventColumns & { graceSec: number };
   attempts: EventColumns & { code: string; reason: string };
   pings: PingsTable;
+  phoneNotes: {
+    shiftKey: number;
+    at: number;
+    kind: string;
+    batteryPct: number | null;
+    id: string;
+  };
   judgings: JudgingsTable;
   flags: FlagsTable;
   /** Each rises in commit order, so a poll can ask for what came after it. */

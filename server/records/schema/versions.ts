@@ -1,10 +1,12 @@
 import type { SchemaVersions } from '../../platform/db/migrate';
 import { createAccountTables } from './migrations/accounts';
 import { addClockReadings } from './migrations/clockReadings';
+import { addBacklog } from './migrations/backlog';
 import { renameCounters } from './migrations/counterNames';
 import { createEvidenceTables } from './migrations/evidence';
 import { createIdempotencyKeys } from './migrations/idempotencyKeys';
 import { createPayrollTables } from './migrations/payroll';
+import { addPhoneNotes } from './migrations/phoneNotes';
 import { createRosterTables } from './migrations/roster';
 import { indexRowSums } from './migrations/rowSums';
 import { addSettingsVersion } from './migrations/settingsVersion';
@@ -23,5 +25,7 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
     renameCounters,
     createIdempotencyKeys,
     addClockReadings,
+    addPhoneNotes,
+    addBacklog,
   ],
 ];
