@@ -79,7 +79,8 @@ test('a timesheet with unknown values opens offline, and its shifts are fetched 
     'reviewReasons',
   );
   const duty = await guardAtPost({ phone: { rewriteReply } });
-  await duty.server.advanceTo(at('16:00'));
+  duty.sleep(at('16:00') - duty.now());
+  await duty.server.app.runDue();
   async function openTimesheet() {
     const timesheet = await require('./timesheets/records').fetchGuardTimesheet(
       duty.guard.id,

@@ -70,12 +70,29 @@ export async function startBareWorld({ now, databaseDump }: Options = {}) {
   /** Ends the app's process and keeps what is stored. The next `require` starts afresh. */
   function killApp() {
     fakePhone.kill();
-    // Clearing the timers also rewinds both clocks.
+    // Clearing the timers also rewinds every clock.
     const [phoneTime, trueTime] = [Date.now(), clock.now()];
+    fakePhone.uptimeOffset += performance.now();
     jest.clearAllTimers();
     jest.setSystemTime(phoneTime);
     clock.set(trueTime);
+    fakePhone.uptimeOffset -= performance.now();
     jest.resetModules();
+  }
+
+  /** Time passes while the processor, and so every timer, stands still. */
+  function sleep(milliseconds: number) {
+    jest.setSystemTime(Date.now() + milliseconds);
+    clock.set(clock.now() + milliseconds);
+    fakePhone.uptimeOffset += milliseconds;
+  }
+
+  /** The phone is off for this long, and starts again with the app closed. */
+  function reboot(offForMs: number) {
+    killApp();
+    sleep(offForMs);
+    fakePhone.displayed.clear();
+    fakePhone.uptimeOffset = -performance.now();
   }
 
   killApp();
@@ -90,7 +107,16 @@ export async function startBareWorld({ now, databaseDump }: Options = {}) {
     jest.useRealTimers();
   });
 
-  return { server, url, now: clock.now, waitForIdle, pass, killApp };
+  return {
+    server,
+    url,
+    now: clock.now,
+    waitForIdle,
+    pass,
+    sleep,
+    killApp,
+    reboot,
+  };
 }
 export type BareWorld = Awaited<ReturnType<typeof startBareWorld>>;
 

@@ -1,7 +1,10 @@
+import { Platform } from 'react-native';
 import {
   getBatteryLevelSync,
   getBrand,
+  getPowerStateSync,
   getUniqueIdSync,
+  isLocationEnabledSync,
 } from 'react-native-device-info';
 
 export interface Handset {
@@ -11,6 +14,9 @@ export interface Handset {
   /** In lower case: "oppo", "redmi", "apple". */
   make: () => string;
   batteryPct: () => number | null;
+  /** Android's only: an iPhone's Low Power Mode leaves location alone. */
+  isBatterySaverOn: () => boolean;
+  isLocationOn: () => boolean;
 }
 
 export const handset: Handset = {
@@ -21,4 +27,7 @@ export const handset: Handset = {
     const fraction = getBatteryLevelSync();
     return fraction >= 0 && fraction <= 1 ? Math.round(fraction * 100) : null;
   },
+  isBatterySaverOn: () =>
+    Platform.OS === 'android' && getPowerStateSync()?.lowPowerMode === true,
+  isLocationOn: isLocationEnabledSync,
 };

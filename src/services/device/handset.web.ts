@@ -6,4 +6,6 @@ export const handset = {
   id: () => 'simulated-phone',
   make: () => 'simulated',
   batteryPct: () => simulatedPhone.get().batteryPct,
+  isBatterySaverOn: () => false,
+  isLocationOn: () => simulatedPhone.get().locationOn,
 } satisfies Handset;

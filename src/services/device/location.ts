@@ -3,7 +3,7 @@ import Geolocation, {
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
-import { isLocationEnabledSync } from 'react-native-device-info';
+import { handset } from './handset';
 import { systemPermissions } from './systemPermissions';
 
 export interface SourceFix extends Fix {
@@ -21,6 +21,8 @@ export interface Location {
     onFix: (fix: SourceFix) => void,
     onTrouble: (trouble: LocationTrouble) => void,
   ) => () => void;
+  /** On an iPhone, stopping the watch in the background ends tracking. */
+  restartsInBackground: () => boolean;
   /** For staff, who are never tracked. Rejects when there is no position. */
   once: () => Promise<Fix>;
 }
@@ -51,7 +53,7 @@ const watch: Location['watch'] = (onFix, onTrouble) => {
     position => onFix(fixOf(position)),
     error => {
       // A moment without signal is also reported as unavailable.
-      if (!isLocationEnabledSync()) {
+      if (!handset.isLocationOn()) {
         onTrouble('unavailable');
       } else if (error.code === error.PERMISSION_DENIED) {
         onTrouble('denied');
@@ -71,6 +73,7 @@ const watch: Location['watch'] = (onFix, onTrouble) => {
 
 export const location: Location = {
   watch,
+  restartsInBackground: () => Platform.OS !== 'ios',
   // `getCurrentPosition` ends a watch on iOS and ignores its timeout on Android.
   async once() {
     if ((await systemPermissions.request('location')) !== 'granted') {

@@ -32,6 +32,7 @@ export const location = {
       unsubscribe();
     };
   },
+  restartsInBackground: () => true,
   once: () =>
     new Promise((resolve, reject) =>
       navigator.geolocation.getCurrentPosition(

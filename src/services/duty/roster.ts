@@ -2,6 +2,7 @@ import { dutyCalls } from '@guard/core/api/duty';
 import { phoneFormat } from '@guard/core/storage/storedFormat';
 import { z } from 'zod';
 import { callApi } from '../api/callApi';
+import { isServerClockAhead } from '../clock/trustedTime';
 import { createObservable, type Observable } from '../observable';
 import { persistentStore } from '../storage/persistentStore';
 import type { Answer } from '../outbox/outbox';
@@ -47,6 +48,9 @@ async function fetchOnce(memberId: string): Promise<Roster | null> {
       {},
       { asMemberId: memberId },
     );
+    if (isServerClockAhead()) {
+      return null;
+    }
     updateAgency(reply.agency);
     return rosterSchema.parse({
       memberId,

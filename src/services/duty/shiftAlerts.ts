@@ -1,7 +1,7 @@
 import { MINUTE } from '@guard/core/time/units';
 import { createFormatters } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
-import { toPhoneTime, trustedNow } from '../clock/trustedTime';
+import { clockChange, toPhoneTime, trustedNow } from '../clock/trustedTime';
 import { notifications } from '../device/notifications';
 import { isOpen, wasEnded, type DutyShift } from './dutyShift';
 import { dutyStore, type Duty } from './dutyStore';
@@ -86,4 +86,5 @@ export function startShiftAlerts() {
     scheduleReminders();
   });
   i18n.on('languageChanged', scheduleReminders);
+  clockChange.subscribe(scheduleReminders);
 }

@@ -10,6 +10,7 @@ import {
 import { createObservable, type Observable } from '../observable';
 import { permissionsStore } from '../permissions/permissions';
 import { createFixAger } from './freshFixes';
+import { locationOff, readSwitches, startSwitches } from './switches';
 
 const WATCHDOG_EVERY = 5 * SECOND;
 /** How long the watch may say nothing before it is restarted. */
@@ -74,6 +75,7 @@ function takeFix({ lat, lng, accuracyM, mocked, sourceTime }: SourceFix) {
 
 function takeTrouble(trouble: LocationTrouble) {
   phase = 'troubled';
+  readSwitches();
   if (state.get().trouble !== trouble) {
     state.set({ fix: null, trouble });
   }
@@ -88,10 +90,11 @@ function restartWatch() {
 
 const onScreen = () => screenHolds > 0 && inForeground.get();
 
-function restartIfSilent() {
+export function restartIfSilent() {
   const patience =
     PATIENCE[phase === 'running' && onScreen() ? 'onScreen' : phase];
-  if (stopWatch && Math.abs(trustedNow() - heardAt) >= patience) {
+  const mayRestart = inForeground.get() || location.restartsInBackground();
+  if (stopWatch && mayRestart && Math.abs(trustedNow() - heardAt) >= patience) {
     restartWatch();
   }
 }
@@ -109,10 +112,19 @@ function syncWatch() {
   }
 }
 
-function followPermission() {
-  const denied = permissionsStore.get()?.location !== 'granted';
-  if (denied !== (state.get().trouble === 'denied')) {
-    state.set({ fix: null, trouble: denied ? 'denied' : null });
+function troubleInSettings(): LocationTrouble | null {
+  if (locationOff.get()) {
+    return 'unavailable';
+  }
+  const grant = permissionsStore.get()?.location;
+  return grant && grant !== 'granted' ? 'denied' : null;
+}
+
+function followSettings() {
+  const trouble = troubleInSettings();
+  if (trouble !== state.get().trouble) {
+    phase = 'troubled';
+    state.set({ fix: null, trouble });
   }
   syncWatch();
 }
@@ -136,6 +148,8 @@ export function holdPositionForDuty(held: boolean) {
 }
 
 export function startPosition() {
-  permissionsStore.subscribe(followPermission);
+  permissionsStore.subscribe(followSettings);
+  locationOff.subscribe(followSettings);
+  startSwitches();
   inForeground.subscribe(syncWatch);
 }

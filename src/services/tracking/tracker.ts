@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@guard/core/time/units';
 import { v4 as uuid } from 'uuid';
-import { trustedNow, wasClockSetBack } from '../clock/trustedTime';
+import { trustedNow, wasClockDisturbed } from '../clock/trustedTime';
 import { inForeground } from '../device/appState';
 import { handset } from '../device/handset';
 import type { LocationTrouble } from '../device/location';
@@ -53,7 +53,7 @@ export const trackingStore: Observable<Tracking | null> = state;
 
 /**
  * Before time alone ends the run, the server is asked once: the shift may have
- * been extended, or the phone's clock set forward. Android would not let the
+ * been extended, or the time misjudged after a reboot. Android may not let the
  * service start again from the background. No ping is made meanwhile.
  */
 function awaitsLastCheck(now: number) {
@@ -113,7 +113,7 @@ function ping({ memberId, agency, tracks }: TrackingRun, fix: TimedFix) {
   const details = {
     kind: 'ping' as const,
     batteryPct: handset.batteryPct(),
-    clockUnverified: wasClockSetBack(),
+    clockUnverified: wasClockDisturbed(),
   };
   enqueue(
     ...takers.map(({ shift }) => ({

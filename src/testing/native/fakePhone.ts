@@ -1,4 +1,5 @@
 import type { LatLng } from '@guard/core/geofence/aor';
+import { DAY } from '@guard/core/time/units';
 import type { Notification } from '@notifee/react-native';
 import type { BiometricResult } from '../../services/device/biometrics';
 import type {
@@ -28,6 +29,9 @@ const factorySettings = () => ({
   deviceId: 'test-phone',
   /** A fraction, or -1 for unknown. */
   battery: 0.8,
+  batterySaver: false,
+  /** Added to `performance.now()` to give the time since the phone was switched on. */
+  uptimeOffset: 3 * DAY,
   appState: 'active' as 'active' | 'inactive' | 'background',
   radio: 'online' as Radio,
   /** Answers in the server's place when it returns a reply, as a proxy would. */

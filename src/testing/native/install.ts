@@ -3,6 +3,9 @@
 jest.mock('@react-native-community/geolocation', () =>
   require('./geolocation'),
 );
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () =>
+  require('./turboModules'),
+);
 jest.mock('@react-native-community/netinfo', () => require('./netInfo'));
 jest.mock('@notifee/react-native', () => require('./notifee'));
 jest.mock('react-native-biometrics', () => require('./biometrics'));
