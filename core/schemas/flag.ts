@@ -38,7 +38,14 @@ export const flagSchema = z.object({
   ...silenceReasonSchema.shape,
 
   state: flagStateSchema,
+  /** The latest of `notes`. */
   note: z.string().nullable(),
+  /** Oldest first. Missing only from a copy that an earlier app stored. */
+  notes: z
+    .array(
+      z.object({ at: instantSchema, byName: z.string(), text: z.string() }),
+    )
+    .optional(),
   acknowledgedAt: instantSchema.nullable(),
   acknowledgedByName: z.string().nullable(),
   resolvedAt: instantSchema.nullable(),
@@ -65,7 +72,9 @@ export const flagListQuery = pageQuery.extend({
 });
 export type FlagListQuery = z.output<typeof flagListQuery>;
 
-/** A note left out or blank keeps the earlier one. */
+export const FLAG_MAX_NOTES = 100;
+
+/** A note is added to the earlier ones. Only `open` takes a resolved flag back. */
 export const flagChangeSchema = z.object({
   state: flagStateSchema,
   note: optionalText(NOTE_MAX_LENGTH).nullish(),

@@ -1,6 +1,8 @@
 import type { Flag, FlagListQuery } from '@guard/core/schemas/flag';
+import { columnFormat } from '@guard/core/storage/storedFormat';
 import { SECOND, toIso, toIsoOrNull } from '@guard/core/time/units';
 import { sql, type InferResult, type Selectable, type SqlBool } from 'kysely';
+import { z } from 'zod';
 import { groupBy } from '../platform/db/groupBy';
 import { selectIn } from '../platform/db/selectIn';
 import type { Db } from '../platform/db/types';
@@ -60,6 +62,13 @@ export const findFlag = async (db: Db, caller: Caller, id: string) =>
     'flag',
   );
 
+export const notesJson = columnFormat(
+  z.array(z.object({ at: z.number(), byName: z.string(), text: z.string() })),
+);
+
+export const notesOf = ({ notes }: FlagRow) =>
+  notes === null ? [] : notesJson.read(notes);
+
 export const toFlag = (row: FlagRow): Flag => ({
   id: row.id,
   shiftId: row.shiftId,
@@ -80,6 +89,7 @@ export const toFlag = (row: FlagRow): Flag => ({
   batteryPct: row.withdrawn ? null : row.batteryPct,
   state: row.state,
   note: row.note,
+  notes: notesOf(row).map(note => ({ ...note, at: toIso(note.at) })),
   acknowledgedAt: toIsoOrNull(row.acknowledgedAt),
   acknowledgedByName: row.acknowledgedByName,
   resolvedAt: toIsoOrNull(row.resolvedAt),

@@ -1,12 +1,17 @@
 import type { AuditAction } from '@guard/core/schemas/audit';
-import type { FlagChange, FlagState } from '@guard/core/schemas/flag';
+import {
+  FLAG_MAX_NOTES,
+  type FlagChange,
+  type FlagState,
+} from '@guard/core/schemas/flag';
 import type { Updateable } from 'kysely';
 import { flagChanged } from '../../derived/changes';
 import type { Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { refusal } from '../../platform/http/errors';
 import { detailsOf, recordAudit } from '../../records/audit';
-import type { FlagRow } from '../../records/flags';
+import { notesJson, notesOf, type FlagRow } from '../../records/flags';
+import { nameOf } from '../../records/members';
 import type { FlagsTable } from '../../records/schema/evidenceTables';
 import { nameShift } from '../../records/shifts';
 
@@ -33,6 +38,27 @@ function signatureOf(state: FlagState, by: string, at: number): Edit {
   }[state];
 }
 
+/** Nothing for a blank note, or for its writer's last one sent again. */
+function withNote(
+  flag: FlagRow,
+  text: FlagChange['note'],
+  byName: string,
+  at: number,
+) {
+  const notes = notesOf(flag);
+  if (!text || (text === flag.note && byName === notes.at(-1)?.byName)) {
+    return undefined;
+  }
+  if (notes.length >= FLAG_MAX_NOTES) {
+    const message = `A flag holds at most ${FLAG_MAX_NOTES} notes.`;
+    throw refusal('too_many_notes', message, 'note');
+  }
+  return {
+    note: text,
+    notes: notesJson.write([...notes, { at, byName, text }]),
+  };
+}
+
 export async function changeFlag(
   tx: Tx,
   caller: Caller,
@@ -40,18 +66,21 @@ export async function changeFlag(
   change: FlagChange,
   now: number,
 ) {
-  const { state } = change;
-  const note = change.note || flag.note;
-  if (flag.withdrawn && state !== 'resolved') {
+  if (flag.withdrawn && change.state !== 'resolved') {
     throw refusal(
       'flag_withdrawn',
       'Later evidence has disproved this flag, so it stays resolved.',
       'state',
     );
   }
+  // Whoever acknowledges a resolved flag has not yet seen that it is resolved.
+  const isLate = flag.state === 'resolved' && change.state === 'acknowledged';
+  const state = isLate ? flag.state : change.state;
+  const byName = await nameOf(tx, caller.memberId);
+  const noted = withNote(flag, change.note, byName, now);
   const details = detailsOf(
-    { state, note },
-    { state: flag.state, note: flag.note },
+    { state, note: noted?.note },
+    { state: flag.state },
   );
   if (details.length === 0) {
     return;
@@ -62,7 +91,7 @@ export async function changeFlag(
     flag,
     {
       state,
-      note,
+      ...noted,
       ...(hasMoved && signatureOf(state, caller.memberId, now)),
     },
     now,

@@ -2,7 +2,7 @@ import { auditCalls } from '@guard/core/api/audit';
 import { flagCalls } from '@guard/core/api/flags';
 import { shiftCalls } from '@guard/core/api/shifts';
 import { offsetBy } from '@guard/core/geofence/distance';
-import type { FlagListQuery } from '@guard/core/schemas/flag';
+import type { FlagListQuery, FlagState } from '@guard/core/schemas/flag';
 import { MINUTE, toIso } from '@guard/core/time/units';
 import { expect, test } from 'vitest';
 import { at, dutyForTest } from '../../testing/shiftForTest';
@@ -46,6 +46,36 @@ test('acknowledging and resolving record who, when and why, and change no minute
   await phone.stay(at('06:06'), at('06:11'), OUTSIDE);
   expect(await live()).toMatchObject({ state: 'outside', inBreach: true });
   expect(await statement()).toMatchObject({ deductedMin: 10 });
+});
+
+test('only Reopen takes a resolved flag back, and every note stays', async () => {
+  const { server, admin, commander, flagId } = await breachForTest();
+  async function move(by: typeof admin, state: FlagState, note?: string) {
+    await server.advance(MINUTE);
+    return by.call(flagCalls.update, { params: flagId, body: { state, note } });
+  }
+  const noteBy = ({ member }: typeof admin, time: string, text: string) => ({
+    at: toIso(at(time)),
+    byName: member.fullName,
+    text,
+  });
+
+  await move(commander, 'resolved', 'Sent to the gate');
+  await move(commander, 'resolved', 'Sent to the gate');
+  expect(await move(admin, 'acknowledged', 'Calling him')).toMatchObject({
+    state: 'resolved',
+    resolvedAt: toIso(at('06:06')),
+    resolvedByName: commander.member.fullName,
+  });
+  expect(await move(admin, 'open')).toMatchObject({
+    state: 'open',
+    resolvedAt: null,
+    note: 'Calling him',
+    notes: [
+      noteBy(commander, '06:06', 'Sent to the gate'),
+      noteBy(admin, '06:08', 'Calling him'),
+    ],
+  });
 });
 
 test('a withdrawn flag cannot be reopened', async () => {

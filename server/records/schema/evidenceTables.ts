@@ -80,7 +80,9 @@ export interface FlagsTable extends SilenceReason {
   /** The agency's `flagsVersion` when the flag was raised. */
   raisedVersion: number;
   state: FlagState;
+  /** The latest of `notes`, which is JSON. */
   note: string | null;
+  notes: string | null;
   acknowledgedAt: number | null;
   acknowledgedBy: string | null;
   resolvedAt: number | null;

@@ -4,6 +4,7 @@ import { addClockReadings } from './migrations/clockReadings';
 import { addBacklog } from './migrations/backlog';
 import { renameCounters } from './migrations/counterNames';
 import { createEvidenceTables } from './migrations/evidence';
+import { addFlagNotes } from './migrations/flagNotes';
 import { createIdempotencyKeys } from './migrations/idempotencyKeys';
 import { createPayrollTables } from './migrations/payroll';
 import { addPhoneNotes } from './migrations/phoneNotes';
@@ -27,5 +28,6 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
     addClockReadings,
     addPhoneNotes,
     addBacklog,
+    addFlagNotes,
   ],
 ];
