@@ -1,4 +1,5 @@
-import type { HolidayKind } from '../schemas/holiday';
+import type { Holiday, HolidayKind } from '../schemas/holiday';
+import { fold } from '../text/search';
 
 /**
  * Proclamations 1006, 1189 and 1264 for 2026, and 1427 for 2027. The two Eids
@@ -41,24 +42,62 @@ export const proclaimedHolidays = () => [
   ...proclaimed('special'),
 ];
 
-/** The regular holidays set by law, each with the names that people use for it. */
-const STATUTORY: Record<string, RegExp> = {
-  "New Year's Day": /new year|bagong taon/i,
-  'Maundy Thursday': /thursday|[hj]u[ew]e?[bv]es/i,
-  'Good Friday': /friday|biy?ernes/i,
-  'Araw ng Kagitingan': /kagitingan|valou?r|bataan/i,
-  'Labor Day': /labou?r|paggawa|manggagawa/i,
-  'Independence Day': /independence|kalayaan|kasarinlan/i,
-  'National Heroes Day': /heroes|bayani/i,
-  'Bonifacio Day': /bonifacio/i,
-  'Christmas Day': /christmas|pasko/i,
-  'Rizal Day': /rizal/i,
-  "Eid'l Fitr": /fit[ai]?r|ramadh?an/i,
-  "Eid'l Adha": /adha|sacrifice/i,
+// The names that people use, as `lettersOf` leaves them. The first match counts,
+// so Christmas Eve comes before Christmas.
+const SPECIAL: Record<string, RegExp> = {
+  'Chinese New Year': /chinese|lunar|tsino|intsik|springfestival/,
+  'EDSA Anniversary': /^edsa|edsa$|edsa(rev|day|anniv)|peoples?power/,
+  'Black Saturday':
+    /(black|holy|easter)saturday|sabado(de|ng)?(gl|luwal|santo)/,
+  'Ninoy Aquino Day': /ninoy|benigno/,
+  "All Saints' Day": /allsaints|undas|lossantos|mga(santo|banal)/,
+  "All Souls' Day": /allsouls|kaluluwa/,
+  'Feast of the Immaculate Conception': /i[mn]?ma[ck]ula[td]|paglilihi/,
+  'Christmas Eve': /(christ|x)maseve|bisperas.*pasko|nochebuena/,
+  'Last Day of the Year': /lastday|years?eve|bisperas.*taon|hulingaraw/,
 };
 
+/** The regular holidays set by law. */
+const STATUTORY: Record<string, RegExp> = {
+  "New Year's Day": /newyear|bagongtaon/,
+  'Maundy Thursday': /(maundy|holy)thu|[hj]u[ew]e?[bv]essanto/,
+  'Good Friday': /(good|holy)fri|[bv]iy?ernessanto/,
+  'Araw ng Kagitingan': /kagitingan|valou?r|bataan/,
+  'Labor Day': /labou?r|paggawa|manggagawa|workers|mayday|mayouno/,
+  'Independence Day': /independence|kalayaan|kasarinlan/,
+  'National Heroes Day': /heroes|bayani/,
+  'Bonifacio Day': /bonifacio/,
+  'Christmas Day': /(christ|x)mas|pasko|kapaskuhan/,
+  'Rizal Day': /rizal/,
+  "Eid'l Fitr": /fit[ai]?r|ramadh?an|puasa/,
+  "Eid'l Adha": /adha|sacrifice|[kq]urban/,
+};
+
+const KNOWN_NAMES = Object.entries({ ...SPECIAL, ...STATUTORY });
+
+const lettersOf = (name: string) => fold(name).replace(/[^\p{L}\p{N}]/gu, '');
+
+/** The same for all the known names of one holiday, however they are spelt. */
+function identityOf(name: string) {
+  const letters = lettersOf(name);
+  return KNOWN_NAMES.find(([, known]) => known.test(letters))?.[0] ?? letters;
+}
+
+export const isSameHoliday = (name: string, other: string) =>
+  identityOf(name) === identityOf(other);
+
 /** The statutory holidays that are not among a year's regular ones. */
-export const missingHolidays = (regularNames: readonly string[]) =>
-  Object.entries(STATUTORY)
-    .filter(([, known]) => !regularNames.some(name => known.test(name)))
-    .map(([name]) => name);
+export function missingHolidays(regularNames: readonly string[]) {
+  const listed = regularNames.map(identityOf);
+  return Object.keys(STATUTORY).filter(name => !listed.includes(name));
+}
+
+type Observance = Pick<Holiday, 'date' | 'kind' | 'postIds'>;
+
+/** Whether the two make a double holiday, or a double special day, at some post. */
+export const makeDouble = (one: Observance, other: Observance) =>
+  one.date === other.date &&
+  one.kind === other.kind &&
+  (one.postIds.length === 0 ||
+    other.postIds.length === 0 ||
+    one.postIds.some(id => other.postIds.includes(id)));

@@ -51,6 +51,18 @@ test('the same name on the same date is refused, however it is typed', async () 
   });
 });
 
+test('under another of its names it is refused too, so the day pays 200%', async () => {
+  const { agency, work, hr } = await payrollForTest();
+  const guard = await agency.addGuard({ hourlyRate: '100' });
+  const body = { date: '2027-04-09', name: 'Day of Valor', kind: 'regular' };
+  expect(await hr.refused(holidayCalls.create, { body })).toMatchObject({
+    code: 'holiday_repeated',
+    message: expect.stringContaining('Araw ng Kagitingan'),
+  });
+  const { line } = await work('04-09 06:00', '04-09 07:00', { guard });
+  expect((await line()).totalPay).toBe('200.00');
+});
+
 test('pay follows a holiday as it is added, doubled, moved and removed', async () => {
   const { agency, work, hr } = await payrollForTest();
   const guard = await agency.addGuard({ hourlyRate: '100' });

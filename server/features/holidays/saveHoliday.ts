@@ -1,15 +1,12 @@
+import { isSameHoliday } from '@guard/core/pay/philippineHolidays';
 import type { Holiday } from '@guard/core/schemas/holiday';
 import { holidayChanged } from '../../derived/changes';
-import { searchColumns } from '../../platform/db/search';
 import { toBit, type Tx } from '../../platform/db/types';
 import { notFound, refusal } from '../../platform/http/errors';
 import { detailsOf, recordAudit, type Actor } from '../../records/audit';
 import { selectHolidays } from '../../records/holidays';
 
-/** A repeat would double the day's pay, so case, accents, spaces and apostrophes do not hide one. */
-const comparable = (name: string) =>
-  searchColumns(name).searchText.replace(/[^\p{L}\p{N}]/gu, '');
-
+/** A repeat would make the day a double holiday. */
 async function assertNotRepeated(
   tx: Tx,
   agencyId: string,
@@ -19,10 +16,11 @@ async function assertNotRepeated(
     .where('date', '=', date)
     .where('id', '!=', id)
     .execute();
-  if (others.some(other => comparable(other.name) === comparable(name))) {
+  const listed = others.find(other => isSameHoliday(other.name, name));
+  if (listed) {
     throw refusal(
       'holiday_repeated',
-      'That holiday is already on the list for that date.',
+      `That holiday is already on the list for that date, as ${listed.name}.`,
       'name',
     );
   }
@@ -70,7 +68,9 @@ export async function saveHoliday(
   const { agencyId } = actor;
   const holiday = { ...wanted, postIds: [...new Set(wanted.postIds)].sort() };
   const { id, date, name, kind, active } = holiday;
-  await assertNotRepeated(tx, agencyId, holiday);
+  if (active) {
+    await assertNotRepeated(tx, agencyId, holiday);
+  }
   const values = { date, name, kind, active: toBit(active) };
   await tx
     .insertInto('holidays')
