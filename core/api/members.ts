@@ -6,10 +6,15 @@ import {
   memberListQuery,
   memberSchema,
   newMemberSchema,
-  payTermsSchema,
   referencePhotoSchema,
 } from '../schemas/member';
+import {
+  payTermsSchema,
+  stepChangeSchema,
+  stepParams,
+} from '../schemas/payTerms';
 import { PAYROLL, ROLES, STAFF } from '../schemas/role';
+import { shiftSchema } from '../schemas/shift';
 import type { Call } from './call';
 
 /** HR may change guards only; staff accounts are the admin's. */
@@ -59,10 +64,15 @@ export const memberCalls = {
   deactivationEffect: {
     method: 'GET',
     path: '/members/:id/deactivation',
-    summary: 'What deactivating this member would do',
+    summary: 'What deactivating a guard, or changing their role, would do',
     access: PAYROLL,
     params: idParams,
-    reply: z.object({ futureShifts: z.int(), onDuty: z.boolean() }),
+    reply: z.object({
+      futureShifts: z.int(),
+      onDuty: z.boolean(),
+      /** One that has begun with no clock-in. It is not cancelled. */
+      startedShift: shiftSchema.nullable(),
+    }),
   },
   payTerms: {
     method: 'GET',
@@ -71,6 +81,23 @@ export const memberCalls = {
     access: PAYROLL,
     params: idParams,
     reply: pageOf(payTermsSchema),
+  },
+  changeStep: {
+    method: 'PATCH',
+    path: '/members/:id/pay-terms/:term/:date',
+    summary: 'Correct the value or the date of one rate or rest day',
+    access: PAYROLL,
+    params: stepParams,
+    body: stepChangeSchema,
+    reply: memberSchema,
+  },
+  removeStep: {
+    method: 'DELETE',
+    path: '/members/:id/pay-terms/:term/:date',
+    summary: 'Take back one rate or rest day; the audit trail keeps it',
+    access: PAYROLL,
+    params: stepParams,
+    reply: memberSchema,
   },
   invite: {
     method: 'POST',

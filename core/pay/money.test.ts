@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parsePesos, toPesos } from '../money/pesos';
+import { toPesos } from '../money/pesos';
+import { parseRate } from '../money/rates';
 import {
   addBuckets,
   type Bucket,
@@ -21,7 +22,7 @@ const bucketsOf = (segments: (Bucket & { hours: number })[]) =>
   addBuckets(segments.map(each => ({ [bucketNumber(each)]: each.hours * 60 })));
 
 test.each(PUBLISHED_EXAMPLES)('published example $name is $pesos', example => {
-  const hourlyRate = parsePesos(example.hourlyRate)!;
+  const hourlyRate = parseRate(example.hourlyRate)!;
   const total = (segments: typeof example.segments) =>
     payFor([{ hourlyRate, buckets: bucketsOf(segments) }]).totalPay;
   const byDay = example.segments.map(each => ({ ...each, night: false }));
@@ -81,27 +82,29 @@ test('holidays on one date combine, and a regular one outranks special days', ()
   expect(dayTypeOf(['regular', 'special', 'regular'])).toBe('double_holiday');
 });
 
-test('470 min at 86.88 is 680.56', () => {
-  expect(payFor([{ hourlyRate: 8688, buckets: { 0: 470 } }]).grossPay).toBe(
-    68056,
-  );
+test.each([
+  [470, '86.88', '680.56'],
+  [480, '695/day', '695.00'],
+])('%i min at %s is %s', (minutes, rate, pesos) => {
+  const line = { hourlyRate: parseRate(rate)!, buckets: { 0: minutes } };
+  expect(toPesos(payFor([line]).grossPay)).toBe(pesos);
 });
 
 test('lines are summed before the one rounding', () => {
-  const line = { hourlyRate: 2750, buckets: { 0: 15 } };
+  const line = { hourlyRate: 2_750_000, buckets: { 0: 15 } };
   expect(payFor([line]).grossPay).toBe(688);
   expect(payFor([line, line]).grossPay).toBe(1375);
 });
 
 test('sums past the reach of binary fractions stay exact', () => {
-  const line = { hourlyRate: 9_999_999, buckets: { 39: 1439 } };
+  const line = { hourlyRate: 9_999_999_000, buckets: { 39: 1439 } };
   // 16 × 99,999.99 × 1,439 ÷ 60 × 5.577 = 214,008,058.599192
   expect(payFor(Array(16).fill(line)).totalPay).toBe(21_400_805_860);
 });
 
 test("the lines' shares add up to the guard's pay, and none is negative", () => {
   const anyLine = fc.record({
-    hourlyRate: fc.integer({ min: 1, max: 50_000 }),
+    hourlyRate: fc.integer({ min: 1, max: 50_000_000 }),
     buckets: fc.dictionary(fc.nat(39).map(String), fc.nat(480), { maxKeys: 3 }),
   });
   fc.assert(

@@ -1,3 +1,4 @@
+import { RATE_UNITS_PER_CENTAVO } from '../money/rates';
 import {
   type BucketMinutes,
   listBuckets,
@@ -6,7 +7,7 @@ import {
 } from './buckets';
 
 interface PaidTime {
-  /** Centavos an hour. */
+  /** As `parseRate` gives it. */
   hourlyRate: number;
   buckets: BucketMinutes;
 }
@@ -19,7 +20,9 @@ export interface Pay {
 }
 
 /** Exact amounts are whole numbers of these. */
-const PARTS_PER_CENTAVO = BigInt(60 * MULTIPLIER_SCALE);
+const PARTS_PER_CENTAVO = BigInt(
+  60 * MULTIPLIER_SCALE * RATE_UNITS_PER_CENTAVO,
+);
 
 const roundHalfUp = (parts: bigint) =>
   Number((parts + PARTS_PER_CENTAVO / 2n) / PARTS_PER_CENTAVO);

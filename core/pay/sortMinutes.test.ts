@@ -38,7 +38,7 @@ const overtimeOf = (shifts: PaidShift[]) =>
 
 test('an ordinary 18:00 to 06:00 shift at 100.00 is 1,200.00 gross and 1,390.00 in all', () => {
   const [buckets] = sortAll([worked(span('01-11 18:00', '01-12 06:00'))]);
-  expect(payFor([{ hourlyRate: 10000, buckets }])).toEqual({
+  expect(payFor([{ hourlyRate: 10_000_000, buckets }])).toEqual({
     grossPay: 120000,
     premiumPay: 19000,
     totalPay: 139000,

@@ -7,6 +7,7 @@ const AUDIT_ACTIONS = [
   'member.created',
   'member.changed',
   'member.rate_changed',
+  'member.rate_removed',
   'member.photo_changed',
   'member.invited',
   'member.deactivated',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DAY_TYPES } from './holiday';
+import { rateSchema } from './payTerms';
 import { idSchema, instantSchema, pesosSchema } from './fields';
 import { silenceReasonSchema } from './phoneNote';
 
@@ -105,7 +106,7 @@ export const lineSchema = figuresSchema.extend({
   overrideFrom: instantSchema.nullable(),
   overrideTo: instantSchema.nullable(),
   paidMin: z.int(),
-  hourlyRate: pesosSchema,
+  hourlyRate: rateSchema,
   buckets: z.array(bucketSchema),
   /** Its share of the guard's pay for the period, which is rounded once. */
   grossPay: pesosSchema,

@@ -6,16 +6,18 @@ import {
   NAME_MAX_LENGTH,
   optionalText,
   pageQuery,
-  pesosSchema,
   requiredText,
 } from './fields';
+import {
+  NEEDS_RATE,
+  rateSchema,
+  typedRateSchema,
+  weekdaySchema,
+} from './payTerms';
 import { photoBase64Schema } from './photo';
 import { roleSchema } from './role';
-import { typedPesosSchema } from './typedPesos';
 
 const NOT_AN_EMAIL = 'Enter an e-mail address, like name@example.com.';
-const RATE_RANGE = 'The hourly rate runs from 0.01 to 100,000.00 pesos.';
-const NOT_A_WEEKDAY = 'Choose a day from 1 (Monday) to 7 (Sunday).';
 
 export const emailSchema = z
   .string(NOT_AN_EMAIL)
@@ -28,18 +30,7 @@ export const fullNameSchema = requiredText('Enter the full name.').overwrite(
   name => name.replace(/\s+/g, ' '),
 );
 
-export const weekdaySchema = z
-  .int(NOT_A_WEEKDAY)
-  .min(1, NOT_A_WEEKDAY)
-  .max(7, NOT_A_WEEKDAY);
-
 export const NEEDS_EMPLOYEE_NO = 'Enter the employee number.';
-export const NEEDS_RATE = 'Enter the hourly rate.';
-
-const hourlyRateSchema = typedPesosSchema.refine(
-  pesos => Number(pesos) > 0 && Number(pesos) <= 100_000,
-  RATE_RANGE,
-);
 
 export const memberSchema = z.object({
   id: idSchema,
@@ -51,7 +42,7 @@ export const memberSchema = z.object({
   /** Staff may have none. */
   employeeNo: z.string().nullable(),
   /** In force today. Commanders are sent neither this nor `restDay`. */
-  hourlyRate: pesosSchema.nullable().optional(),
+  hourlyRate: rateSchema.nullable().optional(),
   restDay: weekdaySchema.nullable().optional(),
   referencePhotoPath: z.string().nullable(),
   active: z.boolean(),
@@ -61,14 +52,6 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
-/** A rate and a rest day, in force from a date until the next such date. */
-export const payTermsSchema = z.object({
-  /** Null for the first, which also covers all earlier dates. */
-  effectiveFrom: dateSchema.nullable(),
-  hourlyRate: pesosSchema,
-  restDay: weekdaySchema.nullable(),
-});
-
 const memberFields = z.object({
   role: roleSchema,
   fullName: fullNameSchema,
@@ -76,12 +59,7 @@ const memberFields = z.object({
   employeeNo: optionalText(40, NEEDS_EMPLOYEE_NO)
     .transform(text => text || null)
     .nullish(),
-  hourlyRate: z
-    .union([z.string(), z.number()], NEEDS_RATE)
-    .nullish()
-    .transform(typed => (String(typed).trim() === '' ? null : typed))
-    .pipe(hourlyRateSchema.nullish())
-    .optional(),
+  hourlyRate: typedRateSchema.nullish(),
   restDay: weekdaySchema.nullish(),
   /** When a new rate or rest day starts; today if left out. */
   effectiveFrom: dateSchema.optional(),

@@ -9,7 +9,7 @@ import {
   optionalText,
   pageQuery,
 } from './fields';
-import { weekdaySchema } from './member';
+import { weekdaySchema } from './payTerms';
 
 export const SHIFT_STATUSES = [
   'scheduled',

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { parsePesos } from '@guard/core/money/pesos';
+import { parseRate } from '@guard/core/money/rates';
 import type { NewMember } from '@guard/core/schemas/member';
 import type { Tx } from '../platform/db/types';
 import { detailsOf, recordAudit, type Actor } from './audit';
@@ -25,7 +25,7 @@ export async function createMember(
     .values({ ...ids, ...identity, role, active: 1, createdAt: now })
     .execute();
   await savePayTerms(tx, ids.id, FROM_THE_START, {
-    hourlyRate: hourlyRate ? parsePesos(hourlyRate)! : undefined,
+    hourlyRate: hourlyRate ? parseRate(hourlyRate)! : undefined,
     restDay: restDay ?? undefined,
   });
   await recordAudit(tx, actor, {

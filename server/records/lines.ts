@@ -1,3 +1,4 @@
+import { RATE_UNITS_PER_CENTAVO } from '@guard/core/money/rates';
 import { judgedTimeSchema, spanSchema } from '@guard/core/pay/judgedTime';
 import { DAY_TYPES } from '@guard/core/schemas/holiday';
 import { MARKS } from '@guard/core/schemas/line';
@@ -58,7 +59,14 @@ export type Pricing = z.infer<typeof pricingSchema>;
 
 export const evidenceJson = columnFormat(z.compile(evidenceSchema));
 export const overrideJson = columnFormat(z.compile(overrideSchema));
-export const pricingJson = columnFormat(z.compile(pricingSchema));
+export const pricingJson = columnFormat(z.compile(pricingSchema)).upgradedTo(
+  z.compile(pricingSchema),
+  // The rate was in centavos.
+  ({ terms, ...pricing }) => ({
+    ...pricing,
+    terms: { ...terms, hourlyRate: terms.hourlyRate * RATE_UNITS_PER_CENTAVO },
+  }),
+);
 export const bucketsJson = columnFormat(z.compile(bucketsSchema));
 
 export type LineRecord = TimesheetLinesTable;

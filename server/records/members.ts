@@ -1,4 +1,3 @@
-import { toPesos } from '@guard/core/money/pesos';
 import type { Member } from '@guard/core/schemas/member';
 import { dateAt } from '@guard/core/time/calendar';
 import { toIsoOrNull } from '@guard/core/time/units';
@@ -6,7 +5,7 @@ import type { Selectable } from 'kysely';
 import type { Db } from '../platform/db/types';
 import { found } from '../platform/http/errors';
 import { loadAgency } from './agencies';
-import { loadPayTerms, termsOn } from './payTerms';
+import { loadPayTerms, presentTerms, termsOn } from './payTerms';
 import type { MembersTable } from './schema/tables';
 
 export type MemberRow = Selectable<MembersTable>;
@@ -47,14 +46,10 @@ export async function withPay(db: Db, rows: MemberRow[], now: number) {
     db,
     rows.map(row => row.id),
   );
-  return rows.map((row): Member => {
-    const { hourlyRate, restDay } = termsOn(histories.get(row.id), today);
-    return {
-      ...withoutPay(row),
-      hourlyRate: hourlyRate === null ? null : toPesos(hourlyRate),
-      restDay,
-    };
-  });
+  return rows.map((row): Member => ({
+    ...withoutPay(row),
+    ...presentTerms(termsOn(histories.get(row.id), today)),
+  }));
 }
 
 /** The whole record, for the member themselves or for whoever has just changed it. */

@@ -1,4 +1,5 @@
 import { toPesos } from '@guard/core/money/pesos';
+import { toRate } from '@guard/core/money/rates';
 import { figuresOf, shortfallsOf } from '@guard/core/pay/account';
 import {
   listBuckets,
@@ -111,7 +112,7 @@ export function presentLine(line: PricedLine): TimesheetLine {
     overrideFrom: times?.from ?? null,
     overrideTo: times?.to ?? null,
     paidMin,
-    hourlyRate: toPesos(terms.hourlyRate),
+    hourlyRate: toRate(terms.hourlyRate),
     buckets: presentBuckets(buckets),
     ...presentPay(pay),
     reviewReasons: reviewOfEvidence(evidence, line.changedSinceDecision)

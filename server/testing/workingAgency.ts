@@ -37,6 +37,12 @@ export async function createWorkingAgency(server: TestServer) {
     body: { eventId: event.id },
   });
 
+  const raise = { id: guard.id, term: 'hourlyRate', date: '2027-03-01' };
+  await hr.call(memberCalls.update, {
+    params: raise,
+    body: { hourlyRate: '95', effectiveFrom: raise.date },
+  });
+
   const active = await shiftFrom(now - 5 * MINUTE);
   const phone = testPhone(server, guard, active);
   await phone.clockIn({ at: now - 5 * MINUTE });
@@ -50,6 +56,7 @@ export async function createWorkingAgency(server: TestServer) {
     ...agency,
     guard,
     byRole: { guard, commander, hr, admin },
+    raise,
     post,
     finished,
     active,

@@ -1,4 +1,5 @@
 import { toPesos } from '@guard/core/money/pesos';
+import { toRate } from '@guard/core/money/rates';
 import { figuresOf } from '@guard/core/pay/account';
 import { bucketNumber, BUCKETS, listBuckets } from '@guard/core/pay/buckets';
 import type { PayPeriod } from '@guard/core/schemas/period';
@@ -122,7 +123,7 @@ export function shiftsCsv(
         line.evidence.marks.map(mark => MARK_NAMES[mark]).join('; '),
       'Verified Hours': ({ line }) => hours(line.paidMin),
       'Verified Minutes': ({ line }) => line.paidMin,
-      'Hourly Rate': ({ line }) => toPesos(line.pricing.terms.hourlyRate),
+      'Hourly Rate': ({ line }) => toRate(line.pricing.terms.hourlyRate),
       'Gross Pay': ({ line }) => toPesos(line.pricing.pay.grossPay),
       'Premium Pay': ({ line }) => toPesos(line.pricing.pay.premiumPay),
       'Total Pay': ({ line }) => toPesos(line.pricing.pay.totalPay),

@@ -2,10 +2,11 @@ import { authCalls } from '@guard/core/api/auth';
 import { memberCalls } from '@guard/core/api/members';
 import { postCalls } from '@guard/core/api/posts';
 import { shiftCalls } from '@guard/core/api/shifts';
-import { DAY } from '@guard/core/time/units';
+import { DAY, HOUR } from '@guard/core/time/units';
 import { describe, expect, test } from 'vitest';
 import { tokenOf } from '../../testing/linkToken';
 import { agencyForTest } from '../../testing/serverForTest';
+import { testPhone } from '../../testing/testPhone';
 
 const sampleGuard = {
   role: 'guard',
@@ -225,7 +226,12 @@ describe('roles', () => {
       body: { ...body, hourlyRate: 90 },
     });
     expect((await admin.call(memberCalls.payTerms, { params })).items).toEqual([
-      { effectiveFrom: null, hourlyRate: '90.00', restDay: null },
+      {
+        effectiveFrom: null,
+        hourlyRate: '90.00',
+        restDay: null,
+        steps: ['hourlyRate', 'restDay'],
+      },
     ]);
   });
 
@@ -251,6 +257,34 @@ describe('roles', () => {
   });
 });
 
+test("a guard's role cannot change while they are on duty", async () => {
+  const { server, agency, admin, guard, post } = await agencyForTest();
+  const phone = testPhone(
+    server,
+    guard,
+    await agency.addShift({ guard, post }),
+  );
+  await agency.addShift({ guard, post, startAt: server.clock.now() + DAY });
+  const promotion = {
+    params: { id: guard.id },
+    body: { role: 'commander' as const },
+  };
+  const statuses = async () =>
+    (await admin.call(shiftCalls.list)).items.map(shift => shift.status);
+
+  await phone.clockIn();
+  expect(await admin.refused(memberCalls.update, promotion)).toMatchObject({
+    code: 'on_duty',
+    field: 'role',
+  });
+  expect(await statuses()).toEqual(['active', 'scheduled']);
+
+  await server.advance(HOUR);
+  await phone.clockOut();
+  await admin.call(memberCalls.update, promotion);
+  expect(await statuses()).toEqual(['completed', 'cancelled']);
+});
+
 test('deactivating ends sign-ins and cancels future shifts, and can be undone', async () => {
   const { server, agency, hr, guard, post } = await agencyForTest();
   const params = { id: guard.id };
@@ -269,6 +303,10 @@ test('deactivating ends sign-ins and cancels future shifts, and can be undone', 
   expect(await hr.call(memberCalls.deactivationEffect, { params })).toEqual({
     futureShifts: 2,
     onDuty: false,
+    startedShift: expect.objectContaining({
+      postName: post.name,
+      clockInAt: null,
+    }),
   });
 
   await hr.call(memberCalls.deactivate, { params });

@@ -1,6 +1,8 @@
 import { auditCalls } from '@guard/core/api/audit';
 import { memberCalls } from '@guard/core/api/members';
+import type { PayTerm } from '@guard/core/schemas/payTerms';
 import { expect, test } from 'vitest';
+import { payrollForTest } from '../../testing/payrollForTest';
 import { agencyForTest } from '../../testing/serverForTest';
 import { manila } from '../../testing/testServer';
 
@@ -11,15 +13,19 @@ async function guardAt(wallClock: string) {
   const params = { id: guard.id };
   return {
     server,
+    hr,
+    step: (term: PayTerm, date: string) => ({ ...params, term, date }),
     change: (body: {
       hourlyRate?: string;
       restDay?: number | null;
       effectiveFrom?: string;
     }) => hr.call(memberCalls.update, { params, body }),
     history: async () =>
-      (await hr.call(memberCalls.payTerms, { params })).items.map(terms =>
-        Object.values(terms),
-      ),
+      (await hr.call(memberCalls.payTerms, { params })).items.map(terms => [
+        terms.effectiveFrom,
+        terms.hourlyRate,
+        terms.restDay,
+      ]),
     audited: async () =>
       (await admin.call(auditCalls.list)).items
         .filter(entry => entry.action === 'member.rate_changed')
@@ -90,4 +96,97 @@ test('terms restated from a date hold from it, whatever is later dated before it
       { field: 'effectiveFrom', to: '2027-02-01' },
     ],
   ]);
+});
+
+test("correcting a rate's date moves that step, and leaves the rest day's", async () => {
+  const { hr, step, change, history, audited } =
+    await guardAt('2027-01-18 09:00');
+  await change({ hourlyRate: '95', restDay: 7, effectiveFrom: '2027-02-01' });
+  const move = {
+    params: step('hourlyRate', '2027-02-01'),
+    body: { effectiveFrom: '2027-02-16' },
+  };
+  await hr.call(memberCalls.changeStep, move);
+  await hr.call(memberCalls.changeStep, {
+    params: step('restDay', 'first'),
+    body: { restDay: 1 },
+  });
+
+  expect(await history()).toEqual([
+    ['2027-02-16', '95.00', 7],
+    ['2027-02-01', '86.88', 7],
+    [null, '86.88', 1],
+  ]);
+  expect((await audited())[1]).toEqual([
+    { field: 'hourlyRate', to: '95.00' },
+    { field: 'effectiveFrom', from: '2027-02-01', to: '2027-02-16' },
+  ]);
+  // A colleague whose screen still shows the old date.
+  expect((await hr.refused(memberCalls.changeStep, move)).status).toBe(404);
+});
+
+test('a step cannot land on another, and the first takes no date', async () => {
+  const { hr, step, change } = await guardAt('2027-01-18 09:00');
+  await change({ hourlyRate: '95', effectiveFrom: '2027-02-01' });
+  await change({ hourlyRate: '99', effectiveFrom: '2027-03-01' });
+  const refusalOf = async (date: string, body: object) =>
+    (
+      await hr.refused(memberCalls.changeStep, {
+        params: step('hourlyRate', date),
+        body,
+      })
+    ).code;
+
+  const body = { effectiveFrom: '2027-03-01' };
+  expect(await refusalOf('2027-02-01', body)).toBe('date_taken');
+  expect(await refusalOf('first', body)).toBe('first_step');
+  expect(await refusalOf('first', { restDay: 2 })).toBe('invalid');
+  expect(await refusalOf('first', { hourlyRate: ' ' })).toBe('invalid');
+});
+
+test('a removed step leaves no gap, and one rate always remains', async () => {
+  const { hr, step, change, history } = await guardAt('2027-01-18 09:00');
+  await change({ hourlyRate: '95', effectiveFrom: '2027-02-01' });
+  await change({ hourlyRate: '99', effectiveFrom: '2027-03-01' });
+  const first = { params: step('hourlyRate', 'first') };
+  await hr.call(memberCalls.removeStep, {
+    params: step('hourlyRate', '2027-02-01'),
+  });
+  expect(await history()).toEqual([
+    ['2027-03-01', '99.00', null],
+    [null, '86.88', null],
+  ]);
+  await hr.call(memberCalls.removeStep, first);
+  expect(await history()).toEqual([[null, '99.00', null]]);
+  expect((await hr.refused(memberCalls.removeStep, first)).code).toBe(
+    'only_step',
+  );
+});
+
+test('a day at ₱695 a day pays 695.00, and pay follows each correction', async () => {
+  const { agency, hr, work, csv } = await payrollForTest();
+  const guard = await agency.addGuard({ hourlyRate: '₱695/day' });
+  const { line } = await work('01-18 06:00', '01-18 14:00', { guard });
+  const pay = async () => (await line()).totalPay;
+  const rateOn = (date: string) => ({
+    id: guard.id,
+    term: 'hourlyRate' as const,
+    date,
+  });
+  expect(await csv('shifts')).toMatchObject([
+    { 'Hourly Rate': '86.875', 'Total Pay': '695.00' },
+  ]);
+
+  await hr.call(memberCalls.update, {
+    params: guard,
+    body: { hourlyRate: '745.01/day', effectiveFrom: '2027-01-19' },
+  });
+  expect(await pay()).toBe('695.00');
+  await hr.call(memberCalls.changeStep, {
+    params: rateOn('2027-01-19'),
+    body: { effectiveFrom: '2027-01-18' },
+  });
+  expect(await pay()).toBe('745.01');
+  await hr.call(memberCalls.removeStep, { params: rateOn('2027-01-18') });
+  expect(await pay()).toBe('695.00');
 });

@@ -1,5 +1,4 @@
 import { memberCalls } from '@guard/core/api/members';
-import { toPesos } from '@guard/core/money/pesos';
 import type { MemberChange } from '@guard/core/schemas/member';
 import { STAFF } from '@guard/core/schemas/role';
 import { holdsWords } from '../../platform/db/search';
@@ -16,12 +15,18 @@ import {
   withPay,
   type MemberRow,
 } from '../../records/members';
-import { FROM_THE_START, loadPayTerms } from '../../records/payTerms';
-import { futureShiftsOf, shiftsOf } from '../../records/shifts';
+import {
+  FROM_THE_START,
+  loadHistory,
+  presentTerms,
+} from '../../records/payTerms';
+import { toShift } from '../../records/shifts';
 import type { Api } from '../api';
 import { assertMayManage, findManagedMember } from './access';
 import { changeMember } from './changeMember';
+import { changeStep, removeStep } from './payTerms';
 import { registerReferencePhotoRoutes } from './referencePhoto';
+import { loadRosterEffect } from './rosterEffect';
 
 async function change(
   tx: Tx,
@@ -82,30 +87,37 @@ export function registerMemberRoutes(api: Api) {
   );
 
   route(memberCalls.deactivationEffect, async ({ params, caller }) => {
-    const { id, agencyId } = await findManagedMember(read, caller, params.id);
-    const future = await futureShiftsOf(read, agencyId, id, clock.now());
-    const onDuty = await shiftsOf(read, agencyId)
-      .where('shifts.memberId', '=', id)
-      .where('shifts.status', '=', 'active')
-      .executeTakeFirst();
-    return { futureShifts: future.length, onDuty: onDuty !== undefined };
+    const member = await findManagedMember(read, caller, params.id);
+    const shifts = await loadRosterEffect(read, member, clock.now());
+    return {
+      futureShifts: shifts.future.length,
+      onDuty: shifts.active !== undefined,
+      startedShift: shifts.started ? toShift(shifts.started) : null,
+    };
   });
 
   route(memberCalls.payTerms, async ({ params, caller }) => {
     const { id } = await findMember(read, caller.agencyId, params.id);
-    const history = (await loadPayTerms(read, [id])).get(id) ?? [];
     return wholePage(
-      history.toReversed().flatMap(({ effectiveFrom, hourlyRate, restDay }) =>
-        hourlyRate === null
-          ? []
-          : {
-              effectiveFrom:
-                effectiveFrom === FROM_THE_START ? null : effectiveFrom,
-              hourlyRate: toPesos(hourlyRate),
-              restDay,
-            },
-      ),
+      (await loadHistory(read, id)).toReversed().flatMap(terms => {
+        const { hourlyRate, restDay } = presentTerms(terms);
+        const { effectiveFrom: from, steps } = terms;
+        const effectiveFrom = from === FROM_THE_START ? null : from;
+        return hourlyRate ? { effectiveFrom, hourlyRate, restDay, steps } : [];
+      }),
     );
+  });
+
+  act(memberCalls.changeStep, async (tx, { params, body, caller, now }) => {
+    const member = await findManagedMember(tx, caller, params.id);
+    await changeStep({ tx, actor: caller, member, now }, params, body);
+    return loadFullMember(tx, member.id, now);
+  });
+
+  act(memberCalls.removeStep, async (tx, { params, caller, now }) => {
+    const member = await findManagedMember(tx, caller, params.id);
+    await removeStep({ tx, actor: caller, member, now }, params);
+    return loadFullMember(tx, member.id, now);
   });
 
   act(memberCalls.invite, async (tx, { params, caller, request, now }) => {

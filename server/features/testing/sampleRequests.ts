@@ -31,6 +31,7 @@ export const SAMPLE_PASSWORD = 'a long password';
 
 function accountRequests({
   guard,
+  raise,
 }: WorkingAgency): Record<string, SampleRequest> {
   const password = SAMPLE_PASSWORD;
   const { refreshToken } = guard.session;
@@ -72,6 +73,15 @@ function accountRequests({
     'DELETE /members/:id': { who: payroll, ...about(guard) },
     'GET /members/:id/deactivation': { who: payroll, ...about(guard) },
     'GET /members/:id/pay-terms': { who: payroll, ...about(guard) },
+    'PATCH /members/:id/pay-terms/:term/:date': {
+      who: payroll,
+      params: raise,
+      body: { hourlyRate: '760/day', effectiveFrom: '2027-03-16' },
+    },
+    'DELETE /members/:id/pay-terms/:term/:date': {
+      who: payroll,
+      params: raise,
+    },
     'POST /members/:id/invite': { who: payroll, ...about(guard) },
     'PUT /members/:id/reference-photo': {
       who: payroll,

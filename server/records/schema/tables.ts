@@ -86,6 +86,7 @@ interface RosterTables {
     accuracyLimitM: number;
   };
   members: MembersTable;
+  /** The rate is in thousandths of a centavo. */
   rates: { memberId: string; effectiveFrom: string; hourlyRate: number };
   restDays: { memberId: string; effectiveFrom: string; restDay: number | null };
   sessions: {

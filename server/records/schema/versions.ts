@@ -4,6 +4,7 @@ import { addClockReadings } from './migrations/clockReadings';
 import { addBacklog } from './migrations/backlog';
 import { renameCounters } from './migrations/counterNames';
 import { createEvidenceTables } from './migrations/evidence';
+import { refineRates } from './migrations/finerRates';
 import { addFlagNotes } from './migrations/flagNotes';
 import { createIdempotencyKeys } from './migrations/idempotencyKeys';
 import { createPayrollTables } from './migrations/payroll';
@@ -29,5 +30,6 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
     addPhoneNotes,
     addBacklog,
     addFlagNotes,
+    refineRates,
   ],
 ];

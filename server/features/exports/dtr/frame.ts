@@ -1,4 +1,5 @@
 import { displayPesos, toPesos } from '@guard/core/money/pesos';
+import { toRate } from '@guard/core/money/rates';
 import type { PayPeriod } from '@guard/core/schemas/period';
 import type { TimesheetRow } from '@guard/core/schemas/timesheet';
 import { formatInstant } from '@guard/core/time/calendar';
@@ -150,7 +151,7 @@ export function drawSummary(
   pen.text('PAY', x, y, LABEL);
   amount(
     'Hourly rate',
-    [...rates].map(rate => displayPesos(toPesos(rate))).join(', '),
+    [...rates].map(rate => displayPesos(toRate(rate))).join(', '),
     y + 14,
   );
   amount('Gross pay', displayPesos(row.grossPay), y + 26);
