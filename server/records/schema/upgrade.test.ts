@@ -1,7 +1,7 @@
 import { authCalls } from '@guard/core/api/auth';
 import { evidenceCalls } from '@guard/core/api/evidence';
 import { flagCalls } from '@guard/core/api/flags';
-import { MINUTE } from '@guard/core/time/units';
+import { MINUTE, toIso } from '@guard/core/time/units';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
 import pg from 'pg';
@@ -19,7 +19,7 @@ import version1 from './testing/version1.json';
 import { SCHEMA_VERSIONS } from './versions';
 
 /** A database as its release left it, which this program has not yet opened. */
-async function storageAtVersion1() {
+async function storageAtVersion1(stored: object = version1.tables) {
   const storage = await createSharedStorage();
   const connectionString = storage.env.DATABASE_URL;
   await makePrivateFolder(storage.dataDir);
@@ -39,7 +39,7 @@ async function storageAtVersion1() {
     ...ping,
     id: Buffer.from(ping.id, 'hex'),
   }));
-  const tables = { ...version1.tables, pings, schemaVersions: [] };
+  const tables = { ...stored, pings, schemaVersions: [] };
   for (const [table, rows] of Object.entries(tables)) {
     if (rows.length > 0) {
       await db.insertInto(table).values(rows).execute();
@@ -86,4 +86,43 @@ test('a database at version 1 opens whole, with its sign-ins and a shift in prog
     params: { id: activeShiftId },
   });
   expect(trail.points).toHaveLength(7);
+});
+
+test('a flag gets back the notes that were written over', async () => {
+  const { now, adminAccessToken, tables } = structuredClone(version1) as any;
+  const [flag] = tables.flags;
+  const admin = tables.members.find(member => member.role === 'admin');
+  flag.note = 'Second';
+  for (const details of [
+    [{ field: 'note', from: null, to: 'First' }],
+    [{ field: 'state', from: 'open', to: 'acknowledged' }],
+    [{ field: 'note', from: 'First', to: 'Second' }],
+  ]) {
+    tables.auditEntries.push({
+      key: tables.auditEntries.length + 1,
+      agencyId: flag.agencyId,
+      at: now,
+      actorId: admin.id,
+      action: 'flag.changed',
+      subjectId: flag.id,
+      subject: 'Sample',
+      details: JSON.stringify(details),
+    });
+  }
+  const storage = await storageAtVersion1(tables);
+  const server = await serverForTest({
+    ...(await storage.serverOptions()),
+    now,
+  });
+
+  const { notes } = await server
+    .client(adminAccessToken)
+    .call(flagCalls.get, { params: flag });
+  expect(notes).toEqual(
+    ['First', 'Second'].map(text => ({
+      at: toIso(now),
+      byName: admin.fullName,
+      text,
+    })),
+  );
 });

@@ -1,4 +1,4 @@
-import { displayPesos, toPesos } from '@guard/core/money/pesos';
+import { displayPesos } from '@guard/core/money/pesos';
 import { toRate } from '@guard/core/money/rates';
 import type { PayPeriod } from '@guard/core/schemas/period';
 import type { TimesheetRow } from '@guard/core/schemas/timesheet';
