@@ -1,5 +1,6 @@
 import { healthCalls } from '@guard/core/api/health';
 import { createClockRecovery } from './derived/clockRecovery';
+import { queueRejudging, rejudgeAhead } from './derived/judging/rejudge';
 import { createJudgingTimer } from './derived/judging/timer';
 import { priceAhead } from './derived/pricing/priceAhead';
 import { FEATURES } from './features';
@@ -44,6 +45,7 @@ export async function buildApp(options: AppOptions) {
   const { database, photos, publicUrl, demo = false } = options;
   const clock = watchClock(options.clock);
   await claimPurpose(database, demo ? 'demo' : 'real');
+  await database.write(queueRejudging);
 
   const http = await createHttp(options);
   const tokens = await createTokens(http, database, clock);
@@ -58,6 +60,7 @@ export async function buildApp(options: AppOptions) {
   const ticker = createTicker();
   ticker.add(createClockRecovery(database, clock));
   ticker.add(createJudgingTimer(database, clock));
+  ticker.add(() => rejudgeAhead(database, clock));
   ticker.add(() => priceAhead(database));
   ticker.add(createPhotoSweep({ database, photos }, clock));
   ticker.add(createKeyPurge(database));

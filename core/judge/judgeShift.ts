@@ -4,6 +4,7 @@ import { SECOND } from '../time/units';
 import { clockInOpensAt, closeOf, type Close, type ShiftFacts } from './facts';
 import { LONE_PING_MS, MISSED_CLOCK_IN_MS, SILENCE_MS } from './limits';
 import {
+  awayFlags,
   continuesRun,
   flagOf,
   isBreach,
@@ -102,7 +103,7 @@ function lastingFlags(
   until: number,
   closedAt: number | null,
 ) {
-  const flags = mockFlags(trail, closedAt);
+  const flags = [...mockFlags(trail, closedAt), ...awayFlags(trail, closedAt)];
   const run = runUntil(trail, until);
   if (run && trail.run && isBreach(run, facts)) {
     flags.push({
@@ -188,7 +189,7 @@ interface Excursion {
   graceLeftMs: number;
 }
 
-/** Null unless the last usable ping was outside. */
+/** Null unless there is a run that has not ended. */
 export function excursionAt(
   facts: ShiftFacts,
   trail: Trail,

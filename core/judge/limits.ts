@@ -10,5 +10,14 @@ export const SILENCE_MS = 10 * MINUTE;
 export const LONE_PING_MS = MINUTE;
 export const WEAK_SIGNAL_MS = 30 * MINUTE;
 
+/** A still phone's weak fixes sit up to about 350 m from it. */
+export const NEAR_M = 500;
+/** Near or far pings are believed once, one after another, they span more than this. */
+export const WEAK_STREAK_MS = 10 * MINUTE;
+/** Nobody gets further out than this since their last inside ping. */
+export const JUMP = { baseM: 1000, perSecondM: 50 };
+/** Gaps of more than so many ping intervals are doubted once they pass the total. */
+export const SPARSE = { intervals: 3, totalMs: 60 * MINUTE };
+
 export const EVIDENCE_MAX_AGE_MS = DAY;
 export const CLOCK_AHEAD_MS = MINUTE;

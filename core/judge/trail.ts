@@ -3,11 +3,17 @@ import type { Verdict } from '../geofence/aor';
 import { SECOND } from '../time/units';
 import { isOnTrail, type ShiftFacts } from './facts';
 import { FLAG_KINDS, type FlagKind } from '../schemas/flagKinds';
-import type { JudgedPing } from './judgedPing';
-import { LONE_PING_MS, SILENCE_MS, WEAK_SIGNAL_MS } from './limits';
+import { proximityOf, type JudgedPing } from './judgedPing';
+import {
+  JUMP,
+  LONE_PING_MS,
+  SILENCE_MS,
+  WEAK_SIGNAL_MS,
+  WEAK_STREAK_MS,
+} from './limits';
 
 /** Raise it with any change to the fold: stored trails are then folded afresh. */
-export const TRAIL_VERSION = 1;
+export const TRAIL_VERSION = 2;
 
 const judgedFlagSchema = z.object({
   kind: z.enum(FLAG_KINDS),
@@ -17,14 +23,25 @@ const judgedFlagSchema = z.object({
 });
 export type JudgedFlag = z.infer<typeof judgedFlagSchema>;
 
-/** Outside pings with no inside ping between them. */
+const runEndSchema = z.object({
+  at: z.number(),
+  possiblyGpsError: z.boolean(),
+});
+type RunEnd = z.infer<typeof runEndSchema>;
+
+/** Outside pings with no sign of a return between them. */
 const runSchema = z.object({
   from: z.number(),
   lastAt: z.number(),
   /** What its pings stood, up to the trail's latest ping. */
   stoodMs: z.number(),
   unknownMs: z.number(),
+  /** One of its pings was further out than its own accuracy. */
   clearlyOutside: z.boolean(),
+  /** It began further out than the guard could have travelled. */
+  jumped: z.boolean(),
+  /** While the latest pings are near: how it ends if they keep coming. */
+  nearEnd: runEndSchema.nullable(),
 });
 type Run = z.infer<typeof runSchema>;
 
@@ -38,7 +55,11 @@ export const trailSchema = z.object({
       verdict: z.enum(['inside', 'outside', 'unknown']),
     })
     .nullable(),
+  /** The latest inside ping, the clock-in included. */
+  insideAt: z.number(),
   run: runSchema.nullable(),
+  /** While the latest pings are far and in no breach: the first of them. */
+  farSince: z.number().nullable(),
   /** Unknown pings with no inside ping between them. */
   weak: z.object({ from: z.number(), lastAt: z.number() }).nullable(),
   mockedSince: z.number().nullable(),
@@ -80,48 +101,116 @@ export const continuesRun = (run: Run, facts: ShiftFacts, at: number) =>
 
 /** `run.unknownMs` must have been counted up to `until`. */
 export const mayBeGpsError = (run: Run, until: number) =>
-  !run.clearlyOutside || 2 * run.unknownMs > until - run.from;
+  run.jumped || !run.clearlyOutside || 2 * run.unknownMs > until - run.from;
 
 export const isWeak = (weak: NonNullable<Trail['weak']>) =>
   weak.lastAt - weak.from > WEAK_SIGNAL_MS;
 
-function extendRun(run: Run | null, facts: ShiftFacts, ping: JudgedPing): Run {
-  const { at, clearlyOutside = false } = ping;
-  return run && continuesRun(run, facts, at)
-    ? {
-        ...run,
-        lastAt: at,
-        clearlyOutside: run.clearlyOutside || clearlyOutside,
-      }
-    : { from: at, lastAt: at, stoodMs: 0, unknownMs: 0, clearlyOutside };
+/** The flag that the latest far pings make, if they span long enough. */
+export const awayFlags = (
+  { farSince, last }: Trail,
+  closedAt: number | null,
+) =>
+  farSince !== null && last && last.at - farSince > WEAK_STREAK_MS
+    ? [flagOf('probably_away', farSince, closedAt)]
+    : [];
+
+function extendRun(
+  run: Run | null,
+  facts: ShiftFacts,
+  ping: JudgedPing,
+  insideAt: number,
+): Run {
+  const { at, mocked = false, accuracyM = 0 } = ping;
+  const outsideM = ping.outsideM ?? 0;
+  // A mocked ping is no error of the GPS, wherever it lies.
+  const clearlyOutside = mocked || outsideM > accuracyM;
+  if (run && continuesRun(run, facts, at)) {
+    return {
+      ...run,
+      lastAt: at,
+      clearlyOutside: run.clearlyOutside || clearlyOutside,
+      nearEnd: null,
+    };
+  }
+  const reachM = JUMP.baseM + (JUMP.perSecondM * (at - insideAt)) / SECOND;
+  return {
+    from: at,
+    lastAt: at,
+    stoodMs: 0,
+    unknownMs: 0,
+    clearlyOutside,
+    jumped: !mocked && outsideM > reachM,
+    nearEnd: null,
+  };
+}
+
+const endOf = (run: Run, at: number): RunEnd => ({
+  at,
+  possiblyGpsError: mayBeGpsError(run, at),
+});
+
+/** The run after this ping. If that ends a breach, the flag is added to `ended`. */
+function advanceRun(
+  trail: Trail,
+  facts: ShiftFacts,
+  ping: JudgedPing,
+  ended: JudgedFlag[],
+): Run | null {
+  const { at, verdict } = ping;
+  const run = runUntil(trail, at, verdict);
+  if (verdict === 'outside') {
+    return extendRun(run, facts, ping, trail.insideAt);
+  }
+  if (!run) {
+    return null;
+  }
+  let end = endOf(run, at);
+  if (verdict === 'unknown') {
+    if (proximityOf(ping) !== 'near') {
+      return { ...run, nearEnd: null };
+    }
+    end = run.nearEnd ?? end;
+    if (at - end.at <= WEAK_STREAK_MS) {
+      return { ...run, nearEnd: end };
+    }
+  }
+  if (isBreach(run, facts)) {
+    ended.push({
+      ...flagOf('aor_breach', run.from, end.at),
+      possiblyGpsError: end.possiblyGpsError,
+    });
+  }
+  return null;
 }
 
 function advance(trail: Trail, facts: ShiftFacts, ping: JudgedPing): Trail {
   const { at, verdict } = ping;
   const ended: JudgedFlag[] = [];
-  let { weak, mockedSince } = trail;
-  let run = runUntil(trail, at, verdict);
+  let { insideAt, farSince, weak, mockedSince } = trail;
 
   if (trail.last && isSilent(trail, at)) {
     ended.push(flagOf('stale_location', trail.last.at, at));
   }
 
-  if (verdict === 'outside') {
-    run = extendRun(run, facts, ping);
-  } else if (verdict === 'unknown') {
+  const run = advanceRun(trail, facts, ping, ended);
+
+  // A run that is no breach by now is forgotten before far pings can make a flag.
+  if (proximityOf(ping) === 'far' && !(run && isBreach(run, facts))) {
+    farSince ??= at;
+  } else if (farSince !== null) {
+    ended.push(...awayFlags(trail, at));
+    farSince = null;
+  }
+
+  if (verdict === 'unknown') {
     weak = { from: weak?.from ?? at, lastAt: at };
-  } else {
-    if (run && isBreach(run, facts)) {
-      ended.push({
-        ...flagOf('aor_breach', run.from, at),
-        possiblyGpsError: mayBeGpsError(run, at),
-      });
-    }
+  } else if (verdict === 'inside') {
     if (weak && isWeak(weak)) {
       ended.push(flagOf('weak_location', weak.from, at));
     }
-    run = null;
     weak = null;
+    insideAt = at;
   }
 
   if (ping.mocked) {
@@ -134,7 +223,9 @@ function advance(trail: Trail, facts: ShiftFacts, ping: JudgedPing): Trail {
   return {
     version: TRAIL_VERSION,
     last: { at, verdict },
+    insideAt,
     run,
+    farSince,
     weak,
     mockedSince,
     closed: ended.length > 0 ? [...trail.closed, ...ended] : trail.closed,
@@ -172,7 +263,9 @@ export function foldTrail(
   let trail: Trail = {
     version: TRAIL_VERSION,
     last: null,
+    insideAt: 0,
     run: null,
+    farSince: null,
     weak: null,
     mockedSince: null,
     closed: [],

@@ -1,4 +1,7 @@
+import type { Assessment } from '../judge/assessShift';
+import { roundToMinutes } from '../judge/minutes';
 import type { Mark, ReviewReason } from '../schemas/line';
+import { subtractSpans, totalMs, type Span } from '../time/spans';
 import { figuresOf } from './account';
 import type { JudgedTime } from './judgedTime';
 
@@ -6,9 +9,22 @@ const LONG_UNCONFIRMED_MIN = 30;
 /** A clock-out this long after the end is more than a handover. */
 export const STAYED_PAST_END_MIN = 15;
 
+/** Verified time in which the guard was probably away, or the pings too sparse. */
+export function doubtedMinutes(
+  { flags, verified }: Assessment,
+  sparseGaps: readonly Span[],
+) {
+  const away = flags
+    .filter(flag => flag.kind === 'probably_away')
+    .map(flag => ({ from: flag.openedAt, to: flag.closedAt ?? Infinity }));
+  const undoubted = subtractSpans(verified, [...away, ...sparseGaps]);
+  return roundToMinutes(totalMs(verified) - totalMs(undoubted));
+}
+
 interface ReviewFacts {
   time: JudgedTime;
   marks: readonly Mark[];
+  doubtedMin: number;
   explained: boolean;
   breachShrank: boolean;
   /** The evidence changed after HR had ticked the line off or overridden it. */
@@ -36,7 +52,7 @@ export function reviewOf(facts: ReviewFacts) {
     stakeMin:
       figures.scheduledMin -
       figures.verifiedMin +
-      (longUnconfirmed ? figures.unconfirmedMin : 0) +
+      Math.max(longUnconfirmed ? figures.unconfirmedMin : 0, facts.doubtedMin) +
       (facts.marks.includes('stayed_past_end') ? facts.minutesPastEnd : 0),
   };
 }

@@ -5,6 +5,7 @@ export const FLAG_KINDS = [
   'missed_clock_out',
   'mock_location',
   'weak_location',
+  'probably_away',
   'new_device',
 ] as const;
 export type FlagKind = (typeof FLAG_KINDS)[number];

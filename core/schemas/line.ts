@@ -9,12 +9,18 @@ export const MARKS = [
   'mock',
   'new_phone',
   'doubtful_clock',
+  'probably_away',
+  'sparse_pings',
   'auto_closed',
   'ended_by_commander',
   'stayed_past_end',
   'refused_attempts',
 ] as const;
 export type Mark = (typeof MARKS)[number];
+
+/** Such a mark says that some of the verified time may not have been worked. */
+export const castsDoubt = (mark: Mark) =>
+  mark === 'probably_away' || mark === 'sparse_pings';
 
 const REVIEW_REASONS = [
   'missed',

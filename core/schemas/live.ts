@@ -26,10 +26,15 @@ const liveGuardSchema = z.object({
   clockInAt: instantSchema.nullable(),
   /** The newest ping on the trail, of any verdict. */
   lastPing: locationPingSchema.nullable(),
-  /** Where to draw the guard: the newest usable fix, the clock-in included. */
+  /**
+   * Where to draw the guard: the newest usable fix, the clock-in included. Null
+   * when near pings have since ended the run that it was part of.
+   */
   position: latLngSchema
     .extend({ at: instantSchema, accuracyM: z.number() })
     .nullable(),
+  /** The first unknown ping since the last inside one. */
+  weakSince: instantSchema.nullable(),
   /** The first ping of the present run outside. */
   outsideSince: instantSchema.nullable(),
   /** That run has outlasted the grace time, and is deducting. */

@@ -85,13 +85,13 @@ export const judgedReportSchema = reportSchema.extend({
 export const locationPingSchema = judgedReportSchema.extend({
   batteryPct: z.int().nullable(),
   verdict: verdictSchema,
+  /** Metres beyond the AOR in force at the time: 0 within it, and null at 0, 0. */
+  outsideM: z.number().nullable(),
 });
 export type LocationPing = z.infer<typeof locationPingSchema>;
 
 const trailPointSchema = locationPingSchema.extend({
   source: z.enum(['ping', 'clock_in', 'clock_out']),
-  /** Metres beyond the AOR in force at the time; 0 inside it. */
-  outsideM: z.number(),
   /** False for a mocked event, and for a ping before the clock-in or after the close. */
   onTrail: z.boolean(),
 });

@@ -23,8 +23,8 @@ export async function recordLimits(
   agency: Agency,
   effectiveAt: number,
 ) {
-  const { breachGraceSec, accuracyLimitM } = agency;
-  const limits = { breachGraceSec, accuracyLimitM };
+  const { breachGraceSec, accuracyLimitM, pingIntervalSec } = agency;
+  const limits = { breachGraceSec, accuracyLimitM, pingIntervalSec };
   await tx
     .insertInto('agencyLimits')
     .values({ agencyId: agency.id, effectiveAt, ...limits })

@@ -13,6 +13,7 @@ const judgedShifts = (db: Db) =>
       'shifts.agencyId',
       'memberId',
       'postId',
+      'keepsFirstRules',
       'startAt',
       'endAt',
       'status',

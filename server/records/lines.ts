@@ -12,6 +12,7 @@ const evidenceSchema = z.object({
   clockInAt: z.number().nullable(),
   clockOutAt: z.number().nullable(),
   marks: z.array(z.enum(MARKS)),
+  doubtedMin: z.number().default(0),
   refusedAttempts: z.number(),
   strayPings: z.number(),
   explanations: z.array(z.string()),

@@ -1,12 +1,18 @@
 import type { Verdict } from '@guard/core/geofence/aor';
-import type { JudgedPing } from '@guard/core/judge/judgedPing';
+import { isNullIsland } from '@guard/core/geofence/verdict';
+import { measureOutside, type JudgedPing } from '@guard/core/judge/judgedPing';
 import { verdictSchema, type LocationPing } from '@guard/core/schemas/ping';
 import { toIso } from '@guard/core/time/units';
 import { z } from 'zod';
 import { groupBy } from '../platform/db/groupBy';
-import { prepareInsert } from '../platform/db/prepared';
+import {
+  prepareForList,
+  prepareInsert,
+  type List,
+} from '../platform/db/prepared';
 import { selectIn } from '../platform/db/selectIn';
-import type { Db, Tx } from '../platform/db/types';
+import type { Bit, Db, Tx } from '../platform/db/types';
+import { loadRules, type Placed, type RulesAt } from './rulesInForce';
 import type { PingsTable } from './schema/evidenceTables';
 
 export const storedPingSchema = z.object({
@@ -18,40 +24,30 @@ export const storedPingSchema = z.object({
   batteryPct: z.number().nullable(),
   verdict: verdictSchema,
   mocked: z.boolean(),
-  clearlyOutside: z.boolean(),
+  outsideM: z.number().nullable(),
   clockUnverified: z.boolean(),
 });
 export type StoredPing = z.infer<typeof storedPingSchema>;
 
+/** What a row holds. How far out it lies is measured on reading. */
+export type UnmeasuredPing = Omit<StoredPing, 'outsideM'>;
+
 export type PingMarks = Required<JudgedPing> & { clockUnverified: boolean };
 
-// A position is stored to the centimetre. Its verdict was reached before that
-// rounding, so no minute depends on it. The numbers below are on disk for good.
+// A position is stored to the centimetre, and its verdict was reached before
+// that rounding. The numbers below are on disk for good; older rows also use 8.
 const DEGREE = 1e7;
 const MAX_ACCURACY_CM = 2e9;
 const VERDICTS: readonly Verdict[] = ['inside', 'outside', 'unknown'];
-const MARK = { mocked: 4, clearlyOutside: 8, clockUnverified: 16 };
+const MARK = { mocked: 4, clockUnverified: 16 };
 
 const hasMark = (marks: number, mark: number) =>
   Math.floor(marks / mark) % 2 === 1;
 
-const readMarks = ({
-  at,
-  marks,
-}: {
-  at: number;
-  marks: number;
-}): PingMarks => ({
-  at,
-  verdict: VERDICTS[marks % MARK.mocked]!,
-  mocked: hasMark(marks, MARK.mocked),
-  clearlyOutside: hasMark(marks, MARK.clearlyOutside),
-  clockUnverified: hasMark(marks, MARK.clockUnverified),
-});
+const storedVerdict = (marks: number) => VERDICTS[marks % MARK.mocked]!;
 
-export const toPingRow = (shiftKey: number, ping: StoredPing): PingsTable => ({
+const packFix = (ping: UnmeasuredPing) => ({
   at: ping.at,
-  shiftKey,
   latE7: Math.round(ping.lat * DEGREE),
   lngE7: Math.round(ping.lng * DEGREE),
   accuracyCm:
@@ -60,21 +56,75 @@ export const toPingRow = (shiftKey: number, ping: StoredPing): PingsTable => ({
   marks:
     VERDICTS.indexOf(ping.verdict) +
     (ping.mocked ? MARK.mocked : 0) +
-    (ping.clearlyOutside ? MARK.clearlyOutside : 0) +
     (ping.clockUnverified ? MARK.clockUnverified : 0),
-  batteryPct: ping.batteryPct,
-  id: Buffer.from(ping.id.replaceAll('-', ''), 'hex'),
+});
+type PackedFix = ReturnType<typeof packFix>;
+
+const positionIn = (row: PackedFix) => ({
+  lat: row.latE7 / DEGREE,
+  lng: row.lngE7 / DEGREE,
 });
 
-export const fromPingRow = (row: PingsTable): StoredPing => ({
-  ...readMarks(row),
+type PingedShift = Placed & { keepsFirstRules: Bit };
+
+/** Under the first rules 0, 0 was a place, and an unknown ping had none. */
+function readMarks(
+  row: PackedFix,
+  shift: PingedShift,
+  rulesAt: RulesAt,
+): PingMarks {
+  const { at, marks } = row;
+  const mocked = hasMark(marks, MARK.mocked);
+  let verdict = storedVerdict(marks);
+  let outsideM: number | null = 0;
+  if (shift.keepsFirstRules && verdict === 'unknown') {
+    outsideM = null;
+  } else if (verdict !== 'inside') {
+    const position = positionIn(row);
+    outsideM = measureOutside(rulesAt(shift, at).aor, position);
+    if (isNullIsland(position) && !mocked && !shift.keepsFirstRules) {
+      verdict = 'unknown';
+    }
+  }
+  return {
+    at,
+    verdict,
+    mocked,
+    accuracyM: row.accuracyCm / 100,
+    outsideM,
+    clockUnverified: hasMark(marks, MARK.clockUnverified),
+  };
+}
+
+/** A new ping, measured as it will be when read back, so both fold alike. */
+export const measuredPing = (
+  ping: UnmeasuredPing,
+  shift: PingedShift,
+  rulesAt: RulesAt,
+): StoredPing => Object.assign(ping, readMarks(packFix(ping), shift, rulesAt));
+
+export const toPingRow = (shiftKey: number, ping: UnmeasuredPing): PingsTable =>
+  Object.assign(packFix(ping), {
+    shiftKey,
+    batteryPct: ping.batteryPct,
+    id: Buffer.from(ping.id.replaceAll('-', ''), 'hex'),
+  });
+
+const readRest = (row: PingsTable) => ({
+  ...positionIn(row),
   id: row.id
     .toString('hex')
     .replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-'),
-  lat: row.latE7 / DEGREE,
-  lng: row.lngE7 / DEGREE,
-  accuracyM: row.accuracyCm / 100,
   batteryPct: row.batteryPct,
+});
+
+export const fromPingRow = (
+  row: PingsTable,
+  shift: PingedShift,
+  rulesAt: RulesAt,
+): StoredPing => ({
+  ...readMarks(row, shift, rulesAt),
+  ...readRest(row),
 });
 
 export const toLocationPing = (
@@ -90,36 +140,55 @@ export const toLocationPing = (
   batteryPct: ping.batteryPct,
   insideAor: ping.verdict === 'inside',
   verdict: ping.verdict,
+  outsideM: ping.outsideM,
   mocked: ping.mocked,
   clockUnverified: ping.clockUnverified,
 });
+
+const loadPlaces = prepareForList('bigint', (db, keys: List<number>) =>
+  db
+    .selectFrom('shifts')
+    .select(['key', 'agencyId', 'postId', 'keepsFirstRules'])
+    .where('key', 'in', keys),
+);
 
 /** Just what the judge needs of these shifts' pings, in time order. */
 export async function loadPingMarks(db: Db, shiftKeys: number[]) {
   const rows = await selectIn(shiftKeys, keys =>
     db
       .selectFrom('pings')
-      .select(['shiftKey', 'at', 'marks'])
+      .select(['shiftKey', 'at', 'marks', 'latE7', 'lngE7', 'accuracyCm'])
       .where('shiftKey', 'in', keys)
       .orderBy('shiftKey')
       .orderBy('at'),
   );
-  const marks = new Map<number, PingMarks[]>();
-  for (const [key, group] of groupBy(rows, row => row.shiftKey)) {
-    marks.set(key, group.map(readMarks));
-  }
-  return marks;
+  const rowsOf = groupBy(rows, row => row.shiftKey);
+  const shifts = await loadPlaces(db, [...rowsOf.keys()]);
+  const rulesAt = await loadRules(db, shifts);
+  return new Map(
+    shifts.map(shift => [
+      shift.key,
+      rowsOf.get(shift.key)!.map(row => readMarks(row, shift, rulesAt)),
+    ]),
+  );
 }
 
-export const loadPing = async (db: Db, shiftKey: number, at: number) =>
-  fromPingRow(
+/** The whole ping that these marks are of. */
+export const loadPing = async (
+  db: Db,
+  shiftKey: number,
+  marks: PingMarks,
+): Promise<StoredPing> => ({
+  ...marks,
+  ...readRest(
     await db
       .selectFrom('pings')
       .selectAll()
       .where('shiftKey', '=', shiftKey)
-      .where('at', '=', at)
+      .where('at', '=', marks.at)
       .executeTakeFirstOrThrow(),
-  );
+  ),
+});
 
 const insertNew = prepareInsert(
   'pings',

@@ -9,9 +9,10 @@ export interface Rules {
   aor: Aor;
   accuracyLimitM: number;
   breachGraceSec: number;
+  pingIntervalSec: number;
 }
 
-interface Placed {
+export interface Placed {
   agencyId: string;
   postId: string;
 }
@@ -42,6 +43,7 @@ const loadLimitRows = prepareForList('text', (db, agencyIds: List<string>) =>
       'effectiveAt',
       'agencyLimits.accuracyLimitM',
       'agencyLimits.breachGraceSec',
+      'agencyLimits.pingIntervalSec',
     ])
     .where('agencyId', 'in', agencyIds)
     .orderBy('effectiveAt', 'desc'),
@@ -89,11 +91,11 @@ export async function loadRules(
 
   return ({ agencyId, postId }, at) => {
     const { aor } = inForce(known.get(postId)!.history, at);
-    const { accuracyLimitM, breachGraceSec } = inForce(
+    const { accuracyLimitM, breachGraceSec, pingIntervalSec } = inForce(
       limits.get(agencyId)!,
       at,
     );
-    return { aor, accuracyLimitM, breachGraceSec };
+    return { aor, accuracyLimitM, breachGraceSec, pingIntervalSec };
   };
 }
 

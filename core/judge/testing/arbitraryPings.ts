@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { MINUTE, SECOND } from '../../time/units';
-import type { JudgedPing } from '../judgedPing';
+import { FIXES, samplePing, type Sort } from './sampleFixes';
 
 /** Mostly lengths on or a millisecond beside a limit, where mistakes hide. */
 export const arbitraryGap = fc.oneof(
@@ -17,14 +17,9 @@ export const arbitraryGap = fc.oneof(
 );
 
 const stretch = fc.record({
-  sort: fc.constantFrom(
-    'inside',
-    'inside',
-    'outside',
-    'outside',
-    'unknown',
-    'unknown',
-    'mocked',
+  sort: fc.oneof(
+    fc.constantFrom<Sort>('inside', 'outside', 'near', 'far'),
+    fc.constantFrom(...(Object.keys(FIXES) as Sort[])),
   ),
   gaps: fc.array(arbitraryGap, { minLength: 1, maxLength: 6 }),
 });
@@ -34,11 +29,6 @@ export const arbitraryPings = (from: number) =>
   fc.array(stretch, { maxLength: 16, size: 'max' }).map(stretches => {
     let at = from;
     return stretches.flatMap(({ sort, gaps }) =>
-      gaps.map((gap): JudgedPing => {
-        at += gap;
-        return sort === 'mocked'
-          ? { at, verdict: 'outside', mocked: true }
-          : { at, verdict: sort };
-      }),
+      gaps.map(gap => samplePing(sort, (at += gap))),
     );
   });

@@ -10,6 +10,7 @@ export interface NaiveFlag {
   kind: string;
   openedAt: number;
   closedAt: number | null;
+  possiblyGpsError: boolean;
 }
 
 export function naiveReading(
@@ -19,8 +20,12 @@ export function naiveReading(
 ) {
   const { startAt, endAt, clockInAt, clockOutAt, endedAt } = facts;
   const flags: NaiveFlag[] = [];
-  const raise = (kind: string, openedAt: number, closedAt: number | null) =>
-    flags.push({ kind, openedAt, closedAt });
+  const raise = (
+    kind: string,
+    openedAt: number,
+    closedAt: number | null,
+    possiblyGpsError = false,
+  ) => flags.push({ kind, openedAt, closedAt, possiblyGpsError });
 
   const closesAt = Math.min(
     clockOutAt ?? Infinity,
@@ -60,17 +65,78 @@ export function naiveReading(
     return Math.min(MIN, Math.max(0, (next?.at ?? present) - ping.at));
   };
 
-  for (const inside of trail.filter(ping => ping.verdict === 'inside')) {
-    let run: JudgedPing[] = [];
-    for (const ping of stretchAfter(inside, 'outside')) {
-      const forgotten = ping.at - (run.at(-1)?.at ?? ping.at) > 10 * MIN;
-      run = forgotten ? [ping] : [...run, ping];
-      const stood = run.reduce((sum, each) => sum + stands(each), 0);
-      if (stood > facts.graceSec * 1000) {
-        raise('aor_breach', run[0]!.at, nextInside(ping.at));
-        break;
-      }
+  const isPlaced = (ping: JudgedPing) =>
+    ping.verdict === 'unknown' && ping.accuracyM! > 0 && ping.outsideM !== null;
+  const isFar = (ping: JudgedPing) =>
+    isPlaced(ping) && ping.outsideM! > 2 * ping.accuracyM!;
+  const isNear = (ping: JudgedPing) =>
+    isPlaced(ping) && !isFar(ping) && ping.outsideM! <= 500;
+  /** Such pings, one after another, that span more than ten minutes. */
+  const longStreaks = (isSuch: (ping: JudgedPing) => boolean) => {
+    const streaks: JudgedPing[][] = [[]];
+    trail.forEach(ping =>
+      isSuch(ping) ? streaks.at(-1)!.push(ping) : streaks.push([]),
+    );
+    return streaks.filter(
+      streak => streak[0] && streak.at(-1)!.at - streak[0].at > 10 * MIN,
+    );
+  };
+
+  const firstNear = longStreaks(isNear).map(streak => streak[0]);
+  const endOf = (run: JudgedPing[]) =>
+    after(run[0]!.at).find(
+      ping => ping.verdict === 'inside' || firstNear.includes(ping),
+    );
+  const isBreach = (run: JudgedPing[]) =>
+    run.reduce((sum, ping) => sum + stands(ping), 0) > facts.graceSec * 1000;
+  const runs: JudgedPing[][] = [];
+  for (const ping of trail.filter(each => each.verdict === 'outside')) {
+    const run = runs.at(-1);
+    if (!run || (endOf(run)?.at ?? Infinity) < ping.at) {
+      runs.push([ping]);
+    } else if (ping.at - run.at(-1)!.at > 10 * MIN && !isBreach(run)) {
+      runs.splice(-1, 1, [ping]);
+    } else {
+      run.push(ping);
     }
+  }
+
+  for (const run of runs.filter(isBreach)) {
+    const first = run[0]!;
+    const end = endOf(run)?.at ?? close;
+    // While a breach lasts, it is weighed as far as the latest ping.
+    const until = end ?? trail.at(-1)!.at;
+    const unknownMs = after(first.at)
+      .filter(ping => ping.verdict === 'unknown' && ping.at < until)
+      .map(ping => (after(ping.at)[0]?.at ?? until) - ping.at)
+      .filter(length => length <= 10 * MIN)
+      .reduce((sum, length) => sum + length, 0);
+    const inside = trail.findLast(
+      ping => ping.verdict === 'inside' && ping.at < first.at,
+    )!;
+    raise(
+      'aor_breach',
+      first.at,
+      end,
+      run.every(ping => !ping.mocked && ping.outsideM! <= ping.accuracyM!) ||
+        unknownMs > (until - first.at) / 2 ||
+        (!first.mocked &&
+          first.outsideM! > 1000 + (50 * (first.at - inside.at)) / 1000),
+    );
+  }
+
+  const isInBreach = ({ at }: JudgedPing) =>
+    flags.some(
+      flag =>
+        flag.kind === 'aor_breach' &&
+        flag.openedAt <= at &&
+        at < (flag.closedAt ?? Infinity),
+    );
+  for (const far of longStreaks(ping => isFar(ping) && !isInBreach(ping))) {
+    raise('probably_away', far[0]!.at, after(far.at(-1)!.at)[0]?.at ?? close);
+  }
+
+  for (const inside of trail.filter(ping => ping.verdict === 'inside')) {
     const unknown = stretchAfter(inside, 'unknown');
     if (unknown.length > 0 && unknown.at(-1)!.at - unknown[0]!.at > 30 * MIN) {
       raise('weak_location', unknown[0]!.at, nextInside(inside.at));
@@ -139,8 +205,7 @@ export function naiveReading(
     [status, liveState] = ['completed', null];
   } else if (clockInAt !== null) {
     status = 'active';
-    const usable = trail.findLast(ping => ping.verdict !== 'unknown');
-    liveState = usable?.verdict === 'outside' ? 'outside' : 'on_post';
+    liveState = runs.some(run => !endOf(run)) ? 'outside' : 'on_post';
     if (now - trail.at(-1)!.at > 10 * MIN) {
       liveState = 'stale';
     }
@@ -158,5 +223,10 @@ export function naiveReading(
 
 export const inFixedOrder = (flags: readonly NaiveFlag[]) =>
   flags
-    .map(({ kind, openedAt, closedAt }) => ({ kind, openedAt, closedAt }))
+    .map(({ kind, openedAt, closedAt, possiblyGpsError }) => ({
+      kind,
+      openedAt,
+      closedAt,
+      possiblyGpsError,
+    }))
     .sort((a, b) => a.openedAt - b.openedAt || a.kind.localeCompare(b.kind));

@@ -1,17 +1,15 @@
 import { assessShift } from '@guard/core/judge/assessShift';
 import { shiftFacts } from '@guard/core/judge/facts';
-import type { JudgedPing } from '@guard/core/judge/judgedPing';
 import { arbitraryPings } from '@guard/core/judge/testing/arbitraryPings';
 import { inFixedOrder } from '@guard/core/judge/testing/naiveReading';
+import { FIXES } from '@guard/core/judge/testing/sampleFixes';
 import { DAY, HOUR, MINUTE } from '@guard/core/time/units';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { groupBy } from '../../platform/db/groupBy';
 import { agencyForTest } from '../../testing/serverForTest';
 import { at, watchShift } from '../../testing/shiftForTest';
-import { INSIDE, OUTSIDE, WEAK } from '../../testing/testPhone';
 
-const FIXES = { inside: INSIDE, outside: OUTSIDE, unknown: WEAK };
 const LENGTH = 2 * HOUR;
 
 /** How long after it is recorded an item arrives; the same item may come again. */
@@ -42,16 +40,13 @@ test('no order, batching, repetition or delay changes flags or minutes', async (
       const { phone, flags, statement } = watchShift(world, guard, shift);
       const clockInAt = startAt + day.clockIn;
       const clockOutAt = day.clockOut === null ? null : startAt + day.clockOut;
-      const pings = day.pings.map((ping): JudgedPing => ({
+      const pings = day.pings.map(ping => ({
         ...ping,
         at: startAt + ping.at,
       }));
 
       const copies = pings.flatMap(ping => {
-        const sent = phone.ping(ping.at, {
-          ...FIXES[ping.verdict],
-          mocked: ping.mocked,
-        });
+        const sent = phone.ping(ping.at, FIXES[ping.sort]);
         const delays: number[] = day.pingDelays.next().value;
         return delays.map(late => ({
           sent,
@@ -93,8 +88,8 @@ test('no order, batching, repetition or delay changes flags or minutes', async (
       const expected = assessShift(facts, pings, server.clock.now());
       const standing = (await flags())
         .filter(flag => !flag.withdrawn)
-        .map(({ kind, openedAt, closedAt }) => ({
-          kind,
+        .map(({ openedAt, closedAt, ...flag }) => ({
+          ...flag,
           openedAt: Date.parse(openedAt),
           closedAt: Date.parse(closedAt!),
         }));

@@ -87,7 +87,7 @@ test("a night shift's late clock-out does not touch the next day's shift", async
   expect(await next.status()).toBe('scheduled');
 });
 
-test('five far pings of 17 km accuracy are no breach', async () => {
+test('five pings 2 km off with an accuracy of 17 km are no breach', async () => {
   const { phone, flags, live, statement } = await dutyForTest();
   await phone.stay(at('06:01'), at('06:05'), WEAK);
   expect(await live()).toMatchObject({

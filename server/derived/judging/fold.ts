@@ -24,16 +24,14 @@ export async function foldAfresh(db: Db, shifts: readonly JudgedShift[]) {
     const onTrail = pingsOnTrail(facts, pings);
     const last = onTrail.at(-1);
     const usable = onTrail.findLast(ping => ping.verdict !== 'unknown');
-    const position = usable
-      ? await loadPing(db, shift.key, usable.at)
-      : clockIn;
+    const position = usable ? await loadPing(db, shift.key, usable) : clockIn;
     results.push({
       shift,
       folded: {
         facts,
         trail: foldTrail(facts, onTrail),
         storedPings: pings.length,
-        lastPing: last ? await loadPing(db, shift.key, last.at) : null,
+        lastPing: last ? await loadPing(db, shift.key, last) : null,
         position: position ? positionOf(position) : null,
       },
     });

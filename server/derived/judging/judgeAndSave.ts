@@ -10,7 +10,7 @@ import { foldAfresh, type FoldedShift } from './fold';
 import { saveFlags } from './saveFlags';
 import { saveJudgings, saveStatuses, type Ruling } from './saveJudgings';
 
-export type Cause = 'evidence' | 'roster' | 'time';
+export type Cause = 'evidence' | 'roster' | 'time' | 'upgrade';
 
 function rule({ shift, folded }: FoldedShift, now: number): Ruling {
   // A server whose clock lags another's must not withdraw what that one raised.
@@ -59,7 +59,7 @@ export async function judgeAndSave(
   );
   for (const [agencyId, group] of groupBy(withLines, r => r.shift.agencyId)) {
     const ids = group.map(({ shift }) => shift.id);
-    await updateLines(tx, agencyId, ids, now);
+    await updateLines(tx, agencyId, ids, now, cause === 'upgrade');
   }
 }
 

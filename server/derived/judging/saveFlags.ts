@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { hasBreachShrunk, matchFlags } from '@guard/core/judge/matchFlags';
-import type { JudgedFlag } from '@guard/core/judge/trail';
+import { isSilent, type JudgedFlag } from '@guard/core/judge/trail';
 import { MINUTE } from '@guard/core/time/units';
 import type { Updateable } from 'kysely';
 import { chunksOf } from '../../platform/db/chunks';
@@ -46,10 +46,14 @@ function shrankBreach(
   { shift, state, judgement }: Ruling,
   standing: StandingFlag[],
 ) {
-  const knownUntil = Math.max(
-    shift.state?.trail.last?.at ?? 0,
-    state.judgedAt - PROMPT_UPLOAD_MS,
-  );
+  const before = shift.state?.trail;
+  // Near pings end a breach in hindsight, however promptly they come.
+  const nearEnd =
+    before && !isSilent(before, state.judgedAt) && before.run?.nearEnd;
+  const knownUntil =
+    nearEnd && judgement.flags.some(flag => flag.closedAt === nearEnd.at)
+      ? nearEnd.at
+      : Math.max(before?.last?.at ?? 0, state.judgedAt - PROMPT_UPLOAD_MS);
   return hasBreachShrunk(standing, judgement.flags, knownUntil);
 }
 

@@ -7,7 +7,6 @@ import {
   loadJudgedShiftsByKey,
   type JudgedShift,
 } from '../../records/judgedShifts';
-import { STATE_VERSION } from '../../records/judgingState';
 import { foldsOf } from './fold';
 import { judgeAndSave } from './judgeAndSave';
 
@@ -49,23 +48,9 @@ async function judgeSomeDue(tx: Tx, now: number) {
   await judgeAndSave(tx, await foldsOf(tx, shifts), now, 'time');
 }
 
-/** Makes due every unfinished shift that another release last judged. */
-const wakeOtherVersions = (tx: Tx) =>
-  tx
-    .updateTable('judgings')
-    .set({ deadline: 0 })
-    .where('deadline', '>', 0)
-    .where('version', '<>', STATE_VERSION)
-    .execute();
-
 /** Brings what time alone brings, to the shifts whose deadline has come. */
 export function createJudgingTimer(database: Database, clock: Clock) {
-  let isFirstTick = true;
   return async () => {
-    if (isFirstTick) {
-      await database.write(wakeOtherVersions);
-      isFirstTick = false;
-    }
     const startedAt = clock.now();
     // The clock may be put right halfway through.
     const dueBy = () => Math.min(startedAt, clock.now());

@@ -1,5 +1,5 @@
 import { judgedTimeOf } from '@guard/core/pay/judgedTime';
-import { STAYED_PAST_END_MIN } from '@guard/core/pay/review';
+import { doubtedMinutes, STAYED_PAST_END_MIN } from '@guard/core/pay/review';
 import { MARKS, type Mark } from '@guard/core/schemas/line';
 import type { Db } from '../../platform/db/types';
 import { found } from '../../platform/http/errors';
@@ -16,6 +16,8 @@ export function evidenceOf(findings: Findings, now: number): Evidence {
     mock: flags.some(flag => flag.kind === 'mock_location'),
     new_phone: flags.some(flag => flag.kind === 'new_device'),
     doubtful_clock: findings.doubtfulClock,
+    probably_away: flags.some(flag => flag.kind === 'probably_away'),
+    sparse_pings: findings.sparseGaps.length > 0,
     auto_closed: closedBy === 'auto',
     ended_by_commander: closedBy === 'commander',
     stayed_past_end:
@@ -27,6 +29,7 @@ export function evidenceOf(findings: Findings, now: number): Evidence {
     clockInAt: facts.clockInAt,
     clockOutAt,
     marks: MARKS.filter(mark => marked[mark]),
+    doubtedMin: doubtedMinutes(assessment, findings.sparseGaps),
     refusedAttempts,
     strayPings: facts.clockInAt === null ? findings.storedPings : 0,
     explanations: flags.flatMap(flag => flag.explanation ?? []).sort(),

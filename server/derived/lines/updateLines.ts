@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { figuresOf } from '@guard/core/pay/account';
 import { hasLine } from '@guard/core/pay/hasLine';
 import { chunksOf } from '../../platform/db/chunks';
 import { toBit, type Tx } from '../../platform/db/types';
@@ -43,17 +45,31 @@ async function reviseLine(
   place: ShiftPlace,
   evidence: Evidence,
   now: number,
+  byUpgrade: boolean,
 ) {
   const text = evidenceJson.write(evidence);
+  const before = evidenceJson.read(line.evidence);
   const sameDuty =
     line.memberId === place.memberId && line.startAt === place.startAt;
   if (
     line.standing &&
     sameDuty &&
     line.postId === place.postId &&
-    line.evidence === text
+    isDeepStrictEqual(before, evidence)
   ) {
     return false;
+  }
+  if (
+    byUpgrade &&
+    isDeepStrictEqual(figuresOf(before.time), figuresOf(evidence.time))
+  ) {
+    // What HR decided on these figures stands.
+    await updateLine(tx, line, {
+      ...(!line.reviewedAt &&
+        untickedReview(evidence, line.changedSinceDecision)),
+      evidence: text,
+    });
+    return true;
   }
   if (line.override && !sameDuty) {
     await setOverride(tx, line, null, {
@@ -78,14 +94,20 @@ async function reviseLine(
 
 /** A locked line stays as it is; what the evidence now says is kept beside it. */
 async function noteLateEvidence(tx: Tx, line: LineRecord, evidence: Evidence) {
-  const text = evidenceJson.write(evidence);
-  const evidenceAfterLock = text === line.evidence ? null : text;
+  const isSame = isDeepStrictEqual(evidenceJson.read(line.evidence), evidence);
+  const evidenceAfterLock = isSame ? null : evidenceJson.write(evidence);
   if (evidenceAfterLock !== line.evidenceAfterLock) {
     await updateLine(tx, line, { evidenceAfterLock });
   }
 }
 
-async function updateSome(tx: Tx, book: Book, shiftIds: string[], now: number) {
+async function updateSome(
+  tx: Tx,
+  book: Book,
+  shiftIds: string[],
+  now: number,
+  byUpgrade: boolean,
+) {
   const shifts = await tx
     .selectFrom('shifts')
     .select([
@@ -127,7 +149,7 @@ async function updateSome(tx: Tx, book: Book, shiftIds: string[], now: number) {
       if (!line) {
         added.push(newLine(place, evidence));
         touched.push(shift);
-      } else if (await reviseLine(tx, line, place, evidence, now)) {
+      } else if (await reviseLine(tx, line, place, evidence, now, byUpgrade)) {
         touched.push(shift, line);
       }
     } else if (line?.standing) {
@@ -152,9 +174,10 @@ export async function updateLines(
   agencyId: string,
   shiftIds: readonly string[],
   now: number,
+  byUpgrade = false,
 ) {
   const book = await loadBook(tx, agencyId);
   for (const chunk of chunksOf(shiftIds)) {
-    await updateSome(tx, book, chunk, now);
+    await updateSome(tx, book, chunk, now, byUpgrade);
   }
 }

@@ -1,23 +1,22 @@
-import { distanceOutsideM } from '@guard/core/geofence/boundary';
 import { closeOf, isOnTrail } from '@guard/core/judge/facts';
+import { measureOutside } from '@guard/core/judge/judgedPing';
 import type { ShiftTrail, TrailPoint } from '@guard/core/schemas/ping';
 import type { Db } from '../../platform/db/types';
 import {
   fromPingRow,
   toLocationPing,
-  type StoredPing,
+  type UnmeasuredPing,
 } from '../../records/pings';
 import { loadRules } from '../../records/rulesInForce';
 import type { EventColumns } from '../../records/schema/evidenceTables';
 import { loadFacts } from '../../records/shiftEvidence';
 import type { ShiftRow } from '../../records/shifts';
 
-const asPing = (event: EventColumns): StoredPing => ({
+const asPing = (event: EventColumns): UnmeasuredPing => ({
   ...event,
   batteryPct: null,
   verdict: event.insideAor ? 'inside' : 'outside',
   mocked: event.mocked === 1,
-  clearlyOutside: event.mocked === 1,
   clockUnverified: event.clockUnverified === 1,
 });
 
@@ -39,16 +38,15 @@ export async function loadShiftTrail(
     .execute();
 
   function toPoint(
-    ping: StoredPing,
+    ping: UnmeasuredPing,
     source: TrailPoint['source'],
     onTrail: boolean,
   ): TrailPoint {
-    const outsideM = distanceOutsideM(rulesAt(shift, ping.at).aor, ping);
+    const outsideM = measureOutside(rulesAt(shift, ping.at).aor, ping);
     return {
-      ...toLocationPing(shift.id, ping),
+      ...toLocationPing(shift.id, { ...ping, outsideM }),
       source,
       onTrail,
-      outsideM: Math.round(outsideM * 10) / 10,
     };
   }
 
@@ -62,7 +60,7 @@ export async function loadShiftTrail(
       ),
     );
   const pingPoints = pingRows.map(row =>
-    toPoint(fromPingRow(row), 'ping', isOnTrail(facts, row.at)),
+    toPoint(fromPingRow(row, shift, rulesAt), 'ping', isOnTrail(facts, row.at)),
   );
   return {
     aor: rulesAt(shift, range.from ?? shift.clockInAt ?? shift.startAt).aor,

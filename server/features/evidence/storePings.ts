@@ -1,5 +1,5 @@
+import { verdictOf } from '@guard/core/geofence/verdict';
 import { pingRefusal, REFUSALS } from '@guard/core/judge/admission';
-import { judgePing } from '@guard/core/judge/judgedPing';
 import type { PingUpload, RejectedPing } from '@guard/core/schemas/ping';
 import { pingsArrived } from '../../derived/changes';
 import { foldsOf, type FoldedShift } from '../../derived/current';
@@ -7,11 +7,16 @@ import { groupBy } from '../../platform/db/groupBy';
 import { selectIn } from '../../platform/db/selectIn';
 import type { Tx } from '../../platform/db/types';
 import { loadJudgedShifts } from '../../records/judgedShifts';
-import { insertPings, toPingRow, type StoredPing } from '../../records/pings';
+import {
+  insertPings,
+  measuredPing,
+  toPingRow,
+  type StoredPing,
+} from '../../records/pings';
 import {
   loadRules,
   type KnownAors,
-  type Rules,
+  type RulesAt,
 } from '../../records/rulesInForce';
 
 /** Three times what the longest shift yields at the shortest interval. */
@@ -41,26 +46,27 @@ interface Refused {
   shiftKey?: number;
 }
 
-const judged = (ping: PingUpload, at: number, rules: Rules): StoredPing => {
+function judged(
+  ping: PingUpload,
+  at: number,
+  shift: FoldedShift['shift'],
+  rulesAt: RulesAt,
+) {
+  const { aor, accuracyLimitM } = rulesAt(shift, at);
   const { id, lat, lng, accuracyM, mocked = false, batteryPct } = ping;
-  const { verdict, clearlyOutside } = judgePing(
-    { at, lat, lng, accuracyM, mocked },
-    rules.aor,
-    rules.accuracyLimitM,
-  );
-  return {
+  const reported = {
     id,
     at,
     lat,
     lng,
     accuracyM,
     batteryPct: typeof batteryPct === 'number' ? Math.round(batteryPct) : null,
-    verdict,
+    verdict: verdictOf(ping, aor, accuracyLimitM),
     mocked,
-    clearlyOutside,
     clockUnverified: ping.clockUnverified ?? false,
   };
-};
+  return measuredPing(reported, shift, rulesAt);
+}
 
 /** Sorts the pings among their shifts, and returns each upload's refusals. */
 async function sortOut(
@@ -92,7 +98,7 @@ async function sortOut(
       return { id: ping.id, at, code, shiftKey: shift.key };
     }
     if (!offered.has(at)) {
-      offered.set(at, judged(ping, at, rulesAt(shift, at)));
+      offered.set(at, judged(ping, at, shift, rulesAt));
     }
     return null;
   }

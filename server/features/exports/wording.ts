@@ -27,6 +27,8 @@ export const MARK_NAMES: Record<Mark, string> = {
   mock: 'Mock location',
   new_phone: 'New phone',
   doubtful_clock: 'Phone clock unverified',
+  probably_away: 'Probably away',
+  sparse_pings: 'Few pings',
   auto_closed: 'No clock-out',
   ended_by_commander: 'Ended by commander',
   stayed_past_end: 'Stayed past the end',

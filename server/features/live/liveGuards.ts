@@ -1,12 +1,14 @@
 import { excursionAt, judgeShift } from '@guard/core/judge/judgeShift';
 import type { LiveGuard } from '@guard/core/schemas/live';
 import { toIso, toIsoOrNull } from '@guard/core/time/units';
+import { foldsOf } from '../../derived/current';
 import { prepareForList, type List } from '../../platform/db/prepared';
 import type { Db } from '../../platform/db/types';
 import { eachPage } from '../../platform/http/paging';
-import { ON_MAP } from '../../records/judgedShifts';
-import { readState } from '../../records/judgingState';
+import { loadJudgedShiftsByKey, ON_MAP } from '../../records/judgedShifts';
+import { readState, type JudgingState } from '../../records/judgingState';
 import { toLocationPing } from '../../records/pings';
+import type { JudgingsTable } from '../../records/schema/evidenceTables';
 
 /** Uploads get their turn between two reads of this many. */
 export const ROWS_PER_READ = 100;
@@ -26,18 +28,26 @@ const loadNames = prepareForList('integer', (db, shiftKeys: List<number>) =>
 
 type Names = Awaited<ReturnType<typeof loadNames>>[number];
 
-function toLiveGuard(
-  judging: Parameters<typeof readState>[0],
-  row: Names,
-): LiveGuard | null {
-  const stored = readState(judging);
-  if (!stored) {
-    // The timer is about to judge it afresh, which sends it as a change.
-    return null;
+/** By shift. One that another release left is folded here, so the map never waits for the timer. */
+async function statesOf(
+  db: Db,
+  rows: Pick<JudgingsTable, 'shiftKey' | 'version' | 'state'>[],
+  now: number,
+) {
+  const states = new Map(rows.map(row => [row.shiftKey, readState(row)]));
+  const unread = [...states.keys()].filter(key => !states.get(key));
+  const shifts = await loadJudgedShiftsByKey(db, unread);
+  for (const { shift, folded } of await foldsOf(db, shifts)) {
+    states.set(shift.key, { ...folded, judgedAt: now });
   }
+  return states;
+}
+
+function toLiveGuard(stored: JudgingState, row: Names): LiveGuard | null {
   const { facts, trail, judgedAt, lastPing, position } = stored;
   const state = judgeShift(facts, trail, judgedAt).liveState;
   const excursion = excursionAt(facts, trail, judgedAt);
+  const isPlaced = position && (trail.run || position.at === trail.insideAt);
   return (
     state && {
       memberId: row.memberId,
@@ -49,7 +59,8 @@ function toLiveGuard(
       endAt: toIso(facts.endAt),
       clockInAt: toIsoOrNull(facts.clockInAt),
       lastPing: lastPing && toLocationPing(row.shiftId, lastPing),
-      position: position && { ...position, at: toIso(position.at) },
+      position: isPlaced ? { ...position, at: toIso(position.at) } : null,
+      weakSince: toIsoOrNull(trail.weak?.from ?? null),
       outsideSince: toIsoOrNull(excursion?.since ?? null),
       inBreach: excursion?.inBreach ?? false,
     }
@@ -61,6 +72,7 @@ export async function* liveGuardBatches(
   db: Db,
   agencyId: string,
   seenVersion: number,
+  now: number,
 ) {
   const withNews = judgingsOf(db, agencyId)
     .select(['shiftKey', 'version', 'state'])
@@ -73,8 +85,11 @@ export async function* liveGuardBatches(
       rows.map(row => row.shiftKey),
     );
     const names = new Map(shifts.map(shift => [shift.key, shift]));
+    const states = await statesOf(db, rows, now);
     yield rows
-      .map(row => toLiveGuard(row, names.get(row.shiftKey)!))
+      .map(({ shiftKey }) =>
+        toLiveGuard(states.get(shiftKey)!, names.get(shiftKey)!),
+      )
       .filter(guard => guard !== null);
   }
 }

@@ -8,10 +8,10 @@ import { postsOf, toPost } from '../../records/posts';
 import type { Api } from '../api';
 import { liveGuardBatches, loadRemovedIds, ROWS_PER_READ } from './liveGuards';
 
-function wholePicture(db: Db, agencyId: string, cursor: string) {
+function wholePicture(db: Db, agencyId: string, cursor: string, now: number) {
   const manned = new Set<string>();
   async function* guards() {
-    for await (const batch of liveGuardBatches(db, agencyId, 0)) {
+    for await (const batch of liveGuardBatches(db, agencyId, 0, now)) {
       batch.forEach(guard => manned.add(guard.postId));
       yield batch;
     }
@@ -35,7 +35,7 @@ function wholePicture(db: Db, agencyId: string, cursor: string) {
   });
 }
 
-export function registerLiveRoutes({ route, database: { read } }: Api) {
+export function registerLiveRoutes({ route, database: { read }, clock }: Api) {
   route(liveCalls.get, async ({ query, caller: { agencyId } }) => {
     const { liveVersion, setupVersion } = await readCounters(read, agencyId);
     const [seenVersion = Infinity, seenSetup] = readSince(query.since);
@@ -55,10 +55,15 @@ export function registerLiveRoutes({ route, database: { read } }: Api) {
       }
       const removedShiftIds = await loadRemovedIds(read, agencyId, seenVersion);
       if (removedShiftIds) {
-        const guards = liveGuardBatches(read, agencyId, seenVersion);
+        const guards = liveGuardBatches(
+          read,
+          agencyId,
+          seenVersion,
+          clock.now(),
+        );
         return new JsonStream<Live>({ ...noNews, guards, removedShiftIds });
       }
     }
-    return wholePicture(read, agencyId, cursor);
+    return wholePicture(read, agencyId, cursor, clock.now());
   });
 }

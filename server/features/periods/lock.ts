@@ -4,7 +4,7 @@ import {
   type LockCheck,
 } from '@guard/core/schemas/period';
 import { toIso } from '@guard/core/time/units';
-import { priceSome } from '../../derived/current';
+import { priceSome, rejudgeSome } from '../../derived/current';
 import type { Database } from '../../platform/db/database';
 import type { Db, Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
@@ -146,7 +146,10 @@ async function tryToLock(
     return true;
   }
   await assertLockable(tx, period, now);
-  if (!(await priceSome(tx, book, period))) {
+  if (
+    !(await rejudgeSome(tx, now, period)) ||
+    !(await priceSome(tx, book, period))
+  ) {
     return false;
   }
   const lock = lockJson.write({

@@ -10,6 +10,8 @@ export interface JudgedShiftColumns {
   /** How far the evidence queued behind the clock-in reaches, and when that clock-in came. */
   queuedUntil: number | null;
   backlogBeganAt: number | null;
+  /** Release 0.1.0 locked its period, so later rules must make it no difference. */
+  keepsFirstRules: Generated<Bit>;
   /** When a commander ended the duty. */
   endedAt: number | null;
   endNote: string | null;

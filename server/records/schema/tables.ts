@@ -82,6 +82,7 @@ interface RosterTables {
   agencyLimits: {
     agencyId: string;
     effectiveAt: number;
+    pingIntervalSec: number;
     breachGraceSec: number;
     accuracyLimitM: number;
   };

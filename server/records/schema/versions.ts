@@ -7,8 +7,10 @@ import { createEvidenceTables } from './migrations/evidence';
 import { refineRates } from './migrations/finerRates';
 import { addFlagNotes } from './migrations/flagNotes';
 import { createIdempotencyKeys } from './migrations/idempotencyKeys';
+import { keepFirstRules } from './migrations/firstRules';
 import { createPayrollTables } from './migrations/payroll';
 import { addPhoneNotes } from './migrations/phoneNotes';
+import { keepPingIntervals } from './migrations/pingIntervals';
 import { createRosterTables } from './migrations/roster';
 import { indexRowSums } from './migrations/rowSums';
 import { addSettingsVersion } from './migrations/settingsVersion';
@@ -25,6 +27,8 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
   [
     // Not yet released.
     renameCounters,
+    keepFirstRules,
+    keepPingIntervals,
     createIdempotencyKeys,
     addClockReadings,
     addPhoneNotes,

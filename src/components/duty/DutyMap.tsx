@@ -1,3 +1,4 @@
+import { isNullIsland } from '@guard/core/geofence/verdict';
 import { memo, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useObservable } from '../../hooks/useObservable';
@@ -19,7 +20,7 @@ export const DutyMap = memo(function ({ post, topInset, style }: Props) {
     <AorMap
       label={t('map')}
       areas={post && [{ id: post.id, aor: post.aor }]}
-      ownFix={fix}
+      ownFix={fix && !isNullIsland(fix) ? fix : null}
       fitKey={post?.id}
       controls="recentre"
       insets={{ top: topInset }}

@@ -1,11 +1,13 @@
-import { SECOND } from '@guard/core/time/units';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import type { DutyShift } from '../../services/duty/dutyStore';
+import { outsideCost } from '../../services/tracking/outsideCost';
 import type { Outside } from '../../services/tracking/shiftTrack';
 import { radius, space } from '../../themes/metrics';
-import { themedStyles, useTheme } from '../../themes/theme';
+import { useTheme } from '../../themes/theme';
 import { Row, Stack } from '../layout/Stack';
 import { Txt } from '../text/Txt';
 import { directionWords, distanceWords } from './positionWords';
@@ -20,53 +22,50 @@ interface Props {
 export function OutsideWarning({ shift, outside, now }: Props) {
   const { t } = useTranslation('duty', { keyPrefix: 'banner' });
   const format = useFormat();
-  const styles = useStyles();
   const { colors } = useTheme();
+  const { kind, seconds } = outsideCost(shift, outside, now);
+  const isAlarming = !outside.awaitsFix || kind === 'untilFix';
+  const tone = isAlarming ? 'bad' : 'warn';
+  const Icon = outside.awaitsFix ? DoorOpen : TriangleAlert;
 
-  function cost() {
-    if (now >= shift.endAt) {
-      return t('unpaid');
+  function whatToDo() {
+    if (outside.awaitsFix) {
+      return t('findSignal');
     }
-    if (outside.returnBy !== null) {
-      const seconds = Math.floor((outside.returnBy - now) / SECOND);
-      return t('secondsLeft', { seconds: Math.max(0, seconds) });
-    }
-    return now < shift.startAt
-      ? t('early', { time: format.time(shift.startAt) })
-      : t('deducting');
+    return outside.mocked
+      ? t('mocked')
+      : t('wayBack', {
+          distance: distanceWords(outside.distanceM),
+          direction: directionWords(outside.bearingDeg),
+        });
   }
 
+  const { fill, tint, text } = colors[tone];
   return (
-    <Stack gap="xs" style={styles.warning}>
+    <Stack
+      gap="xs"
+      style={[styles.warning, { borderColor: fill, backgroundColor: tint }]}
+    >
       <Row role="alert">
-        <TriangleAlert size={28} color={colors.bad.text} aria-hidden />
-        <Txt variant="display" tone="bad" style={styles.title}>
-          {t('outside')}
+        <Icon size={28} color={text} aria-hidden />
+        <Txt variant="display" tone={tone} style={styles.title}>
+          {t(outside.awaitsFix ? 'weak' : 'outside')}
         </Txt>
       </Row>
-      <Txt variant="title">
-        {outside.mocked
-          ? t('mocked')
-          : t('wayBack', {
-              distance: distanceWords(outside.distanceM),
-              direction: directionWords(outside.bearingDeg),
-            })}
-      </Txt>
-      <Txt variant="heading" style={styles.cost}>
-        {cost()}
+      <Txt variant="title">{whatToDo()}</Txt>
+      <Txt variant={outside.awaitsFix ? 'body' : 'heading'} style={styles.cost}>
+        {t(`cost.${kind}`, { seconds, time: format.time(shift.startAt) })}
       </Txt>
     </Stack>
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   warning: {
     padding: space.lg,
     borderRadius: radius.card,
     borderWidth: 2,
-    borderColor: colors.bad.fill,
-    backgroundColor: colors.bad.tint,
   },
   title: { flexShrink: 1 },
   cost: { fontVariant: ['tabular-nums'] },
-}));
+});

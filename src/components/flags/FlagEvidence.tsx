@@ -58,7 +58,9 @@ export function FlagPlace({ flag }: { flag: Flag }) {
           <ValueRow
             label={name}
             value={
-              isSilence ? format.dateTime(ping.at) : distanceText(ping.outsideM)
+              isSilence
+                ? format.dateTime(ping.at)
+                : distanceText(ping.outsideM ?? 0)
             }
           />
           <ValueRow

@@ -1,3 +1,4 @@
+import { proximityOf } from '@guard/core/judge/judgedPing';
 import { SILENCE_MS } from '@guard/core/judge/limits';
 import type { AttendanceEvent } from '@guard/core/schemas/attendanceEvent';
 import type { Flag } from '@guard/core/schemas/flag';
@@ -32,10 +33,21 @@ export function eventsBehind(flag: Flag, events: readonly AttendanceEvent[]) {
   }
 }
 
+/** Good fixes make a breach, and far ones make a guard probably away. */
+const isBehind = ({ kind }: Flag, point: TrailPoint) =>
+  kind === 'probably_away'
+    ? proximityOf(point) === 'far'
+    : point.verdict === 'outside';
+
 export const farthestOutside = (flag: Flag, points: readonly TrailPoint[]) =>
   points
-    .filter(point => point.verdict === 'outside' && isDuring(flag, point))
-    .sort((one, other) => other.outsideM - one.outsideM)[0];
+    .filter(
+      point =>
+        point.outsideM !== null &&
+        isBehind(flag, point) &&
+        isDuring(flag, point),
+    )
+    .sort((one, other) => other.outsideM! - one.outsideM!)[0];
 
 /** The last ping before a silence, or before the shift closed by itself. */
 export const lastHeard = (flag: Flag, points: readonly TrailPoint[]) =>

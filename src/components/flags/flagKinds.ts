@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 import Flag from 'lucide-react-native/icons/flag';
 import LocateOff from 'lucide-react-native/icons/locate-off';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import MapPinX from 'lucide-react-native/icons/map-pin-x';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -18,6 +19,7 @@ const LOOKS: Record<FlagKind, { icon: LucideIcon; tone: Tone }> = {
   mock_location: { icon: MapPinX, tone: 'bad' },
   stale_location: { icon: WifiOff, tone: 'warn' },
   weak_location: { icon: LocateOff, tone: 'warn' },
+  probably_away: { icon: MapPinOff, tone: 'warn' },
   missed_clock_out: { icon: AlarmClockOff, tone: 'warn' },
   new_device: { icon: Smartphone, tone: 'warn' },
 };

@@ -22,6 +22,7 @@ import { BreachHistory } from './BreachHistory';
 import { DutyActions } from './DutyActions';
 import { useGuardStatus } from './useGuardStatus';
 import type { GuardTrail } from './useGuardTrail';
+import { mayBeAway, weakPingOf } from './weakPing';
 
 /** A phone this low is likely to go silent before the shift ends. */
 const LOW_BATTERY_PCT = 20;
@@ -82,13 +83,17 @@ function Status({ guard, post }: Pick<GuardDetailsProps, 'guard' | 'post'>) {
   const styles = useStyles();
   const { text, tone } = useGuardStatus(guard, post);
   const { tint } = useTheme().colors[tone];
-  const remark = guard.inBreach
-    ? t('inBreach')
-    : guard.state === 'outside'
-      ? t('inGrace')
-      : guard.state === 'on_post' &&
-        guard.lastPing?.verdict === 'unknown' &&
-        t('weakFix');
+  const weak = weakPingOf(guard);
+  const isOutside = guard.state === 'outside';
+  const remark = [
+    guard.inBreach ? t('inBreach') : isOutside && t('inGrace'),
+    isOutside && weak?.proximity === 'near' && t('nearFix'),
+    guard.state === 'on_post' &&
+      weak &&
+      t(mayBeAway(guard) ? 'farFix' : 'weakFix'),
+  ]
+    .filter(Boolean)
+    .join(' ');
   return (
     <Row gap="md" style={[styles.tile, { backgroundColor: tint }]}>
       <StateGlyph state={guard.state} size={20} />

@@ -26,6 +26,8 @@ export function isSameRow(
     one === other ||
     (one?.state === 'on_post' &&
       other?.state === 'on_post' &&
+      !one.weakSince &&
+      !other.weakSince &&
       one.shiftId === other.shiftId &&
       one.fullName === other.fullName &&
       one.endAt === other.endAt);

@@ -6,13 +6,14 @@ import { toSites } from './sites';
 
 const NOW = Date.parse('2027-01-18T06:00:00+08:00');
 
-const ROSTERS: Record<string, (LiveState | 'early')[]> = {
+const ROSTERS: Record<string, (LiveState | 'early' | 'far')[]> = {
   'a full post whose reliever is due': ['on_post', 'early'],
   'before its shift': ['early'],
   'nobody rostered': [],
   'one of two away': ['on_post', 'outside'],
   'one silent and one away': ['stale', 'outside'],
   'the only guard away': ['outside', 'early'],
+  'the only guard far off on weak GPS': ['far'],
   'the only guard late': ['not_clocked_in'],
 };
 
@@ -33,6 +34,10 @@ test('posts are ranked by whether anyone is known to be there', () => {
         ({
           postId,
           state: state === 'early' ? 'not_clocked_in' : state,
+          ...(state === 'far' && {
+            state: 'on_post',
+            lastPing: { verdict: 'unknown', outsideM: 9000, accuracyM: 51 },
+          }),
           startAt: toIso(state === 'early' ? NOW + MINUTE : NOW),
         }) as LiveGuard,
     ),
@@ -45,6 +50,7 @@ test('posts are ranked by whether anyone is known to be there', () => {
     ['the only guard away', 'unmanned'],
     ['the only guard late', 'unmanned'],
     ['one silent and one away', 'unconfirmed'],
+    ['the only guard far off on weak GPS', 'unconfirmed'],
     ['one of two away', 'short'],
     ['nobody rostered', 'vacant'],
     ['before its shift', 'due'],

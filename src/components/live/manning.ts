@@ -2,6 +2,7 @@ import type { LiveGuard } from '@guard/core/schemas/live';
 import type { Tone } from '../../themes/colors';
 import { stateRank } from '../maps/scene/guardStates';
 import type { Site } from './sites';
+import { mayBeAway } from './weakPing';
 
 const WORST_FIRST = [
   'unmanned',
@@ -41,14 +42,16 @@ const isAway = ({ state }: LiveGuard) =>
 
 function livePostOf(site: Site, guards: LiveGuard[], now: number): LivePost {
   const expected = guards.filter(guard => !isEarly(guard, now));
-  const onPost = expected.filter(guard => guard.state === 'on_post').length;
+  const onPost = expected.filter(
+    guard => guard.state === 'on_post' && !mayBeAway(guard),
+  ).length;
   let manning: Manning;
   if (expected.length === 0) {
     manning = guards.length > 0 ? 'due' : 'vacant';
   } else if (onPost > 0) {
     manning = onPost < expected.length ? 'short' : 'manned';
   } else {
-    // A silent guard may well be standing there.
+    // A guard who is silent, or far off on weak GPS, may well be standing there.
     manning = expected.every(isAway) ? 'unmanned' : 'unconfirmed';
   }
   guards.sort(

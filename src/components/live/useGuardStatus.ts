@@ -1,18 +1,21 @@
 import { distanceOutsideM } from '@guard/core/geofence/boundary';
+import { hasPosition } from '@guard/core/geofence/verdict';
 import type { LiveGuard } from '@guard/core/schemas/live';
+import type { LocationPing } from '@guard/core/schemas/ping';
 import type { Post } from '@guard/core/schemas/post';
 import { MINUTE, SECOND } from '@guard/core/time/units';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { roundedDown, useClock } from '../../hooks/useNow';
-import { plainWords } from '../../i18n/i18n';
+import { i18n, plainWords } from '../../i18n/i18n';
 import type { Tone } from '../../themes/colors';
 import { distanceText } from '../maps/scene/distanceText';
+import { weakPingOf } from './weakPing';
 
 /** When the guard's present state began, for the states that are timed. */
 const beganAt = (guard: LiveGuard) =>
   ({
-    on_post: null,
+    on_post: guard.weakSince,
     outside: guard.outsideSince ?? guard.position?.at,
     stale: guard.lastPing?.at ?? guard.clockInAt,
     not_clocked_in: guard.startAt,
@@ -27,6 +30,14 @@ const useTimeSince = (instant: string | null | undefined) =>
       : roundedDown(span, span < MINUTE ? 5 * SECOND : MINUTE);
   });
 
+const placeOf = (ping: LocationPing) =>
+  hasPosition(ping)
+    ? i18n.t(`live:place.${ping.outsideM ? 'outside' : 'inside'}`, {
+        distance: distanceText(ping.outsideM ?? 0),
+        accuracy: distanceText(ping.accuracyM),
+      })
+    : i18n.t('live:place.none');
+
 /** A guard's state as one line: how far out, how long silent, how late. */
 export function useGuardStatus(
   guard: LiveGuard,
@@ -35,6 +46,22 @@ export function useGuardStatus(
   const { t } = useTranslation('live');
   const format = useFormat();
   const span = useTimeSince(beganAt(guard));
+
+  const weak = weakPingOf(guard);
+  if (weak && (guard.state === 'on_post' || guard.state === 'outside')) {
+    const words = {
+      place: placeOf(weak),
+      length: format.duration(Math.max(0, span)),
+    };
+    if (guard.state === 'outside') {
+      return { tone: 'bad', text: t('status.lastSeenOutside', words) };
+    }
+    return {
+      // Near pings are what any guard indoors sends, so they raise no alarm.
+      tone: weak.proximity === 'near' ? 'neutral' : 'warn',
+      text: t(weak.proximity === 'far' ? 'status.far' : 'status.weak', words),
+    };
+  }
 
   switch (guard.state) {
     case 'on_post':

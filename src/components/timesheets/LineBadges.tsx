@@ -1,4 +1,8 @@
-import type { ReviewReason, TimesheetLine } from '@guard/core/schemas/line';
+import {
+  castsDoubt,
+  type ReviewReason,
+  type TimesheetLine,
+} from '@guard/core/schemas/line';
 import { withFallback } from '@guard/core/schemas/tolerant';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
@@ -61,11 +65,20 @@ export function LineBadges({ line, withoutDeductions, forReview }: Props) {
   if (line.overrideKind) {
     badges.push({ label: t(`overridden.${line.overrideKind}`), tone: 'good' });
   }
-  badges.push(...line.marks.map(mark => ({ label: t(`mark.${mark}`) })));
+  for (const mark of line.marks) {
+    badges.push({
+      label: t(`mark.${mark}`),
+      tone: castsDoubt(mark) ? 'warn' : 'neutral',
+    });
+  }
   for (const reason of forReview ? line.reviewReasons.filter(isUntold) : []) {
     badges.push({ label: t(`reason.${reason}`), tone: 'warn' });
   }
-  if (line.verifiedMin === line.scheduledMin && !withoutDeductions) {
+  if (
+    line.verifiedMin === line.scheduledMin &&
+    !line.marks.some(castsDoubt) &&
+    !withoutDeductions
+  ) {
     badges.unshift({ label: t('fullyVerified'), tone: 'good' });
   }
 

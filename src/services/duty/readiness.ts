@@ -1,6 +1,6 @@
 import type { Aor } from '@guard/core/geofence/aor';
 import { isInAor, wayToBoundary } from '@guard/core/geofence/boundary';
-import { isAccurateEnough } from '@guard/core/geofence/verdict';
+import { hasPosition, isAccurateEnough } from '@guard/core/geofence/verdict';
 import { FIX_MAX_AGE } from '../position/freshFixes';
 import type { Position } from '../position/position';
 
@@ -17,7 +17,7 @@ export function readinessAt(
   { fix, trouble }: Position,
   now: number,
 ): Readiness {
-  if (!fix || fix.accuracyM <= 0 || Math.abs(now - fix.at) > FIX_MAX_AGE) {
+  if (!fix || !hasPosition(fix) || Math.abs(now - fix.at) > FIX_MAX_AGE) {
     return { kind: 'finding', trouble };
   }
   if (!isAccurateEnough(fix.accuracyM, accuracyLimitM)) {

@@ -4,8 +4,8 @@ import fc from 'fast-check';
 import { PingSchedule } from './pingSchedule';
 
 const fixAt = (seconds: number, accuracyM = 10, mocked = false) => ({
-  lat: 0,
-  lng: 0,
+  lat: 14.5,
+  lng: 121,
   at: seconds * SECOND,
   accuracyM,
   mocked,
@@ -21,6 +21,12 @@ test('the most accurate fix of the interval is sent, and the newest of equals', 
   expect(bestOf(fixAt(20, 30), fixAt(40, 9), fixAt(60, 200))).toBe(40_000);
   expect(bestOf(fixAt(20), fixAt(60))).toBe(60_000);
   expect(bestOf(fixAt(20, 900), fixAt(60, -1))).toBe(20_000);
+});
+
+test('a fix at 0, 0 hides no real one, however accurate it claims to be', () => {
+  expect(bestOf(fixAt(20, 40), { ...fixAt(60, 1), lat: 0, lng: 0 })).toBe(
+    20_000,
+  );
 });
 
 test('an accurate fix does not hide a mocked one', () => {

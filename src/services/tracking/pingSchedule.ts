@@ -1,3 +1,4 @@
+import { hasPosition } from '@guard/core/geofence/verdict';
 import { MINUTE, SECOND } from '@guard/core/time/units';
 import type { TimedFix } from '../position/position';
 
@@ -7,12 +8,12 @@ const CANDIDATE_MAX_AGE = MINUTE;
 /** A ping this late leaves the next one's time alone, so that they do not drift. */
 const ON_TIME = 10 * SECOND;
 
-/** How a fix differs from the last usable ping. */
+/** Outside when the last ping was not, or inside during a run. */
 export type Crossing = 'left' | 'returned' | null;
 
 /** A mocked fix is always worth telling; otherwise the more accurate the better. */
-const errorOf = ({ mocked, accuracyM }: TimedFix) =>
-  mocked ? 0 : accuracyM > 0 ? accuracyM : Number.MAX_VALUE;
+const errorOf = (fix: TimedFix) =>
+  fix.mocked ? 0 : hasPosition(fix) ? fix.accuracyM : Number.MAX_VALUE;
 
 /** Chooses which fixes become pings. It keeps no timer: fixes and ticks drive it. */
 export class PingSchedule {

@@ -5,44 +5,30 @@ import { judgePing, type JudgedPing } from '@guard/core/judge/judgedPing';
 import { excursionAt, judgeShift } from '@guard/core/judge/judgeShift';
 import { SILENCE_MS } from '@guard/core/judge/limits';
 import { minutesOf } from '@guard/core/judge/minutes';
-import {
-  foldTrail,
-  stepTrail,
-  trailSchema,
-  type Trail,
-} from '@guard/core/judge/trail';
-import { phoneFormat } from '@guard/core/storage/storedFormat';
+import { foldTrail, stepTrail, type Trail } from '@guard/core/judge/trail';
 import { SECOND } from '@guard/core/time/units';
-import { z } from 'zod';
 import { callApi } from '../api/callApi';
 import { factsOf, type DutyShift } from '../duty/dutyShift';
 import { persistentStore } from '../storage/persistentStore';
 import { storedValue } from '../storage/storedValue';
 import type { Crossing } from './pingSchedule';
 import type { TimedFix } from '../position/position';
+import { tracksFormat, type WayBack } from './trackFormat';
 
 /** A fix may be this much older than the one before it without the clock having moved. */
 const CLOCK_WENT_BACK = 30 * SECOND;
 
-const wayBackSchema = z.object({
-  distanceM: z.number(),
-  bearingDeg: z.number(),
-  mocked: z.boolean(),
-});
-type WayBack = z.infer<typeof wayBackSchema>;
-
-export interface Outside extends WayBack {
-  /** Null once it is a breach. */
-  returnBy: number | null;
+/** The latest ping was unknown, so the last known way back may lead anywhere. */
+interface AwaitingFix {
+  awaitsFix: true;
+  /** The run ends, as of the first near ping, if they keep coming. */
+  isNear: boolean;
 }
 
-const trackSchema = z.object({
-  shiftId: z.string(),
-  clockInAt: z.number().nullable(),
-  trail: trailSchema,
-  wayBack: wayBackSchema.nullable(),
-});
-const tracksFormat = phoneFormat(z.array(trackSchema));
+export type Outside = ((WayBack & { awaitsFix: false }) | AwaitingFix) & {
+  /** Null once it is a breach. */
+  returnBy: number | null;
+};
 
 /** A guard's open shifts, under one key that each write replaces whole. */
 const savedTracks = (memberId: string) =>
@@ -56,7 +42,9 @@ export function saveTracks(memberId: string, tracks: ShiftTrack[]) {
 const rewound = (trail: Trail, at: number): Trail => ({
   ...trail,
   last: { at: at - 1, verdict: 'inside' },
+  insideAt: at - 1,
   run: null,
+  farSince: null,
   weak: null,
   closed: trail.closed.filter(flag => (flag.closedAt ?? 0) < at),
 });
@@ -109,7 +97,7 @@ export class ShiftTrack {
         bearingDeg: wayToBoundary(aor, fix).bearingDeg,
         mocked: fix.mocked,
       };
-      return this.trail.run ? null : 'left';
+      return this.lastVerdict === 'outside' ? null : 'left';
     }
     return verdict === 'inside' && this.trail.run ? 'returned' : null;
   }
@@ -129,11 +117,13 @@ export class ShiftTrack {
 
   outside(now: number): Outside | null {
     const excursion = excursionAt(this.facts, this.trail, now);
-    if (!excursion || !this.wayBack) {
+    if (!excursion) {
       return null;
     }
-    const { inBreach, graceLeftMs } = excursion;
-    return { ...this.wayBack, returnBy: inBreach ? null : now + graceLeftMs };
+    const returnBy = excursion.inBreach ? null : now + excursion.graceLeftMs;
+    return this.lastVerdict === 'unknown'
+      ? { awaitsFix: true, isNear: !!this.trail.run?.nearEnd, returnBy }
+      : this.wayBack && { ...this.wayBack, awaitsFix: false, returnBy };
   }
 
   toStored() {

@@ -7,6 +7,7 @@ import type { TrayNotice } from '../device/trayNotice';
 import { dutyStore } from '../duty/dutyStore';
 import { permissionsStore } from '../permissions/permissions';
 import { sessionExpired } from '../session/session';
+import { outsideCost } from './outsideCost';
 import { trackingStore, type Tracking } from './tracker';
 
 /** How long past its time a ping may be before the system says that the app is gone. */
@@ -41,6 +42,18 @@ function outsideWarning({ shiftId, outside }: Tracking): Warning | null {
   if (!outside || !shift) {
     return null;
   }
+  const post = shift.post.name;
+  const { kind, seconds } = outsideCost(shift, outside, trustedNow());
+  if (outside.awaitsFix) {
+    const isCosting = kind === 'nearlyBack' || kind === 'untilFix';
+    return {
+      stage: `weak, costing ${isCosting}`,
+      title: i18n.t('tracking:weak.title'),
+      body: i18n.t(`tracking:weak.${isCosting ? 'breachBody' : 'body'}`, {
+        post,
+      }),
+    };
+  }
   if (outside.mocked) {
     return {
       stage: 'mocked',
@@ -48,24 +61,18 @@ function outsideWarning({ shiftId, outside }: Tracking): Warning | null {
       body: i18n.t('tracking:mocked.body'),
     };
   }
-  const now = trustedNow();
-  const post = shift.post.name;
   const title = i18n.t('tracking:outside.title', {
     distanceM: Math.max(1, Math.round(outside.distanceM)),
   });
-  if (now < shift.startAt || now >= shift.endAt) {
-    const body = i18n.t('tracking:outside.unpaidBody', { post });
-    return { stage: 'unpaid', title, body };
+  if (kind === 'grace') {
+    const body = i18n.t('tracking:outside.body', { post, seconds });
+    return { stage: seconds > 60 ? 'grace' : 'last minute', title, body };
   }
-  if (outside.returnBy === null) {
-    const body = i18n.t('tracking:outside.breachBody', { post });
-    return { stage: 'breach', title, body };
-  }
-  const seconds = Math.max(0, Math.round((outside.returnBy - now) / SECOND));
+  const words = kind === 'deducting' ? 'breachBody' : 'unpaidBody';
   return {
-    stage: seconds > 60 ? 'grace' : 'last minute',
+    stage: kind,
     title,
-    body: i18n.t('tracking:outside.body', { post, seconds }),
+    body: i18n.t(`tracking:outside.${words}`, { post }),
   };
 }
 

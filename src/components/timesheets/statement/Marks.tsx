@@ -1,10 +1,11 @@
-import type { Mark } from '@guard/core/schemas/line';
+import { castsDoubt, type Mark } from '@guard/core/schemas/line';
 import type { Statement } from '@guard/core/schemas/statement';
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import TimerOff from 'lucide-react-native/icons/timer-off';
@@ -19,6 +20,8 @@ const ICONS: Record<Mark, LucideIcon> = {
   mock: MapPinOff,
   new_phone: Smartphone,
   doubtful_clock: ClockAlert,
+  probably_away: MapPinOff,
+  sparse_pings: Ellipsis,
   auto_closed: TimerOff,
   ended_by_commander: UserCheck,
   stayed_past_end: ClockPlus,
@@ -32,7 +35,7 @@ export function Marks({ statement }: { statement: Statement }) {
       {statement.marks.map(mark => (
         <Notice
           key={mark}
-          tone={mark === 'mock' ? 'warn' : 'neutral'}
+          tone={mark === 'mock' || castsDoubt(mark) ? 'warn' : 'neutral'}
           icon={ICONS[mark]}
           title={t(`mark.${mark}`)}
           message={t(`markMeans.${mark}`, t('app:unknownMeaning'))}

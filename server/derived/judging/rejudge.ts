@@ -1,0 +1,87 @@
+// A release with other rules judges again all that is not locked. Unfinished
+// shifts are due at once. The many closed ones wait behind a deadline that never
+// comes, and are taken a few at a time, so that pings and live flags go first.
+import type { Period } from '@guard/core/periods/periodBook';
+import type { Database } from '../../platform/db/database';
+import type { Db, Tx } from '../../platform/db/types';
+import type { Clock } from '../../platform/scheduling/clock';
+import { loadJudgedShiftsByKey } from '../../records/judgedShifts';
+import { STATE_VERSION } from '../../records/judgingState';
+import { judgeAfresh } from './judgeAndSave';
+
+const WHEN_IDLE = Number.MAX_SAFE_INTEGER;
+const SHIFTS_PER_JOB = 4;
+const JOBS_PER_TICK = 25;
+
+/** Finds the shifts that another release last judged. */
+export async function queueRejudging(tx: Tx) {
+  const outdated = tx
+    .updateTable('judgings')
+    .where('version', '<>', STATE_VERSION);
+  await outdated
+    .set({ deadline: 0 })
+    .where('deadline', '>', 0)
+    .where('deadline', '<', WHEN_IDLE)
+    .execute();
+  const openPeriods = tx
+    .selectFrom('payPeriods')
+    .select('id')
+    .where('lock', 'is', null);
+  await outdated
+    .set({ deadline: WHEN_IDLE })
+    .where('deadline', 'is', null)
+    .where(
+      'shiftKey',
+      'in',
+      tx
+        .selectFrom('timesheetLines')
+        .innerJoin('shifts', 'shifts.id', 'timesheetLines.shiftId')
+        .select('shifts.key')
+        .where('periodId', 'in', openPeriods),
+    )
+    .execute();
+}
+
+/** Any few, or a few of those on which a period's pay depends. */
+async function waitingKeys(db: Db, period?: Period) {
+  let waiting = db
+    .selectFrom('judgings')
+    .select('shiftKey')
+    .where('deadline', '=', WHEN_IDLE)
+    .limit(SHIFTS_PER_JOB);
+  if (period) {
+    waiting = waiting.where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('shifts')
+          .select('key')
+          .whereRef('key', '=', 'judgings.shiftKey')
+          .where('shifts.agencyId', '=', period.agencyId)
+          .where('startAt', '<', period.endAt),
+      ),
+    );
+  }
+  return (await waiting.execute()).map(row => row.shiftKey);
+}
+
+/** Does one job's worth, and says whether there was nothing left to do. */
+export async function rejudgeSome(tx: Tx, now: number, period?: Period) {
+  const keys = await waitingKeys(tx, period);
+  if (keys.length > 0) {
+    await judgeAfresh(
+      tx,
+      await loadJudgedShiftsByKey(tx, keys),
+      now,
+      'upgrade',
+    );
+  }
+  return keys.length === 0;
+}
+
+export async function rejudgeAhead(database: Database, clock: Clock) {
+  for (let job = 0; job < JOBS_PER_TICK; job++) {
+    if ((await waitingKeys(database.read)).length === 0) {
+      return;
+    }
+    await database.writeUnhurried(tx => rejudgeSome(tx, clock.now()));
+  }
+}
