@@ -34,7 +34,7 @@ async function derivedData({ app, database }: TestServer, agency: TestAgency) {
 }
 
 /** Forgets every judgement and every open period's pricing. */
-const forgetDerivedData = ({ database }: TestServer) =>
+export const forgetDerivedData = ({ database }: TestServer) =>
   database.write(async tx => {
     const open = tx
       .selectFrom('payPeriods')

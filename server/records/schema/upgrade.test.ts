@@ -1,22 +1,30 @@
 import { authCalls } from '@guard/core/api/auth';
 import { evidenceCalls } from '@guard/core/api/evidence';
 import { flagCalls } from '@guard/core/api/flags';
+import { timesheetCalls } from '@guard/core/api/timesheets';
 import { MINUTE, toIso } from '@guard/core/time/units';
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
 import pg from 'pg';
 import { expect, test } from 'vitest';
-import { advanceSequences } from '../../features/maintenance/moveToPostgres';
+import { forgetDerivedData } from '../../derived/testing/fromScratch';
+import {
+  advanceSequences,
+  moveToPostgres,
+} from '../../features/maintenance/moveToPostgres';
 import { postgresDdl, sqliteDdl } from '../../platform/db/ddl';
 import { migrate } from '../../platform/db/migrate';
 import { databaseFileIn } from '../../platform/storage/dataDir';
 import { makePrivateFolder } from '../../platform/storage/durableFiles';
+import { tokenOf } from '../../testing/linkToken';
 import { serverForTest } from '../../testing/serverForTest';
-import { createSharedStorage } from '../../testing/sharedStorage';
+import { createSharedStorage, storageAt } from '../../testing/sharedStorage';
 import type { TestMember } from '../../testing/testAgency';
+import { createPostgresSchema, postgresUrl } from '../../testing/testDatabase';
 import { testPhone } from '../../testing/testPhone';
 import { toTheCentimetre } from './testing/toTheCentimetre';
 import version1 from './testing/version1.json';
+import { expectReleasedAnswers, unpack, version2 } from './testing/version2';
 import { SCHEMA_VERSIONS } from './versions';
 
 /** A database as its release left it, which this program has not yet opened. */
@@ -126,4 +134,57 @@ test('a flag gets back the notes that were written over', async () => {
       text,
     })),
   );
+});
+
+/** Today's server on the data folder of 0.1.0, which on PostgreSQL is moved there first. */
+async function serverAtVersion2() {
+  const dataDir = await unpack('dataFolder');
+  const databaseUrl = postgresUrl && (await createPostgresSchema(postgresUrl));
+  if (databaseUrl) {
+    await moveToPostgres(dataDir, databaseUrl);
+  }
+  const server = await serverForTest({
+    ...(await storageAt(dataDir, databaseUrl).serverOptions()),
+    now: version2.now,
+  });
+  await server.advance(0);
+  return server;
+}
+
+test('the data folder of 0.1.0 gives the answers and photos that it gave then', async () => {
+  const server = await serverAtVersion2();
+  await expectReleasedAnswers(server, version2.adminAccessToken);
+});
+
+test('its shifts, judged and priced afresh, give the same again', async () => {
+  const server = await serverAtVersion2();
+  await forgetDerivedData(server);
+  await server.advance(0);
+  await expectReleasedAnswers(server, version2.adminAccessToken);
+});
+
+test('its password, invite and sign-in work, and its shift goes on to the end', async () => {
+  const { now, hrSignIn, inviteLink, guardRefreshToken } = version2;
+  const server = await serverAtVersion2();
+  const anyone = server.client();
+  const params = { id: version2.activeShiftId };
+  await anyone.call(authCalls.acceptInvite, {
+    body: { token: tokenOf(inviteLink), password: hrSignIn.password },
+  });
+
+  const endAt = now + 45 * MINUTE;
+  server.clock.set(endAt);
+  const guard = await anyone.call(authCalls.refresh, {
+    body: { refreshToken: guardRefreshToken },
+  });
+  const client = server.client(guard.accessToken) as TestMember;
+  const phone = testPhone(server, client, params);
+  await phone.stay(now + MINUTE, endAt);
+  await phone.clockOut();
+
+  const hr = await anyone.call(authCalls.signIn, { body: hrSignIn });
+  const { line } = await server
+    .client(hr.accessToken)
+    .call(timesheetCalls.statement, { params });
+  expect(line).toMatchObject({ verifiedMin: 55, grossPay: '91.67' });
 });
