@@ -1,6 +1,13 @@
 import { existsSync } from 'node:fs';
-import { backUp, restore } from '../features/maintenance/backup';
+import { formatInstant } from '@guard/core/time/calendar';
+import { backUp } from '../features/maintenance/backup';
+import type { CopiedPhotos } from '../features/maintenance/copyPhotos';
 import { moveToPostgres } from '../features/maintenance/moveToPostgres';
+import { restore } from '../features/maintenance/restore';
+import {
+  existingSnapshotsIn,
+  type Snapshot,
+} from '../features/maintenance/snapshots';
 import { systemClock } from '../platform/scheduling/clock';
 import {
   databaseFileIn,
@@ -51,16 +58,37 @@ function assertEmbedded({ databaseUrl }: Settings) {
   }
 }
 
+const describe = ({ number, takenAt }: Snapshot) =>
+  `${number} from ${formatInstant(takenAt, 'UTC', 'YYYY-MM-DD HH:mm')} UTC`;
+
+const withMissing = (summary: string, { missing }: CopiedPhotos) =>
+  [summary, ...missing.map(file => `Missing photo: ${file}`)].join('\n');
+
 export async function backupCommand(settings: Settings, folder: string) {
   assertEmbedded(settings);
-  const { newPhotos } = await backUp(settings.dataDir, folder);
-  return `Backed up the database to ${folder}. New photos: ${newPhotos}.`;
+  const now = systemClock.now();
+  const { snapshot, photos } = await backUp(settings.dataDir, folder, now);
+  return withMissing(
+    `Backed up the database to ${folder}. New photos: ${photos.copied}. Snapshot: ${snapshot.number}.`,
+    photos,
+  );
 }
 
-export async function restoreCommand(settings: Settings, folder: string) {
+export const snapshotsCommand = async (_: Settings, folder: string) =>
+  (await existingSnapshotsIn(folder)).map(describe).join('\n');
+
+export async function restoreCommand(
+  settings: Settings,
+  folder: string,
+  options: { snapshot?: string },
+) {
   assertEmbedded(settings);
-  const { photos } = await restore(folder, settings.dataDir);
-  return `Restored the database to ${settings.dataDir}. Photos: ${photos}.`;
+  const { dataDir } = settings;
+  const { snapshot, photos } = await restore(folder, dataDir, options.snapshot);
+  return withMissing(
+    `Restored the database to ${dataDir}. Photos: ${photos.copied}. Snapshot: ${describe(snapshot)}. Everyone must sign in again.`,
+    photos,
+  );
 }
 
 export async function moveCommand({ dataDir, databaseUrl }: Settings) {

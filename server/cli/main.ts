@@ -9,6 +9,7 @@ import {
   moveCommand,
   restoreCommand,
   setUpLinkCommand,
+  snapshotsCommand,
 } from './commands';
 import { readSettings, SETTINGS_HELP, type Settings } from './settings';
 import { startServer } from './startServer';
@@ -18,9 +19,11 @@ const distDir = fileURLToPath(new URL('.', import.meta.url));
 const settings = () => readSettings(process.env);
 
 const printing =
-  (command: (settings: Settings, argument: string) => Promise<string>) =>
-  async (argument: string) =>
-    console.log(await command(settings(), argument));
+  <Given extends unknown[]>(
+    command: (settings: Settings, ...given: Given) => Promise<string>,
+  ) =>
+  async (...given: Given) =>
+    console.log(await command(settings(), ...given));
 
 program
   .name('guard-attendance')
@@ -66,12 +69,18 @@ program
 
 program
   .command('backup <dir>')
-  .description('copy the embedded database and new photos, even while serving')
+  .description('add a snapshot of the embedded database, even while serving')
   .action(printing(backupCommand));
+
+program
+  .command('snapshots <dir>')
+  .description("list a backup's snapshots, oldest first")
+  .action(printing(snapshotsCommand));
 
 program
   .command('restore <dir>')
   .description('fill an empty DATA_DIR from a backup')
+  .option('--snapshot <number>', 'restore this one instead of the newest')
   .action(printing(restoreCommand));
 
 program

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdir, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { evidenceCalls } from '@guard/core/api/evidence';
@@ -106,7 +107,7 @@ test('what a crash left is swept, but no named photo and none still on its way',
     Buffer.from(event.selfieBase64, 'base64'),
   );
   const unnamed = await stores.photos.save(Buffer.from('never committed'));
-  await writeFile(join(folder, `${unnamed}.1.draft`), 'half');
+  await writeFile(join(folder, `${unnamed}.${randomUUID()}.draft`), 'half');
   await server.advance(MINUTE);
   expect(await files()).toHaveLength(5);
 

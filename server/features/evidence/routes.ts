@@ -112,6 +112,6 @@ export function registerEvidenceRoutes(api: Api) {
     if (caller.role === 'guard' && memberId !== caller.memberId) {
       throw notFound('selfie');
     }
-    return { content: await photos.read(selfiePath) };
+    return { content: found(await photos.read(selfiePath), 'selfie') };
   });
 }

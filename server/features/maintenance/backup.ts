@@ -1,88 +1,88 @@
 import { existsSync } from 'node:fs';
-import { copyFile, readdir, writeFile } from 'node:fs/promises';
+import { readdir, rm, writeFile } from 'node:fs/promises';
 import { join, resolve, sep } from 'node:path';
-import Sqlite from 'better-sqlite3';
+import { existingDatabaseFile, photosIn } from '../../platform/storage/dataDir';
 import {
-  databaseFileIn,
-  existingDatabaseFile,
-  photosIn,
-} from '../../platform/storage/dataDir';
-import { publishDurably } from '../../platform/storage/durableFiles';
+  makePrivateFolder,
+  publishDurably,
+  removeDraftsIn,
+} from '../../platform/storage/durableFiles';
+import { copyPhotos } from './copyPhotos';
+import { nextSnapshot, outdated, snapshotsIn } from './snapshots';
+import { withSqliteFile } from './sqliteFile';
 
-/** Not the live file's name, so a backup can never overwrite a database in use. */
-const snapshotIn = (backupDir: string) => join(backupDir, 'backup.sqlite');
-
-const entriesOf = async (folder: string) =>
-  existsSync(folder) ? readdir(folder, { recursive: true }) : [];
-
-/** Photos never change, so one that is already there is skipped. Returns the count. */
-async function copyNewPhotos(fromDir: string, toDir: string) {
-  const missing = (await entriesOf(photosIn(fromDir))).filter(
-    path => path.endsWith('.jpg') && !existsSync(join(photosIn(toDir), path)),
+/** Made at an installation's first start and never changed, so it tells two apart. */
+const signingSecretOf = (file: string) =>
+  withSqliteFile(file, connection =>
+    connection
+      .prepare("select value from installation where name = 'signingSecret'")
+      .pluck()
+      .get(),
   );
-  for (const path of missing) {
-    await publishDurably(join(photosIn(toDir), path), draft =>
-      copyFile(join(photosIn(fromDir), path), draft),
-    );
-  }
-  return missing.length;
-}
 
-function withReadOnly<Result>(
-  file: string,
-  work: (connection: Sqlite.Database) => Result,
-) {
-  const connection = new Sqlite(file, { readonly: true });
-  try {
-    return work(connection);
-  } finally {
-    connection.close();
+async function assertOwnFolder(database: string, backupDir: string) {
+  const own = await signingSecretOf(database);
+  for (const { file } of await snapshotsIn(backupDir)) {
+    // One that is damaged must not stop the next from being made.
+    const secret = await signingSecretOf(file).catch(() => undefined);
+    if (secret && secret !== own) {
+      throw new Error(
+        `${backupDir} holds another installation's backup, so nothing was written. If DATA_DIR was lost, restore it from there. Otherwise, choose another folder.`,
+      );
+    }
   }
 }
 
-/** Safe while the server runs. If it is cut short, the previous backup stands. */
-export async function backUp(dataDir: string, backupDir: string) {
-  const file = existingDatabaseFile(dataDir);
+/** SQLite's lock is the system's, so it goes with a process that is killed. */
+const aloneIn = <Result>(backupDir: string, work: () => Promise<Result>) =>
+  withSqliteFile(
+    join(backupDir, 'backup.lock'),
+    lock => {
+      try {
+        lock.exec('pragma journal_mode = memory; begin exclusive');
+      } catch (cause) {
+        throw (cause as { code?: string }).code === 'SQLITE_BUSY'
+          ? new Error(`Another backup to ${backupDir} is under way.`)
+          : cause;
+      }
+      return work();
+    },
+    { timeout: 0 },
+  );
+
+async function removeDrafts(backupDir: string) {
+  await removeDraftsIn(backupDir);
+  const photos = photosIn(backupDir);
+  const entries = existsSync(photos)
+    ? await readdir(photos, { withFileTypes: true })
+    : [];
+  for (const folder of entries.filter(entry => entry.isDirectory())) {
+    await removeDraftsIn(join(photos, folder.name));
+  }
+}
+
+/** Adds a snapshot while the server runs. If it is cut short, the earlier ones stand. */
+export async function backUp(dataDir: string, backupDir: string, now: number) {
+  const database = existingDatabaseFile(dataDir);
   if ((resolve(backupDir) + sep).startsWith(resolve(dataDir) + sep)) {
     throw new Error('Choose a backup folder outside DATA_DIR.');
   }
-  let newPhotos = 0;
-  await publishDurably(snapshotIn(backupDir), async draft => {
-    await writeFile(draft, '', { mode: 0o600 });
-    withReadOnly(file, live => live.prepare('vacuum into ?').run(draft));
-    // A photo is on disk before its row, so this finds all that the snapshot names.
-    newPhotos = await copyNewPhotos(dataDir, backupDir);
+  await makePrivateFolder(backupDir);
+  return aloneIn(backupDir, async () => {
+    await assertOwnFolder(database, backupDir);
+    await removeDrafts(backupDir);
+    const earlier = await snapshotsIn(backupDir);
+    const snapshot = nextSnapshot(backupDir, earlier, now);
+    const photos = await publishDurably(snapshot.file, async draft => {
+      await writeFile(draft, '', { mode: 0o600 });
+      await withSqliteFile(database, live =>
+        live.prepare('vacuum into ?').run(draft),
+      );
+      return copyPhotos(draft, dataDir, backupDir);
+    });
+    for (const { file } of outdated([...earlier, snapshot])) {
+      await rm(file);
+    }
+    return { snapshot, photos };
   });
-  return { newPhotos };
-}
-
-function isSound(snapshot: string) {
-  try {
-    return withReadOnly(
-      snapshot,
-      copy =>
-        copy.pragma('integrity_check', { simple: true }) === 'ok' &&
-        !!copy.prepare('select version from "schemaVersions"').get(),
-    );
-  } catch {
-    return false;
-  }
-}
-
-export async function restore(backupDir: string, dataDir: string) {
-  const snapshot = snapshotIn(backupDir);
-  if (!existsSync(snapshot)) {
-    throw new Error(`There is no backup in ${backupDir}.`);
-  }
-  if ((await entriesOf(dataDir)).length > 0) {
-    throw new Error(`${dataDir} is not empty. Restore into an empty DATA_DIR.`);
-  }
-  if (!isSound(snapshot)) {
-    throw new Error(`${snapshot} is damaged, so nothing was restored.`);
-  }
-  const photos = await copyNewPhotos(backupDir, dataDir);
-  await publishDurably(databaseFileIn(dataDir), draft =>
-    copyFile(snapshot, draft),
-  );
-  return { photos };
 }

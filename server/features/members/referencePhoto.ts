@@ -81,6 +81,6 @@ export function registerReferencePhotoRoutes(api: Api) {
     }
     const member = await findMember(database.read, caller.agencyId, id);
     const path = found(member.referencePhotoPath ?? undefined, 'photo');
-    return { content: await photos.read(path) };
+    return { content: found(await photos.read(path), 'photo') };
   });
 }

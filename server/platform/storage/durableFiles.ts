@@ -24,14 +24,15 @@ export async function makePrivateFolder(folder: string) {
 }
 
 /** Has `write` fill a draft, so that `file` appears whole and on disk, or not at all. */
-export async function publishDurably(
+export async function publishDurably<Result>(
   file: string,
-  write: (draft: string) => Promise<unknown>,
+  write: (draft: string) => Promise<Result>,
 ) {
   await makePrivateFolder(dirname(file));
   const draft = `${file}.${randomUUID()}.draft`;
+  let result: Result;
   try {
-    await write(draft);
+    result = await write(draft);
     await syncToDisk(draft);
     await rename(draft, file);
   } catch (error) {
@@ -39,17 +40,23 @@ export async function publishDurably(
     throw error;
   }
   await syncToDisk(dirname(file));
+  return result;
 }
 
-/** Removes what an interrupted `publishDurably` left of `file`. */
-export async function removeDraftsOf(file: string) {
-  const folder = dirname(file);
+/** SQLite keeps a journal beside a draft that it writes. */
+const DRAFT = /\.[\da-f-]{36}\.draft(-journal)?$/;
+
+/** Removes what interrupted calls of `publishDurably` left. */
+export async function removeDraftsIn(folder: string, prefix = '') {
   for (const name of existsSync(folder) ? await readdir(folder) : []) {
-    if (name.startsWith(`${basename(file)}.`) && name.endsWith('.draft')) {
+    if (name.startsWith(prefix) && DRAFT.test(name)) {
       await rm(join(folder, name), { force: true });
     }
   }
 }
+
+export const removeDraftsOf = (file: string) =>
+  removeDraftsIn(dirname(file), `${basename(file)}.`);
 
 export const writeDurably = (file: string, content: Buffer) =>
   publishDurably(file, draft => writeFile(draft, content, { mode: 0o600 }));

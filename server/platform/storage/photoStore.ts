@@ -21,6 +21,7 @@ export function createPhotoStore(folder: string) {
   const marks = join(folder, 'pending');
   const markOf = (path: string) =>
     join(marks, Buffer.from(path).toString('hex'));
+  const has = (path: string) => existsSync(join(folder, path));
   const confirm = (path: string) => rm(markOf(path), { force: true });
 
   async function markPending(path: string) {
@@ -37,8 +38,10 @@ export function createPhotoStore(folder: string) {
       await writeDurably(join(folder, path), jpeg);
       return path;
     },
-    read: (path: string): Promise<Buffer> => readFile(join(folder, path)),
-    has: (path: string) => existsSync(join(folder, path)),
+    /** Undefined for one that is lost, as after a restore that lacked it. */
+    read: async (path: string): Promise<Buffer | undefined> =>
+      has(path) ? readFile(join(folder, path)) : undefined,
+    has,
     markPending,
     confirm,
     async remove(path: string) {

@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import { copyFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { photosIn } from '../../platform/storage/dataDir';
+import { publishDurably } from '../../platform/storage/durableFiles';
+import { PHOTO_COLUMNS } from '../../records/keptPhotos';
+import { withSqliteFile } from './sqliteFile';
+
+const NAMED_PHOTOS = PHOTO_COLUMNS.map(
+  ([table, column]) =>
+    `select "${column}" from "${table}" where "${column}" is not null`,
+).join(' union ');
+
+/** Copies the photos that a snapshot names. They never change, so one that is there is skipped. */
+export const copyPhotos = (snapshot: string, fromDir: string, toDir: string) =>
+  withSqliteFile(snapshot, async connection => {
+    const photos = { copied: 0, missing: [] as string[] };
+    const paths = connection.prepare<[], string>(NAMED_PHOTOS).pluck();
+    for (const path of paths.iterate()) {
+      const from = join(photosIn(fromDir), path);
+      const to = join(photosIn(toDir), path);
+      if (existsSync(to)) {
+        continue;
+      }
+      if (existsSync(from)) {
+        await publishDurably(to, draft => copyFile(from, draft));
+        photos.copied += 1;
+      } else {
+        photos.missing.push(from);
+      }
+    }
+    return photos;
+  });
+export type CopiedPhotos = Awaited<ReturnType<typeof copyPhotos>>;
