@@ -1,7 +1,7 @@
 import { startStore } from './redux/store';
 import { storage } from './services/device/storage';
 import { startDutyServices } from './services/startDutyServices';
-import { syncSession } from './services/account/account';
+import { followRole, syncSession } from './services/account/account';
 import { restoreSession } from './services/session/session';
 
 let starting: Promise<void> | undefined;
@@ -11,6 +11,7 @@ async function start() {
   await restoreSession();
   await startStore();
   startDutyServices();
+  followRole();
   void syncSession();
 }
 

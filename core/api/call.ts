@@ -41,3 +41,6 @@ export const SERVER_TIME_HEADER = 'x-server-time';
 
 /** A write that is sent again with the same value is done once. */
 export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
+
+/** Every reply to a signed-in GET carries the member's present role. */
+export const ROLE_HEADER = 'x-role';

@@ -9,6 +9,7 @@ import type { Tx } from '../platform/db/types';
 import type { Route, RouteInput, RouteOptions } from '../platform/http/route';
 import type { Clock } from '../platform/scheduling/clock';
 import { answerOnce } from '../records/idempotencyKeys';
+import { assertStillCaller } from '../records/sessions';
 
 /** Inside a write job: does the work, or gives a repeat the first reply. */
 type Once<Reply> = (tx: Tx, work: () => Promise<Reply>) => Promise<Reply>;
@@ -79,11 +80,14 @@ export function createAct(route: Route, database: Database, clock: Clock) {
         const { caller, params, query, body } = input.request;
         const key = input.request.headers[IDEMPOTENCY_KEY_HEADER];
         const request = [call.method, call.path, params, query, body];
-        return handler(input, (tx, work) =>
-          caller && typeof key === 'string'
+        return handler(input, async (tx, work) => {
+          if (caller) {
+            await assertStillCaller(tx, caller);
+          }
+          return caller && typeof key === 'string'
             ? answerOnce(tx, { memberId: caller.memberId, key, request }, work)
-            : work(),
-        ) as never;
+            : work();
+        }) as never;
       },
       { ...options, schema: { headers } },
     );

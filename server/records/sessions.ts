@@ -1,4 +1,6 @@
 import type { Tx } from '../platform/db/types';
+import type { Caller } from '../platform/http/caller';
+import { notAllowed, notSignedIn } from '../platform/http/errors';
 
 export const endSessionsOf = (tx: Tx, memberId: string, exceptId = '') =>
   tx
@@ -14,3 +16,16 @@ export const redateSessions = (tx: Tx, now: number) =>
     .set({ refreshedAt: now })
     .where('refreshedAt', '>', now)
     .execute();
+
+/** A request is let in before its body arrives, which its sender can put off for minutes. */
+export async function assertStillCaller(tx: Tx, caller: Caller) {
+  const current = await tx
+    .selectFrom('sessions')
+    .innerJoin('members', 'members.id', 'sessions.memberId')
+    .select('role')
+    .where('sessions.id', '=', caller.sessionId)
+    .executeTakeFirst();
+  if (current?.role !== caller.role) {
+    throw current ? notAllowed() : notSignedIn();
+  }
+}

@@ -8,7 +8,6 @@ import {
 import { ApiError, type ApiFailure } from '../services/api/ApiError';
 import { callApi } from '../services/api/callApi';
 import type { Reply } from '../services/api/send';
-import { syncSession } from '../services/account/account';
 
 const TAGS = [
   'Adjustments',
@@ -58,10 +57,6 @@ export async function toQueryResult<Data>(
       throw error;
     }
     const { status, code, message, field } = error;
-    if (status === 403) {
-      // The member's role may have changed, and their tabs with it.
-      void syncSession();
-    }
     return { error: { status, code, message, field } };
   }
 }

@@ -13,6 +13,7 @@ import { membersOf, type MemberRow } from '../../records/members';
 import { endSessionsOf } from '../../records/sessions';
 import { markCancelled } from '../../records/shifts';
 import { addSteps } from './payTerms';
+import { secureIfPromoted } from './promotion';
 import { loadRosterEffect } from './rosterEffect';
 
 const isActiveAs = (role: string, member: MemberRow) =>
@@ -101,6 +102,7 @@ export async function changeMember(
   if (!active || role !== before.role) {
     await revokeInvite(tx, id);
   }
+  await secureIfPromoted(tx, before, role);
   if (isActiveAs('guard', before) && !isActiveAs('guard', after)) {
     const reason = active
       ? 'The member is no longer a guard.'

@@ -1,9 +1,10 @@
 import type { Readable } from 'node:stream';
-import type {
-  Call,
-  CallParsed,
-  CallReply,
-  FileReply,
+import {
+  ROLE_HEADER,
+  type Call,
+  type CallParsed,
+  type CallReply,
+  type FileReply,
 } from '@guard/core/api/call';
 import { errorSchema } from '@guard/core/schemas/fields';
 import type { Role } from '@guard/core/schemas/role';
@@ -94,12 +95,17 @@ export function createRouter(
   http.decorateRequest('caller', null);
 
   // Runs before the body is read, so a stranger cannot make the server parse one.
-  const admit = (roles: readonly Role[]) => async (request: FastifyRequest) => {
-    request.caller = await identify(request);
-    if (!roles.includes(request.caller.role)) {
-      throw notAllowed();
-    }
-  };
+  const admit =
+    (roles: readonly Role[]) =>
+    async (request: FastifyRequest, reply: FastifyReply) => {
+      request.caller = await identify(request);
+      if (request.method === 'GET') {
+        void reply.header(ROLE_HEADER, request.caller.role);
+      }
+      if (!roles.includes(request.caller.role)) {
+        throw notAllowed();
+      }
+    };
 
   const route: Route = (call, handler, options) => {
     calls.push(call);

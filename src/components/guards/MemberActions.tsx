@@ -13,6 +13,7 @@ import { membersApi } from '../../redux/endpoints/members';
 import { MenuRow } from '../buttons/MenuRow';
 import { PillButton } from '../buttons/PillButton';
 import { FailureNotice } from '../feedback/FailureNotice';
+import { Notice } from '../feedback/Notice';
 import { DeactivateDialog } from './DeactivateDialog';
 import { InviteDialog } from './InviteDialog';
 
@@ -28,6 +29,9 @@ export function MemberActions({ member }: { member: Member }) {
 
   return (
     <>
+      {member.active && member.role !== 'guard' && !member.hasPassword && (
+        <Notice tone="warn" message={t('invite.staffNeedOne')} />
+      )}
       {member.active ? (
         <PillButton
           variant={member.hasPassword ? 'secondary' : 'primary'}

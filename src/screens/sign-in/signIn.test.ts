@@ -78,8 +78,13 @@ test('a changed role changes the tabs, and deactivation leads to Sign-in', async
   await app.after(() => fakePhone.set({ appState: 'active' }));
   expect(tabsOf(app)).toEqual(['Live Map', 'Flags', 'Roster', 'Posts']);
 
+  // An admin may do all that a commander may, so no call is refused.
+  await admin.call(memberCalls.update, { params, body: { role: 'admin' } });
+  await app.press('Roster', 'tab');
+  expect(tabsOf(app)).toContain('Timesheets');
+
   await admin.call(memberCalls.deactivate, { params });
-  await app.press('Posts', 'tab');
+  await app.press('Timesheets', 'tab');
   expect(app.screen.getByText(/Your sign-in has ended/)).toBeOnTheScreen();
 });
 

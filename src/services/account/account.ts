@@ -2,10 +2,12 @@ import { agencyCalls } from '@guard/core/api/agency';
 import { authCalls } from '@guard/core/api/auth';
 import type { Session } from '@guard/core/schemas/session';
 import { callApi } from '../api/callApi';
+import { reportedRole } from '../api/send';
 import {
   beginSession,
   currentTokens,
   endSession,
+  session,
   updateAgency,
   updateMember,
   type Tokens,
@@ -37,6 +39,18 @@ export async function syncSession() {
     callApi(authCalls.me, {}).then(updateMember),
     callApi(agencyCalls.get, {}).then(updateAgency),
   ]);
+}
+
+/** Takes up a new role at the first reply that tells of it. */
+export function followRole() {
+  let isSyncing = false;
+  reportedRole.subscribe(() => {
+    const { role } = reportedRole.get();
+    if (role && role !== session.get()?.member.role && !isSyncing) {
+      isSyncing = true;
+      void syncSession().then(() => (isSyncing = false));
+    }
+  });
 }
 
 export const recordPrivacyAcknowledged = () =>

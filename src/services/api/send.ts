@@ -1,4 +1,5 @@
 import {
+  ROLE_HEADER,
   SERVER_TIME_HEADER,
   type Call,
   type CallInput,
@@ -12,6 +13,7 @@ import axios, { type AxiosResponse } from 'axios';
 import { noteServerTime } from '../clock/trustedTime';
 import { config } from '../device/config';
 import { assertRadioOn } from '../device/network';
+import { createObservable } from '../observable';
 import { ApiError, localFailure } from './ApiError';
 import { readFile, readJson, type DownloadedFile } from './replyBody';
 
@@ -31,6 +33,9 @@ interface RequestParts {
 }
 
 const DEFAULT_TIMEOUT = 20 * SECOND;
+
+/** The member's role according to the latest reply, if it named one. */
+export const reportedRole = createObservable<{ role?: string }>({});
 
 const client = axios.create({
   validateStatus: null,
@@ -105,6 +110,7 @@ export async function send<C extends Call>(
   // A photo may come from the HTTP cache, with the time of its first download.
   if (call.reply !== 'image/jpeg') {
     noteServerTime({ serverTime, sentAt, receivedAt: Date.now() });
+    reportedRole.set({ role: response.headers[ROLE_HEADER] });
   }
 
   const reply = readReply(call, response);
