@@ -7,6 +7,7 @@ import {
 } from '@reduxjs/toolkit/query/react';
 import { ApiError, type ApiFailure } from '../services/api/ApiError';
 import { callApi } from '../services/api/callApi';
+import { callOnce } from '../services/api/callOnce';
 import type { Reply } from '../services/api/send';
 
 const TAGS = [
@@ -143,6 +144,6 @@ export const mutation = <C extends Call>(
   invalidatesTags: Tag[] = [],
 ) =>
   build.mutation<Reply<C>, Arg<C>>({
-    queryFn: arg => toQueryResult(request(call, arg)),
+    queryFn: arg => toQueryResult(callOnce(call, (arg ?? {}) as CallInput<C>)),
     invalidatesTags,
   });

@@ -10,7 +10,7 @@ import { PasswordField } from '../../components/sign-in/CredentialFields';
 import { Txt } from '../../components/text/Txt';
 import type { ScreenProps } from '../../constants/routes';
 import { useApiForm } from '../../hooks/useApiForm';
-import { callApi } from '../../services/api/callApi';
+import { callOnce } from '../../services/api/callOnce';
 
 export function NewPasswordScreen({
   navigation,
@@ -19,7 +19,7 @@ export function NewPasswordScreen({
   const form = useApiForm({
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
-    save: body => callApi(authCalls.changePassword, { body }),
+    save: body => callOnce(authCalls.changePassword, { body }),
     onSaved() {
       toast.success(t('password.changed'));
       navigation.goBack();

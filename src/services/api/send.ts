@@ -1,5 +1,6 @@
 import {
   ROLE_HEADER,
+  IDEMPOTENCY_KEY_HEADER,
   SERVER_TIME_HEADER,
   type Call,
   type CallInput,
@@ -24,6 +25,7 @@ export type Reply<C extends Call> = C['reply'] extends FileReply
 export interface SendOptions {
   timeoutMs?: number;
   signal?: AbortSignal;
+  idempotencyKey?: string;
 }
 
 interface RequestParts {
@@ -48,7 +50,7 @@ const client = axios.create({
 async function exchange(
   call: Call,
   { params, query, body }: RequestParts,
-  { timeoutMs = DEFAULT_TIMEOUT, signal }: SendOptions,
+  { timeoutMs = DEFAULT_TIMEOUT, signal, idempotencyKey }: SendOptions,
   accessToken?: string,
 ) {
   if (!config.allowsPlainHttp && !/^https:\/\//i.test(config.serverUrl)) {
@@ -63,7 +65,10 @@ async function exchange(
       params: query,
       // React Native would send an empty POST as a form, which the server refuses.
       data: body ?? (call.method === 'POST' ? {} : undefined),
-      headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
+      headers: {
+        ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+        ...(idempotencyKey && { [IDEMPOTENCY_KEY_HEADER]: idempotencyKey }),
+      },
       responseType: typeof call.reply === 'string' ? 'arraybuffer' : 'text',
       timeout: timeoutMs,
       signal,
