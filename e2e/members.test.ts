@@ -59,13 +59,14 @@ test('a guard is added as people type, with refusals inline and nothing lost', a
   const page = await site.open({ as: hr, path: 'guards', size: 'phone' });
   await press(page, 'Add guard');
   await press(page, 'Save');
-  await see(page, 'Enter the hourly rate.');
+  await see(page, 'Enter the rate.');
 
+  await page.getByRole('radio', { name: 'By the day' }).click();
   await fill(page, {
     'Full name': ' José  Peña ',
     'E-mail': ' Jose@Example.com ',
     'Employee number': ` ${guard.member.employeeNo?.toLowerCase()} `,
-    'Hourly rate': '₱1,086.50',
+    'Daily rate': '₱1,086.50',
   });
   await press(page, 'Save');
   await see(page, `That employee number belongs to ${guard.member.fullName}.`);
@@ -84,10 +85,10 @@ test('a guard is added as people type, with refusals inline and nothing lost', a
 
   const query = { search: 'pena' };
   expect((await hr.call(memberCalls.list, { query })).items).toMatchObject([
-    { fullName: 'José Peña', email: 'jose@example.com', hourlyRate: '1086.50' },
+    { fullName: 'José Peña', email: 'jose@example.com', hourlyRate: '135.8125' },
   ]);
   await press(page, 'Back');
-  await see(page, 'S-7 · ₱1,086.50 an hour');
+  await see(page, 'S-7 · ₱135.8125 an hour');
   await fill(page, { 'Search name or number': 'PENA' });
   await seeNo(page, guard.member.fullName);
 });

@@ -9,15 +9,23 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { translateMessage } from '../i18n/translateMessage';
-import { isApiFailure } from '../services/api/ApiError';
+import { isApiFailure, isOutcomeUnknown } from '../services/api/ApiError';
 import { failureText } from '../services/api/failureText';
+import { editedFields } from './editedFields';
 import { useAskBeforeLeaving } from './useAskBeforeLeaving';
+import type { Asked, Question } from './useQuestion';
 
 interface Options<Typed, Parsed, Result> {
   schema: z.ZodType<Parsed, Typed>;
   /** Every field on the screen, and no other: the server's errors are placed by it. */
   defaultValues: NoInfer<DefaultValues<Typed>>;
-  save: (values: Parsed) => Promise<Result>;
+  /** What to ask before saving, if anything. Outside a `FormDialog`, show `asked` in an `AskedDialog`. */
+  question?: (
+    values: Parsed,
+    edited: Partial<Parsed>,
+  ) => Question | undefined | Promise<Question | undefined>;
+  /** An edit sends `edited` alone, so that a colleague's change to the rest stands. */
+  save: (values: Parsed, edited: Partial<Parsed>) => Promise<Result>;
   onSaved?: (result: Result) => void;
   askBeforeLeaving?: boolean;
 }
@@ -49,6 +57,7 @@ function translatingResolver<Typed extends FieldValues, Parsed>(
 export function useApiForm<Typed extends FieldValues, Parsed, Result>({
   schema,
   defaultValues,
+  question,
   save,
   onSaved,
   askBeforeLeaving = true,
@@ -59,6 +68,9 @@ export function useApiForm<Typed extends FieldValues, Parsed, Result>({
   });
   const { isDirty, isSubmitting } = form.formState;
   const [failure, setFailure] = useState<string>();
+  const [asked, setAsked] = useState<Asked | null>(null);
+  /** They may have been saved, so putting one back as it was is an edit too. */
+  const unanswered = useRef<string[]>([]);
   const isSending = useRef(false);
   const justSaved = useRef(false);
 
@@ -77,13 +89,42 @@ export function useApiForm<Typed extends FieldValues, Parsed, Result>({
     }
   }
 
-  const validateAndSave = form.handleSubmit(values =>
-    save(values).then(result => {
-      justSaved.current = true;
-      form.reset(form.getValues());
-      onSaved?.(result);
-    }, showRefusal),
-  );
+  const ask = (asking: Question) =>
+    new Promise<boolean>(answer =>
+      setAsked({ question: asking, answer }),
+    ).finally(() => setAsked(null));
+
+  const validateAndSave = form.handleSubmit(async values => {
+    const cleaned = values as FieldValues;
+    const opened = form.formState.defaultValues ?? {};
+    const names = editedFields(schema, {
+      opened,
+      typed: form.getValues(),
+      cleaned,
+    }).concat(unanswered.current);
+    const edited = Object.fromEntries(
+      Object.entries(cleaned).filter(([name]) => names.includes(name)),
+    ) as Partial<Parsed>;
+
+    let result: Result;
+    try {
+      const asking = await question?.(values, edited);
+      if (asking && !(await ask(asking))) {
+        return;
+      }
+      result = await save(values, edited);
+    } catch (error) {
+      if (isOutcomeUnknown(error)) {
+        unanswered.current = names;
+      }
+      showRefusal(error);
+      return;
+    }
+    unanswered.current = [];
+    justSaved.current = true;
+    form.reset(form.getValues());
+    onSaved?.(result);
+  });
 
   async function submit() {
     // The Enter key gets past a busy button.
@@ -95,5 +136,5 @@ export function useApiForm<Typed extends FieldValues, Parsed, Result>({
     await validateAndSave().finally(() => (isSending.current = false));
   }
 
-  return { ...form, submit, saving: isSubmitting, failure };
+  return { ...form, submit, saving: isSubmitting, failure, asked };
 }

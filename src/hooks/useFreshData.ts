@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-/** A query's data, but not a cached copy from before this screen: a form would save that copy back. */
+/** A query's data, but not a cached copy from before this screen: a form would go on showing it. */
 export function useFreshData<Data>(query: {
   currentData?: Data;
   fulfilledTimeStamp?: number;

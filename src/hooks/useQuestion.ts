@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { createObservable } from '../services/observable';
 import { useObservable } from './useObservable';
 
@@ -7,12 +8,16 @@ export interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   danger?: boolean;
+  disabled?: boolean;
+  children?: ReactNode;
 }
 
-const asked = createObservable<{
+export interface Asked {
   question: Question;
   answer: (isYes: boolean) => void;
-} | null>(null);
+}
+
+const asked = createObservable<Asked | null>(null);
 
 /** Asks a yes-or-no question from outside a render, as when leaving a form. */
 export const confirm = (question: Question) =>

@@ -7,7 +7,7 @@ import { PillButton } from '../buttons/PillButton';
 import { toast } from '../feedback/toast';
 import { NoteDialog } from '../inputs/NoteDialog';
 import { Row } from '../layout/Stack';
-import { StillDeducting } from './FlagHandling';
+import { LatestNote, StillDeducting } from './FlagHandling';
 
 /** A change of state that waits for its note. */
 export interface FlagMove {
@@ -53,11 +53,11 @@ export function FlagMoveDialog({
   const [update] = flagsApi.useUpdateFlagMutation();
 
   async function save(note: string) {
-    await update({
+    const { state } = await update({
       params: { id: flag.id },
       body: { state: to, note },
     }).unwrap();
-    toast.success(t(`moved.${to}`));
+    toast.success(t(state === to ? `moved.${to}` : 'alreadyResolved'));
   }
 
   return (
@@ -66,12 +66,12 @@ export function FlagMoveDialog({
       message={`${t(`kind.${flag.kind}`)} · ${flag.memberName} · ${flag.postName}`}
       fieldLabel={t('note')}
       placeholder={t('notePlaceholder')}
-      initialNote={flag.note ?? ''}
-      optional={to !== 'resolved'}
+      optional={to !== 'resolved' || !!flag.note}
       confirmLabel={t(`moveTo.${to}`)}
       onConfirm={save}
       onClose={onClose}
     >
+      <LatestNote flag={flag} />
       {to === 'resolved' && <StillDeducting flag={flag} />}
     </NoteDialog>
   );

@@ -49,7 +49,7 @@ export const FlagCard = memo(function ({ flag, onOpen, onMove }: Props) {
         <Txt tone="muted">{flag.postName}</Txt>
         <FlagTiming flag={flag} />
         <GpsErrorBadge flag={flag} />
-        <FlagHandling flag={flag} />
+        <FlagHandling flag={flag} brief={!!onOpen} />
       </Stack>
     </Card>
   );

@@ -1,12 +1,16 @@
 import { deducts } from '@guard/core/schemas/flagKinds';
 import type { Flag } from '@guard/core/schemas/flag';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import { space } from '../../themes/metrics';
 import { Notice } from '../feedback/Notice';
+import { Stack } from '../layout/Stack';
+import { Quote } from '../text/Quote';
 import { Txt } from '../text/Txt';
 
 /** What the guard said, and who acknowledged or resolved the flag, when and why. */
-export function FlagHandling({ flag }: { flag: Flag }) {
+export function FlagHandling({ flag, brief }: { flag: Flag; brief: boolean }) {
   const { t } = useTranslation('flags');
   const format = useFormat();
   const step = (
@@ -28,10 +32,29 @@ export function FlagHandling({ flag }: { flag: Flag }) {
       )}
       {step('acknowledgedBy', flag.acknowledgedByName, flag.acknowledgedAt)}
       {step('resolvedBy', flag.resolvedByName, flag.resolvedAt)}
-      {!!flag.note && <Txt>{t('noteReads', { words: flag.note })}</Txt>}
+      {brief ? (
+        <LatestNote flag={flag} />
+      ) : (
+        !!flag.notes?.length && (
+          <Stack gap="sm" style={styles.notes}>
+            {flag.notes.map(({ at, byName, text }, index) => (
+              <Quote
+                key={index}
+                by={t('noteBy', { name: byName, when: format.dateTime(at) })}
+                words={text}
+              />
+            ))}
+          </Stack>
+        )
+      )}
       {flag.state === 'resolved' && <StillDeducting flag={flag} />}
     </>
   );
+}
+
+export function LatestNote({ flag }: { flag: Flag }) {
+  const { t } = useTranslation('flags');
+  return !!flag.note && <Txt>{t('noteReads', { words: flag.note })}</Txt>;
 }
 
 /** Resolving a flag does not stop what raised it. */
@@ -45,3 +68,5 @@ export function StillDeducting({ flag }: { flag: Flag }) {
     )
   );
 }
+
+const styles = StyleSheet.create({ notes: { marginVertical: space.sm } });

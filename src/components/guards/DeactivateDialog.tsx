@@ -1,10 +1,9 @@
 import type { Member } from '@guard/core/schemas/member';
 import { useTranslation } from 'react-i18next';
 import { membersApi } from '../../redux/endpoints/members';
-import { Notice } from '../feedback/Notice';
 import { Pending } from '../feedback/Pending';
 import { ConfirmDialog } from '../sheets/ConfirmDialog';
-import { Txt } from '../text/Txt';
+import { RosterEffect } from './RosterEffect';
 
 interface Props {
   member: Member;
@@ -31,16 +30,7 @@ export function DeactivateDialog({ member, onClose }: Props) {
       onClose={onClose}
     >
       {!effect && <Pending error={error} onRetry={refetch} />}
-      {effect && member.role === 'guard' && (
-        <Txt variant="label">
-          {effect.futureShifts
-            ? t('deactivate.shifts', { count: effect.futureShifts })
-            : t('deactivate.noShifts')}
-        </Txt>
-      )}
-      {effect?.onDuty && (
-        <Notice tone="warn" message={t('deactivate.onDuty')} />
-      )}
+      {effect && member.role === 'guard' && <RosterEffect {...effect} />}
     </ConfirmDialog>
   );
 }

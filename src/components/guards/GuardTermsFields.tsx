@@ -1,14 +1,12 @@
 import Hash from 'lucide-react-native/icons/hash';
-import PhilippinePeso from 'lucide-react-native/icons/philippine-peso';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../hooks/useFormat';
-import { ChoiceChips } from '../inputs/Chips';
 import { FormField } from '../inputs/FormField';
 import { FormTextField } from '../inputs/FormTextField';
 import { WallClockField } from '../inputs/WallClockField';
+import { RateField } from './RateField';
+import { RestDayChips } from './RestDayChips';
 import type { MemberForm } from './useMemberForm';
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 interface Props {
   form: MemberForm;
@@ -18,11 +16,7 @@ interface Props {
 
 export function GuardTermsFields({ form, isChange }: Props) {
   const { t } = useTranslation('guards');
-  const format = useFormat();
-  const restDays = [
-    { value: null, label: t('field.noRestDay') },
-    ...WEEKDAYS.map(value => ({ value, label: format.weekdayName(value) })),
-  ];
+  const { dirtyFields } = useFormState({ control: form.control });
   return (
     <>
       <FormTextField
@@ -34,27 +28,13 @@ export function GuardTermsFields({ form, isChange }: Props) {
         autoCorrect={false}
         onSubmitEditing={() => form.setFocus('hourlyRate')}
       />
-      <FormTextField
-        control={form.control}
-        name="hourlyRate"
-        label={t('field.hourlyRate')}
-        hint={t('field.rateHint')}
-        icon={PhilippinePeso}
-        inputMode="decimal"
-      />
+      <RateField control={form.control} name="hourlyRate" />
       <FormField
         control={form.control}
         name="restDay"
-        render={field => (
-          <ChoiceChips
-            {...field}
-            label={t('field.restDay')}
-            hint={t('field.restDayHint')}
-            choices={restDays}
-          />
-        )}
+        render={field => <RestDayChips {...field} />}
       />
-      {isChange && (
+      {isChange && (dirtyFields.hourlyRate || dirtyFields.restDay) && (
         <FormField
           control={form.control}
           name="effectiveFrom"

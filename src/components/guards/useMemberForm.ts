@@ -10,24 +10,17 @@ import { useFormat } from '../../hooks/useFormat';
 import { membersApi } from '../../redux/endpoints/members';
 import { trustedNow } from '../../services/clock/trustedTime';
 import { updateMember } from '../../services/session/session';
+import { questionAboutRate } from './rateWords';
+import { useRoleQuestion } from './useRoleQuestion';
 
-/**
- * Leaves out the pay terms that were not touched, so that a new name never
- * rewrites a rate. A new date alone moves both terms to it.
- */
-function changeOf(typed: NewMember, member: Member, today: string) {
-  const { hourlyRate, restDay, effectiveFrom, ...identity } = typed;
-  if (typed.role !== 'guard') {
-    return identity;
-  }
-  const terms = {
-    ...(hourlyRate !== member.hourlyRate && { hourlyRate }),
-    ...(restDay !== (member.restDay ?? null) && { restDay }),
-  };
-  if (Object.keys(terms).length > 0) {
-    return { ...identity, ...terms, effectiveFrom };
-  }
-  return effectiveFrom === today ? identity : typed;
+/** Pay terms go with their date, and only while the form shows them. */
+function changeOf(
+  { role, effectiveFrom }: NewMember,
+  edited: Partial<NewMember>,
+) {
+  const { hourlyRate, restDay, ...rest } = edited;
+  const hasTerms = role === 'guard' && (hourlyRate || restDay !== undefined);
+  return hasTerms ? { ...edited, effectiveFrom } : rest;
 }
 
 /** Edits `member`, or with none adds someone in `newRole`. */
@@ -40,6 +33,7 @@ export function useMemberForm(
   const [today] = useState(() => format.dateOf(trustedNow()));
   const [create] = membersApi.useCreateMemberMutation();
   const [update] = membersApi.useUpdateMemberMutation();
+  const questionAboutRole = useRoleQuestion();
 
   return useApiForm({
     schema: newMemberSchema,
@@ -52,11 +46,15 @@ export function useMemberForm(
       restDay: member?.restDay ?? null,
       ...(member && { effectiveFrom: today }),
     },
-    save: body =>
+    question: ({ role }, edited) =>
+      role === 'guard'
+        ? questionAboutRate(edited.hourlyRate)
+        : member && edited.role && questionAboutRole(member, role),
+    save: (body, edited) =>
       member
         ? update({
             params: { id: member.id },
-            body: changeOf(body, member, today),
+            body: changeOf(body, edited),
           }).unwrap()
         : create({ body }).unwrap(),
     onSaved(saved) {

@@ -50,9 +50,9 @@ export function PostEditor({
   const form = useApiForm({
     schema: postFormSchema,
     defaultValues: valuesOf(post),
-    save: body =>
+    save: (body, edited) =>
       (post
-        ? update({ params: { id: post.id }, body })
+        ? update({ params: { id: post.id }, body: edited })
         : create({ body })
       ).unwrap(),
     onSaved({ name }) {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Question } from '../../hooks/useQuestion';
 import { PillButton } from '../buttons/PillButton';
@@ -7,7 +7,6 @@ import { Txt } from '../text/Txt';
 import { Dialog } from './Dialog';
 
 export interface ConfirmDialogProps extends Question {
-  disabled?: boolean;
   hasUnsaved?: boolean;
   /**
    * The dialog waits for a promise, and closes unless it gives `false`.
@@ -15,7 +14,6 @@ export interface ConfirmDialogProps extends Question {
    */
   onConfirm: () => unknown;
   onClose: () => void;
-  children?: ReactNode;
 }
 
 export function ConfirmDialog({

@@ -1,9 +1,7 @@
-import { useQuestion } from '../../hooks/useQuestion';
+import { useQuestion, type Asked } from '../../hooks/useQuestion';
 import { ConfirmDialog } from './ConfirmDialog';
 
-/** Mounted once; shows what `confirm` asks. */
-export function ConfirmHost() {
-  const asked = useQuestion();
+export function AskedDialog({ asked }: { asked: Asked | null }) {
   return (
     asked && (
       <ConfirmDialog
@@ -13,4 +11,9 @@ export function ConfirmHost() {
       />
     )
   );
+}
+
+/** Mounted once; shows what `confirm` asks. */
+export function ConfirmHost() {
+  return <AskedDialog asked={useQuestion()} />;
 }

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Asked } from '../../hooks/useQuestion';
 import { PillButton } from '../buttons/PillButton';
 import { FailureNotice } from '../feedback/FailureNotice';
+import { AskedDialog } from './ConfirmHost';
 import { Dialog } from './Dialog';
 
 interface Props {
@@ -12,6 +14,7 @@ interface Props {
     submit: () => void;
     saving: boolean;
     failure: string | undefined;
+    asked: Asked | null;
     formState: { isDirty: boolean };
   };
   onClose: () => void;
@@ -41,6 +44,7 @@ export function FormDialog({ saveLabel, form, children, ...dialog }: Props) {
       }
     >
       {children}
+      <AskedDialog asked={form.asked} />
     </Dialog>
   );
 }

@@ -13,6 +13,8 @@ export const membersApi = api.injectEndpoints({
     createMember: mutation(build, memberCalls.create, ['Members']),
     updateMember: mutation(build, memberCalls.update, SHOWING_MEMBERS),
     deactivateMember: mutation(build, memberCalls.deactivate, SHOWING_MEMBERS),
+    changeStep: mutation(build, memberCalls.changeStep, SHOWING_MEMBERS),
+    removeStep: mutation(build, memberCalls.removeStep, SHOWING_MEMBERS),
     inviteMember: mutation(build, memberCalls.invite),
     setReferencePhoto: mutation(build, memberCalls.setReferencePhoto, [
       'Members',

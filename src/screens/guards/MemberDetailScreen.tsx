@@ -24,7 +24,7 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
         <>
           <MemberPortrait member={member} />
           <MemberBadges member={member} style={styles.centred} />
-          {member.role === 'guard' && <PayTermsCard member={member} />}
+          {member.role === 'guard' && <PayTermsCard memberId={member.id} />}
           <MemberActions member={member} />
         </>
       ) : (

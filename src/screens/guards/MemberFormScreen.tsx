@@ -15,8 +15,10 @@ import { ChoiceChips } from '../../components/inputs/Chips';
 import { FormField } from '../../components/inputs/FormField';
 import { FormTextField } from '../../components/inputs/FormTextField';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { AskedDialog } from '../../components/sheets/ConfirmHost';
 import { EmailField } from '../../components/sign-in/CredentialFields';
 import type { ScreenProps } from '../../constants/routes';
+import { useFreshData } from '../../hooks/useFreshData';
 import { useSession } from '../../hooks/useSession';
 import { membersApi } from '../../redux/endpoints/members';
 
@@ -25,15 +27,14 @@ type Props = ScreenProps<'MemberForm'>;
 export function MemberFormScreen(props: Props) {
   const { t } = useTranslation('guards');
   const id = props.route.params?.memberId;
-  const { currentData, error, refetch } = membersApi.useMemberQuery(
-    id ? { params: { id } } : skipToken,
-  );
-  return id && !currentData ? (
+  const query = membersApi.useMemberQuery(id ? { params: { id } } : skipToken);
+  const member = useFreshData(query);
+  return id && !member ? (
     <ScreenFrame header={<ScreenHeader back title={t('detail.edit')} />}>
-      <Pending error={error} onRetry={refetch} />
+      <Pending error={query.error} onRetry={query.refetch} />
     </ScreenFrame>
   ) : (
-    <MemberEditor {...props} member={currentData} />
+    <MemberEditor {...props} member={member} />
   );
 }
 
@@ -106,6 +107,7 @@ function MemberEditor({
         />
       )}
       {role === 'guard' && <GuardTermsFields form={form} isChange={!!member} />}
+      <AskedDialog asked={form.asked} />
     </ScreenFrame>
   );
 }

@@ -23,6 +23,7 @@ import { FormTextField } from '../../components/inputs/FormTextField';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Txt } from '../../components/text/Txt';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useFreshData } from '../../hooks/useFreshData';
 import { agencyApi } from '../../redux/endpoints/agency';
 import { updateAgency } from '../../services/session/session';
 
@@ -34,12 +35,13 @@ const NUMBER_FIELDS = [
 
 export function AgencySettingsScreen() {
   const { t } = useTranslation('settings');
-  const { data, error, refetch } = agencyApi.useAgencyQuery();
-  return data ? (
-    <AgencyForm agency={data} />
+  const query = agencyApi.useAgencyQuery();
+  const agency = useFreshData(query);
+  return agency ? (
+    <AgencyForm agency={agency} />
   ) : (
     <ScreenFrame header={<ScreenHeader back title={t('agency.title')} />}>
-      <Pending error={error} onRetry={refetch} />
+      <Pending error={query.error} onRetry={query.refetch} />
     </ScreenFrame>
   );
 }
@@ -56,7 +58,7 @@ function AgencyForm({ agency }: { agency: Agency }) {
       breachGraceSec: String(agency.breachGraceSec),
       accuracyLimitM: String(agency.accuracyLimitM),
     },
-    save: body => update({ body }).unwrap(),
+    save: (_, edited) => update({ body: edited }).unwrap(),
     onSaved(saved) {
       updateAgency(saved);
       toast.success(t('agency.saved'));

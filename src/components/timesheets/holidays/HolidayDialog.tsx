@@ -1,3 +1,4 @@
+import { isSameHoliday, makeDouble } from '@guard/core/pay/philippineHolidays';
 import {
   HOLIDAY_KINDS,
   newHolidaySchema,
@@ -30,13 +31,37 @@ export function HolidayDialog({ holiday, onSaved, onClose }: Props) {
   const [add] = holidaysApi.useAddHolidayMutation();
   const [change] = holidaysApi.useChangeHolidayMutation();
   const [remove] = holidaysApi.useRemoveHolidayMutation();
+  const [fetchYear] = holidaysApi.useLazyHolidaysQuery();
   const [isRemoving, setRemoving] = useState(false);
   const { id, date = '', name = '', kind = 'special', postIds = [] } = holiday;
   const form = useApiForm({
     schema: newHolidaySchema,
     defaultValues: { date, name, kind, postIds },
-    save: body =>
-      (id ? change({ params: { id }, body }) : add({ body })).unwrap(),
+    async question(typed, edited) {
+      if (id && !edited.date && !edited.kind && !edited.postIds) {
+        return undefined;
+      }
+      const year = Number(typed.date.slice(0, 4));
+      const others = (await fetchYear({ query: { year } }).unwrap()).filter(
+        other =>
+          other.id !== id && makeDouble({ postIds: [], ...typed }, other),
+      );
+      // The server refuses a repeat, and says why.
+      const isRepeat = others.some(other =>
+        isSameHoliday(other.name, typed.name),
+      );
+      return others[0] && !isRepeat
+        ? {
+            title: t(`holiday.doubleTitle.${typed.kind}`),
+            message: t(`holiday.doubleEffect.${typed.kind}`, {
+              name: others[0].name,
+            }),
+            confirmLabel: t('holiday.keepBoth'),
+          }
+        : undefined;
+    },
+    save: (body, edited) =>
+      (id ? change({ params: { id }, body: edited }) : add({ body })).unwrap(),
     onSaved(saved) {
       toast.success(t('holiday.saved', { name: saved.name }));
       onSaved(saved);

@@ -18,7 +18,7 @@ import { Txt } from '../../text/Txt';
 import { AfterLockNotice } from '../AfterLockNotice';
 import { returnableOf } from '../decisions/useDecisions';
 import { LineBadges, lineTone } from '../LineBadges';
-import { Quote } from '../Quote';
+import { Quote } from '../../text/Quote';
 import { joined, useWording } from '../useWording';
 
 export type Decision = 'tick' | 'giveBack' | 'override' | 'settle';

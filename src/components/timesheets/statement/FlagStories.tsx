@@ -17,7 +17,7 @@ import { Txt } from '../../text/Txt';
 import { GiveBackDialog } from '../decisions/GiveBackDialog';
 import { returnableOf } from '../decisions/useDecisions';
 import { deductionTone } from '../LineBadges';
-import { Quote } from '../Quote';
+import { Quote } from '../../text/Quote';
 import { joined, useWording } from '../useWording';
 
 interface Props extends ShiftRecord {

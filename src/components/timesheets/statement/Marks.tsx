@@ -13,7 +13,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../feedback/Notice';
 import { Section } from '../../layout/Section';
-import { Quote } from '../Quote';
+import { Quote } from '../../text/Quote';
 
 const ICONS: Record<Mark, LucideIcon> = {
   offline: CloudOff,

@@ -8,7 +8,7 @@ import { Card } from '../../cards/Card';
 import { NoteDialog } from '../../inputs/NoteDialog';
 import { Section } from '../../layout/Section';
 import { Txt } from '../../text/Txt';
-import { Quote } from '../Quote';
+import { Quote } from '../../text/Quote';
 import { joined } from '../useWording';
 
 interface Props {
