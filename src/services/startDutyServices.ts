@@ -4,6 +4,7 @@ import { doubtClockUntilNextReply } from './clock/trustedTime';
 import { inForeground } from './device/appState';
 import { network } from './device/network';
 import { notifications } from './device/notifications';
+import { startPhoneNotes } from './notes/phoneNotes';
 import { onAnswer, openOutbox, sendNow } from './outbox/outbox';
 import { startOutboxAlerts } from './outbox/outboxAlerts';
 import { startPermissions } from './permissions/permissions';
@@ -71,6 +72,7 @@ export function startDutyServices() {
   startDutyStore();
   startTracker();
   startTrackingAlerts();
+  startPhoneNotes();
   startShiftAlerts();
   startOutboxAlerts();
   onAnswer(followAnswer);

@@ -1,7 +1,7 @@
 import { evidenceCalls } from '@guard/core/api/evidence';
 import { DAY, toIso } from '@guard/core/time/units';
 import { expect, test } from 'vitest';
-import { at, dutyForTest, watchShift } from '../../testing/shiftForTest';
+import { at, dutyForTest, shiftForTest, watchShift } from '../../testing/shiftForTest';
 import { OUTSIDE } from '../../testing/testPhone';
 import { MAX_PINGS_PER_SHIFT } from './storePings';
 
@@ -209,4 +209,16 @@ test('the trail gives back what was sent, with what counted and how far out', as
     { id: sent.id },
   ]);
   expect((await guard.call(trail, { params })).points).toHaveLength(3);
+});
+
+test('a guard sees the positions that their statement says were sent with no clock-in', async () => {
+  const { guard, params, phone } = await shiftForTest();
+  await phone.stay(at('06:00'), at('06:30'));
+
+  const { points } = await guard.call(trail, {
+    params,
+    query: {},
+  });
+
+  expect(points).toHaveLength(31);
 });

@@ -14,7 +14,7 @@ import { findShift } from '../../records/shifts';
 import type { Api } from '../api';
 import { createPingIntake } from './pingIntake';
 import { receiveEvent } from './receiveEvent';
-import { loadShiftTrail } from './shiftTrail';
+import { loadShiftTrail, wasAnotherGuards } from './shiftTrail';
 import { storeNotes } from './storeNotes';
 
 /** Fits the most pings that an upload may hold, with room to spare. */
@@ -91,15 +91,15 @@ export function registerEvidenceRoutes(api: Api) {
   });
 
   route(evidenceCalls.trail, async ({ params, query, caller }) => {
-    const { aor, points } = await loadShiftTrail(
-      read,
-      await findShift(read, caller, params.id),
-      { from: parsed(query.from), to: parsed(query.to) },
-    );
-    // A ping off the trail may be from a guard who had the shift before.
+    const shift = await findShift(read, caller, params.id);
+    const { aor, points } = await loadShiftTrail(read, shift, {
+      from: parsed(query.from),
+      to: parsed(query.to),
+    });
+    const hidesStrays =
+      caller.role === 'guard' && (await wasAnotherGuards(read, shift));
     const visible = points.filter(
-      point =>
-        caller.role !== 'guard' || point.onTrail || point.source !== 'ping',
+      point => !hidesStrays || point.onTrail || point.source !== 'ping',
     );
     return { aor, points: visible };
   });

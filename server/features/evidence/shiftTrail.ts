@@ -69,3 +69,15 @@ export async function loadShiftTrail(
     ),
   };
 }
+
+/**
+ * In 0.1.0 a shift could change its guard, and keep the first one's pings. A
+ * phone pings only after a clock-in, so that guard has left an attempt.
+ */
+export const wasAnotherGuards = async (db: Db, { key, memberId }: ShiftRow) =>
+  (await db
+    .selectFrom('attempts')
+    .select('id')
+    .where('shiftKey', '=', key)
+    .where('memberId', '<>', memberId)
+    .executeTakeFirst()) !== undefined;

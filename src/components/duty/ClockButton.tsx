@@ -21,6 +21,7 @@ export function ClockButton({ size }: { size: number }) {
     action?.readiness.kind === 'outside' &&
     distanceWords(action.readiness.distanceM);
   const name = t(`event.${kind}`);
+  const word = t(`button.${kind}`);
 
   // Not the kit's button, which fades when disabled: the distance must stay readable.
   return (
@@ -45,12 +46,12 @@ export function ClockButton({ size }: { size: number }) {
       ]}
     >
       <Txt
-        variant="title"
+        variant={word.length > 3 ? 'label' : 'title'}
         tone="muted"
         allowFontScaling={false}
         style={[styles.word, ready && styles.readyWord]}
       >
-        {t(`button.${kind}`)}
+        {word}
       </Txt>
       {distance && (
         <Txt variant="caption" tone="bad" allowFontScaling={false}>

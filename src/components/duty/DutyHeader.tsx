@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
+import { isOpen } from '../../services/duty/dutyShift';
 import type { DutyShift } from '../../services/duty/dutyStore';
 import type { Tracking } from '../../services/tracking/tracker';
 import { radius, space } from '../../themes/metrics';
@@ -34,19 +35,30 @@ export function DutyHeader({ shift, tracking, now }: Props) {
       return t('header.offDuty');
     }
     const timeIn = format.time(shift.clockInAt);
-    return shift.closedAt
-      ? t('header.inOut', { timeIn, timeOut: format.time(shift.closedAt) })
-      : t('header.in', { time: timeIn });
+    if (shift.closedAt && shift.closedBy === 'clock_out') {
+      return t('header.inOut', {
+        timeIn,
+        timeOut: format.time(shift.closedAt),
+      });
+    }
+    return t(isOpen(shift, now) ? 'header.in' : 'header.closed', {
+      time: timeIn,
+    });
   }
 
   return (
-    <Row style={styles.header}>
+    <Row gap="xs" style={styles.header}>
       <ProfileButton dot={dotOf(tracking)} />
       <Stack grow style={styles.words}>
-        <Txt variant="label" role="heading" aria-level={1} {...oneLine}>
+        <Txt
+          variant="label"
+          role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={1.2}
+        >
           {format.day(now)}
         </Txt>
-        <Txt variant="caption" tone="muted" {...oneLine}>
+        <Txt variant="caption" tone="muted" maxFontSizeMultiplier={1.2}>
           {times()}
         </Txt>
       </Stack>
@@ -55,11 +67,9 @@ export function DutyHeader({ shift, tracking, now }: Props) {
   );
 }
 
-const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
-
 const useStyles = themedStyles(colors => ({
   header: {
-    height: DUTY_HEADER_HEIGHT - space.sm,
+    minHeight: DUTY_HEADER_HEIGHT - space.sm,
     marginTop: space.sm,
     marginHorizontal: space.md,
     paddingHorizontal: space.xs,

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-import { useObservable } from '../../hooks/useObservable';
-import { dutyStore, type DutyShift } from '../../services/duty/dutyStore';
+import type { DutyShift } from '../../services/duty/dutyStore';
 import type { NextStep } from '../../services/duty/nextStep';
 import { refreshRoster } from '../../services/duty/roster';
 import type { Tracking } from '../../services/tracking/tracker';
@@ -15,16 +14,23 @@ interface Props {
   step: NextStep;
   next: DutyShift | undefined;
   tracking: Tracking | null;
+  /** The shift that `tracking` is about. */
+  tracked: DutyShift | undefined;
+  isBlocked: boolean;
   now: number;
 }
 
 /** The head of Home: what to do next and, on duty, how the shift stands. */
-export function DutyStatus({ step, next, tracking, now }: Props) {
+export function DutyStatus({
+  step,
+  next,
+  tracking,
+  tracked,
+  isBlocked,
+  now,
+}: Props) {
   const { t } = useTranslation('common');
-  const guidance = stepGuidance(step, next, now, useFormat());
-  const tracked = useObservable(dutyStore, ({ shifts }) =>
-    shifts.find(shift => shift.id === tracking?.shiftId),
-  );
+  const guidance = stepGuidance(step, next, now, useFormat(), isBlocked);
   return (
     <>
       {step.kind === 'loading' && <Pending />}

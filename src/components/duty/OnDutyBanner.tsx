@@ -1,4 +1,4 @@
-import { MINUTE } from '@guard/core/time/units';
+import { roundToMinutes } from '@guard/core/judge/minutes';
 import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { DutyShift } from '../../services/duty/dutyStore';
 import type { Readiness } from '../../services/duty/readiness';
 import type { Tracking } from '../../services/tracking/tracker';
+import { troubleWords } from '../../services/tracking/troubleWords';
 import { radius, space } from '../../themes/metrics';
 import { themedStyles } from '../../themes/theme';
 import { Notice } from '../feedback/Notice';
@@ -42,11 +43,13 @@ export function OnDutyBanner({ shift, tracking, readiness, now }: Props) {
       : t('banner.onPost');
   }
 
+  // The tracker may have read the clock a moment after this screen did.
+  const elapsedMin = Math.max(
+    roundToMinutes(now - (shift.clockInAt ?? now)),
+    tracking.verifiedMin,
+  );
   const figures = {
-    // Rounded like verified minutes, which must never read as more than this.
-    elapsed: format.minutes(
-      Math.max(0, Math.round((now - (shift.clockInAt ?? now)) / MINUTE)),
-    ),
+    elapsed: format.minutes(elapsedMin),
     verified: format.minutes(tracking.verifiedMin),
     lastPing: format.time(tracking.lastPingAt),
   };
@@ -58,7 +61,7 @@ export function OnDutyBanner({ shift, tracking, readiness, now }: Props) {
         <Notice
           tone="bad"
           title={t('tracking:trouble.title')}
-          message={t(`tracking:trouble.${trouble}`)}
+          message={troubleWords(trouble, shift.id)}
           action={{
             label: t('notice.fix'),
             onPress: () => navigation.navigate('Permissions'),

@@ -3,34 +3,26 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useObservable } from '../../hooks/useObservable';
 import { network } from '../../services/device/network';
-import type { Permissions } from '../../services/device/systemPermissions';
 import { dutyStore } from '../../services/duty/dutyStore';
-import { permissionsStore } from '../../services/permissions/permissions';
-import { positionStore } from '../../services/position/position';
 import { Notice } from '../feedback/Notice';
-import { useBiometricFault } from './useBiometricFault';
+import { BatterySaverNotice } from './SwitchNotices';
+import type { PhoneFaults } from './usePhoneFaults';
 
-/** The gravest only: Permission Fix shows them all. */
-function worstGapIn(permissions: Permissions | null) {
-  const missing = (
-    ['camera', 'backgroundLocation', 'notifications'] as const
-  ).find(name => permissions && permissions[name] !== 'granted');
-  return missing ?? (permissions?.batteryLimited ? 'battery' : null);
+interface Props {
+  faults: PhoneFaults;
+  onDuty: boolean;
 }
 
-/** What about this phone would block a clock-in or cost minutes later. */
-export function PhoneWarnings({ onDuty }: { onDuty: boolean }) {
+export function PhoneWarnings({ faults, onDuty }: Props) {
   const { t } = useTranslation('duty');
   const navigation = useNavigation();
-  const biometricFault = useBiometricFault();
-  const gap = useObservable(permissionsStore, worstGapIn);
-  const mocked = useObservable(positionStore, ({ fix }) => fix?.mocked);
+  const { biometric, permission, mocked, blocksClocking } = faults;
   const connected = useObservable(network.link, link => link.connected);
   const hasShifts = useObservable(dutyStore, duty => duty.shifts.length > 0);
   return (
     <>
-      {biometricFault && (
-        <Notice tone="bad" message={t(`check.failure.${biometricFault}`)} />
+      {biometric && (
+        <Notice tone="bad" message={t(`check.failure.${biometric}`)} />
       )}
       {mocked && !onDuty && (
         <Notice
@@ -39,18 +31,19 @@ export function PhoneWarnings({ onDuty }: { onDuty: boolean }) {
           message={t('notice.mocked.message')}
         />
       )}
-      {gap && (
+      {permission && (
         <Notice
-          tone={gap === 'camera' ? 'bad' : 'warn'}
-          title={t(`notice.${gap}.title`)}
-          message={t(`notice.${gap}.message`)}
+          tone={permission === 'camera' ? 'bad' : 'warn'}
+          title={t(`notice.${permission}.title`)}
+          message={t(`notice.${permission}.message`)}
           action={{
             label: t('notice.fix'),
             onPress: () => navigation.navigate('Permissions'),
           }}
         />
       )}
-      {!connected && hasShifts && (
+      {hasShifts && <BatterySaverNotice />}
+      {!connected && hasShifts && !blocksClocking && (
         <Notice icon={WifiOff} message={t('notice.offline')} />
       )}
     </>

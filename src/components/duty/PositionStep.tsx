@@ -1,6 +1,7 @@
 import type { EventKind } from '@guard/core/schemas/attendanceEvent';
 import { MINUTE, SECOND } from '@guard/core/time/units';
 import Clock from 'lucide-react-native/icons/clock';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -46,6 +47,14 @@ export function PositionStep({
   function guidance(): GuidanceProps {
     if (!ready) {
       return positionGuidance(readiness);
+    }
+    if (position.fix?.mocked) {
+      return {
+        tone: 'bad',
+        icon: LocateOff,
+        title: t('mocked.title'),
+        message: t('mocked.message'),
+      };
     }
     const unpaidMs = shift.endAt - Math.max(now, shift.startAt);
     if (kind === 'clock_out' && unpaidMs >= MINUTE) {

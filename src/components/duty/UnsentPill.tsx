@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useObservable } from '../../hooks/useObservable';
 import { outboxStore } from '../../services/outbox/outbox';
 import { iconSize, radius, space } from '../../themes/metrics';
@@ -10,34 +11,50 @@ import { useTheme } from '../../themes/theme';
 import { Tappable } from '../buttons/Tappable';
 import { Txt } from '../text/Txt';
 
+/** On a narrower screen, a word beside the count would crowd out the header's times. */
+const WORDS_FIT_FROM = 380;
+
+const LOOKS = {
+  unsent: { tone: 'warn', Icon: CloudUpload },
+  rejected: { tone: 'bad', Icon: CircleAlert },
+} as const;
+
 export function UnsentPill() {
   const { t } = useTranslation('outbox');
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { pingCount, events, rejected, stalled } = useObservable(outboxStore);
-  const unsent = pingCount + events.length;
-  // Every ping passes through the queue; one on its way is no news.
-  const waiting = stalled || events.length > 0 || pingCount > 2;
-  if (!waiting && rejected.length === 0) {
+  const { width } = useWindowDimensions();
+  const { pingCount, events, rejected, hasBacklog } =
+    useObservable(outboxStore);
+  const counts = {
+    unsent: hasBacklog ? pingCount + events.length : 0,
+    rejected: rejected.length,
+  };
+  const parts = (['unsent', 'rejected'] as const).flatMap(name => {
+    const count = counts[name];
+    return count
+      ? { ...LOOKS[name], count, label: t(`pill.${name}`, { count }) }
+      : [];
+  });
+  if (!parts[0]) {
     return null;
   }
 
-  const tone = rejected.length > 0 ? 'bad' : 'warn';
-  const Icon = tone === 'bad' ? CircleAlert : CloudUpload;
-  const label =
-    tone === 'bad'
-      ? t('pill.rejected', { count: rejected.length })
-      : t('pill.unsent', { count: unsent });
+  const hasRoom = parts.length === 1 && width >= WORDS_FIT_FROM;
   return (
     <Tappable
-      aria-label={label}
+      aria-label={parts.map(part => part.label).join(', ')}
       onPress={() => navigation.navigate('Outbox')}
-      style={[styles.pill, { backgroundColor: colors[tone].tint }]}
+      style={[styles.pill, { backgroundColor: colors[parts[0].tone].tint }]}
     >
-      <Icon size={iconSize.medium} color={colors[tone].text} aria-hidden />
-      <Txt variant="label" tone={tone} maxFontSizeMultiplier={1.2}>
-        {label}
-      </Txt>
+      {parts.map(({ tone, Icon, count, label }) => (
+        <Fragment key={tone}>
+          <Icon size={iconSize.medium} color={colors[tone].text} aria-hidden />
+          <Txt variant="label" tone={tone} maxFontSizeMultiplier={1.2}>
+            {hasRoom ? label : count}
+          </Txt>
+        </Fragment>
+      ))}
     </Tappable>
   );
 }

@@ -3,6 +3,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
+import { Platform } from 'react-native';
 import { i18n } from '../../i18n/i18n';
 import type { Readiness } from '../../services/duty/readiness';
 import type { GuidanceProps } from './Guidance';
@@ -25,12 +26,13 @@ export function positionGuidance(
   const t = i18n.getFixedT(null, 'duty', 'position');
   switch (readiness.kind) {
     case 'finding': {
-      const cause = readiness.trouble ? 'locationOff' : 'finding';
+      const cause = readiness.trouble ?? 'finding';
+      const hasNoShade = cause === 'unavailable' && Platform.OS === 'ios';
       return {
         tone: readiness.trouble ? 'warn' : 'neutral',
         icon: readiness.trouble ? LocateOff : LocateFixed,
         title: t(`${cause}.title`),
-        message: t(`${cause}.message`),
+        message: t(hasNoShade ? 'unavailable.onIos' : `${cause}.message`),
       };
     }
     case 'weak':

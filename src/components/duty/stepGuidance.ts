@@ -1,5 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -24,6 +25,7 @@ const FIXED = {
   ended: { tone: 'neutral', icon: CircleCheck },
   autoClosed: { tone: 'warn', icon: Clock },
   ready: { tone: 'good', icon: MapPinCheck },
+  blocked: { tone: 'bad', icon: CircleAlert },
   timeToClockOut: { tone: 'warn', icon: LogOut },
   browser: { tone: 'neutral', icon: Smartphone },
 } as const satisfies Record<string, Partial<GuidanceProps>>;
@@ -40,14 +42,14 @@ const CLOSINGS = {
   auto: 'autoClosed',
 } as const;
 
-function clockGuidance({ kind, readiness }: ClockStep) {
+function clockGuidance({ kind, readiness }: ClockStep, isBlocked: boolean) {
   if (!handset.canClockIn()) {
     return fixed('browser');
   }
   const obstacle = readiness.kind !== 'ready' && positionGuidance(readiness);
   switch (kind) {
     case 'clock_in':
-      return obstacle || fixed('ready');
+      return obstacle || fixed(isBlocked ? 'blocked' : 'ready');
     case 'clock_out':
       return {
         ...fixed('timeToClockOut'),
@@ -64,6 +66,8 @@ export function stepGuidance(
   next: DutyShift | undefined,
   now: number,
   format: Formatters,
+  /** Something about the phone would stop a clock event from counting. */
+  isBlocked: boolean,
 ): GuidanceProps | null {
   switch (step.kind) {
     case 'loading':
@@ -97,6 +101,6 @@ export function stepGuidance(
         }),
       };
     default:
-      return clockGuidance(step);
+      return clockGuidance(step, isBlocked);
   }
 }

@@ -16,6 +16,8 @@ interface Props {
   title?: string;
   message: string;
   action?: PillButtonProps;
+  /** A quieter one beside it, such as Dismiss. */
+  otherAction?: PillButtonProps;
 }
 
 const TONE_ICONS: Record<Tone, LucideIcon> = {
@@ -31,6 +33,7 @@ export function Notice({
   title,
   message,
   action,
+  otherAction,
 }: Props) {
   const { tint, text } = useTheme().colors[tone];
   return (
@@ -49,7 +52,12 @@ export function Notice({
           )}
           <Txt>{message}</Txt>
         </View>
-        {action && <PillButton variant="secondary" {...action} />}
+        {(action || otherAction) && (
+          <View style={styles.actions}>
+            {action && <PillButton variant="secondary" {...action} />}
+            {otherAction && <PillButton variant="quiet" {...otherAction} />}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -63,5 +71,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   body: { flex: 1, alignItems: 'flex-start', gap: space.sm },
+  actions: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.xs,
+  },
   words: { alignSelf: 'stretch' },
 });

@@ -11,6 +11,7 @@ import { FlagStateBadge, GpsErrorBadge } from './FlagBadges';
 import { FlagHandling } from './FlagHandling';
 import { flagLook } from './flagKinds';
 import { FlagTiming } from './FlagTiming';
+import { SilenceCauseBadge } from './SilenceCause';
 
 interface Props {
   flag: Flag;
@@ -49,6 +50,7 @@ export const FlagCard = memo(function ({ flag, onOpen, onMove }: Props) {
         <Txt tone="muted">{flag.postName}</Txt>
         <FlagTiming flag={flag} />
         <GpsErrorBadge flag={flag} />
+        <SilenceCauseBadge flag={flag} />
         <FlagHandling flag={flag} brief={!!onOpen} />
       </Stack>
     </Card>

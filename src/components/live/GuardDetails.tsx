@@ -23,6 +23,7 @@ import { DutyActions } from './DutyActions';
 import { useGuardStatus } from './useGuardStatus';
 import type { GuardTrail } from './useGuardTrail';
 import { mayBeAway, weakPingOf } from './weakPing';
+import { WhySilent } from './WhySilent';
 
 /** A phone this low is likely to go silent before the shift ends. */
 const LOW_BATTERY_PCT = 20;
@@ -102,6 +103,7 @@ function Status({ guard, post }: Pick<GuardDetailsProps, 'guard' | 'post'>) {
           {text}
         </Txt>
         {!!remark && <Txt variant="caption">{remark}</Txt>}
+        {guard.state === 'stale' && <WhySilent shiftId={guard.shiftId} />}
       </View>
     </Row>
   );

@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
+import { useBacklogsSent } from '../../hooks/useBacklogsSent';
+import { useRefetchOnChange } from '../../hooks/useRefetchOnChange';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { timesheetsApi } from '../../redux/endpoints/timesheets';
 import { hasStatus } from '../../services/api/ApiError';
@@ -11,6 +13,8 @@ import {
 interface Fetched<Data> {
   currentData?: Data;
   error?: unknown;
+  isUninitialized: boolean;
+  isFetching: boolean;
   refetch: () => unknown;
 }
 
@@ -22,10 +26,12 @@ function useFreshWhileShown() {
 
 /** The server's answer; until it comes, or with no signal, the phone's copy. */
 function useWithCopy<Data>(
-  { currentData, error, refetch }: Fetched<Data>,
+  query: Fetched<Data>,
   readCopy: () => { savedAt: number; data: Data } | undefined,
 ) {
+  const { currentData, error, refetch } = query;
   useRefetchOnReturn(refetch);
+  useRefetchOnChange(query, useBacklogsSent());
   const isUnreachable = hasStatus(error, 0);
   const needsCopy = isUnreachable || (!currentData && !error);
   const copy = useMemo(

@@ -3,6 +3,7 @@ import type { Deduction, PaidBucket } from '@guard/core/schemas/line';
 import type { PayPeriod } from '@guard/core/schemas/period';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
+import { causeWords } from '../flags/SilenceCause';
 
 /** "+₱120.00" or "−₱120.00". */
 export const signedPesos = (pesos: string) =>
@@ -30,7 +31,7 @@ export function useWording() {
     signedTime: (minutes: number) =>
       `${minutes < 0 ? '−' : '+'} ${format.minutes(Math.abs(minutes))}`,
 
-    deduction: ({ kind, from, to, minutes, sharedMin }: Deduction) =>
+    deduction: ({ kind, from, to, minutes, sharedMin, ...reason }: Deduction) =>
       [
         t([`deduction.${kind}`, 'deduction.other'], {
           name: t(`segment.${kind}`),
@@ -38,6 +39,7 @@ export function useWording() {
           to: format.time(to),
           time: format.minutes(minutes),
         }),
+        reason.cause && `${causeWords(reason)}.`,
         sharedMin > 0 &&
           t('deduction.shared', { time: format.minutes(sharedMin) }),
       ]

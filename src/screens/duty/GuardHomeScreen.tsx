@@ -13,8 +13,10 @@ import {
 import { DutyMap } from '../../components/duty/DutyMap';
 import { DutyShifts } from '../../components/duty/DutyShifts';
 import { DutyStatus } from '../../components/duty/DutyStatus';
+import { LostTimeNotices } from '../../components/duty/LostTimeNotices';
 import { PhoneWarnings } from '../../components/duty/PhoneWarnings';
 import { UnsentWarnings } from '../../components/duty/UnsentWarnings';
+import { usePhoneFaults } from '../../components/duty/usePhoneFaults';
 import { useNextStep } from '../../hooks/useNextStep';
 import { useNow } from '../../hooks/useNow';
 import { useObservable } from '../../hooks/useObservable';
@@ -44,7 +46,10 @@ function Home() {
   const now = useNow();
   const step = useNextStep();
   const tracking = useObservable(trackingStore);
-  const upcoming = upcomingShifts(useObservable(dutyStore), now);
+  const faults = usePhoneFaults();
+  const duty = useObservable(dutyStore);
+  const upcoming = upcomingShifts(duty, now);
+  const tracked = duty.shifts.find(({ id }) => id === tracking?.shiftId);
   const shift = 'shift' in step ? step.shift : undefined;
   const [refreshing, setRefreshing] = useState(false);
 
@@ -65,7 +70,7 @@ function Home() {
   return (
     <View style={styles.screen}>
       <View style={[styles.header, { top }]}>
-        <DutyHeader shift={shift} tracking={tracking} now={now} />
+        <DutyHeader shift={tracked ?? shift} tracking={tracking} now={now} />
       </View>
       <DutyMap
         post={(shift ?? upcoming[0])?.post}
@@ -85,10 +90,15 @@ function Home() {
           step={step}
           next={upcoming[0]}
           tracking={tracking}
+          tracked={tracked}
+          isBlocked={faults.blocksClocking}
           now={now}
         />
         <UnsentWarnings />
-        {handset.canClockIn() && <PhoneWarnings onDuty={tracking !== null} />}
+        <LostTimeNotices />
+        {handset.canClockIn() && (
+          <PhoneWarnings faults={faults} onDuty={tracking !== null} />
+        )}
         <DutyShifts step={step} upcoming={upcoming} now={now} />
         {handset.canClockIn() && (
           <PillButton

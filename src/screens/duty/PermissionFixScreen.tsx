@@ -5,6 +5,10 @@ import { Platform, StyleSheet } from 'react-native';
 import { PillButton } from '../../components/buttons/PillButton';
 import { BatterySteps } from '../../components/duty/BatterySteps';
 import { PermissionRow } from '../../components/duty/PermissionRow';
+import {
+  BatterySaverNotice,
+  LocationOffNotice,
+} from '../../components/duty/SwitchNotices';
 import { UnsentPill } from '../../components/duty/UnsentPill';
 import { useBiometricFault } from '../../components/duty/useBiometricFault';
 import { Notice } from '../../components/feedback/Notice';
@@ -25,6 +29,7 @@ import {
   requestPermission,
 } from '../../services/permissions/permissions';
 import { trackingStore } from '../../services/tracking/tracker';
+import { troubleWords } from '../../services/tracking/troubleWords';
 import { space } from '../../themes/metrics';
 
 export const PermissionFixScreen = () => <PermissionFix back />;
@@ -33,7 +38,7 @@ export const PermissionFixScreen = () => <PermissionFix back />;
 export function PermissionFix({ back }: { back?: boolean }) {
   const { t } = useTranslation(['permissions', 'duty', 'tracking']);
   const permissions = useObservable(permissionsStore);
-  const onDuty = useObservable(trackingStore, tracking => tracking !== null);
+  const tracking = useObservable(trackingStore);
   const biometricFault = useBiometricFault();
   const firstMissing = PERMISSION_ORDER.find(
     name => permissions && permissions[name] !== 'granted',
@@ -48,18 +53,25 @@ export function PermissionFix({ back }: { back?: boolean }) {
         />
       }
     >
+      <LocationOffNotice />
       {firstMissing === 'location' && (
         <Notice
           tone="bad"
-          title={t(onDuty ? 'tracking:trouble.title' : 'locationNeeded.title')}
-          message={t(
-            permissions?.approximateOnly
-              ? 'approximate'
-              : onDuty
-                ? 'tracking:trouble.denied'
-                : 'locationNeeded.message',
+          title={t(
+            tracking ? 'tracking:trouble.title' : 'locationNeeded.title',
           )}
+          message={
+            permissions?.approximateOnly
+              ? t('approximate')
+              : tracking
+                ? troubleWords('denied', tracking.shiftId)
+                : t('locationNeeded.message')
+          }
         />
+      )}
+      <BatterySaverNotice />
+      {tracking?.trouble === 'silent' && (
+        <Notice tone="warn" message={t('noFix')} />
       )}
       {permissions &&
         PERMISSION_ORDER.map(name => (

@@ -9,6 +9,7 @@ import { InPeriodZone } from '../../components/timesheets/InPeriodZone';
 import { OfflineNotice } from '../../components/timesheets/OfflineNotice';
 import { LineActions } from '../../components/timesheets/statement/LineActions';
 import { StatementBody } from '../../components/timesheets/statement/StatementBody';
+import { UnsentEvidenceNotice } from '../../components/timesheets/UnsentEvidenceNotice';
 import { useShiftRecord } from '../../components/timesheets/useRecords';
 import { joined } from '../../components/timesheets/useWording';
 import type { ScreenProps } from '../../constants/routes';
@@ -67,6 +68,7 @@ function StatementPage({
         )
       }
     >
+      <UnsentEvidenceNotice />
       <OfflineNotice savedAt={offlineSince} />
       <FailureNotice error={error} onRetry={refetch} />
       {!record && !error && <Pending />}

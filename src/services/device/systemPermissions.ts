@@ -1,5 +1,5 @@
 import notifee from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import {
   check,
   checkLocationAccuracy,
@@ -29,6 +29,8 @@ export interface SystemPermissions {
   check: () => Promise<Permissions>;
   request: (name: PermissionName) => Promise<Grant>;
   openSettings: () => Promise<void>;
+  /** The page with the phone's Location switch. iOS opens only the app's own. */
+  openLocationSettings: () => Promise<void>;
   openBatterySettings: () => Promise<void>;
   /** For changes made without leaving the app, which no phone allows. */
   subscribe?: (listener: () => void) => () => void;
@@ -93,5 +95,9 @@ export const systemPermissions: SystemPermissions = {
   },
   request: async name => grantOf(await requests[name]()),
   openSettings: () => openSettings(),
+  openLocationSettings: () =>
+    Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS').catch(() =>
+      openSettings(),
+    ),
   openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
 };

@@ -19,6 +19,8 @@ export const systemPermissions = {
     return 'granted';
   },
   openSettings: async () => changeSimulatedPhone({ settingsOpen: true }),
+  openLocationSettings: async () =>
+    changeSimulatedPhone({ settingsOpen: true }),
   openBatterySettings: async () => changeSimulatedPhone({ settingsOpen: true }),
   subscribe: simulatedPhone.subscribe,
 } satisfies SystemPermissions;

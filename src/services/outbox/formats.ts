@@ -62,3 +62,9 @@ const rejectionSchema = z.object({
 });
 export type Rejection = z.infer<typeof rejectionSchema>;
 export const rejectionsFormat = phoneFormat(z.array(rejectionSchema));
+
+const noteSchema = report
+  .pick({ id: true, shiftId: true, at: true })
+  .extend({ kind: z.string(), batteryPct: z.number().nullable() });
+export type QueuedNote = z.infer<typeof noteSchema>;
+export const notesFormat = phoneFormat(z.array(noteSchema));

@@ -5,12 +5,19 @@ import { createObservable, type Observable } from '../observable';
 import type {
   QueuedEvent,
   QueuedItem,
+  QueuedNote,
   Rejection,
   UnsentEvent,
 } from './formats';
 import { isStorageFull } from '../storage/persistentStore';
 import { Queue, type Batch } from './queue';
-import { refusalIn, uploadEvent, uploadPings, type Receipt } from './upload';
+import {
+  refusalIn,
+  uploadEvent,
+  uploadNotes,
+  uploadPings,
+  type Receipt,
+} from './upload';
 
 /** About 20 KB, which a weak signal still carries within the 20 s timeout. */
 const BATCH_PINGS = 100;
@@ -26,6 +33,10 @@ interface OutboxState {
   sending: boolean;
   /** The last try did not reach the server. */
   stalled: boolean;
+  /** More waits than the ping or two that are always on their way. */
+  hasBacklog: boolean;
+  /** Rises each time a backlog is cleared, which changes the server's figures. */
+  backlogsSent: number;
   /** Some items are held in memory only, and a kill would lose them. */
   storageFull: boolean;
   /** Newest first. */
@@ -34,7 +45,7 @@ interface OutboxState {
 
 export interface Answer extends Receipt {
   memberId: string;
-  /** Null for pings. */
+  /** Null for pings and notes. */
   event: QueuedEvent | null;
 }
 
@@ -44,6 +55,8 @@ const EMPTY: OutboxState = {
   oldestAt: null,
   sending: false,
   stalled: false,
+  hasBacklog: false,
+  backlogsSent: 0,
   storageFull: false,
   rejected: [],
 };
@@ -74,12 +87,19 @@ function publish() {
     return;
   }
   const { events, oldestAt } = queue.index;
+  const before = state.get();
+  const stalled = failures > 0 && queue.size > 0;
+  const isBehind = before.hasBacklog || events.length > 0 || queue.size > 2;
+  const hasBacklog = stalled || (isBehind && queue.size > 0);
   state.set({
     pingCount: queue.size - events.length,
     events,
     oldestAt,
     sending,
-    stalled: failures > 0 && queue.size > 0,
+    stalled,
+    hasBacklog,
+    backlogsSent:
+      before.backlogsSent + Number(before.hasBacklog && !hasBacklog),
     storageFull: isStorageFull(),
     rejected: queue.rejected,
   });
@@ -88,27 +108,30 @@ function publish() {
 const itemsOf = (batch: Batch): QueuedItem[] =>
   'event' in batch ? [batch.event] : batch.pings;
 
-function upload({ memberId }: Queue, batch: Batch) {
+function upload(owner: Queue, batch: Batch) {
+  const { memberId } = owner;
   if ('pings' in batch) {
     return uploadPings(memberId, batch.pings);
   }
   const { event } = batch;
   const live = event.id === liveEventId && trustedNow() - event.at < LIVE_FOR;
-  return uploadEvent(memberId, event, !live);
+  return uploadEvent(memberId, event, !live, owner.queuedUntil(event));
 }
+
+const announce = (answer: Answer) =>
+  [...answerListeners].forEach(listener => listener(answer));
 
 function applyReceipt(owner: Queue, batch: Batch, receipt: Receipt) {
   const items = itemsOf(batch);
   const event = 'event' in batch ? batch.event : null;
-  for (const { id, message } of receipt.refused) {
+  for (const { id, message, code } of receipt.refused) {
     const item = items.find(sent => sent.id === id);
-    if (item) {
+    // A phone pings on until it hears of the close, and the guard loses nothing by it.
+    if (item && code !== 'after_close') {
       owner.reject({ ...item, message });
     }
   }
-  [...answerListeners].forEach(listener =>
-    listener({ ...receipt, memberId: owner.memberId, event }),
-  );
+  announce({ ...receipt, memberId: owner.memberId, event });
   owner.removeOldest(items.length);
 }
 
@@ -122,14 +145,14 @@ async function drain() {
     }
     const items = itemsOf(batch);
     const receipt = await upload(owner, batch).catch(error => {
-      const message = refusalIn(error);
-      if (message === null) {
+      const refusal = refusalIn(error);
+      if (refusal === null) {
         throw error;
       }
       // One ping may have sunk the request, so it is halved until that one is alone.
       return items.length > 1
         ? null
-        : { refused: items.map(({ id }) => ({ id, message })) };
+        : { refused: items.map(({ id }) => ({ id, ...refusal })) };
     });
     failures = 0;
     if (receipt) {
@@ -139,6 +162,19 @@ async function drain() {
       maxPings = Math.floor(items.length / 2);
     }
     publish();
+  }
+}
+
+/** A refused note is dropped without a word: it changes no minute. */
+async function sendNotes({ memberId, notes }: Queue) {
+  const batch = notes.nextBatch();
+  const receipt = await uploadNotes(memberId, batch).catch(error =>
+    refusalIn(error) ? null : Promise.reject(error),
+  );
+  failures = 0;
+  notes.remove(batch);
+  if (receipt) {
+    announce({ ...receipt, memberId, event: null });
   }
 }
 
@@ -156,8 +192,8 @@ async function sendAll() {
   publish();
   try {
     // An item may arrive between the drain's last look and this one.
-    while (queue?.size) {
-      await drain();
+    while (queue?.size || queue?.notes.size) {
+      await (queue.size > 0 ? drain() : sendNotes(queue));
     }
   } catch {
     backOff();
@@ -170,7 +206,7 @@ async function sendAll() {
 export function sendNow() {
   clearTimeout(retryTimer);
   retryAt = 0;
-  if (!sending && queue?.size) {
+  if (!sending && (queue?.size || queue?.notes.size)) {
     void sendAll();
   }
 }
@@ -197,6 +233,12 @@ export function enqueue(...items: QueuedItem[]) {
     retryAt = 0;
   }
   publish();
+  sendIfDue();
+}
+
+/** Notes are stored likewise, and go out once no evidence waits. */
+export function enqueueNotes(notes: QueuedNote[]) {
+  queue?.notes.add(notes);
   sendIfDue();
 }
 

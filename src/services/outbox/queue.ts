@@ -10,6 +10,7 @@ import {
   type QueueIndex,
   type Rejection,
 } from './formats';
+import { NoteQueue } from './noteQueue';
 import { persistentStore } from '../storage/persistentStore';
 
 const REJECTIONS_KEPT = 50;
@@ -27,6 +28,7 @@ export type Batch = { event: QueuedEvent } | { pings: QueuedPing[] };
 export class Queue {
   index: QueueIndex;
   rejected: Rejection[];
+  readonly notes: NoteQueue;
   private readonly prefix: string;
   private readonly savedIndex;
   private readonly savedRejections;
@@ -38,6 +40,7 @@ export class Queue {
     private readonly now: () => number,
   ) {
     this.prefix = `item/${memberId}/`;
+    this.notes = new NoteQueue(memberId);
     this.savedIndex = storedValue(
       persistentStore,
       `index/${memberId}`,
@@ -80,6 +83,20 @@ export class Queue {
       }
     }
     return pings.length > 0 ? { pings } : null;
+  }
+
+  /** How far the evidence that waits behind a shift's clock-in reaches, if any does. */
+  queuedUntil({ kind, shiftId }: QueuedEvent) {
+    if (kind !== 'clock_in' || this.size < 2) {
+      return undefined;
+    }
+    const clockOut = this.index.events.find(
+      event =>
+        event.shiftId === shiftId &&
+        event.kind === 'clock_out' &&
+        !event.mocked,
+    );
+    return (clockOut ?? this.itemAt(this.index.tail - 1))?.at;
   }
 
   removeOldest(count: number) {

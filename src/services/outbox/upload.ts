@@ -4,7 +4,12 @@ import { pingReceiptSchema } from '@guard/core/schemas/ping';
 import { SECOND, toIso } from '@guard/core/time/units';
 import { isApiFailure } from '../api/ApiError';
 import { callApi } from '../api/callApi';
-import type { QueuedEvent, QueuedItem, QueuedPing } from './formats';
+import type {
+  QueuedEvent,
+  QueuedItem,
+  QueuedNote,
+  QueuedPing,
+} from './formats';
 
 /** On Android the timeout covers the whole upload, and a selfie is slow on 2G. */
 const SELFIE_TIMEOUT = 120 * SECOND;
@@ -14,7 +19,7 @@ const RETRIED_STATUSES = [401, 408, 429];
 /** The server has dealt with every item sent: those not refused are stored. */
 export interface Receipt {
   rosterVersion?: number;
-  refused: { id: string | null; message: string }[];
+  refused: { id: string | null; message: string; code: string }[];
 }
 
 /** Sending the same again would meet the same answer. */
@@ -23,7 +28,9 @@ const isFinal = (status: number) =>
 
 /** The server's reason, when it refused the whole request for good. */
 export const refusalIn = (error: unknown) =>
-  isApiFailure(error) && isFinal(error.status) ? error.message : null;
+  isApiFailure(error) && isFinal(error.status)
+    ? { message: error.message, code: error.code }
+    : null;
 
 const reportOf = (item: QueuedItem) => ({
   id: item.id,
@@ -41,9 +48,11 @@ export async function uploadEvent(
   memberId: string,
   event: QueuedEvent,
   queuedOffline: boolean,
+  lastQueuedAt: number | undefined,
 ): Promise<Receipt> {
   const { kind, deviceId, selfieBase64 } = event;
-  const body = { kind, deviceId, selfieBase64, queuedOffline };
+  const queuedUntil = lastQueuedAt ? toIso(lastQueuedAt) : undefined;
+  const body = { kind, deviceId, selfieBase64, queuedOffline, queuedUntil };
   const reply = await callApi(
     evidenceCalls.sendEvent,
     // An event is only ever recorded after the biometric prompt has passed.
@@ -59,6 +68,14 @@ export async function uploadEvent(
   return { rosterVersion, refused: [] };
 }
 
+function receiptFor(sent: unknown[], reply: unknown): Receipt {
+  const { accepted, rejected, rosterVersion } = pingReceiptSchema.parse(reply);
+  if (accepted + rejected.length !== sent.length) {
+    throw new Error('The reply does not account for every item.');
+  }
+  return { rosterVersion, refused: rejected };
+}
+
 export async function uploadPings(
   memberId: string,
   queued: QueuedPing[],
@@ -67,15 +84,23 @@ export async function uploadPings(
     ...reportOf(ping),
     batteryPct: ping.batteryPct,
   }));
-  const { accepted, rejected, rosterVersion } = pingReceiptSchema.parse(
-    await callApi(
-      evidenceCalls.sendPings,
-      { body: { pings } },
-      { asMemberId: memberId },
-    ),
+  const reply = await callApi(
+    evidenceCalls.sendPings,
+    { body: { pings } },
+    { asMemberId: memberId },
   );
-  if (accepted + rejected.length !== pings.length) {
-    throw new Error('The reply does not account for every ping.');
-  }
-  return { rosterVersion, refused: rejected };
+  return receiptFor(pings, reply);
+}
+
+export async function uploadNotes(
+  memberId: string,
+  queued: QueuedNote[],
+): Promise<Receipt> {
+  const notes = queued.map(note => ({ ...note, at: toIso(note.at) }));
+  const reply = await callApi(
+    evidenceCalls.sendNotes,
+    { body: { notes } },
+    { asMemberId: memberId },
+  );
+  return receiptFor(notes, reply);
 }

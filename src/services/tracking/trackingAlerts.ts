@@ -9,6 +9,7 @@ import { permissionsStore } from '../permissions/permissions';
 import { sessionExpired } from '../session/session';
 import { outsideCost } from './outsideCost';
 import { trackingStore, type Tracking } from './tracker';
+import { troubleWords } from './troubleWords';
 
 /** How long past its time a ping may be before the system says that the app is gone. */
 const OVERDUE_AFTER = 3 * MINUTE;
@@ -76,7 +77,7 @@ function outsideWarning({ shiftId, outside }: Tracking): Warning | null {
   };
 }
 
-function troubleWarning({ trouble }: Tracking): Warning | null {
+function troubleWarning({ trouble, shiftId }: Tracking): Warning | null {
   if (trouble === 'storage_full') {
     return {
       stage: trouble,
@@ -84,13 +85,11 @@ function troubleWarning({ trouble }: Tracking): Warning | null {
       body: i18n.t('tracking:storageFull.body'),
     };
   }
-  return (
-    trouble && {
-      stage: trouble,
-      title: i18n.t('tracking:trouble.title'),
-      body: i18n.t(`tracking:trouble.${trouble}`),
-    }
-  );
+  if (!trouble) {
+    return null;
+  }
+  const body = troubleWords(trouble, shiftId);
+  return { stage: body, title: i18n.t('tracking:trouble.title'), body };
 }
 
 /** A killed app cannot speak, so each ping puts off a notice left with the system. */

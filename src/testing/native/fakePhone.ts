@@ -74,7 +74,7 @@ const emptyRecords = () => ({
   watching: false,
   watchesStarted: 0,
   asked: [] as PermissionName[],
-  settingsOpened: [] as ('app' | 'battery')[],
+  settingsOpened: [] as string[],
   biometricPrompts: 0,
   vibrations: 0,
   foregroundService: null as Notification | null,

@@ -30,6 +30,13 @@ jest.mock('react-native/Libraries/Linking/Linking', () => ({
     addEventListener: () => ({ remove() {} }),
     openURL: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),
+    async sendIntent(action: string) {
+      const { fakePhone } = require('./fakePhone');
+      if (fakePhone.os !== 'android') {
+        throw new Error('Unsupported');
+      }
+      fakePhone.settingsOpened.push(action);
+    },
   },
 }));
 jest.mock('react-native-bootsplash', () => ({ hide: async () => {} }));

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { MINUTE } from '@guard/core/time/units';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { useNow } from '../../../hooks/useNow';
 import { useObservable } from '../../../hooks/useObservable';
 import { isOpen } from '../../../services/duty/dutyShift';
 import { dutyStore } from '../../../services/duty/dutyStore';
-import { outboxStore } from '../../../services/outbox/outbox';
 import { DayCard } from '../../cards/DayCard';
-import { Notice } from '../../feedback/Notice';
 import { Txt } from '../../text/Txt';
+import { UnsentEvidenceNotice } from '../UnsentEvidenceNotice';
 
 /** What is not in the totals yet: an open shift, and evidence still on the phone. */
 export function ShiftsUnderWay() {
@@ -19,10 +17,9 @@ export function ShiftsUnderWay() {
   const navigation = useNavigation();
   const now = useNow(MINUTE);
   const { shifts } = useObservable(dutyStore);
-  const hasUnsent = useObservable(outboxStore, outbox => outbox.stalled);
   return (
     <>
-      {hasUnsent && <Notice icon={CloudUpload} message={t('unsentEvidence')} />}
+      <UnsentEvidenceNotice />
       {shifts
         .filter(shift => isOpen(shift, now))
         .map(({ id, startAt, post }) => (

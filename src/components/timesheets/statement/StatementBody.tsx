@@ -2,6 +2,7 @@ import { displayPesos } from '@guard/core/money/pesos';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useBacklogsSent } from '../../../hooks/useBacklogsSent';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsWide } from '../../../hooks/useIsWide';
 import type { ShiftRecord } from '../../../services/timesheets/records';
@@ -30,6 +31,7 @@ export function StatementBody({ record, forHr, isOffline, onSettle }: Props) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
   const isWide = useIsWide();
+  const backlogsSent = useBacklogsSent();
   const { statement } = record;
   const { line, period, afterLock, status } = statement;
   const isLocked = period.state === 'locked';
@@ -92,7 +94,7 @@ export function StatementBody({ record, forHr, isOffline, onSettle }: Props) {
           {isOffline ? (
             <Txt tone="muted">{t('evidenceNeedsSignal')}</Txt>
           ) : (
-            <Evidence statement={statement} />
+            <Evidence key={backlogsSent} statement={statement} />
           )}
         </Stack>
       </Columns>

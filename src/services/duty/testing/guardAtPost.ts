@@ -27,6 +27,7 @@ export const at = (time: string, day = 18) =>
 function loadServices() {
   return {
     ...(require('../../clock/trustedTime') as typeof import('../../clock/trustedTime')),
+    ...(require('../../notes/phoneNotes') as typeof import('../../notes/phoneNotes')),
     ...(require('../../outbox/outbox') as typeof import('../../outbox/outbox')),
     ...(require('../../permissions/permissions') as typeof import('../../permissions/permissions')),
     ...(require('../../permissions/privacy') as typeof import('../../permissions/privacy')),
