@@ -60,7 +60,12 @@ test('acceptance check 2: clock-in outside the AOR', async () => {
   const { site, agency, guard } = await agencySiteForTest();
   const here = await agency.addPost();
   const now = site.server.clock.now();
-  const first = await agency.addShift({ guard, post: here, endAt: now + HOUR });
+  const first = await agency.addShift({
+    guard,
+    post: here,
+    startAt: now,
+    endAt: now + HOUR,
+  });
   const page = await site.open({ as: guard, size: 'phone' });
   await finishFirstRun(page);
   await see(page, 'Ready to clock in');

@@ -1,5 +1,6 @@
 import { registerAgencyRoutes } from './features/agency/routes';
 import { registerAuditRoutes } from './features/audit/routes';
+import { registerClaimRoutes } from './features/claims/routes';
 import { registerDutyRoutes } from './features/duty/routes';
 import { registerEvidenceRoutes } from './features/evidence/routes';
 import { registerExportRoutes } from './features/exports/routes';
@@ -19,6 +20,7 @@ export const FEATURES = [
   registerShiftRoutes,
 
   registerDutyRoutes,
+  registerClaimRoutes,
   registerEvidenceRoutes,
   registerFlagRoutes,
   registerLiveRoutes,

@@ -1,5 +1,22 @@
-import { idParams, pageOf, pageQuery } from '../schemas/fields';
-import { lockCheckSchema, periodFilter, periodSchema } from '../schemas/period';
+import { z } from 'zod';
+import {
+  differenceSchema,
+  settlementSchema,
+  unsettledPeriodSchema,
+} from '../schemas/difference';
+import {
+  idParams,
+  idSchema,
+  pageOf,
+  pageQuery,
+  pesosSchema,
+} from '../schemas/fields';
+import {
+  lockCheckSchema,
+  lockSchema,
+  periodFilter,
+  periodSchema,
+} from '../schemas/period';
 import { PAYROLL, ROLES } from '../schemas/role';
 import type { Call } from './call';
 
@@ -34,6 +51,32 @@ export const periodCalls = {
     summary: 'Lock a period for good',
     access: PAYROLL,
     params: idParams,
+    body: lockSchema,
     reply: periodSchema,
+  },
+  unsettled: {
+    method: 'GET',
+    path: '/periods/unsettled',
+    summary: 'Locked periods with differences to settle or claims to decide',
+    access: PAYROLL,
+    reply: pageOf(unsettledPeriodSchema),
+  },
+  differences: {
+    method: 'GET',
+    path: '/periods/:id/differences',
+    summary: 'What a locked period still owes each guard, or overpaid',
+    access: PAYROLL,
+    params: idParams,
+    query: pageQuery.extend({ memberId: idSchema.optional() }),
+    reply: pageOf(differenceSchema),
+  },
+  settle: {
+    method: 'POST',
+    path: '/periods/:id/settle',
+    summary: "Pay a locked period's differences as adjustments in an open one",
+    access: PAYROLL,
+    params: idParams,
+    body: settlementSchema,
+    reply: z.object({ guards: z.int(), settledPay: pesosSchema }),
   },
 } as const satisfies Record<string, Call>;

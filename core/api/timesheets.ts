@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { adjustmentSchema, newAdjustmentSchema } from '../schemas/adjustment';
 import { idParams, idSchema, pageOf, pageQuery } from '../schemas/fields';
-import { lineSchema } from '../schemas/line';
+import { decidedLinesSchema, lineSchema } from '../schemas/line';
 import {
-  bulkOf,
   giveBackSchema,
   minutesOverrideSchema,
+  seenLinesSchema,
   timesOverrideSchema,
 } from '../schemas/override';
 import { PAYROLL } from '../schemas/role';
@@ -61,6 +61,15 @@ export const timesheetCalls = {
     query: periodPage,
     reply: pageOf(lineSchema),
   },
+  lateLines: {
+    method: 'GET',
+    path: '/timesheets/late-lines',
+    summary:
+      "Those of a locked period's lines that later evidence or claims would change",
+    access: PAYROLL_AND_GUARD,
+    query: periodPage,
+    reply: pageOf(lineSchema),
+  },
   statement: {
     method: 'GET',
     path: '/shifts/:id/statement',
@@ -91,16 +100,10 @@ export const timesheetCalls = {
     summary: 'Tick lines off the review list, or put them back',
     access: PAYROLL,
     body: z.object({
-      lines: bulkOf(
-        z.object({
-          id: idSchema,
-          /** The one that HR saw. A line that has changed since stays listed. */
-          revision: z.int('Give the revision as a whole number.').optional(),
-        }),
-      ),
+      lines: seenLinesSchema,
       reviewed: z.boolean('Give true or false.').default(true),
     }),
-    reply: pageOf(lineSchema),
+    reply: decidedLinesSchema,
   },
   override: {
     method: 'POST',
@@ -123,10 +126,10 @@ export const timesheetCalls = {
   giveBack: {
     method: 'POST',
     path: '/timesheets/give-back',
-    summary: 'Pay the minutes that these flags deducted, all or none',
+    summary: 'Pay the minutes that these flags deducted',
     access: PAYROLL,
     body: giveBackSchema,
-    reply: pageOf(lineSchema),
+    reply: decidedLinesSchema,
   },
   adjustments: {
     method: 'GET',

@@ -1,12 +1,19 @@
 import type { Verdict } from '../geofence/aor';
 import type { EventKind } from '../schemas/attendanceEvent';
 import { autoCloseAt, clockInOpensAt, closeOf, type ShiftFacts } from './facts';
-import { CLOCK_AHEAD_MS, EVIDENCE_MAX_AGE_MS } from './limits';
+import {
+  CLOCK_AHEAD_MS,
+  EVENT_MAX_AGE_MS,
+  PING_MAX_AGE_MS,
+  PROMPT_UPLOAD_MS,
+} from './limits';
 
 export const REFUSALS = {
   too_old: 'This was recorded more than 24 hours ago, so it cannot be taken.',
   in_future: "This is dated in the future. Check the phone's clock.",
   shift_cancelled: 'This shift was cancelled.',
+  shift_changed: 'This shift was moved to other times or another post.',
+  relieved: 'Another guard was sent to take over this shift.',
   too_early: 'Clock-in opens 30 minutes before the shift starts.',
   shift_over: 'The shift had already ended.',
   already_clocked_in: 'You have already clocked in to this shift.',
@@ -17,10 +24,19 @@ export const REFUSALS = {
   no_biometric: 'The biometric check was not passed.',
   weak_gps: 'The GPS fix was not accurate enough. Step to a door or window.',
   outside_aor: "The position was outside the post's AOR.",
+  ping_too_old:
+    'This was recorded more than 7 days ago, so it cannot be taken.',
   before_shift: 'This ping is from more than 30 minutes before the shift.',
   after_close: 'This ping is from after the shift closed.',
 } as const;
 export type Refusal = keyof typeof REFUSALS;
+
+/** A queued clock-in that meets one of these is no fault of the guard's, and becomes a claim. */
+export const ROSTER_REFUSALS: readonly string[] = [
+  'shift_cancelled',
+  'shift_changed',
+  'relieved',
+] satisfies Refusal[];
 
 export interface ClockEvent {
   kind: EventKind;
@@ -31,8 +47,15 @@ export interface ClockEvent {
 }
 
 function ageRefusal(at: number, now: number): Refusal | null {
-  if (now - at > EVIDENCE_MAX_AGE_MS) {
+  if (now - at > EVENT_MAX_AGE_MS) {
     return 'too_old';
+  }
+  return at - now > CLOCK_AHEAD_MS ? 'in_future' : null;
+}
+
+export function pingAgeRefusal(at: number, now: number): Refusal | null {
+  if (now - at > PING_MAX_AGE_MS) {
+    return 'ping_too_old';
   }
   return at - now > CLOCK_AHEAD_MS ? 'in_future' : null;
 }
@@ -52,6 +75,9 @@ export function timingRefusal(
     }
     if (at < clockInOpensAt(facts)) {
       return 'too_early';
+    }
+    if (at > (facts.endedAt ?? Infinity)) {
+      return 'relieved';
     }
     return at > facts.endAt ? 'shift_over' : null;
   }
@@ -87,21 +113,29 @@ export const eventRefusal = (
   timingRefusal(facts, event.kind, event.at) ??
   proofRefusal(event);
 
-/** Null when the ping is stored, which needs no clock-in. */
+/** Null when the ping is stored, which needs no clock-in and no standing shift. */
 export function pingRefusal(
   facts: ShiftFacts,
   at: number,
   now: number,
 ): Refusal | null {
-  const byAge = ageRefusal(at, now);
+  const byAge = pingAgeRefusal(at, now);
   if (byAge) {
     return byAge;
-  }
-  if (facts.cancelled) {
-    return 'shift_cancelled';
   }
   if (at < clockInOpensAt(facts)) {
     return 'before_shift';
   }
-  return at > closeOf(facts).at ? 'after_close' : null;
+  if (at <= closeOf(facts).at) {
+    return null;
+  }
+  // A phone that was out of reach did not know of the close, and its time is a claim.
+  const wasOutOfReach =
+    now - Math.max(at, facts.orderedAt ?? now) > PROMPT_UPLOAD_MS;
+  const knownClose = closeOf({
+    ...facts,
+    ...facts.formerly,
+    endedAt: wasOutOfReach ? null : facts.endedAt,
+  });
+  return at > knownClose.at ? 'after_close' : null;
 }

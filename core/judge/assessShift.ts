@@ -18,6 +18,6 @@ export function assessShift(
   now: number,
 ): Assessment {
   const judgement = judgeShift(facts, foldTrail(facts, pings), now);
-  const minutes = minutesOf(facts, judgement.flags, now);
+  const minutes = minutesOf(facts, judgement.flags, now, judgement.untracked);
   return { ...judgement, ...minutes, ...unconfirmedOf(facts, pings, minutes) };
 }

@@ -9,12 +9,24 @@ export interface ShiftFacts {
   graceSec: number;
   clockInAt: number | null;
   clockOutAt: number | null;
-  /** When a commander ended the duty. */
+  /** When a commander ended the duty, or moved or relieved the guard. */
   endedAt: number | null;
   mockedEventsAt: readonly number[];
   /** The clock-in came from another phone than the guard's previous one. */
   newDevice: boolean;
   cancelled: boolean;
+  /** When the commander gave that order, which may be after `endedAt`. */
+  orderedAt?: number;
+  /** When the guard clocked in to their next shift. */
+  nextClockInAt?: number;
+  /** It began with a move from another post. */
+  afterMove?: boolean;
+  /** Until then, the guard went by the shift's former times or post. */
+  unawareUntil?: number;
+  /** The times that it had before they were cut. */
+  formerly?: { startAt: number; endAt: number };
+  /** Each end that was moved later, and whether the phone had stopped by then. */
+  extensions?: readonly { formerEndAt: number; afterClose: boolean }[];
 }
 
 /** Fills in "nothing of the kind happened" for what is left out. */
@@ -45,6 +57,10 @@ export interface Close {
 /** When the shift closed, or will if nobody closes it first. */
 export function closeOf(facts: ShiftFacts): Close {
   let close: Close = { at: autoCloseAt(facts), by: 'auto' };
+  const handoverAt = Math.max(facts.endAt, facts.nextClockInAt ?? Infinity);
+  if (handoverAt <= close.at) {
+    close = { at: handoverAt, by: 'handover' };
+  }
   if (facts.endedAt !== null && facts.endedAt <= close.at) {
     close = { at: facts.endedAt, by: 'commander' };
   }
@@ -53,6 +69,10 @@ export function closeOf(facts: ShiftFacts): Close {
   }
   return close;
 }
+
+/** A close that nobody made waits for its time to come. */
+export const isStillToCome = ({ at, by }: Close, now: number) =>
+  (by === 'auto' || by === 'handover') && now < at;
 
 /** Only pings after the clock-in and before the close count. */
 export const isOnTrail = (facts: ShiftFacts, at: number) =>

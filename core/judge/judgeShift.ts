@@ -1,8 +1,16 @@
 import type { LiveState } from '../schemas/live';
 import type { ShiftStatus } from '../schemas/shift';
+import type { Span } from '../time/spans';
 import { SECOND } from '../time/units';
-import { clockInOpensAt, closeOf, type Close, type ShiftFacts } from './facts';
-import { LONE_PING_MS, MISSED_CLOCK_IN_MS, SILENCE_MS } from './limits';
+import { clockInDueAt, excuseFlags } from './excuses';
+import {
+  clockInOpensAt,
+  type Close,
+  closeOf,
+  isStillToCome,
+  type ShiftFacts,
+} from './facts';
+import { LONE_PING_MS, SILENCE_MS } from './limits';
 import {
   awayFlags,
   continuesRun,
@@ -10,9 +18,9 @@ import {
   isBreach,
   isSilent,
   isWeak,
+  type JudgedFlag,
   mayBeGpsError,
   runUntil,
-  type JudgedFlag,
   type Trail,
 } from './trail';
 
@@ -22,6 +30,8 @@ export interface Judgement {
   close: Close | null;
   /** Oldest first. */
   flags: JudgedFlag[];
+  /** Time that was added to the shift after the phone had stopped. */
+  untracked: Span[];
   /** Null when the shift is not on the live map. */
   liveState: LiveState | null;
   /** The first instant at which time alone changes any of the above. */
@@ -52,7 +62,7 @@ function judgeUnstarted(
   trail: Trail,
   now: number,
 ): Judgement {
-  const dueAt = facts.startAt + MISSED_CLOCK_IN_MS;
+  const dueAt = clockInDueAt(facts);
   const isOver = now > facts.endAt;
   const closedAt = isOver ? facts.endAt : null;
   const flags = mockFlags(trail, closedAt);
@@ -62,11 +72,12 @@ function judgeUnstarted(
       status: 'cancelled',
       close: null,
       flags,
+      untracked: [],
       liveState: null,
       nextDeadline: waiting ? justAfter(facts.endAt) : null,
     };
   }
-  if (now > dueAt) {
+  if (Math.min(now, facts.endAt, facts.endedAt ?? now) > dueAt) {
     flags.push(flagOf('missed_clock_in', dueAt, closedAt));
   }
   const opensAt = clockInOpensAt(facts);
@@ -74,7 +85,11 @@ function judgeUnstarted(
     status: isOver ? 'missed' : 'scheduled',
     close: null,
     flags: byOpening(flags),
-    liveState: now >= opensAt && !isOver ? 'not_clocked_in' : null,
+    untracked: [],
+    liveState:
+      now >= opensAt && !isOver && facts.endedAt === null
+        ? 'not_clocked_in'
+        : null,
     nextDeadline: firstAfter(now, [
       opensAt,
       justAfter(dueAt),
@@ -84,7 +99,7 @@ function judgeUnstarted(
 }
 
 function clockInFlags(facts: ShiftFacts, clockInAt: number) {
-  const dueAt = facts.startAt + MISSED_CLOCK_IN_MS;
+  const dueAt = clockInDueAt(facts);
   const flags: JudgedFlag[] = [];
   if (clockInAt > dueAt) {
     flags.push(flagOf('missed_clock_in', dueAt, clockInAt));
@@ -153,12 +168,12 @@ export function judgeShift(
   const close = closeOf(facts);
   const flags = [...clockInFlags(facts, facts.clockInAt), ...trail.closed];
 
-  if (close.by === 'auto' && now < close.at) {
+  if (isStillToCome(close, now)) {
     flags.push(...lastingFlags(facts, trail, lastAt, now, null));
     return {
       status: 'active',
       close: null,
-      flags: byOpening(flags),
+      ...excuseFlags(facts, byOpening(flags)),
       liveState: liveStateOf(trail, now),
       nextDeadline: firstAfter(now, [
         ...breachDeadlines(facts, trail),
@@ -169,13 +184,14 @@ export function judgeShift(
   }
 
   flags.push(...lastingFlags(facts, trail, lastAt, close.at, close.at));
-  if (close.by === 'auto') {
+  // A clock-out can lie past the close, if the shift was cut short.
+  if (close.by === 'auto' && facts.clockOutAt === null) {
     flags.push(flagOf('missed_clock_out', close.at, close.at));
   }
   return {
     status: 'completed',
     close,
-    flags: byOpening(flags),
+    ...excuseFlags(facts, byOpening(flags)),
     liveState: null,
     nextDeadline: null,
   };

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '../time/units';
+import { DAY, HOUR, MINUTE } from '../time/units';
 
 export const EARLY_CLOCK_IN_MS = 30 * MINUTE;
 export const MISSED_CLOCK_IN_MS = 15 * MINUTE;
@@ -19,5 +19,11 @@ export const JUMP = { baseM: 1000, perSecondM: 50 };
 /** Gaps of more than so many ping intervals are doubted once they pass the total. */
 export const SPARSE = { intervals: 3, totalMs: 60 * MINUTE };
 
-export const EVIDENCE_MAX_AGE_MS = DAY;
+export const EVENT_MAX_AGE_MS = DAY;
+export const PING_MAX_AGE_MS = 7 * DAY;
 export const CLOCK_AHEAD_MS = MINUTE;
+
+/** How long a guard who is moved has to reach the new post. */
+export const TRAVEL_MS = 2 * HOUR;
+/** Evidence that arrives within this long comes from a phone that is in touch. */
+export const PROMPT_UPLOAD_MS = 2 * MINUTE;

@@ -1,15 +1,16 @@
+import { type DeductingKind, deducts } from '../schemas/flagKinds';
 import {
   clipSpans,
+  intersectSpans,
   mergeSpans,
+  type Span,
   subtractSpans,
   totalMs,
-  type Span,
 } from '../time/spans';
 import { MINUTE } from '../time/units';
-import { closeOf, type ShiftFacts } from './facts';
-import { deducts, type DeductingKind } from '../schemas/flagKinds';
+import { closeOf, isStillToCome, type ShiftFacts } from './facts';
 import type { JudgedPing } from './judgedPing';
-import { pingsOnTrail, type JudgedFlag } from './trail';
+import { type JudgedFlag, pingsOnTrail } from './trail';
 
 /** The part of the paid window that one flag covers. */
 interface DeductedSpan extends Span {
@@ -31,13 +32,16 @@ export interface Minutes {
 /** To the nearest minute, half up. */
 export const roundToMinutes = (ms: number) => Math.round(ms / MINUTE);
 
+export const minutesIn = (spans: readonly Span[]) =>
+  roundToMinutes(totalMs(spans));
+
 function paidWindow(facts: ShiftFacts, now: number): Span | null {
   if (facts.clockInAt === null) {
     return null;
   }
   const close = closeOf(facts);
   const from = Math.max(facts.clockInAt, facts.startAt);
-  const to = Math.min(close.by === 'auto' ? now : close.at, facts.endAt);
+  const to = Math.min(isStillToCome(close, now) ? now : close.at, facts.endAt);
   return from < to ? { from, to } : null;
 }
 
@@ -46,6 +50,7 @@ export function minutesOf(
   facts: ShiftFacts,
   flags: readonly Pick<JudgedFlag, 'kind' | 'openedAt' | 'closedAt'>[],
   now: number,
+  untracked: readonly Span[] = [],
 ): Minutes {
   const window = paidWindow(facts, now);
   if (!window) {
@@ -57,14 +62,14 @@ export function minutesOf(
       : [],
   );
   const lost = clipSpans(flagged, window);
-  const verified = subtractSpans([window], lost);
-  const verifiedMin = roundToMinutes(totalMs(verified));
+  const verified = subtractSpans([window], [...lost, ...untracked]);
+  const verifiedMin = minutesIn(verified);
   return {
     window,
     lost,
     verified,
     verifiedMin,
-    deductedMin: roundToMinutes(totalMs([window])) - verifiedMin,
+    deductedMin: minutesIn(mergeSpans([...verified, ...lost])) - verifiedMin,
   };
 }
 
@@ -80,7 +85,7 @@ export interface Unconfirmed {
 export function unconfirmedOf(
   facts: ShiftFacts,
   pings: readonly JudgedPing[],
-  { window, lost }: Minutes,
+  { window, verified }: Minutes,
 ): Unconfirmed {
   if (!window) {
     return { unconfirmed: [], unconfirmedMin: 0 };
@@ -90,9 +95,6 @@ export function unconfirmedOf(
       ? [{ from: ping.at, to: all[index + 1]?.at ?? window.to }]
       : [],
   );
-  const unconfirmed = subtractSpans(
-    clipSpans(mergeSpans(unknown), window),
-    lost,
-  );
-  return { unconfirmed, unconfirmedMin: roundToMinutes(totalMs(unconfirmed)) };
+  const unconfirmed = intersectSpans(unknown, verified);
+  return { unconfirmed, unconfirmedMin: minutesIn(unconfirmed) };
 }

@@ -13,8 +13,10 @@ type Shortfall = Span &
   SilenceReason &
   Pick<Deduction, 'kind' | 'minutes' | 'sharedMin' | 'flagId'>;
 
-export const scheduledMinutes = ({ startAt, endAt }: JudgedTime) =>
-  roundToMinutes(endAt - startAt);
+const scheduleEnd = (time: JudgedTime) => time.scheduledUntil ?? time.endAt;
+
+export const scheduledMinutes = (time: JudgedTime) =>
+  roundToMinutes(scheduleEnd(time) - time.startAt);
 
 /** Splits whole minutes in proportion to lengths, so that the parts add up. */
 function apportion(minutes: number, lengths: readonly number[]) {
@@ -29,15 +31,23 @@ function apportion(minutes: number, lengths: readonly number[]) {
   });
 }
 
-/** The scheduled time outside the paid window. */
-function edgesOf({ startAt, endAt, knownUntil, window }: JudgedTime) {
+/** The scheduled time that is neither verified nor under a flag. */
+function edgesOf(time: JudgedTime) {
+  const { startAt, knownUntil, window, excused } = time;
   const edges = [
     { kind: 'absent', from: startAt, to: window ? startAt : knownUntil },
     { kind: 'late', from: startAt, to: window?.from ?? startAt },
     { kind: 'left_early', from: window?.to ?? knownUntil, to: knownUntil },
-    { kind: 'remaining', from: knownUntil, to: endAt },
+    { kind: 'remaining', from: knownUntil, to: scheduleEnd(time) },
   ] as const;
-  return edges.filter(edge => edge.from < edge.to);
+  return [
+    ...edges
+      .filter(edge => edge.from < edge.to)
+      .flatMap(edge =>
+        subtractSpans([edge], excused).map(span => ({ ...edge, ...span })),
+      ),
+    ...excused.map(span => ({ kind: 'excused' as const, ...span })),
+  ];
 }
 
 function edgesWithMinutes(time: JudgedTime) {
@@ -66,12 +76,16 @@ const byStart = (a: Span, b: Span) => a.from - b.from;
 export function figuresOf(time: JudgedTime): Figures {
   const edges = edgesWithMinutes(time);
   const minutesOf = (kind: SegmentKind) =>
-    edges.find(edge => edge.kind === kind)?.minutes ?? 0;
+    edges.reduce(
+      (sum, edge) => (edge.kind === kind ? sum + edge.minutes : sum),
+      0,
+    );
   return {
     scheduledMin: scheduledMinutes(time),
     lateMin: minutesOf('late'),
     leftEarlyMin: minutesOf('left_early'),
     absentMin: minutesOf('absent'),
+    excusedMin: minutesOf('excused'),
     deductedMin: time.deductedMin,
     verifiedMin: time.verifiedMin,
     remainingMin: minutesOf('remaining'),
@@ -96,8 +110,8 @@ export function shortfallsOf(time: JudgedTime): Shortfall[] {
   return [...edges, ...flagged].sort(byStart);
 }
 
-export const verifiedSpans = ({ window, lost }: JudgedTime) =>
-  subtractSpans(window ? [window] : [], lost);
+export const verifiedSpans = ({ window, lost, excused }: JudgedTime) =>
+  subtractSpans(window ? [window] : [], [...lost, ...excused]);
 
 /** The schedule from start to end, with no gap and no overlap. */
 export function segmentsOf(time: JudgedTime): Segment[] {

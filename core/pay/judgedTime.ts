@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import type { Assessment } from '../judge/assessShift';
+import { excusedUntil } from '../judge/excuses';
 import type { ShiftFacts } from '../judge/facts';
 import { silenceReasonSchema, type SilenceReason } from '../schemas/phoneNote';
+import { clipSpans, subtractSpans } from '../time/spans';
 import { hasLine } from './hasLine';
 
 export const spanSchema = z.object({ from: z.number(), to: z.number() });
@@ -17,11 +19,17 @@ export type LostSpan = z.infer<typeof lostSpanSchema>;
 export const judgedTimeSchema = z.object({
   startAt: z.number(),
   endAt: z.number(),
-  /** Where the story ends for now: `endAt`, once the shift is over. */
+  /** Set where a move or a cancellation took the rest off the schedule. */
+  scheduledUntil: z.number().optional(),
+  /** Where the story ends for now: with the schedule, once the shift is over. */
   knownUntil: z.number(),
   /** The paid window, which may be empty. Null with no clock-in. */
   window: spanSchema.nullable(),
   lost: z.array(lostSpanSchema),
+  /** Neither verified nor the guard's fault: an order or the roster is the cause. */
+  excused: z.array(spanSchema).default([]),
+  /** Time that an override of another of the guard's shifts pays already. */
+  paidElsewhere: z.array(spanSchema).default([]),
   /** Part of the verified time. */
   unconfirmed: z.array(spanSchema),
   verifiedMin: z.number(),
@@ -37,21 +45,39 @@ interface StoredFlag extends Partial<SilenceReason> {
 }
 
 export function judgedTimeOf(
-  { startAt, endAt, clockInAt }: ShiftFacts,
+  facts: ShiftFacts,
   assessment: Assessment,
   flags: readonly StoredFlag[],
   now: number,
+  wasMoved = false,
 ): JudgedTime {
+  const { startAt, endAt, clockInAt, endedAt } = facts;
   const within = (instant: number) =>
     Math.min(Math.max(instant, startAt), endAt);
   const { status, verifiedMin, deductedMin, unconfirmedMin } = assessment;
   const arrival = clockInAt === null ? null : within(clockInAt);
-  const present = status === 'cancelled' ? startAt : within(now);
+  const cutAt = facts.cancelled ? startAt : wasMoved ? endedAt : null;
+  const scheduledUntil = within(cutAt ?? endAt);
+  // A phone's clock may run a little ahead of the server's.
+  const present = Math.max(within(now), arrival ?? startAt);
+  const knownUntil = Math.min(
+    hasLine(status) ? endAt : present,
+    scheduledUntil,
+  );
+  const onTheWay = {
+    from: startAt,
+    to: Math.min(excusedUntil(facts), arrival ?? endedAt ?? endAt),
+  };
   return {
     startAt,
     endAt,
-    // A phone's clock may run a little ahead of the server's.
-    knownUntil: hasLine(status) ? endAt : Math.max(present, arrival ?? startAt),
+    ...(scheduledUntil < endAt && { scheduledUntil }),
+    knownUntil,
+    excused: clipSpans(
+      subtractSpans([onTheWay, ...assessment.untracked], assessment.lost),
+      { from: startAt, to: knownUntil },
+    ),
+    paidElsewhere: [],
     window:
       assessment.window ??
       (arrival === null ? null : { from: arrival, to: arrival }),

@@ -1,11 +1,5 @@
-import { roundToMinutes } from '../judge/minutes';
-import {
-  clipSpans,
-  mergeSpans,
-  type Span,
-  subtractSpans,
-  totalMs,
-} from '../time/spans';
+import { minutesIn } from '../judge/minutes';
+import { mergeSpans, type Span, subtractSpans, totalMs } from '../time/spans';
 import { MINUTE } from '../time/units';
 import { verifiedSpans } from './account';
 import type { JudgedTime } from './judgedTime';
@@ -13,8 +7,15 @@ import type { JudgedTime } from './judgedTime';
 export type Override =
   | { kind: 'minutes'; minutes: number }
   | { kind: 'times'; from: number; to: number }
-  /** The time that the flags covered when HR gave them back. */
-  | { kind: 'flags'; spans: Span[] };
+  | Grant;
+
+/** Flags given back or claims accepted, on top of whatever is verified, now or later. */
+interface Grant {
+  kind: 'flags' | 'claims';
+  spans: Span[];
+  /** Verified time that HR had taken off before. */
+  withheld?: Span[];
+}
 
 /** The first `length` milliseconds of the spans, taken in the order given. */
 function take(spans: readonly Span[], length: number): Span[] {
@@ -48,31 +49,66 @@ function lay(time: JudgedTime, earned: Span[], minutes: number) {
   return mergeSpans([...earned, ...take(room, extra)]);
 }
 
-/** The very time that is paid. Its length is always whole minutes. */
-export function paidSpans(time: JudgedTime, override: Override | null): Span[] {
+/** The time that a line would pay if it stood alone, before any rounding. */
+export function earnedSpans(
+  time: JudgedTime,
+  override: Override | null,
+): Span[] {
   const verified = verifiedSpans(time);
   switch (override?.kind) {
     case undefined:
-      return lay(time, verified, time.verifiedMin);
+      return verified;
     case 'minutes':
       return lay(time, verified, override.minutes);
     case 'times': {
-      const length = roundToMinutes(totalMs([override])) * MINUTE;
+      const length = minutesIn([override]) * MINUTE;
       return mergeSpans([{ from: override.from, to: override.from + length }]);
     }
-    case 'flags': {
-      const givenBack = override.spans.flatMap(span =>
-        clipSpans(time.lost, span),
-      );
-      const earned = mergeSpans([...verified, ...givenBack]);
-      return lay(time, earned, roundToMinutes(totalMs(earned)));
-    }
+    case 'flags':
+    case 'claims':
+      return mergeSpans([
+        ...subtractSpans(verified, override.withheld ?? []),
+        ...override.spans,
+      ]);
   }
 }
 
+/** The very time that is paid. Its length is always whole minutes. */
+export function paidSpans(time: JudgedTime, override: Override | null): Span[] {
+  const earned = subtractSpans(earnedSpans(time, override), time.paidElsewhere);
+  return lay(time, earned, minutesIn(earned));
+}
+
+/** The time that rests on HR's word. */
+export const grantedSpans = (time: JudgedTime, override: Override | null) =>
+  !override
+    ? []
+    : 'spans' in override
+      ? override.spans
+      : earnedSpans(time, override);
+
+/** An override that pays `spans` as well as all that this one does. */
+export function withGrant(
+  time: JudgedTime,
+  override: Override | null,
+  kind: Grant['kind'],
+  spans: Span[],
+): Grant {
+  const withheld = subtractSpans(
+    verifiedSpans(time),
+    earnedSpans(time, override),
+  );
+  return {
+    kind: override?.kind === 'claims' ? 'claims' : kind,
+    spans: mergeSpans([...grantedSpans(time, override), ...spans]),
+    ...(withheld.length > 0 && { withheld }),
+  };
+}
+
 export const paidMinutes = (time: JudgedTime, override: Override | null) =>
-  roundToMinutes(totalMs(paidSpans(time, override)));
+  minutesIn(paidSpans(time, override));
 
 export const isGivenBack = (span: Span, override: Override | null) =>
-  override?.kind === 'flags' &&
+  !!override &&
+  'spans' in override &&
   subtractSpans([span], override.spans).length === 0;

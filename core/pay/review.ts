@@ -1,8 +1,8 @@
 import type { Assessment } from '../judge/assessShift';
-import { roundToMinutes } from '../judge/minutes';
+import { minutesIn, roundToMinutes } from '../judge/minutes';
 import type { Mark, ReviewReason } from '../schemas/line';
-import { subtractSpans, totalMs, type Span } from '../time/spans';
-import { figuresOf } from './account';
+import { type Span, subtractSpans, totalMs } from '../time/spans';
+import { figuresOf, shortfallsOf } from './account';
 import type { JudgedTime } from './judgedTime';
 
 const LONG_UNCONFIRMED_MIN = 30;
@@ -30,6 +30,11 @@ interface ReviewFacts {
   /** The evidence changed after HR had ticked the line off or overridden it. */
   changedSinceDecision: boolean;
   minutesPastEnd: number;
+  /** What its undecided claims would add. */
+  claimedMin: number;
+  hasDecidedClaims: boolean;
+  /** It and another line would pay the same time. */
+  overlaps: boolean;
 }
 
 /** Why a line needs a decision, and how many minutes hang on it. */
@@ -37,7 +42,9 @@ export function reviewOf(facts: ReviewFacts) {
   const figures = figuresOf(facts.time);
   const longUnconfirmed = figures.unconfirmedMin >= LONG_UNCONFIRMED_MIN;
   const tests: [ReviewReason, boolean][] = [
-    ['missed', facts.time.window === null],
+    ['claimed', facts.claimedMin > 0 || facts.hasDecidedClaims],
+    ['overlap', facts.overlaps],
+    ['missed', figures.absentMin > 0],
     ['late', figures.lateMin > 0],
     ['cut_short', figures.leftEarlyMin > 0],
     ['deducted', figures.deductedMin > 0],
@@ -49,10 +56,41 @@ export function reviewOf(facts: ReviewFacts) {
   ];
   return {
     reasons: tests.filter(([, holds]) => holds).map(([reason]) => reason),
-    stakeMin:
+    stakeMin: Math.max(
+      facts.claimedMin,
       figures.scheduledMin -
-      figures.verifiedMin +
-      Math.max(longUnconfirmed ? figures.unconfirmedMin : 0, facts.doubtedMin) +
-      (facts.marks.includes('stayed_past_end') ? facts.minutesPastEnd : 0),
+        figures.verifiedMin +
+        Math.max(
+          longUnconfirmed ? figures.unconfirmedMin : 0,
+          facts.doubtedMin,
+        ) +
+        (facts.marks.includes('stayed_past_end') ? facts.minutesPastEnd : 0),
+    ),
   };
 }
+
+/** Marks that only say why time had to be claimed. */
+const TOLD_BY_A_CLAIM: readonly Mark[] = [
+  'offline',
+  'auto_closed',
+  'ended_by_commander',
+  'relieved',
+  'stayed_past_end',
+  'refused_attempts',
+];
+const ANSWERED_BY_A_CLAIM: readonly ReviewReason[] = [
+  'claimed',
+  'missed',
+  'late',
+  'cut_short',
+  'deducted',
+  'marked',
+  'explained',
+  'evidence_changed',
+];
+
+/** Whether deciding on this time left nothing else on the line to look at. */
+export const isAnsweredBy = (decided: readonly Span[], facts: ReviewFacts) =>
+  minutesIn(subtractSpans(shortfallsOf(facts.time), decided)) === 0 &&
+  facts.marks.every(mark => TOLD_BY_A_CLAIM.includes(mark)) &&
+  reviewOf(facts).reasons.every(reason => ANSWERED_BY_A_CLAIM.includes(reason));

@@ -12,8 +12,11 @@ export const adjustmentSchema = z.object({
   fullName: z.string(),
   amount: pesosSchema,
   reason: z.string(),
-  /** The locked line that it settles, if any. */
+  /** The line that it was made against, if any. */
   lineId: idSchema.nullable(),
+  /** The locked period whose difference it settles, and by how much. */
+  settlesPeriodId: idSchema.nullable(),
+  settledPay: pesosSchema,
   createdAt: instantSchema,
   createdByName: z.string(),
   /** False once taken back. */

@@ -20,6 +20,12 @@ const AUDIT_ACTIONS = [
   'shift.changed',
   'shift.cancelled',
   'shift.ended',
+  'shift.relieved',
+  'claim.made',
+  'claim.withdrawn',
+  'claim.accepted',
+  'claim.declined',
+  'claim.reopened',
   'flag.acknowledged',
   'flag.resolved',
   'flag.changed',
@@ -32,6 +38,7 @@ const AUDIT_ACTIONS = [
   'holiday.changed',
   'holiday.removed',
   'period.locked',
+  'period.settled',
   'period.exported',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];

@@ -23,7 +23,7 @@ export const myShiftSchema = z.object({
   post: postSchema.nullable(),
   /** The other scheduled shifts of the next seven days, earliest first. */
   upcoming: z.array(ownShiftSchema),
-  /** Other active shifts, and those completed or missed in the last day. */
+  /** Other active shifts, and those completed, missed or relieved in the last day. */
   recent: z.array(ownShiftSchema),
   /** The posts of every shift above. */
   posts: z.array(postSchema),
@@ -37,10 +37,7 @@ export const endDutySchema = z.object({
   note: requiredText('Say why the duty is ended.', NOTE_MAX_LENGTH),
   /** Now, unless an earlier time is given. */
   at: instantSchema.optional(),
-  /**
-   * Also cuts this shift short and gives the guard a new one from then. A shift
-   * lasts at least an hour, so the new one starts no sooner than that.
-   */
+  /** Also gives the guard a shift at another post, from that same moment. */
   moveTo: z
     .object(
       { postId: idSchema, endAt: instantSchema },

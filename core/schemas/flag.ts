@@ -19,6 +19,15 @@ const flagStateSchema = z.enum(
 );
 export const flagKindSchema = z.enum(FLAG_KINDS, 'Choose a kind of flag.');
 
+const WITHDRAWAL_REASONS = [
+  'disproved',
+  'shift_cancelled',
+  'shift_moved',
+  /** The server's clock was put right, or an upgrade changed the rules. */
+  'rejudged',
+] as const;
+export type WithdrawalReason = (typeof WITHDRAWAL_REASONS)[number];
+
 export const flagSchema = z.object({
   id: idSchema,
   shiftId: idSchema,
@@ -32,8 +41,9 @@ export const flagSchema = z.object({
   /** Null while it lasts, whatever its state. */
   closedAt: instantSchema.nullable(),
   durationSec: z.number().nullable(),
-  /** Disproved by later evidence. */
+  /** It no longer stands, for the reason below. */
   withdrawn: z.boolean(),
+  withdrawnReason: z.enum(WITHDRAWAL_REASONS).nullable(),
   possiblyGpsError: z.boolean(),
   ...silenceReasonSchema.shape,
 

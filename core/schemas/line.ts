@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { claimSchema } from './claim';
+import { idSchema, instantSchema, pageOf, pesosSchema } from './fields';
 import { DAY_TYPES } from './holiday';
+import { OVERRIDE_KINDS } from './override';
 import { rateSchema } from './payTerms';
-import { idSchema, instantSchema, pesosSchema } from './fields';
 import { silenceReasonSchema } from './phoneNote';
 
 export const MARKS = [
@@ -15,6 +17,7 @@ export const MARKS = [
   'ended_by_commander',
   'stayed_past_end',
   'refused_attempts',
+  'relieved',
 ] as const;
 export type Mark = (typeof MARKS)[number];
 
@@ -23,6 +26,9 @@ export const castsDoubt = (mark: Mark) =>
   mark === 'probably_away' || mark === 'sparse_pings';
 
 const REVIEW_REASONS = [
+  'claimed',
+  /** It and another line would pay the same time, which is paid once. */
+  'overlap',
   'missed',
   'late',
   'cut_short',
@@ -35,8 +41,6 @@ const REVIEW_REASONS = [
   'evidence_changed',
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];
-
-export const OVERRIDE_KINDS = ['minutes', 'times', 'flags'] as const;
 
 export const bucketSchema = z.object({
   dayType: z.enum(DAY_TYPES),
@@ -55,6 +59,8 @@ export const DEDUCTION_KINDS = [
   'breach',
   'stale',
   'left_early',
+  /** The way to a new post, or time that a change of roster left untracked. */
+  'excused',
 ] as const;
 
 /** One stretch of scheduled time that was not verified. */
@@ -68,17 +74,19 @@ export const deductionSchema = z.object({
   sharedMin: z.int(),
   /** Set for a breach or a stale stretch, which HR can give back. */
   flagId: idSchema.nullable(),
+  /** HR has given it back, or accepted a claim that covers it. */
   givenBack: z.boolean(),
   ...silenceReasonSchema.shape,
 });
 export type Deduction = z.infer<typeof deductionSchema>;
 
-/** scheduled = late + leftEarly + absent + deducted + verified + remaining. */
+/** scheduled = late + leftEarly + absent + excused + deducted + verified + remaining. */
 export const figuresSchema = z.object({
   scheduledMin: z.int(),
   lateMin: z.int(),
   leftEarlyMin: z.int(),
   absentMin: z.int(),
+  excusedMin: z.int(),
   deductedMin: z.int(),
   verifiedMin: z.int(),
   /** Still to come; 0 once the shift is over. */
@@ -98,7 +106,7 @@ export const lineSchema = figuresSchema.extend({
   postId: idSchema,
   postName: z.string(),
   client: z.string(),
-  status: z.enum(['completed', 'missed']),
+  status: z.enum(['completed', 'missed', 'cancelled']),
   startAt: instantSchema,
   endAt: instantSchema,
   clockInAt: instantSchema.nullable(),
@@ -112,6 +120,11 @@ export const lineSchema = figuresSchema.extend({
   overrideFrom: instantSchema.nullable(),
   overrideTo: instantSchema.nullable(),
   paidMin: z.int(),
+  /** Minutes left out of `paidMin` because another line pays them. */
+  paidElsewhereMin: z.int(),
+  claims: z.array(claimSchema),
+  /** What its undecided claims would add, each minute once. */
+  claimedMin: z.int(),
   hourlyRate: rateSchema,
   buckets: z.array(bucketSchema),
   /** Its share of the guard's pay for the period, which is rounded once. */
@@ -123,7 +136,12 @@ export const lineSchema = figuresSchema.extend({
   needsReview: z.boolean(),
   reviewedAt: instantSchema.nullable(),
   reviewedByName: z.string().nullable(),
-  /** Rises when the evidence changes. */
+  /** Rises when its evidence, its claims or its override change. */
   revision: z.int(),
 });
 export type TimesheetLine = z.infer<typeof lineSchema>;
+
+export const decidedLinesSchema = pageOf(lineSchema).extend({
+  /** Lines that changed after HR saw them, and so were left undecided. */
+  changedIds: z.array(idSchema),
+});

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { claimSchema } from './claim';
 import { idSchema, instantSchema, latLngSchema, optionalText } from './fields';
 import { locationPingSchema } from './ping';
 import { postSchema } from './post';
@@ -39,6 +40,18 @@ const liveGuardSchema = z.object({
   outsideSince: instantSchema.nullable(),
   /** That run has outlasted the grace time, and is deducting. */
   inBreach: z.boolean(),
+  /** The shift began with a move, so the guard has two hours to clock in. */
+  afterMove: z.boolean(),
+  /** The times for which a commander has vouched. */
+  vouchedFor: z.array(
+    claimSchema.pick({
+      kind: true,
+      from: true,
+      to: true,
+      reason: true,
+      byName: true,
+    }),
+  ),
 });
 export type LiveGuard = z.infer<typeof liveGuardSchema>;
 

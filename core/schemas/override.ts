@@ -6,8 +6,8 @@ import {
   optionalText,
   requiredText,
 } from './fields';
-import { OVERRIDE_KINDS } from './line';
 
+export const OVERRIDE_KINDS = ['minutes', 'times', 'flags', 'claims'] as const;
 export const OVERRIDE_MAX_MIN = 1440;
 /** The most flags to give back, or lines to tick off, in one call. */
 export const BULK_MAX_ITEMS = 50;
@@ -31,12 +31,18 @@ export const bulkOf = <Item extends z.ZodType>(item: Item) =>
     .min(1, 'Choose at least one.')
     .max(BULK_MAX_ITEMS, `Choose at most ${BULK_MAX_ITEMS} at a time.`);
 
+/** The one that HR saw. A line that has changed since is left undecided. */
+const revision = z.int('Give the revision as a whole number.').optional();
+
+export const seenLinesSchema = bulkOf(z.object({ id: idSchema, revision }));
+
 export const minutesOverrideSchema = z
   .object({
     /** Null clears an override of any kind, and needs no reason. */
     overrideMin: overrideMinSchema.nullable(),
     overrideReason: optionalText(NOTE_MAX_LENGTH, NO_REASON).nullish(),
     markReviewed,
+    revision,
   })
   .refine(body => body.overrideMin === null || Boolean(body.overrideReason), {
     path: ['overrideReason'],
@@ -48,10 +54,12 @@ export const timesOverrideSchema = z.object({
   to: instantSchema,
   overrideReason: reasonSchema,
   markReviewed,
+  revision,
 });
 
 export const giveBackSchema = z.object({
   flagIds: bulkOf(idSchema),
+  lines: seenLinesSchema.optional(),
   overrideReason: reasonSchema,
   markReviewed,
 });

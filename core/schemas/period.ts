@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, instantSchema } from './fields';
+import { dateSchema, idSchema, instantSchema, pesosSchema } from './fields';
+import { typedPesosSchema } from './typedPesos';
 
 export const periodSchema = z.object({
   id: idSchema,
@@ -38,10 +39,20 @@ export const lockCheckSchema = z.object({
       status: z.enum(['scheduled', 'active']),
     }),
   ),
-  /** These two warn, and do not block. */
+  /** Send it back with the lock. */
+  totalPay: pesosSchema,
+  /** These warn, and do not block. */
   unreviewedLines: z.int(),
+  claimedLines: z.int(),
+  claimedMin: z.int(),
   incompleteHolidayYears: z.array(z.int()),
-  /** Lines whose evidence changed after the lock. */
+  /** Lines with evidence or claims that the lock did not take in. */
   linesChangedAfterLock: z.int(),
 });
 export type LockCheck = z.infer<typeof lockCheckSchema>;
+
+/** The figures that HR saw. The lock is refused if they have changed. */
+export const lockSchema = z.object({
+  totalPay: typedPesosSchema.optional(),
+  unreviewedLines: z.int('Give the number of unreviewed lines.').optional(),
+});

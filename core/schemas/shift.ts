@@ -1,15 +1,17 @@
 import { z } from 'zod';
-import { shiftLengthProblem } from './shiftLength';
 import { DAY } from '../time/units';
 import {
   dateSchema,
   idSchema,
   instantSchema,
+  NAME_MAX_LENGTH,
   NOTE_MAX_LENGTH,
   optionalText,
   pageQuery,
+  requiredText,
 } from './fields';
 import { weekdaySchema } from './payTerms';
+import { shiftLengthProblem } from './shiftLength';
 
 export const SHIFT_STATUSES = [
   'scheduled',
@@ -21,8 +23,16 @@ export const SHIFT_STATUSES = [
 export type ShiftStatus = (typeof SHIFT_STATUSES)[number];
 const statusSchema = z.enum(SHIFT_STATUSES, 'Choose a shift status.');
 
-export const CLOSE_CAUSES = ['clock_out', 'commander', 'auto'] as const;
+export const CLOSE_CAUSES = [
+  'clock_out',
+  'commander',
+  'auto',
+  'handover',
+] as const;
 export type CloseCause = (typeof CLOSE_CAUSES)[number];
+
+const ENDINGS = ['ended', 'moved', 'relieved'] as const;
+export type Ending = (typeof ENDINGS)[number];
 
 export const shiftSchema = z.object({
   id: idSchema,
@@ -37,6 +47,18 @@ export const shiftSchema = z.object({
   closedAt: instantSchema.nullable(),
   closedBy: z.enum(CLOSE_CAUSES).nullable(),
   cancelReason: z.string().nullable(),
+  /** When a commander took the guard off it. It holds none of their time from then on. */
+  endedAt: instantSchema.nullable(),
+  endedHow: z.enum(ENDINGS).nullable(),
+  endNote: z.string().nullable(),
+  /** The guard who took it over, on a shift of their own. */
+  relieverName: z.string().nullable(),
+  /** It began with a move from another post. */
+  afterMove: z.boolean(),
+  /** HR has set its pay, so it cannot be cancelled, moved or given away. */
+  overridden: z.boolean(),
+  /** Whose word there is for unverified time; a commander's outranks the guard's. */
+  claimedBy: z.enum(['commander', 'guard']).nullable(),
 });
 export type Shift = z.infer<typeof shiftSchema>;
 
@@ -125,3 +147,34 @@ export const shiftListQuery = pageQuery
       path: ['to'],
     },
   );
+
+const reliefTimes = z.object({
+  /** When the reliever is expected; by default, now. */
+  startAt: instantSchema.optional(),
+  /** By default the old end, or an hour after the start if that is later. */
+  endAt: instantSchema.optional(),
+});
+
+export const reliefSchema = reliefTimes.extend({
+  memberId: shiftFields.shape.memberId,
+  reason: requiredText('Say why a reliever is sent.', NOTE_MAX_LENGTH),
+});
+export type Relief = z.output<typeof reliefSchema>;
+
+export const relieverQuery = reliefTimes.extend({
+  search: optionalText(NAME_MAX_LENGTH).optional(),
+});
+
+export const relieverSchema = z.object({
+  memberId: idSchema,
+  fullName: z.string(),
+  employeeNo: z.string().nullable(),
+  /** The post of a shift that holds the guard then; null when they are free. */
+  busyAt: z.string().nullable(),
+  /** They have been rostered there in the last 60 days. */
+  knowsPost: z.boolean(),
+  onRestDay: z.boolean(),
+  /** Set when it would leave under 8 h of rest, before or after. */
+  shortRestMin: z.int().nullable(),
+});
+export type Reliever = z.infer<typeof relieverSchema>;

@@ -1,5 +1,8 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, pesosSchema } from './fields';
+import { adjustmentSchema } from './adjustment';
+import { claimSchema } from './claim';
+import { differenceSumsSchema } from './difference';
+import { idSchema, instantSchema } from './fields';
 import { flagKindSchema } from './flag';
 import {
   DEDUCTION_KINDS,
@@ -32,17 +35,17 @@ const flagNoteSchema = z.object({
 });
 export type FlagNote = z.infer<typeof flagNoteSchema>;
 
-/** What the line would have been, had the late evidence beaten the lock. */
-const afterLockSchema = z.object({
+/** The line as it would be, had what came later beaten the lock. The pesos are the guard's for the whole period. */
+const afterLockSchema = differenceSumsSchema.extend({
+  lineId: idSchema,
+  revision: z.int(),
   verifiedMin: z.int(),
   paidMin: z.int(),
+  claimedMin: z.int(),
   /** Plus when the guard is owed. */
   differenceMin: z.int(),
-  differencePay: pesosSchema,
-  /** The sum of the adjustments made against this line. */
-  settledPay: pesosSchema,
-  unsettledPay: pesosSchema,
 });
+
 export type AfterLock = z.infer<typeof afterLockSchema>;
 
 export const reviewItemSchema = lineSchema.extend({
@@ -82,6 +85,10 @@ export const statementSchema = figuresSchema.extend({
   paid: z.array(stretchSchema),
   /** Oldest first. */
   overrides: z.array(overrideStepSchema),
+  /** With any that came after the lock. */
+  claims: z.array(claimSchema),
+  /** Those made against this line, and those that settled its period. */
+  adjustments: z.array(adjustmentSchema),
   afterLock: afterLockSchema.nullable(),
 });
 export type Statement = z.infer<typeof statementSchema>;

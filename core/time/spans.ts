@@ -50,3 +50,7 @@ export function subtractSpans(
   }
   return left.filter(piece => piece.from < piece.to);
 }
+
+/** The time that is in both, in order. */
+export const intersectSpans = (a: readonly Span[], b: readonly Span[]) =>
+  subtractSpans(a, subtractSpans(a, b));

@@ -1,17 +1,19 @@
 // A feature writes a record, then calls one of these in the same transaction.
-// Each works out all that follows from its fact. Locked periods stay as they are.
+// Each works out all that follows from its fact. A locked period only gains differences.
 import { hasLine } from '@guard/core/pay/hasLine';
 import type { Period } from '@guard/core/periods/periodBook';
 import type { Holiday } from '@guard/core/schemas/holiday';
 import type { Tx } from '../platform/db/types';
-import { nextClockInShiftKeys } from '../records/events';
+import { linesIn, saveLine } from '../records/currentLines';
+import { handedOverShiftKeys, nextClockInShiftKeys } from '../records/events';
 import type { FlagRow } from '../records/flags';
 import {
+  type JudgedShift,
   loadJudgedShifts,
   loadJudgedShiftsByKey,
-  type JudgedShift,
 } from '../records/judgedShifts';
-import { loadBook } from '../records/periods';
+import type { LineRecord } from '../records/lines';
+import { type Book, loadBook } from '../records/periods';
 import type { StoredPing } from '../records/pings';
 import type { EventColumns } from '../records/schema/evidenceTables';
 import { incrementCounters } from './counters/changeCounters';
@@ -21,13 +23,24 @@ import {
   touchRosters,
   touchSetup,
 } from './counters/versions';
-import { foldAfresh, foldOnward, type FoldedShift } from './judging/fold';
+import {
+  foldAfresh,
+  type FoldedShift,
+  foldOnward,
+  foldsOf,
+} from './judging/fold';
 import { judgeAfresh, judgeAndSave } from './judging/judgeAndSave';
 import { saveSilenceReasons } from './judging/saveSilenceReasons';
 import { recutPeriods } from './lines/recutPeriods';
-import { updateLines } from './lines/updateLines';
+import { updateLines, updateNeighbours } from './lines/updateLines';
 import { datesPaidBy } from './pricing/dayTypes';
-import { markAllStale, markStale, markStaleAtPosts } from './pricing/staleness';
+import {
+  markAllStale,
+  markLateStale,
+  markLinesStale,
+  markStale,
+  markStaleAtPosts,
+} from './pricing/staleness';
 
 interface AgencyRecord {
   id: string;
@@ -39,23 +52,29 @@ export async function agencyChanged(tx: Tx, agencyId: string) {
   await touchSetup(tx, agencyId);
   await touchAgencyRosters(tx, agencyId);
   await recutPeriods(tx, agencyId);
+  await markLateStale(tx, agencyId);
 }
 
 /** A name, an employee number, an address or a role. */
 export async function memberChanged(tx: Tx, member: AgencyRecord) {
   await touchSetup(tx, member.agencyId);
   await touchRosters(tx, [member.id]);
-  await payTermsChanged(tx, member);
+  await markStale(tx, member.agencyId, [member.id]);
 }
 
-export const payTermsChanged = (tx: Tx, member: AgencyRecord) =>
-  markStale(tx, member.agencyId, [member.id]);
+/** A rate or a rest day, from that date on. */
+export const payTermsChanged = (
+  tx: Tx,
+  member: AgencyRecord,
+  fromDate: string,
+) => markStale(tx, member.agencyId, [member.id], fromDate);
 
 export async function postChanged(tx: Tx, post: AgencyRecord, now: number) {
   const { storedOpen } = await loadBook(tx, post.agencyId);
   await touchSetup(tx, post.agencyId);
   await touchPostRosters(tx, post.id, now);
   await markStaleAtPosts(tx, storedOpen, [post.id]);
+  await markLateStale(tx, post.agencyId);
 }
 
 const payEffectOf = ({ date, kind, active, postIds }: Holiday) =>
@@ -70,9 +89,10 @@ export async function holidayChanged(
   if (before && payEffectOf(before) === payEffectOf(after)) {
     return;
   }
-  const { storedOpen } = await loadBook(tx, agencyId);
+  const { stored } = await loadBook(tx, agencyId);
+  await markLateStale(tx, agencyId);
   for (const { date, postIds } of before ? [before, after] : [after]) {
-    const affected = storedOpen.filter(period => {
+    const affected = stored.filter(period => {
       const { from, to } = datesPaidBy(period);
       return date >= from && date <= to;
     });
@@ -100,9 +120,14 @@ export async function shiftsChanged(
 
 /** A clock event or an attempt was stored. */
 export async function eventArrived(tx: Tx, event: EventColumns) {
-  // A late clock-in changes which phone the guard's following one is compared with.
+  // A clock-in closes the shift before it, and is what the next one's phone is compared with.
   const next =
-    event.kind === 'clock_in' ? await nextClockInShiftKeys(tx, event) : [];
+    event.kind === 'clock_in'
+      ? [
+          ...(await handedOverShiftKeys(tx, event)),
+          ...(await nextClockInShiftKeys(tx, event)),
+        ]
+      : [];
   const shifts = await loadJudgedShiftsByKey(tx, [event.shiftKey, ...next]);
   await judgeAfresh(tx, shifts, event.receivedAt, 'evidence');
 }
@@ -145,6 +170,42 @@ export async function flagChanged(tx: Tx, flag: FlagRow, now: number) {
   }
 }
 
-/** HR overrode, reviewed or adjusted these guards' pay, in this period or a later one. */
-export const payDecided = (tx: Tx, period: Period, memberIds: string[]) =>
-  markStale(tx, period.agencyId, memberIds, period.startDate);
+/** A commander or the guard made or withdrew a claim. */
+export async function claimsChanged(tx: Tx, shiftId: string, now: number) {
+  const shifts = await loadJudgedShifts(tx, [shiftId]);
+  await judgeAndSave(tx, await foldsOf(tx, shifts), now, 'time');
+}
+
+/** HR overrode or reviewed these lines, or decided their claims. */
+export async function linesDecided(tx: Tx, book: Book, lines: LineRecord[]) {
+  await updateNeighbours(
+    tx,
+    book,
+    lines.map(line => line.shiftId),
+  );
+  await markLinesStale(tx, book, lines);
+}
+
+/** HR added or took back adjustments of these guards, which these periods pay or are settled by. */
+export async function payAdjusted(
+  tx: Tx,
+  periods: Period[],
+  memberIds: string[],
+) {
+  const [{ agencyId, startDate }] = periods.toSorted(
+    (a, b) => a.startAt - b.startAt,
+  ) as [Period];
+  await markStale(tx, agencyId, memberIds, startDate);
+}
+
+/** Undecided claims can still be decided, on copies of their lines. */
+export async function periodLocked(tx: Tx, period: Period) {
+  const claimed = await linesIn(tx, 'timesheetLines')
+    .where('periodId', '=', period.id)
+    .where('review', '=', 'unreviewed')
+    .where('claimedMin', '>', 0)
+    .execute();
+  for (const line of claimed) {
+    await saveLine(tx, period, line, { revision: line.revision + 1 });
+  }
+}

@@ -1,5 +1,7 @@
 import { evidenceCalls } from '@guard/core/api/evidence';
+import { AUTO_CLOSE_MS, EARLY_CLOCK_IN_MS } from '@guard/core/judge/limits';
 import type { AttendanceEvent } from '@guard/core/schemas/attendanceEvent';
+import { SHIFT_MAX_LENGTH } from '@guard/core/schemas/shiftLength';
 import { toIso } from '@guard/core/time/units';
 import type { Db } from '../platform/db/types';
 import type { EventColumns } from './schema/evidenceTables';
@@ -80,3 +82,21 @@ export const nextClockInShiftKeys = async (db: Db, event: EventColumns) =>
       .limit(1)
       .execute()
   ).map(row => row.shiftKey);
+
+/** The guard's started shifts that this clock-in may hand over from. */
+export const handedOverShiftKeys = async (
+  db: Db,
+  { memberId, at }: EventColumns,
+) =>
+  (
+    await db
+      .selectFrom('shifts')
+      .select('key')
+      .where('memberId', '=', memberId)
+      .where('startAt', '>=', at - AUTO_CLOSE_MS - SHIFT_MAX_LENGTH)
+      .where('startAt', '<', at)
+      .where('endAt', '>=', at - AUTO_CLOSE_MS)
+      .where('endAt', '<=', at + EARLY_CLOCK_IN_MS)
+      .where('clockInAt', 'is not', null)
+      .execute()
+  ).map(row => row.key);

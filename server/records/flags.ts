@@ -84,6 +84,7 @@ export const toFlag = (row: FlagRow): Flag => ({
       ? null
       : Math.round((row.closedAt - row.openedAt) / SECOND),
   withdrawn: row.withdrawn === 1,
+  withdrawnReason: row.withdrawnReason,
   possiblyGpsError: row.possiblyGpsError === 1,
   cause: row.withdrawn ? null : row.cause,
   batteryPct: row.withdrawn ? null : row.batteryPct,

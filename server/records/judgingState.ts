@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { storedPingSchema } from './pings';
 
 /** Raise it when the shape below changes. */
-const SHAPE_VERSION = 1;
+const SHAPE_VERSION = 2;
 
 /** Rises with either, so a state from any other release is told apart. */
 export const STATE_VERSION = SHAPE_VERSION + TRAIL_VERSION;
@@ -19,6 +19,15 @@ const factsSchema = z.object({
   mockedEventsAt: z.array(z.number()).readonly(),
   newDevice: z.boolean(),
   cancelled: z.boolean(),
+  orderedAt: z.number().optional(),
+  nextClockInAt: z.number().optional(),
+  afterMove: z.boolean().optional(),
+  unawareUntil: z.number().optional(),
+  formerly: z.object({ startAt: z.number(), endAt: z.number() }).optional(),
+  extensions: z
+    .array(z.object({ formerEndAt: z.number(), afterClose: z.boolean() }))
+    .readonly()
+    .optional(),
 }) satisfies z.ZodType<ShiftFacts>;
 
 const foldedSchema = z.object({

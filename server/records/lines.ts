@@ -1,4 +1,5 @@
 import { RATE_UNITS_PER_CENTAVO } from '@guard/core/money/rates';
+import { claimDecisionSchema, lineClaimSchema } from '@guard/core/pay/claims';
 import { judgedTimeSchema, spanSchema } from '@guard/core/pay/judgedTime';
 import { DAY_TYPES } from '@guard/core/schemas/holiday';
 import { MARKS } from '@guard/core/schemas/line';
@@ -18,6 +19,12 @@ const evidenceSchema = z.object({
   explanations: z.array(z.string()),
   endNote: z.string().nullable(),
   breachShrank: z.boolean(),
+  cancelled: z.boolean().default(false),
+  claims: z.array(lineClaimSchema).default([]),
+  /** Claimed time that another of the guard's shifts holds or pays. */
+  heldElsewhere: z.array(spanSchema).default([]),
+  /** It and another line would pay the same time. */
+  overlaps: z.boolean().default(false),
 });
 export type Evidence = z.infer<typeof evidenceSchema>;
 
@@ -25,7 +32,12 @@ const reason = z.string();
 const overrideSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('minutes'), minutes: z.number(), reason }),
   spanSchema.extend({ kind: z.literal('times'), reason }),
-  z.object({ kind: z.literal('flags'), spans: z.array(spanSchema), reason }),
+  z.object({
+    kind: z.enum(['flags', 'claims']),
+    spans: z.array(spanSchema),
+    withheld: z.array(spanSchema).optional(),
+    reason,
+  }),
 ]);
 export type StoredOverride = z.infer<typeof overrideSchema>;
 
@@ -68,12 +80,26 @@ export const pricingJson = columnFormat(z.compile(pricingSchema)).upgradedTo(
     terms: { ...terms, hourlyRate: terms.hourlyRate * RATE_UNITS_PER_CENTAVO },
   }),
 );
+export const decisionsJson = columnFormat(z.array(claimDecisionSchema));
 export const bucketsJson = columnFormat(z.compile(bucketsSchema));
 
 export type LineRecord = TimesheetLinesTable;
 
 export const overrideOf = ({ override }: Pick<LineRecord, 'override'>) =>
   override === null ? null : overrideJson.read(override);
+
+/** A line's evidence together with all that HR has decided on it. */
+export const contentOf = (
+  line: Pick<LineRecord, 'evidence' | 'override' | 'decisions'>,
+) => Object.assign(evidenceJson.read(line.evidence), decidedOn(line));
+export type LineContent = ReturnType<typeof contentOf>;
+
+export const decidedOn = (
+  line?: Pick<LineRecord, 'override' | 'decisions'>,
+) => ({
+  override: line ? overrideOf(line) : null,
+  decisions: line?.decisions ? decisionsJson.read(line.decisions) : [],
+});
 
 /** A client is typed anew on each of its posts. */
 export const clientKey = (client: string) =>

@@ -1,27 +1,25 @@
+import { minutesIn } from '@guard/core/judge/minutes';
 import { toPesos } from '@guard/core/money/pesos';
 import { toRate } from '@guard/core/money/rates';
 import { figuresOf, shortfallsOf } from '@guard/core/pay/account';
 import {
+  type BucketMinutes,
   listBuckets,
   MULTIPLIER_SCALE,
   multiplierOf,
-  type BucketMinutes,
 } from '@guard/core/pay/buckets';
 import type { JudgedTime } from '@guard/core/pay/judgedTime';
 import type { Pay } from '@guard/core/pay/money';
 import { isGivenBack, type Override } from '@guard/core/pay/paidTime';
+import { reviewOf } from '@guard/core/pay/review';
 import type { Deduction, TimesheetLine } from '@guard/core/schemas/line';
 import type { Span } from '@guard/core/time/spans';
 import { toIso, toIsoOrNull } from '@guard/core/time/units';
 import type { Db } from '../platform/db/types';
-import { reviewOfEvidence, statusOf } from './lineReview';
-import {
-  evidenceJson,
-  overrideOf,
-  pricingJson,
-  totalMinutes,
-  type LineRecord,
-} from './lines';
+import { presentClaims } from './claims';
+import { linesIn } from './currentLines';
+import { reviewFactsOf, statusOf } from './lineReview';
+import { contentOf, type LineRecord, pricingJson, totalMinutes } from './lines';
 
 /** Lines that count, each with its guard's name as the period has it. */
 export const selectPricedLines = (db: Db, periodId: string) =>
@@ -37,6 +35,25 @@ export const selectPricedLines = (db: Db, periodId: string) =>
       return [
         row.select('fullName').as('fullName'),
         row.select('employeeNo').as('employeeNo'),
+      ];
+    })
+    .where('line.periodId', '=', periodId)
+    .where('standing', '=', 1)
+    .where('pricing', 'is not', null)
+    .$narrowType<{ pricing: string }>();
+
+/** The copies of a locked period's lines, priced as they would have been. */
+export const selectLateLines = (db: Db, periodId: string) =>
+  linesIn(db, 'lateLines')
+    .select(({ selectFrom }) => {
+      const guard = selectFrom('members').whereRef(
+        'members.id',
+        '=',
+        'line.memberId',
+      );
+      return [
+        guard.select('fullName').as('fullName'),
+        guard.select('employeeNo').as('employeeNo'),
       ];
     })
     .where('line.periodId', '=', periodId)
@@ -75,17 +92,17 @@ export const presentDeductions = (
 ): Deduction[] =>
   shortfallsOf(time).map(shortfall =>
     Object.assign(presentSpan(shortfall), {
-      givenBack: shortfall.flagId !== null && isGivenBack(shortfall, override),
+      givenBack: isGivenBack(shortfall, override),
     }),
   );
 
 export function presentLine(line: PricedLine): TimesheetLine {
-  const evidence = evidenceJson.read(line.evidence);
-  const { time } = evidence;
+  const evidence = contentOf(line);
+  const { time, override } = evidence;
   const { postName, client, terms, buckets, pay } = pricingJson.read(
     line.pricing,
   );
-  const override = overrideOf(line);
+
   const times = override?.kind === 'times' ? presentSpan(override) : null;
   const paidMin = totalMinutes(buckets);
   return {
@@ -112,10 +129,13 @@ export function presentLine(line: PricedLine): TimesheetLine {
     overrideFrom: times?.from ?? null,
     overrideTo: times?.to ?? null,
     paidMin,
+    paidElsewhereMin: minutesIn(time.paidElsewhere),
+    claims: presentClaims(line.shiftId, evidence),
+    claimedMin: line.claimedMin ?? 0,
     hourlyRate: toRate(terms.hourlyRate),
     buckets: presentBuckets(buckets),
     ...presentPay(pay),
-    reviewReasons: reviewOfEvidence(evidence, line.changedSinceDecision)
+    reviewReasons: reviewOf(reviewFactsOf(evidence, line.changedSinceDecision))
       .reasons,
     needsReview: line.review === 'unreviewed',
     reviewedAt: toIsoOrNull(line.reviewedAt),

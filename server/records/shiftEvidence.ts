@@ -1,15 +1,51 @@
+import { ROSTER_REFUSALS } from '@guard/core/judge/admission';
 import type { ShiftFacts } from '@guard/core/judge/facts';
+import { AUTO_CLOSE_MS, EARLY_CLOCK_IN_MS } from '@guard/core/judge/limits';
+import { sql } from 'kysely';
 import { groupBy } from '../platform/db/groupBy';
 import { selectIn } from '../platform/db/selectIn';
 import type { Db } from '../platform/db/types';
 import { clockInsOf, standingEvents } from './events';
+import { factsOfChanges } from './formerTerms';
 import type { JudgedShift } from './judgedShifts';
 import { loadPingMarks } from './pings';
 
 type RosteredShift = Pick<
   JudgedShift,
-  'key' | 'startAt' | 'endAt' | 'endedAt' | 'status'
+  | 'key'
+  | 'startAt'
+  | 'endAt'
+  | 'endedAt'
+  | 'status'
+  | 'postId'
+  | 'orderedAt'
+  | 'formerTerms'
+  | 'movedByName'
 >;
+
+/** The guard's first clock-in to a later shift, while this one could still be open. */
+const nextClockInIn = (db: Db, table: 'attendanceEvents' | 'attempts') =>
+  db
+    .selectFrom(`${table as 'attempts'} as next`)
+    .select(({ fn }) => fn.min('next.at').as('at'))
+    .where('next.memberId', '=', sql.ref<string>('shifts.memberId'))
+    .where('next.kind', '=', 'clock_in')
+    .where(
+      'next.at',
+      '>=',
+      sql<number>`"shifts"."endAt" - ${sql.lit(EARLY_CLOCK_IN_MS)}`,
+    )
+    .where(
+      'next.at',
+      '<=',
+      sql<number>`"shifts"."endAt" + ${sql.lit(AUTO_CLOSE_MS)}`,
+    )
+    .where('next.shiftKey', '<>', sql.ref<number>('shifts.key'))
+    .where('next.insideAor', '=', 1)
+    // The phone hands over though the roster has changed meanwhile.
+    .$if(table === 'attempts', attempts =>
+      attempts.where('next.code', 'in', ROSTER_REFUSALS),
+    );
 
 const loadEvents = (db: Db, shiftKeys: number[]) =>
   selectIn(shiftKeys, keys =>
@@ -23,6 +59,10 @@ const loadEvents = (db: Db, shiftKeys: number[]) =>
           .limit(1)
           .as('previousDeviceId'),
       )
+      .select([
+        nextClockInIn(db, 'attendanceEvents').as('nextClockInAt'),
+        nextClockInIn(db, 'attempts').as('nextAttemptAt'),
+      ])
       .where('events.shiftKey', 'in', keys)
       .orderBy('events.at'),
   );
@@ -37,6 +77,7 @@ function withFacts<Shift extends RosteredShift>(
   const clockIn = effective.find(event => event.kind === 'clock_in');
   const clockOut = effective.find(event => event.kind === 'clock_out');
   const previousDeviceId = clockIn?.previousDeviceId ?? clockIn?.deviceId;
+  const nextClockInAt = clockIn?.nextClockInAt ?? clockIn?.nextAttemptAt;
   const facts: ShiftFacts = {
     startAt: shift.startAt,
     endAt: shift.endAt,
@@ -48,6 +89,10 @@ function withFacts<Shift extends RosteredShift>(
     mockedEventsAt: events.filter(event => event.mocked).map(({ at }) => at),
     newDevice: clockIn?.deviceId !== previousDeviceId,
     cancelled: shift.status === 'cancelled',
+    ...(shift.orderedAt !== null && { orderedAt: shift.orderedAt }),
+    ...(nextClockInAt && { nextClockInAt }),
+    ...(shift.movedByName !== null && { afterMove: true }),
+    ...factsOfChanges(shift, clockIn, clockOut),
   };
   return { shift, facts, events, clockIn };
 }

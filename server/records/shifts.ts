@@ -15,6 +15,24 @@ export const shiftsOf = (db: Db, agencyId: string) =>
     .innerJoin('members', 'members.id', 'shifts.memberId')
     .selectAll('shifts')
     .select(['posts.name as postName', 'members.fullName as memberName'])
+    .select(({ selectFrom }) => [
+      selectFrom('shifts as relief')
+        .innerJoin('members as reliever', 'reliever.id', 'relief.memberId')
+        .select('reliever.fullName')
+        .whereRef('relief.id', '=', 'shifts.reliefShiftId')
+        .where('relief.status', '<>', 'cancelled')
+        .as('relieverName'),
+      selectFrom('timesheetLines as line')
+        .select('line.id')
+        .whereRef('line.shiftId', '=', 'shifts.id')
+        .where('override', 'is not', null)
+        .as('overriddenLineId'),
+      selectFrom('claims')
+        .select(({ fn }) => fn.min('source').as('source'))
+        .whereRef('claims.shiftKey', '=', 'shifts.key')
+        .where('claims.active', '=', 1)
+        .as('claimedBy'),
+    ])
     .where('shifts.agencyId', '=', agencyId);
 
 type ShiftQuery = ReturnType<typeof shiftsOf>;
@@ -39,6 +57,13 @@ export const toShift = (row: ShiftRow): Shift => ({
   closedAt: toIsoOrNull(row.closedAt),
   closedBy: row.closedBy,
   cancelReason: row.cancelReason,
+  endedAt: toIsoOrNull(row.endedAt),
+  endedHow: row.endedHow,
+  endNote: row.endNote,
+  relieverName: row.relieverName,
+  afterMove: row.movedByName !== null,
+  overridden: row.overriddenLineId !== null,
+  claimedBy: row.claimedBy,
 });
 
 /** A shift of the caller's agency; for a guard, only their own. */
@@ -78,7 +103,11 @@ export async function markCancelled(
   for (const shift of shifts) {
     await tx
       .updateTable('shifts')
-      .set({ status: 'cancelled', cancelReason: reason })
+      .set({
+        status: 'cancelled',
+        cancelReason: reason,
+        orderedAt: shift.orderedAt ?? now,
+      })
       .where('id', '=', shift.id)
       .execute();
     await recordAudit(tx, actor, {

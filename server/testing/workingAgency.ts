@@ -1,9 +1,11 @@
+import { claimCalls } from '@guard/core/api/claims';
 import { flagCalls } from '@guard/core/api/flags';
 import { holidayCalls } from '@guard/core/api/holidays';
 import { memberCalls } from '@guard/core/api/members';
 import { periodCalls } from '@guard/core/api/periods';
 import { timesheetCalls } from '@guard/core/api/timesheets';
 import { DAY, HOUR, MINUTE } from '@guard/core/time/units';
+import type { TestMember } from './testAgency';
 import { testPhone } from './testPhone';
 import { manila, type TestServer } from './testServer';
 
@@ -52,8 +54,25 @@ export async function createWorkingAgency(server: TestServer) {
   const period = await first(
     hr.call(periodCalls.list, { query: { date: '2027-01-15' } }),
   );
+  const earlier = await first(
+    hr.call(periodCalls.list, { query: { date: '2026-12-31' } }),
+  );
+  const claimBy = (member: TestMember) =>
+    member.call(claimCalls.create, {
+      params: { id: finished.id },
+      body: {
+        kind: 'on_post',
+        from: finished.startAt,
+        to: finished.endAt,
+        reason: 'Sample',
+      },
+    });
   return {
     ...agency,
+    reliever: await agency.addGuard(),
+    claim: await claimBy(guard),
+    vouch: await claimBy(commander),
+    locked: await hr.call(periodCalls.lock, { params: { id: earlier.id } }),
     guard,
     byRole: { guard, commander, hr, admin },
     raise,

@@ -39,6 +39,8 @@ export function judged(
     knownUntil: schedule.to,
     window,
     lost,
+    excused: [],
+    paidElsewhere: [],
     unconfirmed: subtractSpans(unconfirmed, lost),
     verifiedMin,
     deductedMin: roundToMinutes(totalMs(present)) - verifiedMin,

@@ -7,10 +7,8 @@ import type { JudgedShift } from '../../records/judgedShifts';
 import { updateLines } from '../lines/updateLines';
 import { judgeAwaitingBacklog } from './backlog';
 import { foldAfresh, type FoldedShift } from './fold';
-import { saveFlags } from './saveFlags';
-import { saveJudgings, saveStatuses, type Ruling } from './saveJudgings';
-
-export type Cause = 'evidence' | 'roster' | 'time' | 'upgrade';
+import { type Cause, saveFlags } from './saveFlags';
+import { type Ruling, saveJudgings, saveStatuses } from './saveJudgings';
 
 function rule({ shift, folded }: FoldedShift, now: number): Ruling {
   // A server whose clock lags another's must not withdraw what that one raised.
@@ -47,10 +45,10 @@ export async function judgeAndSave(
   await saveFlags(
     tx,
     rulings.filter(ruling => cause === 'roster' || !hasSameFlags(ruling)),
-    { byEvidence: cause === 'evidence' },
+    cause,
   );
 
-  // A cancelled shift may have had a line, but its row no longer says so.
+  // A cancelled shift may lose its line, or gain one for a claim.
   const withLines = rulings.filter(
     ({ shift, judgement }) =>
       hasLine(shift.status) ||

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { PROMPT_UPLOAD_MS } from '@guard/core/judge/limits';
 import { hasBreachShrunk, matchFlags } from '@guard/core/judge/matchFlags';
 import { isSilent, type JudgedFlag } from '@guard/core/judge/trail';
-import { MINUTE } from '@guard/core/time/units';
 import type { Updateable } from 'kysely';
 import { chunksOf } from '../../platform/db/chunks';
 import { toBit, type Tx } from '../../platform/db/types';
@@ -12,9 +12,6 @@ import { incrementCounters } from '../counters/changeCounters';
 import type { Ruling } from './saveJudgings';
 import { saveSilenceReasons } from './saveSilenceReasons';
 
-/** A ping that ends a breach within this long is the guard's return, not late evidence. */
-const PROMPT_UPLOAD_MS = 2 * MINUTE;
-
 const judgedColumns = (shift: JudgedShift, flag: JudgedFlag) => ({
   memberId: shift.memberId,
   postId: shift.postId,
@@ -23,11 +20,21 @@ const judgedColumns = (shift: JudgedShift, flag: JudgedFlag) => ({
   possiblyGpsError: toBit(flag.possiblyGpsError),
 });
 
-function planFlags({ shift, judgement }: Ruling, standing: StandingFlag[]) {
-  // A flag, with what was written on it, stays with the guard it was about.
-  const own = standing.filter(flag => flag.memberId === shift.memberId);
-  const inherited = standing.filter(flag => !own.includes(flag));
-  const { kept, raised, withdrawn } = matchFlags(own, judgement.flags);
+export type Cause = 'evidence' | 'roster' | 'time' | 'upgrade';
+
+const WITHDRAWN_BY = {
+  evidence: 'disproved',
+  roster: 'shift_moved',
+  time: 'rejudged',
+  upgrade: 'rejudged',
+} as const;
+
+function planFlags(
+  { shift, judgement }: Ruling,
+  standing: StandingFlag[],
+  cause: Cause,
+) {
+  const { kept, raised, withdrawn } = matchFlags(standing, judgement.flags);
   const edits = new Map<number, Updateable<FlagsTable>>();
   for (const { flag, judged } of kept) {
     const columns = judgedColumns(shift, judged);
@@ -36,8 +43,15 @@ function planFlags({ shift, judgement }: Ruling, standing: StandingFlag[]) {
       edits.set(flag.key, columns);
     }
   }
-  for (const { key, openedAt } of [...withdrawn, ...inherited]) {
-    edits.set(key, { withdrawn: 1, state: 'resolved', closedAt: openedAt });
+  const withdrawnReason =
+    judgement.status === 'cancelled' ? 'shift_cancelled' : WITHDRAWN_BY[cause];
+  for (const { key, openedAt } of withdrawn) {
+    edits.set(key, {
+      withdrawn: 1,
+      withdrawnReason,
+      state: 'resolved',
+      closedAt: openedAt,
+    });
   }
   return { shift, edits, raised };
 }
@@ -61,18 +75,14 @@ const wentSilent = ({ judgement }: Ruling) =>
   judgement.flags.some(flag => flag.kind === 'stale_location');
 
 /** Raises, moves and withdraws stored flags until they match the judgement. */
-export async function saveFlags(
-  tx: Tx,
-  rulings: Ruling[],
-  { byEvidence }: { byEvidence: boolean },
-) {
+export async function saveFlags(tx: Tx, rulings: Ruling[], cause: Cause) {
   const standing = await loadStandingFlags(
     tx,
     rulings.map(({ shift }) => shift.key),
   );
   const standingOf = ({ shift }: Ruling) => standing.get(shift.key) ?? [];
   const plans = rulings
-    .map(ruling => planFlags(ruling, standingOf(ruling)))
+    .map(ruling => planFlags(ruling, standingOf(ruling), cause))
     .filter(plan => plan.edits.size + plan.raised.length > 0);
   const flagsVersions = await incrementCounters(
     tx,
@@ -103,7 +113,7 @@ export async function saveFlags(
     rulings.filter(wentSilent).map(({ shift }) => shift.key),
   );
 
-  for (const ruling of byEvidence ? rulings : []) {
+  for (const ruling of cause === 'evidence' ? rulings : []) {
     if (shrankBreach(ruling, standingOf(ruling))) {
       await tx
         .updateTable('shifts')

@@ -1,14 +1,22 @@
 import { judgedTimeOf } from '@guard/core/pay/judgedTime';
 import { doubtedMinutes, STAYED_PAST_END_MIN } from '@guard/core/pay/review';
-import { MARKS, type Mark } from '@guard/core/schemas/line';
+import { type Mark, MARKS } from '@guard/core/schemas/line';
 import type { Db } from '../../platform/db/types';
 import { found } from '../../platform/http/errors';
+import { presentClaims } from '../../records/claims';
+import { loadLinesOfShifts } from '../../records/currentLines';
 import { minutesPastEnd } from '../../records/lineReview';
-import type { Evidence } from '../../records/lines';
-import { loadFindings, type Findings } from './shiftFindings';
+import { contentOf, decidedOn, type Evidence } from '../../records/lines';
+import { claimsOf } from './lineClaims';
+import { type Findings, loadFindings } from './shiftFindings';
 
 export function evidenceOf(findings: Findings, now: number): Evidence {
-  const { facts, assessment, flags, refusedAttempts } = findings;
+  const { shift, facts, assessment, flags, refusedAttempts } = findings;
+  const wasMoved = shift.endedHow === 'moved';
+  const rosterChanged =
+    facts.cancelled ||
+    facts.endedAt !== null ||
+    Boolean(facts.formerly ?? facts.unawareUntil);
   const closedBy = assessment.close?.by;
   const clockOutAt = closedBy === 'clock_out' ? facts.clockOutAt : null;
   const marked: Record<Mark, boolean> = {
@@ -18,14 +26,21 @@ export function evidenceOf(findings: Findings, now: number): Evidence {
     doubtful_clock: findings.doubtfulClock,
     probably_away: flags.some(flag => flag.kind === 'probably_away'),
     sparse_pings: findings.sparseGaps.length > 0,
-    auto_closed: closedBy === 'auto',
-    ended_by_commander: closedBy === 'commander',
+
+    auto_closed: flags.some(flag => flag.kind === 'missed_clock_out'),
+    ended_by_commander: closedBy === 'commander' && !wasMoved,
+    relieved: shift.endedHow === 'relieved',
     stayed_past_end:
       minutesPastEnd(clockOutAt, facts.endAt) > STAYED_PAST_END_MIN,
-    refused_attempts: refusedAttempts > 0,
+    refused_attempts: refusedAttempts > 0 && !rosterChanged,
   };
+  const time = judgedTimeOf(facts, assessment, flags, now, wasMoved);
   return {
-    time: judgedTimeOf(facts, assessment, flags, now),
+    time,
+    cancelled: facts.cancelled,
+    claims: claimsOf(findings, time),
+    heldElsewhere: [],
+    overlaps: false,
     clockInAt: facts.clockInAt,
     clockOutAt,
     marks: MARKS.filter(mark => marked[mark]),
@@ -33,7 +48,7 @@ export function evidenceOf(findings: Findings, now: number): Evidence {
     refusedAttempts,
     strayPings: facts.clockInAt === null ? findings.storedPings : 0,
     explanations: flags.flatMap(flag => flag.explanation ?? []).sort(),
-    endNote: findings.endNote,
+    endNote: shift.endNote,
     breachShrank: findings.breachShrank,
   };
 }
@@ -41,4 +56,15 @@ export function evidenceOf(findings: Findings, now: number): Evidence {
 export async function runningEvidence(db: Db, shiftId: string, now: number) {
   const findings = await loadFindings(db, [shiftId], now);
   return evidenceOf(found(findings.get(shiftId), 'shift'), now);
+}
+
+/** A shift's claims as they now stand, while it runs and after a lock too. */
+export async function currentClaims(db: Db, shiftId: string, now: number) {
+  const line = (await loadLinesOfShifts(db, [shiftId])).get(shiftId);
+  return presentClaims(
+    shiftId,
+    line?.standing
+      ? contentOf(line)
+      : { ...(await runningEvidence(db, shiftId, now)), ...decidedOn(line) },
+  );
 }

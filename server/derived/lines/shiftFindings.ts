@@ -1,16 +1,22 @@
-import { assessShift, type Assessment } from '@guard/core/judge/assessShift';
+import { type Assessment, assessShift } from '@guard/core/judge/assessShift';
 import type { ShiftFacts } from '@guard/core/judge/facts';
 import { sparseGaps } from '@guard/core/judge/sparseGaps';
 import type { Span } from '@guard/core/time/spans';
+import type { LineClaim } from '@guard/core/pay/claims';
+import type { Selectable } from 'kysely';
+import { groupBy } from '../../platform/db/groupBy';
 import { selectIn } from '../../platform/db/selectIn';
-import type { Db } from '../../platform/db/types';
+import type { Db, Tables } from '../../platform/db/types';
+import { loadStatedClaims } from '../../records/claims';
 import { unansweredAttempts } from '../../records/events';
 import { loadStandingFlags, type StandingFlag } from '../../records/flags';
 import { loadRules } from '../../records/rulesInForce';
 import { loadEvidence } from '../../records/shiftEvidence';
+import { loadPhoneClaim } from './phoneClaim';
 
 /** All that a timesheet needs to know of a shift's evidence. */
 export interface Findings {
+  shift: Selectable<Tables['shifts']>;
   facts: ShiftFacts;
   assessment: Assessment;
   /** The stored flags that are not withdrawn, oldest first. */
@@ -20,20 +26,22 @@ export interface Findings {
   doubtfulClock: boolean;
   sparseGaps: Span[];
   refusedAttempts: number;
+  phoneClaims: LineClaim[];
+  statedClaims: Selectable<Tables['claims']>[];
   /** On the trail or not. */
   storedPings: number;
-  endNote: string | null;
+
   breachShrank: boolean;
 }
 
-async function countAttempts(db: Db, shiftKeys: number[]) {
+async function loadAttempts(db: Db, shiftKeys: number[]) {
   const rows = await selectIn(shiftKeys, keys =>
     unansweredAttempts(db)
-      .select(eb => ['shiftKey', eb.fn.countAll<number>().as('count')])
+      .selectAll()
       .where('shiftKey', 'in', keys)
-      .groupBy('shiftKey'),
+      .orderBy('at'),
   );
-  return new Map(rows.map(row => [row.shiftKey, row.count]));
+  return groupBy(rows, row => row.shiftKey);
 }
 
 /** Reads every ping of these shifts, so it is for a few shifts at a time. */
@@ -44,15 +52,21 @@ export async function loadFindings(db: Db, shiftIds: string[], now: number) {
   );
   const keys = shifts.map(shift => shift.key);
   const flags = await loadStandingFlags(db, keys);
-  const attempts = await countAttempts(db, keys);
+
   const rulesAt = await loadRules(db, shifts);
+  const attempts = await loadAttempts(db, keys);
+  const claims = await loadStatedClaims(db, keys);
   for (const loaded of await loadEvidence(db, shifts)) {
     const { shift, facts, events, pings } = loaded;
     // A shift that has been found over stays so, though this clock may lag.
     const overAt = shift.status === 'missed' ? shift.endAt + 1 : 0;
     const judgedAt = Math.max(now, shift.closedAt ?? overAt);
     const assessment = assessShift(facts, pings, judgedAt);
+    const ownAttempts = (attempts.get(shift.key) ?? []).filter(
+      attempt => attempt.memberId === shift.memberId,
+    );
     findings.set(shift.id, {
+      shift,
       facts,
       assessment,
       flags: flags.get(shift.key) ?? [],
@@ -66,9 +80,12 @@ export async function loadFindings(db: Db, shiftIds: string[], now: number) {
             assessment.close?.at ?? null,
             at => rulesAt(shift, at).pingIntervalSec,
           ),
-      refusedAttempts: attempts.get(shift.key) ?? 0,
+
+      refusedAttempts: ownAttempts.length,
+      phoneClaims: await loadPhoneClaim(db, loaded, ownAttempts, rulesAt),
+      statedClaims: claims.get(shift.key) ?? [],
       storedPings: pings.length,
-      endNote: shift.endNote,
+
       breachShrank: shift.breachShrankAt !== null,
     });
   }

@@ -1,171 +1,141 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { figuresOf } from '@guard/core/pay/account';
+import { claimedMinutes } from '@guard/core/pay/claims';
 import { hasLine } from '@guard/core/pay/hasLine';
+import type { Period } from '@guard/core/periods/periodBook';
 import { chunksOf } from '../../platform/db/chunks';
 import { toBit, type Tx } from '../../platform/db/types';
+import { saveLine } from '../../records/currentLines';
 import { untickedReview } from '../../records/lineReview';
 import {
-  evidenceJson,
+  decidedOn,
   type Evidence,
+  evidenceJson,
   type LineRecord,
 } from '../../records/lines';
-import { setOverride } from '../../records/overrides';
-import { loadBook, storePeriod, type Book } from '../../records/periods';
-import { markStale } from '../pricing/staleness';
+import { placedShifts, withLines } from '../../records/nearbyShifts';
+import { type Book, loadBook, storePeriod } from '../../records/periods';
+import { markLinesStale } from '../pricing/staleness';
 import { evidenceOf } from './lineEvidence';
+import { asStored, type Draft, withNeighbours } from './neighbours';
 import { loadFindings } from './shiftFindings';
 
-interface ShiftPlace {
-  shiftId: string;
-  agencyId: string;
-  periodId: string;
-  memberId: string;
-  postId: string;
-  startAt: number;
-}
-
-const updateLine = (tx: Tx, { id }: LineRecord, values: Partial<LineRecord>) =>
-  tx.updateTable('timesheetLines').set(values).where('id', '=', id).execute();
-
-const newLine = (place: ShiftPlace, evidence: Evidence) => ({
-  ...place,
-  ...untickedReview(evidence, 0),
-  id: randomUUID(),
-  standing: 1 as const,
-  evidence: evidenceJson.write(evidence),
-  revision: 1,
-  changedSinceDecision: 0 as const,
+const placeOf = (
+  { id, agencyId, memberId, postId, startAt }: Draft,
+  period: Period,
+) => ({
+  shiftId: id,
+  agencyId,
+  memberId,
+  postId,
+  startAt,
+  periodId: period.id,
 });
 
-/** Returns false when there was nothing to change. */
-async function reviseLine(
-  tx: Tx,
-  line: LineRecord,
-  place: ShiftPlace,
+const newLine = (
+  draft: Draft,
+  period: Period,
   evidence: Evidence,
-  now: number,
+): LineRecord => ({
+  ...placeOf(draft, period),
+  ...untickedReview({ ...evidence, ...decidedOn() }, 0),
+  id: randomUUID(),
+  standing: 1,
+  evidence: evidenceJson.write(evidence),
+  override: null,
+  decisions: null,
+  pricing: null,
+  revision: 1,
+  changedSinceDecision: 0,
+});
+
+/** What must change for the line to match its draft, if anything. */
+function changesTo(
+  line: LineRecord,
+  draft: Draft,
+  period: Period,
   byUpgrade: boolean,
-) {
+): Partial<LineRecord> | null {
+  const { evidence } = draft;
+  if (!evidence) {
+    // A locked line that a late clock-in has reopened waits for the close.
+    const waits = period.lock && draft.status !== 'cancelled';
+    return line.standing && !waits
+      ? { standing: 0, review: 'clear', claimedMin: null }
+      : null;
+  }
   const text = evidenceJson.write(evidence);
   const before = evidenceJson.read(line.evidence);
-  const sameDuty =
-    line.memberId === place.memberId && line.startAt === place.startAt;
+  const isSamePlace = line.standing && line.postId === draft.postId;
   if (
-    line.standing &&
-    sameDuty &&
-    line.postId === place.postId &&
-    isDeepStrictEqual(before, evidence)
+    isSamePlace &&
+    (line.evidence === text || isDeepStrictEqual(before, evidence))
   ) {
-    return false;
+    return null;
   }
+  const content = { ...evidence, ...decidedOn(line) };
   if (
     byUpgrade &&
-    isDeepStrictEqual(figuresOf(before.time), figuresOf(evidence.time))
+    claimedMinutes(content) === 0 &&
+    isDeepStrictEqual(
+      [figuresOf(before.time), before.overlaps],
+      [figuresOf(evidence.time), evidence.overlaps],
+    )
   ) {
     // What HR decided on these figures stands.
-    await updateLine(tx, line, {
+    return {
       ...(!line.reviewedAt &&
-        untickedReview(evidence, line.changedSinceDecision)),
+        untickedReview(content, line.changedSinceDecision)),
       evidence: text,
-    });
-    return true;
-  }
-  if (line.override && !sameDuty) {
-    await setOverride(tx, line, null, {
-      at: now,
-      byName: 'Roster',
-      reason: 'The shift was moved, or given to another guard.',
-    });
+    };
   }
   const changedSinceDecision = toBit(
     Boolean(line.changedSinceDecision || line.reviewedAt || line.override),
   );
-  await updateLine(tx, line, {
-    ...place,
-    ...untickedReview(evidence, changedSinceDecision),
+  return {
+    ...placeOf(draft, period),
+    ...untickedReview(content, changedSinceDecision),
     standing: 1,
     evidence: text,
     revision: line.revision + 1,
     changedSinceDecision,
-  });
-  return true;
+  };
 }
 
-/** A locked line stays as it is; what the evidence now says is kept beside it. */
-async function noteLateEvidence(tx: Tx, line: LineRecord, evidence: Evidence) {
-  const isSame = isDeepStrictEqual(evidenceJson.read(line.evidence), evidence);
-  const evidenceAfterLock = isSame ? null : evidenceJson.write(evidence);
-  if (evidenceAfterLock !== line.evidenceAfterLock) {
-    await updateLine(tx, line, { evidenceAfterLock });
-  }
-}
-
-async function updateSome(
+async function saveDrafts(
   tx: Tx,
   book: Book,
-  shiftIds: string[],
-  now: number,
-  byUpgrade: boolean,
+  drafts: Draft[],
+  byUpgrade = false,
 ) {
-  const shifts = await tx
-    .selectFrom('shifts')
-    .select([
-      'id as shiftId',
-      'agencyId',
-      'memberId',
-      'postId',
-      'startAt',
-      'status',
-    ])
-    .where('id', 'in', shiftIds)
-    .execute();
-  const lines = await tx
-    .selectFrom('timesheetLines')
-    .selectAll()
-    .where('shiftId', 'in', shiftIds)
-    .execute();
-  const lineOf = new Map(lines.map(line => [line.shiftId, line]));
-  const overIds = shifts
-    .filter(shift => hasLine(shift.status))
-    .map(shift => shift.shiftId);
-  const findingsOf = await loadFindings(tx, overIds, now);
-
-  const added = [];
+  const added: LineRecord[] = [];
   const touched: { memberId: string; startAt: number }[] = [];
-  for (const { shiftId, agencyId, memberId, postId, startAt } of shifts) {
-    const shift = { shiftId, agencyId, memberId, postId, startAt };
-    const line = lineOf.get(shiftId);
-    const findings = findingsOf.get(shiftId);
-    const evidence = findings && evidenceOf(findings, now);
-    const period = book.at(shift.startAt);
-    if (period.lock) {
-      if (line && evidence) {
-        await noteLateEvidence(tx, line, evidence);
-      }
-    } else if (evidence) {
+  for (const draft of await withNeighbours(tx, drafts)) {
+    const { line, evidence } = draft;
+    const period = book.at(draft.startAt);
+    if (evidence) {
       await storePeriod(tx, book, period);
-      const place = { ...shift, periodId: period.id };
-      if (!line) {
-        added.push(newLine(place, evidence));
-        touched.push(shift);
-      } else if (await reviseLine(tx, line, place, evidence, now, byUpgrade)) {
-        touched.push(shift, line);
-      }
-    } else if (line?.standing) {
-      await updateLine(tx, line, { standing: 0, review: 'clear' });
-      touched.push(line);
+    }
+    const changes = line && changesTo(line, draft, period, byUpgrade);
+    if (changes) {
+      await saveLine(tx, period, line, changes);
+      touched.push(draft, line);
+    } else if (evidence && !line) {
+      const made = newLine(draft, period, evidence);
+      // After the lock only its copy counts.
+      added.push(
+        period.lock
+          ? { ...(await saveLine(tx, period, made, made)), standing: 0 }
+          : made,
+      );
+      touched.push(draft);
     }
   }
-
   if (added.length > 0) {
     await tx.insertInto('timesheetLines').values(added).execute();
   }
-  if (touched.length > 0) {
-    const earliest = book.at(Math.min(...touched.map(each => each.startAt)));
-    const memberIds = touched.map(each => each.memberId);
-    await markStale(tx, book.agency.id, memberIds, earliest.startDate);
-  }
+  await markLinesStale(tx, book, touched);
 }
 
 /** Brings the lines of one agency's shifts into step with them, in the job that changed them. */
@@ -177,7 +147,32 @@ export async function updateLines(
   byUpgrade = false,
 ) {
   const book = await loadBook(tx, agencyId);
-  for (const chunk of chunksOf(shiftIds)) {
-    await updateSome(tx, book, chunk, now, byUpgrade);
+  for (const ids of chunksOf(shiftIds)) {
+    const shifts = await withLines(tx, placedShifts(tx).where('id', 'in', ids));
+    const over = shifts.filter(
+      ({ status }) => hasLine(status) || status === 'cancelled',
+    );
+    const findingsOf = await loadFindings(
+      tx,
+      over.map(shift => shift.id),
+      now,
+    );
+    const drafts = shifts.map(shift => {
+      const findings = findingsOf.get(shift.id);
+      const evidence = findings ? evidenceOf(findings, now) : null;
+      const isPaid = shift.line?.standing && shift.line.override;
+      const counts = hasLine(shift.status) || isPaid || evidence?.claims.length;
+      return { ...shift, evidence: counts ? evidence : null };
+    });
+    await saveDrafts(tx, book, drafts, byUpgrade);
   }
+}
+
+/** After HR's decision on these lines, which leaves their own evidence as it is. */
+export async function updateNeighbours(tx: Tx, book: Book, shiftIds: string[]) {
+  const shifts = await withLines(
+    tx,
+    placedShifts(tx).where('id', 'in', shiftIds),
+  );
+  await saveDrafts(tx, book, shifts.map(asStored));
 }

@@ -1,13 +1,13 @@
 import type { Database } from '../../platform/db/database';
 import type { Db, Tx } from '../../platform/db/types';
 import { loadBook } from '../../records/periods';
-import { openStalePeriods, priceSome } from './pricePeriod';
+import { stalePeriods, priceSome } from './pricePeriod';
 
 /** The next tick's flags wait for these, so they are few. */
 const JOBS_PER_TICK = 8;
 
 const oldestStalePeriod = (db: Db) =>
-  openStalePeriods(db).limit(1).executeTakeFirst();
+  stalePeriods(db).limit(1).executeTakeFirst();
 
 async function priceOldest(tx: Tx) {
   const stale = await oldestStalePeriod(tx);

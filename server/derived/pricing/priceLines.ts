@@ -18,14 +18,20 @@ export function priceLines<Line extends LineToPrice>(
   dayParts: DayParts,
 ) {
   let workDayAfter = carried;
-  const sorted = lines.map(line => {
+  const sorted = lines.map((line, index) => {
     const { time, override, terms } = line;
+    const paid = paidSpans(time, override);
+    // The rest of a shift that was ended may belong to the next one.
+    const nextAt = Math.max(
+      lines[index + 1]?.time.startAt ?? Infinity,
+      paid.at(-1)?.to ?? 0,
+    );
     const workDayBefore = workDayAfter;
     const { buckets, workDay } = sortMinutes(
       {
         startAt: time.startAt,
-        endAt: time.endAt,
-        paid: paidSpans(time, override),
+        endAt: Math.min(time.endAt, nextAt),
+        paid,
         restDay: terms.restDay,
         dayTypeOn: date => terms.dayTypes[date] ?? 'ordinary',
       },

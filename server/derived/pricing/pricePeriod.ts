@@ -1,23 +1,20 @@
 import type { Period } from '@guard/core/periods/periodBook';
-import { chunksOf } from '../../platform/db/chunks';
 import type { Database } from '../../platform/db/database';
-import { groupBy } from '../../platform/db/groupBy';
 import type { Db, Tx } from '../../platform/db/types';
 import { fetchPage } from '../../platform/http/paging';
-import type { LineRecord } from '../../records/lines';
-import { findPeriod, type Book } from '../../records/periods';
-import { selectPricedLines, type PricedLine } from '../../records/pricedLines';
+import { type Book, findPeriod } from '../../records/periods';
+import { priceDifferences } from './priceDifferences';
 import { priceGuards } from './priceGuards';
 
 /** Few enough that pings never wait long for the writer. */
 export const GUARDS_PER_JOB = 15;
 
 /** Oldest first, and of every agency. */
-export const openStalePeriods = (db: Db, memberIds?: string[]) =>
+export const stalePeriods = (db: Db, memberIds?: string[]) =>
   db
     .selectFrom('payPeriods')
     .select(['id', 'agencyId', 'startDate', 'sweepCursor'])
-    .where('lock', 'is', null)
+
     .where(({ eb, exists, selectFrom }) => {
       const stale = selectFrom('staleTimesheets')
         .select('memberId')
@@ -28,20 +25,39 @@ export const openStalePeriods = (db: Db, memberIds?: string[]) =>
     })
     .orderBy('startDate');
 
-/** The open periods with stale pricing that `period` depends on, oldest first. */
-async function stalePeriodsUpTo(
-  db: Db,
+/** The period, if its pricing is stale, after any open one that it depends on. */
+const stalePeriodsUpTo = (db: Db, period: Period, memberIds?: string[]) =>
+  stalePeriods(db, memberIds)
+    .where('agencyId', '=', period.agencyId)
+    .where('startDate', '<=', period.startDate)
+    .where(eb => eb('lock', 'is', null).or('id', '=', period.id))
+    .execute();
+
+/** An open period's lines and rows, or a locked one's differences. */
+async function price(tx: Tx, book: Book, period: Period, memberIds: string[]) {
+  await (period.lock ? priceDifferences : priceGuards)(
+    tx,
+    book,
+    period,
+    memberIds,
+  );
+  await tx
+    .deleteFrom('staleTimesheets')
+    .where('periodId', '=', period.id)
+    .where('memberId', 'in', memberIds)
+    .execute();
+}
+
+/** Brings a few guards' pricing up to date within a job. */
+export async function priceNow(
+  tx: Tx,
   book: Book,
   period: Period,
-  memberIds?: string[],
+  memberIds: string[],
 ) {
-  if (period.lock) {
-    return [];
+  for (const { startDate } of await stalePeriodsUpTo(tx, period, memberIds)) {
+    await price(tx, book, book.on(startDate), [...new Set(memberIds)]);
   }
-  return openStalePeriods(db, memberIds)
-    .where('agencyId', '=', book.agency.id)
-    .where('startDate', '<=', period.startDate)
-    .execute();
 }
 
 /** The next few guards of a period that is being priced afresh for everyone. */
@@ -75,7 +91,7 @@ async function nextStaleGuards(tx: Tx, period: Period) {
 
 /** Does one job's worth of pricing, and says whether the period is now up to date. */
 export async function priceSome(tx: Tx, book: Book, period: Period) {
-  const [oldest] = await stalePeriodsUpTo(tx, book, period);
+  const [oldest] = await stalePeriodsUpTo(tx, period);
   if (!oldest) {
     return true;
   }
@@ -85,9 +101,9 @@ export async function priceSome(tx: Tx, book: Book, period: Period) {
       ? await nextStaleGuards(tx, due)
       : await advanceSweep(tx, due, oldest.sweepCursor);
   if (memberIds.length > 0) {
-    await priceGuards(tx, book, due, memberIds);
+    await price(tx, book, due, memberIds);
   }
-  return (await stalePeriodsUpTo(tx, book, period)).length === 0;
+  return (await stalePeriodsUpTo(tx, period)).length === 0;
 }
 
 /**
@@ -108,52 +124,19 @@ export async function pricedPeriod(
       const { book, period } = await findPeriod(tx, agencyId, periodId);
       return job(tx, book, period);
     });
-  const due = await stalePeriodsUpTo(
-    database.read,
-    current.book,
-    current.period,
-    memberIds,
-  );
+  const due = await stalePeriodsUpTo(database.read, current.period, memberIds);
 
-  if (!memberIds) {
-    let isPriced = due.length === 0;
-    while (!isPriced) {
-      isPriced = await inJob(priceSome);
-    }
-    return current;
+  let isPriced = due.length === 0;
+  if (memberIds && !isPriced) {
+    await inJob((...job) => priceNow(...job, memberIds));
   }
-  for (const { id } of due) {
-    for (const chunk of chunksOf(memberIds, GUARDS_PER_JOB)) {
-      await inJob(async (tx, book) => {
-        const stillOpen = book.storedOpen.find(period => period.id === id);
-        if (stillOpen) {
-          await priceGuards(tx, book, book.on(stillOpen.startDate), chunk);
-        }
-      });
-    }
+  while (!memberIds && !isPriced) {
+    isPriced = await inJob(priceSome);
   }
   return current;
 }
 
-/** These lines as they now stand, priced. */
-export async function rereadLines(
-  database: Database,
-  lines: readonly LineRecord[],
-) {
-  const current: PricedLine[] = [];
-  for (const [periodId, group] of groupBy(lines, line => line.periodId)) {
-    const memberIds = [...new Set(group.map(line => line.memberId))];
-    await pricedPeriod(database, group[0]!.agencyId, periodId, memberIds);
-    const priced = await selectPricedLines(database.read, periodId)
-      // Without the guards, SQLite would look through the whole period.
-      .where('line.memberId', 'in', memberIds)
-      .where(
-        'line.id',
-        'in',
-        group.map(line => line.id),
-      )
-      .execute();
-    current.push(...priced);
-  }
-  return current;
+/** Within a job that relies on the period's figures. After `pricedPeriod`, little is left to do. */
+export async function finishPricing(tx: Tx, book: Book, period: Period) {
+  while (!(await priceSome(tx, book, period))) {}
 }

@@ -1,14 +1,15 @@
 import type { Tx } from '../../platform/db/types';
+import type { Book } from '../../records/periods';
 
 // A write only notes whose pay it may have changed. The pricing itself is done
 // a few guards at a time by the timer, or by whoever reads or locks the period first.
 
-/** Later periods are included, because a work day can run on into them. */
+/** Later periods are included, as a work day can run on into them. With no date, the open ones. */
 export async function markStale(
   tx: Tx,
   agencyId: string,
   memberIds: readonly string[],
-  fromDate = '',
+  fromDate?: string,
 ) {
   const members = [...new Set(memberIds)];
   if (members.length === 0) {
@@ -22,9 +23,63 @@ export async function markStale(
         .selectFrom(['payPeriods', 'members'])
         .select(['payPeriods.id as periodId', 'members.id as memberId'])
         .where('payPeriods.agencyId', '=', agencyId)
-        .where('payPeriods.startDate', '>=', fromDate)
-        .where('lock', 'is', null)
+        .where(({ eb, exists, selectFrom }) =>
+          (fromDate === undefined
+            ? eb('lock', 'is', null)
+            : eb('payPeriods.endDate', '>=', fromDate)
+          ).or(
+            exists(
+              selectFrom('differences')
+                .select('runsOn')
+                .whereRef('periodId', '=', 'payPeriods.id')
+                .whereRef('memberId', '=', 'members.id')
+                .where('runsOn', '=', 1),
+            ),
+          ),
+        )
         .where('members.id', 'in', members),
+    )
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+export async function markLinesStale(
+  tx: Tx,
+  book: Book,
+  lines: readonly { memberId: string; startAt: number }[],
+) {
+  if (lines.length > 0) {
+    const earliest = book.at(Math.min(...lines.map(line => line.startAt)));
+    await markStale(
+      tx,
+      book.agency.id,
+      lines.map(line => line.memberId),
+      earliest.startDate,
+    );
+  }
+}
+
+/** The few differences that rest on more than their period's rows tell. */
+export async function markLateStale(tx: Tx, agencyId: string) {
+  const periods = tx
+    .selectFrom('payPeriods')
+    .select('id')
+    .where('agencyId', '=', agencyId);
+  await tx
+    .insertInto('staleTimesheets')
+    .columns(['periodId', 'memberId'])
+    .expression(
+      tx
+        .selectFrom('lateLines')
+        .select(['periodId', 'memberId'])
+        .where('periodId', 'in', periods)
+        .union(
+          tx
+            .selectFrom('differences')
+            .select(['periodId', 'memberId'])
+            .where('periodId', 'in', periods)
+            .where('runsOn', '=', 1),
+        ),
     )
     .onConflict(conflict => conflict.doNothing())
     .execute();

@@ -1,4 +1,5 @@
-import { UPCOMING_DAYS, type MyShift } from '@guard/core/schemas/duty';
+import { type MyShift, UPCOMING_DAYS } from '@guard/core/schemas/duty';
+import type { ShiftStatus } from '@guard/core/schemas/shift';
 import { DAY, toIso } from '@guard/core/time/units';
 import { selectIn } from '../../platform/db/selectIn';
 import type { Db } from '../../platform/db/types';
@@ -8,6 +9,9 @@ import { postsOf, toPost } from '../../records/posts';
 import { loadFacts } from '../../records/shiftEvidence';
 import { endingAfter, shiftsOf, toShift } from '../../records/shifts';
 
+const isToCome = (shift: { status: ShiftStatus; endedAt: unknown }) =>
+  shift.status === 'scheduled' && shift.endedAt === null;
+
 async function loadOwnShifts(db: Db, caller: Caller, now: number) {
   const own = endingAfter(shiftsOf(db, caller.agencyId), now - DAY)
     .where('shifts.memberId', '=', caller.memberId)
@@ -16,7 +20,7 @@ async function loadOwnShifts(db: Db, caller: Caller, now: number) {
   const horizon = now + UPCOMING_DAYS * DAY;
   const near = await own.where('shifts.startAt', '<=', horizon).execute();
   // With nothing in the coming week, the guard is still told of the next shift.
-  const beyond = near.some(shift => shift.status === 'scheduled')
+  const beyond = near.some(isToCome)
     ? []
     : await own.where('shifts.startAt', '>', horizon).limit(1).execute();
 
@@ -36,7 +40,7 @@ export async function loadMyShift(
   const shifts = await loadOwnShifts(db, caller, now);
   const shift =
     shifts.findLast(each => each.status === 'active') ??
-    shifts.find(each => each.status === 'scheduled') ??
+    shifts.find(isToCome) ??
     null;
   const others = shifts.filter(each => each !== shift);
   const postRows = await selectIn(
@@ -47,8 +51,8 @@ export async function loadMyShift(
   return {
     shift,
     post: posts.find(post => post.id === shift?.postId) ?? null,
-    upcoming: others.filter(each => each.status === 'scheduled'),
-    recent: others.filter(each => each.status !== 'scheduled'),
+    upcoming: others.filter(isToCome),
+    recent: others.filter(each => !isToCome(each)),
     posts,
     agency: await loadAgency(db, caller.agencyId),
     serverTime: toIso(now),

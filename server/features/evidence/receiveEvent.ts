@@ -5,17 +5,18 @@ import type {
   EventUpload,
 } from '@guard/core/schemas/attendanceEvent';
 import { eventArrived } from '../../derived/changes';
-import { toBit, type Db, type Tx } from '../../platform/db/types';
+import { type Db, toBit, type Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { ApiError, found, refusal } from '../../platform/http/errors';
 import { isJpeg } from '../../platform/storage/jpeg';
 import { toAttendanceEvent } from '../../records/events';
-import { loadJudgedShifts, type JudgedShift } from '../../records/judgedShifts';
+import { type JudgedShift, loadJudgedShifts } from '../../records/judgedShifts';
 import { writeWithPhoto } from '../../records/keptPhotos';
 import { loadRules } from '../../records/rulesInForce';
 import type { EventColumns } from '../../records/schema/evidenceTables';
 import { loadFacts } from '../../records/shiftEvidence';
 import type { Api } from '../api';
+import { placeOnFormerShifts } from './formerShifts';
 
 /** Of mocked events, and of attempts: each keeps a photo, so they are bounded. */
 const MAX_KEPT_PER_SHIFT = 50;
@@ -154,6 +155,34 @@ async function expectBacklog(tx: Tx, { row, queuedUntil }: Review) {
   }
 }
 
+/** Keeps a refused event on the shift that it fits, and returns the refusal to give. */
+async function keepAttempt(
+  tx: Tx,
+  shift: JudgedShift,
+  row: EventColumns,
+  fault: ApiError,
+) {
+  const fix = { ...row, mocked: row.mocked === 1 };
+  const mayHaveChanged =
+    shift.memberId === row.memberId && fault.code in REFUSALS;
+  const placed = mayHaveChanged
+    ? await placeOnFormerShifts(tx, shift, [fix], row.receivedAt)
+    : null;
+  const former = placed?.keptOn(fix);
+  const given = former
+    ? refusal('shift_changed', REFUSALS.shift_changed)
+    : fault;
+  const attempt = {
+    ...row,
+    shiftKey: former?.key ?? row.shiftKey,
+    code: given.code,
+    reason: given.message,
+  };
+  await tx.insertInto('attempts').values(attempt).execute();
+  await eventArrived(tx, attempt);
+  return given;
+}
+
 /** Returns a refusal rather than throwing it, which would undo the attempt. */
 async function record(
   tx: Tx,
@@ -178,14 +207,9 @@ async function record(
     await eventArrived(tx, row);
     return toAttendanceEvent(shift.id, row);
   }
-  if (await keepsAttempt(tx, reviewed)) {
-    await tx
-      .insertInto('attempts')
-      .values({ ...row, code: fault.code, reason: fault.message })
-      .execute();
-    await eventArrived(tx, row);
-  }
-  return fault;
+  return (await keepsAttempt(tx, reviewed))
+    ? keepAttempt(tx, shift, row, fault)
+    : fault;
 }
 
 export async function receiveEvent(

@@ -2,22 +2,23 @@ import { verdictOf } from '@guard/core/geofence/verdict';
 import { pingRefusal, REFUSALS } from '@guard/core/judge/admission';
 import type { PingUpload, RejectedPing } from '@guard/core/schemas/ping';
 import { pingsArrived } from '../../derived/changes';
-import { foldsOf, type FoldedShift } from '../../derived/current';
+import { type FoldedShift, foldsOf } from '../../derived/current';
 import { groupBy } from '../../platform/db/groupBy';
 import { selectIn } from '../../platform/db/selectIn';
 import type { Tx } from '../../platform/db/types';
-import { loadJudgedShifts } from '../../records/judgedShifts';
+import { type JudgedShift, loadJudgedShifts } from '../../records/judgedShifts';
 import {
   insertPings,
   measuredPing,
-  toPingRow,
   type StoredPing,
+  toPingRow,
 } from '../../records/pings';
 import {
-  loadRules,
   type KnownAors,
+  loadRules,
   type RulesAt,
 } from '../../records/rulesInForce';
+import { placeOnFormerShifts } from './formerShifts';
 
 /** Three times what the longest shift yields at the shortest interval. */
 export const MAX_PINGS_PER_SHIFT = 20_000;
@@ -68,17 +69,59 @@ function judged(
   return measuredPing(reported, shift, rulesAt);
 }
 
-/** Sorts the pings among their shifts, and returns each upload's refusals. */
-async function sortOut(
+const loadShiftsOf = (tx: Tx, uploads: Upload[]) =>
+  loadJudgedShifts(tx, [
+    ...new Set(uploads.flatMap(({ pings }) => pings.map(ping => ping.shiftId))),
+  ]);
+
+/** The uploads, with pings for a shift's former times or post addressed to where they are kept. */
+async function readdress(
   tx: Tx,
-  uploads: Upload[],
+  sent: Upload[],
+  shifts: JudgedShift[],
   now: number,
-  aors: KnownAors,
 ) {
-  const shiftIds = new Set(
-    uploads.flatMap(({ pings }) => pings.map(ping => ping.shiftId)),
-  );
-  const shifts = await loadJudgedShifts(tx, [...shiftIds]);
+  let uploads = sent;
+  for (const shift of shifts.filter(each => each.formerTerms !== null)) {
+    const isOwn = (upload: Upload) => upload.memberId === shift.memberId;
+    const fixes = new Map(
+      uploads
+        .filter(isOwn)
+        .flatMap(({ pings }) => pings)
+        .filter(ping => ping.shiftId === shift.id)
+        .map(ping => [ping, { ...ping, at: Date.parse(ping.at) }]),
+    );
+    const placed = await placeOnFormerShifts(
+      tx,
+      shift,
+      [...fixes.values()],
+      now,
+    );
+    const copiesOf = (ping: PingUpload) => {
+      const fix = fixes.get(ping);
+      const former = fix && placed?.keptOn(fix);
+      return former
+        ? [
+            { ...ping, shiftId: former.id },
+            ...(placed?.fitsNow(fix) ? [ping] : []),
+          ]
+        : ping;
+    };
+    if (placed) {
+      uploads = uploads.map(upload => ({
+        ...upload,
+        pings: upload.pings.flatMap(copiesOf),
+      }));
+    }
+  }
+  return uploads;
+}
+
+/** Sorts the pings among their shifts, and returns each upload's refusals. */
+async function sortOut(tx: Tx, sent: Upload[], now: number, aors: KnownAors) {
+  const named = await loadShiftsOf(tx, sent);
+  const uploads = await readdress(tx, sent, named, now);
+  const shifts = uploads === sent ? named : await loadShiftsOf(tx, uploads);
   const rulesAt = await loadRules(tx, shifts, aors);
   const intakes = new Map<string, Intake>();
   for (const { shift, folded } of await foldsOf(tx, shifts)) {

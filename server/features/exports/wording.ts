@@ -33,4 +33,5 @@ export const MARK_NAMES: Record<Mark, string> = {
   ended_by_commander: 'Ended by commander',
   stayed_past_end: 'Stayed past the end',
   refused_attempts: 'Refused attempts',
+  relieved: 'Relieved',
 };

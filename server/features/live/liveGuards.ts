@@ -1,13 +1,16 @@
 import { excursionAt, judgeShift } from '@guard/core/judge/judgeShift';
 import type { LiveGuard } from '@guard/core/schemas/live';
 import { toIso, toIsoOrNull } from '@guard/core/time/units';
+import type { Selectable } from 'kysely';
 import { foldsOf } from '../../derived/current';
-import { prepareForList, type List } from '../../platform/db/prepared';
-import type { Db } from '../../platform/db/types';
+import { type List, prepareForList } from '../../platform/db/prepared';
+import type { Db, Tables } from '../../platform/db/types';
 import { eachPage } from '../../platform/http/paging';
+import { loadStatedClaims } from '../../records/claims';
 import { loadJudgedShiftsByKey, ON_MAP } from '../../records/judgedShifts';
-import { readState, type JudgingState } from '../../records/judgingState';
+import { type JudgingState, readState } from '../../records/judgingState';
 import { toLocationPing } from '../../records/pings';
+import { presentSpan } from '../../records/pricedLines';
 import type { JudgingsTable } from '../../records/schema/evidenceTables';
 
 /** Uploads get their turn between two reads of this many. */
@@ -43,7 +46,11 @@ async function statesOf(
   return states;
 }
 
-function toLiveGuard(stored: JudgingState, row: Names): LiveGuard | null {
+function toLiveGuard(
+  stored: JudgingState,
+  row: Names,
+  claims: Selectable<Tables['claims']>[] = [],
+): LiveGuard | null {
   const { facts, trail, judgedAt, lastPing, position } = stored;
   const state = judgeShift(facts, trail, judgedAt).liveState;
   const excursion = excursionAt(facts, trail, judgedAt);
@@ -63,6 +70,12 @@ function toLiveGuard(stored: JudgingState, row: Names): LiveGuard | null {
       weakSince: toIsoOrNull(trail.weak?.from ?? null),
       outsideSince: toIsoOrNull(excursion?.since ?? null),
       inBreach: excursion?.inBreach ?? false,
+      afterMove: facts.afterMove ?? false,
+      vouchedFor: claims
+        .filter(claim => claim.source === 'commander')
+        .map(({ kind, from, to, reason, byName }) =>
+          presentSpan({ kind, from, to, reason, byName }),
+        ),
     }
   );
 }
@@ -80,15 +93,18 @@ export async function* liveGuardBatches(
     .where('liveVersion', '>', seenVersion);
   const order = { by: { shiftKey: 'integer' } } as const;
   for await (const rows of eachPage(withNews, ROWS_PER_READ, order)) {
-    const shifts = await loadNames(
-      db,
-      rows.map(row => row.shiftKey),
-    );
+    const keys = rows.map(row => row.shiftKey);
+    const shifts = await loadNames(db, keys);
+    const claims = await loadStatedClaims(db, keys);
     const names = new Map(shifts.map(shift => [shift.key, shift]));
     const states = await statesOf(db, rows, now);
     yield rows
       .map(({ shiftKey }) =>
-        toLiveGuard(states.get(shiftKey)!, names.get(shiftKey)!),
+        toLiveGuard(
+          states.get(shiftKey)!,
+          names.get(shiftKey)!,
+          claims.get(shiftKey),
+        ),
       )
       .filter(guard => guard !== null);
   }

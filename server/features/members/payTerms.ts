@@ -36,7 +36,7 @@ async function recordChange(
   { tx, actor, member, now }: Edit,
   action: AuditAction,
   details: AuditDetail[],
-  _earliestDate: string,
+  earliestDate: string,
 ) {
   await recordAudit(tx, actor, {
     at: now,
@@ -45,7 +45,7 @@ async function recordChange(
     subject: member.fullName,
     details,
   });
-  await payTermsChanged(tx, member);
+  await payTermsChanged(tx, member, earliestDate);
 }
 
 /** Gives the member a new rate, a new rest day or both, from a date on. */

@@ -1,10 +1,18 @@
+import { displayPesos } from '@guard/core/money/pesos';
 import type { Period } from '@guard/core/periods/periodBook';
 import {
   BLOCKING_SHIFTS_LISTED,
   type LockCheck,
+  lockSchema,
 } from '@guard/core/schemas/period';
 import { toIso } from '@guard/core/time/units';
-import { priceSome, rejudgeSome } from '../../derived/current';
+import { z } from 'zod';
+import { periodLocked } from '../../derived/changes';
+import {
+  finishPricing,
+  pricedPeriod,
+  rejudgeSome,
+} from '../../derived/current';
 import type { Database } from '../../platform/db/database';
 import type { Db, Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
@@ -13,14 +21,15 @@ import { recordAudit } from '../../records/audit';
 import { checkYear } from '../../records/holidays';
 import { nameOf } from '../../records/members';
 import {
+  type Book,
   findPeriod,
   lockJson,
   periodName,
   presentPeriod,
   storePeriod,
-  type Book,
 } from '../../records/periods';
 import { totalsOf } from '../../records/timesheetRows';
+import { countUndecided } from './differences';
 
 /** Late evidence can make a locked period's shift active again, which blocks nothing. */
 async function unfinishedShifts(
@@ -97,23 +106,18 @@ export async function checkLock(
   const holidayYears = await Promise.all(
     [...years].map(year => checkYear(db, period.agencyId, year)),
   );
-  const changed = await db
-    .selectFrom('timesheetLines')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('periodId', '=', period.id)
-    .where('evidenceAfterLock', 'is not', null)
-    .executeTakeFirstOrThrow();
+  const totals = await totalsOf(db, { period: period.id });
   return {
     ...blockers,
     period: presentPeriod(book, period),
     canLock:
       !period.lock && blockers.ended && blockers.blockingShifts.length === 0,
-    unreviewedLines: (await totalsOf(db, { period: period.id }))
-      .unreviewedLines,
+    totalPay: totals.totalPay,
+    unreviewedLines: totals.unreviewedLines,
+    ...(await countUndecided(db, period)),
     incompleteHolidayYears: holidayYears
       .filter(each => !each.complete)
       .map(each => each.year),
-    linesChangedAfterLock: changed.count,
   };
 }
 
@@ -134,45 +138,26 @@ async function assertLockable(tx: Tx, period: Period, now: number) {
   }
 }
 
-/** True once the period is locked; false while there is pricing left to do. */
-async function tryToLock(
+async function assertAsSeen(
   tx: Tx,
-  caller: Caller,
-  periodId: string,
-  now: number,
+  period: Period,
+  seen: z.output<typeof lockSchema>,
 ) {
-  const { book, period } = await findPeriod(tx, caller.agencyId, periodId);
-  if (period.lock) {
-    return true;
-  }
-  await assertLockable(tx, period, now);
-  if (
-    !(await rejudgeSome(tx, now, period)) ||
-    !(await priceSome(tx, book, period))
-  ) {
-    return false;
-  }
-  const lock = lockJson.write({
-    at: now,
-    byName: await nameOf(tx, caller.memberId),
-    agencyName: book.agency.name,
-    timezone: period.timezone,
-    startAt: period.startAt,
-    endAt: period.endAt,
+  const { totalPay, unreviewedLines } = await totalsOf(tx, {
+    period: period.id,
   });
-  await storePeriod(tx, book, period);
-  await tx
-    .updateTable('payPeriods')
-    .set({ lock })
-    .where('id', '=', period.id)
-    .execute();
-  await recordAudit(tx, caller, {
-    at: now,
-    action: 'period.locked',
-    subjectId: period.id,
-    subject: periodName(period),
-  });
-  return true;
+  if (seen.totalPay !== undefined && seen.totalPay !== totalPay) {
+    throw refusal(
+      'changed',
+      `The total pay has changed from ${displayPesos(seen.totalPay)} to ${displayPesos(totalPay)}. Look at it again.`,
+    );
+  }
+  if (unreviewedLines > (seen.unreviewedLines ?? Infinity)) {
+    throw refusal(
+      'changed',
+      `More lines need review now: ${unreviewedLines}. Look at them first.`,
+    );
+  }
 }
 
 /**
@@ -181,15 +166,53 @@ async function tryToLock(
  * wholly before it or wholly after.
  */
 export async function lockPeriod(
-  database: Database,
+  tx: Tx,
   caller: Caller,
+  periodId: string,
+  seen: z.output<typeof lockSchema>,
+  now: number,
+) {
+  const { book, period } = await findPeriod(tx, caller.agencyId, periodId);
+  if (period.lock) {
+    return;
+  }
+  await assertLockable(tx, period, now);
+  await finishPricing(tx, book, period);
+  await assertAsSeen(tx, period, seen);
+
+  const lock = {
+    at: now,
+    byName: await nameOf(tx, caller.memberId),
+    agencyName: book.agency.name,
+    timezone: period.timezone,
+    startAt: period.startAt,
+    endAt: period.endAt,
+  };
+  await storePeriod(tx, book, period);
+  await tx
+    .updateTable('payPeriods')
+    .set({ lock: lockJson.write(lock) })
+    .where('id', '=', period.id)
+    .execute();
+  await periodLocked(tx, { ...period, lock });
+  await recordAudit(tx, caller, {
+    at: now,
+    action: 'period.locked',
+    subjectId: period.id,
+    subject: periodName(period),
+  });
+}
+
+/** Does beforehand, in short jobs, the judging and pricing that the lock depends on. */
+export async function prepareLock(
+  database: Database,
+  agencyId: string,
   periodId: string,
   now: number,
 ) {
-  let locked = false;
-  while (!locked) {
-    locked = await database.writeUnhurried(tx =>
-      tryToLock(tx, caller, periodId, now),
-    );
-  }
+  const { period } = await findPeriod(database.read, agencyId, periodId);
+  while (
+    !(await database.writeUnhurried(tx => rejudgeSome(tx, now, period)))
+  ) {}
+  await pricedPeriod(database, agencyId, periodId);
 }

@@ -1,16 +1,19 @@
 import { periodCalls } from '@guard/core/api/periods';
 import type { Period } from '@guard/core/periods/periodBook';
 import { pricedPeriod } from '../../derived/current';
+import type { Db } from '../../platform/db/types';
+import type { Caller } from '../../platform/http/caller';
 import { refusal } from '../../platform/http/errors';
-import { wholePage, type PageRequest } from '../../platform/http/paging';
+import { type PageRequest, wholePage } from '../../platform/http/paging';
 import {
+  type Book,
   findPeriod,
   loadBook,
   presentPeriod,
-  type Book,
 } from '../../records/periods';
 import type { Api } from '../api';
-import { checkLock, lockPeriod } from './lock';
+import { listDifferences, settle, unsettledPeriods } from './differences';
+import { checkLock, lockPeriod, prepareLock } from './lock';
 
 /** From the current period back to the first that holds anything. */
 function listPeriods(book: Book, { cursor, limit }: PageRequest, now: number) {
@@ -28,34 +31,59 @@ function listPeriods(book: Book, { cursor, limit }: PageRequest, now: number) {
   return { items, nextCursor: period?.id ?? null };
 }
 
-export function registerPeriodRoutes({ route, database, clock }: Api) {
-  async function periodWithId(agencyId: string, id: string) {
-    const { book, period } = await findPeriod(database.read, agencyId, id);
-    return presentPeriod(book, period);
-  }
+async function periodWithId(db: Db, agencyId: string, id: string) {
+  const { book, period } = await findPeriod(db, agencyId, id);
+  return presentPeriod(book, period);
+}
+
+export function registerPeriodRoutes({ route, act, database, clock }: Api) {
+  const { read } = database;
+  const priced = ({
+    caller,
+    params,
+  }: {
+    caller: Caller;
+    params: { id: string };
+  }) => pricedPeriod(database, caller.agencyId, params.id);
 
   route(periodCalls.list, async ({ caller, query }) => {
-    const book = await loadBook(database.read, caller.agencyId);
+    const book = await loadBook(read, caller.agencyId);
     return query.date
       ? wholePage([presentPeriod(book, book.on(query.date))])
       : listPeriods(book, query, clock.now());
   });
 
   route(periodCalls.get, ({ caller, params }) =>
-    periodWithId(caller.agencyId, params.id),
+    periodWithId(read, caller.agencyId, params.id),
   );
 
-  route(periodCalls.lockCheck, async ({ caller, params }) => {
-    const { book, period } = await pricedPeriod(
-      database,
-      caller.agencyId,
-      params.id,
-    );
-    return checkLock(database.read, book, period, clock.now());
+  route(periodCalls.lockCheck, async input => {
+    const { book, period } = await priced(input);
+    return checkLock(read, book, period, clock.now());
   });
 
-  route(periodCalls.lock, async ({ caller, params }) => {
-    await lockPeriod(database, caller, params.id, clock.now());
-    return periodWithId(caller.agencyId, params.id);
-  });
+  act(
+    periodCalls.lock,
+    async (tx, { caller, params, body, now }) => {
+      await lockPeriod(tx, caller, params.id, body, now);
+      return periodWithId(tx, caller.agencyId, params.id);
+    },
+    ({ caller, params }) =>
+      prepareLock(database, caller.agencyId, params.id, clock.now()),
+  );
+
+  route(periodCalls.unsettled, async ({ caller }) =>
+    wholePage(await unsettledPeriods(database, caller.agencyId)),
+  );
+
+  route(periodCalls.differences, async input =>
+    listDifferences(read, (await priced(input)).period, input.query),
+  );
+
+  act(
+    periodCalls.settle,
+    (tx, { caller, params, body, now }) =>
+      settle(tx, caller, params.id, body, now),
+    priced,
+  );
 }

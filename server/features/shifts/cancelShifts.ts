@@ -5,6 +5,7 @@ import { refusal } from '../../platform/http/errors';
 import type { Actor } from '../../records/audit';
 import { assertPeriodsOpen } from '../../records/periods';
 import { markCancelled, type ShiftRow } from '../../records/shifts';
+import { assertNotOverridden } from './shiftChecks';
 
 export async function cancelShift(
   tx: Tx,
@@ -23,6 +24,7 @@ export async function cancelShift(
       'The guard has clocked in, so this shift cannot be cancelled.',
     );
   }
+  assertNotOverridden(shift);
   if (shift.status === 'missed' && !reason) {
     throw refusal('invalid', NEEDS_CANCEL_REASON, 'reason');
   }

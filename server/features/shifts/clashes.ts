@@ -1,10 +1,12 @@
+import { overlapOf } from '@guard/core/pay/otherShifts';
+import { heldSpans } from '@guard/core/roster/heldTime';
 import type { ShiftTimes } from '@guard/core/roster/repeat';
 import { formatInstant } from '@guard/core/time/calendar';
-import { DAY } from '@guard/core/time/units';
+import { intersectSpans } from '@guard/core/time/spans';
 import type { Db, Tx } from '../../platform/db/types';
 import { refusal } from '../../platform/http/errors';
 import { loadAgency } from '../../records/agencies';
-import { overrideOf } from '../../records/lines';
+import { loadOtherShares } from '../../records/nearbyShifts';
 import { endingAfter, shiftsOf } from '../../records/shifts';
 
 interface Proposal {
@@ -15,7 +17,10 @@ interface Proposal {
   exceptShiftId?: string | undefined;
 }
 
-/** The guard's shifts that overlap any of the times. One may end as the next starts. */
+const spansOf = (times: ShiftTimes[]) =>
+  times.map(({ startAt, endAt }) => ({ from: startAt, to: endAt }));
+
+/** The guard's shifts that hold any of the times. One may end as the next starts. */
 export async function findClashes(db: Db, proposal: Proposal) {
   const { agencyId, memberId, times, exceptShiftId } = proposal;
   const nearby = await endingAfter(shiftsOf(db, agencyId), times[0]!.startAt)
@@ -27,33 +32,21 @@ export async function findClashes(db: Db, proposal: Proposal) {
   return nearby.filter(
     shift =>
       shift.id !== exceptShiftId &&
-      times.some(
-        time => shift.startAt < time.endAt && time.startAt < shift.endAt,
-      ),
+      intersectSpans(heldSpans(shift), spansOf(times)).length > 0,
   );
 }
 
-/** An override given as times can pay beyond its own shift's schedule. */
+/** An override can pay beyond its own shift's schedule. */
 async function assertNotPaidAlready(tx: Tx, proposal: Proposal) {
   const { memberId, times, exceptShiftId } = proposal;
-  const lines = await tx
-    .selectFrom('shifts')
-    .innerJoin('timesheetLines', 'timesheetLines.shiftId', 'shifts.id')
-    .select(['shiftId', 'override'])
-    .where('shifts.memberId', '=', memberId)
-    .where('shifts.startAt', '>', times[0]!.startAt - 2 * DAY)
-    .where('shifts.startAt', '<', times.at(-1)!.endAt + DAY)
-    .where('standing', '=', 1)
-    .execute();
-  const isPaid = lines
-    .filter(line => line.shiftId !== exceptShiftId)
-    .map(overrideOf)
-    .some(
-      paid =>
-        paid?.kind === 'times' &&
-        times.some(time => paid.from < time.endAt && time.startAt < paid.to),
-    );
-  if (isPaid) {
+  const around = { from: times[0]!.startAt, to: times.at(-1)!.endAt };
+  const others = await loadOtherShares(tx, memberId, around, exceptShiftId);
+  if (
+    overlapOf(
+      spansOf(times),
+      others.flatMap(other => other.earned),
+    ).length > 0
+  ) {
     throw refusal(
       'shift_clash',
       'Some of this time is already paid by an override. Ask HR to change it first.',

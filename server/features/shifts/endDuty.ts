@@ -1,15 +1,16 @@
 import { CLOCK_AHEAD_MS } from '@guard/core/judge/limits';
 import type { EndDuty } from '@guard/core/schemas/duty';
-import { SHIFT_MIN_LENGTH } from '@guard/core/schemas/shiftLength';
+import type { Ending } from '@guard/core/schemas/shift';
 import { toIso } from '@guard/core/time/units';
 import { shiftsChanged } from '../../derived/changes';
 import type { Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { refusal } from '../../platform/http/errors';
 import { detailsOf, recordAudit } from '../../records/audit';
+import { nameOf } from '../../records/members';
 import { assertPeriodsOpen } from '../../records/periods';
 import { nameShift, type ShiftRow } from '../../records/shifts';
-import { changeShift, createShifts } from './saveShifts';
+import { createShifts } from './createShifts';
 
 function endTimeOf(shift: ShiftRow, asked: string | undefined, now: number) {
   if (shift.status !== 'active' || shift.clockInAt === null) {
@@ -27,26 +28,19 @@ function endTimeOf(shift: ShiftRow, asked: string | undefined, now: number) {
   return Math.min(at, present);
 }
 
-/** Frees the rest of the shift's time, and gives it to a shift at another post. */
-async function moveGuard(
+/** From `endedAt` on, the shift holds none of its guard's time. */
+export async function takeGuardOff(
   tx: Tx,
-  caller: Caller,
   shift: ShiftRow,
-  move: NonNullable<EndDuty['moveTo']> & { from: number },
+  ending: { endedAt: number; endedHow: Ending; endNote: string },
   now: number,
 ) {
-  const startAt = Math.max(move.from, shift.startAt + SHIFT_MIN_LENGTH);
-  if (startAt < shift.endAt) {
-    await changeShift(tx, caller, shift, { endAt: toIso(startAt) }, now);
-  }
-  const { postId, endAt } = move;
-  const next = {
-    postId,
-    memberId: shift.memberId,
-    startAt: toIso(startAt),
-    endAt,
-  };
-  await createShifts(tx, caller, next, now);
+  await tx
+    .updateTable('shifts')
+    .set({ ...ending, orderedAt: now })
+    .where('key', '=', shift.key)
+    .execute();
+  await shiftsChanged(tx, [shift], now);
 }
 
 export async function endDuty(
@@ -58,12 +52,12 @@ export async function endDuty(
 ) {
   const endedAt = endTimeOf(shift, at, now);
   await assertPeriodsOpen(tx, shift.agencyId, [shift.startAt]);
-  await tx
-    .updateTable('shifts')
-    .set({ endedAt, endNote: note })
-    .where('key', '=', shift.key)
-    .execute();
-  await shiftsChanged(tx, [shift], now);
+  await takeGuardOff(
+    tx,
+    shift,
+    { endedAt, endedHow: moveTo ? 'moved' : 'ended', endNote: note },
+    now,
+  );
   await recordAudit(tx, caller, {
     at: now,
     action: 'shift.ended',
@@ -72,6 +66,14 @@ export async function endDuty(
     details: detailsOf({ endedAt: toIso(endedAt), note }),
   });
   if (moveTo) {
-    await moveGuard(tx, caller, shift, { ...moveTo, from: endedAt }, now);
+    const next = {
+      ...moveTo,
+      memberId: shift.memberId,
+      startAt: toIso(endedAt),
+    };
+    await createShifts(tx, caller, next, now, {
+      movedByName: await nameOf(tx, caller.memberId),
+      moveNote: note,
+    });
   }
 }

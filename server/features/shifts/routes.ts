@@ -10,11 +10,14 @@ import {
 } from '../../records/shifts';
 import type { Api } from '../api';
 import { cancelShift } from './cancelShifts';
+import { changeShift } from './changeShift';
 import { findClashes } from './clashes';
+import { createShifts, timesOf } from './createShifts';
 import { endDuty } from './endDuty';
-import { changeShift, createShifts, timesOf } from './saveShifts';
+import { reassign, reliefTimes, relieve } from './relieve';
+import { findRelievers } from './relievers';
 
-export function registerShiftRoutes({ route, database, clock }: Api) {
+export function registerShiftRoutes({ route, act, database, clock }: Api) {
   const { read } = database;
 
   route(shiftCalls.list, async ({ query, caller }) => {
@@ -40,25 +43,21 @@ export function registerShiftRoutes({ route, database, clock }: Api) {
     toShift(await findShift(read, caller, params.id)),
   );
 
-  route(shiftCalls.create, ({ body, caller }) =>
-    database.write(async tx => {
-      const [id] = await createShifts(tx, caller, body, clock.now());
-      return toShift(await findShift(tx, caller, id!));
-    }),
-  );
+  act(shiftCalls.create, async (tx, { body, caller, now }) => {
+    const [id] = await createShifts(tx, caller, body, now);
+    return toShift(await findShift(tx, caller, id!));
+  });
 
-  route(shiftCalls.createRepeated, ({ body, caller }) =>
-    database.write(async tx => {
-      const ids = await createShifts(tx, caller, body, clock.now());
-      const shifts = await shiftsOf(tx, caller.agencyId)
-        // Without the guard, SQLite would look through all the agency's shifts.
-        .where('shifts.memberId', '=', body.memberId)
-        .where('shifts.id', 'in', ids)
-        .orderBy('shifts.startAt')
-        .execute();
-      return wholePage(shifts.map(toShift));
-    }),
-  );
+  act(shiftCalls.createRepeated, async (tx, { body, caller, now }) => {
+    const ids = await createShifts(tx, caller, body, now);
+    const shifts = await shiftsOf(tx, caller.agencyId)
+      // Without the guard, SQLite would look through all the agency's shifts.
+      .where('shifts.memberId', '=', body.memberId)
+      .where('shifts.id', 'in', ids)
+      .orderBy('shifts.startAt')
+      .execute();
+    return wholePage(shifts.map(toShift));
+  });
 
   route(shiftCalls.clashes, async ({ body, caller: { agencyId } }) => {
     const { id: memberId } = await findMember(read, agencyId, body.memberId);
@@ -71,27 +70,44 @@ export function registerShiftRoutes({ route, database, clock }: Api) {
     return wholePage(clashes.map(toShift));
   });
 
-  route(shiftCalls.update, ({ params, body, caller }) =>
-    database.write(async tx => {
-      const shift = await findShift(tx, caller, params.id);
-      await changeShift(tx, caller, shift, body, clock.now());
-      return toShift(await findShift(tx, caller, params.id));
-    }),
-  );
+  act(shiftCalls.update, async (tx, { params, body, caller, now }) => {
+    const shift = await findShift(tx, caller, params.id);
+    const { memberId = shift.memberId } = body;
+    if (memberId !== shift.memberId) {
+      return toShift(
+        await reassign(tx, caller, shift, { ...body, memberId }, now),
+      );
+    }
+    await changeShift(tx, caller, shift, body, now);
+    return toShift(await findShift(tx, caller, params.id));
+  });
 
-  route(shiftCalls.cancel, ({ params, body, caller }) =>
-    database.write(async tx => {
-      const shift = await findShift(tx, caller, params.id);
-      await cancelShift(tx, caller, shift, body.reason, clock.now());
-      return toShift(await findShift(tx, caller, params.id));
-    }),
-  );
+  route(shiftCalls.relievers, async ({ params, query, caller }) => {
+    const shift = await findShift(read, caller, params.id);
+    return wholePage(
+      await findRelievers(
+        read,
+        shift,
+        reliefTimes(shift, query, clock.now()),
+        query.search,
+      ),
+    );
+  });
 
-  route(dutyCalls.end, ({ params, body, caller }) =>
-    database.write(async tx => {
-      const shift = await findShift(tx, caller, params.id);
-      await endDuty(tx, caller, shift, body, clock.now());
-      return toShift(await findShift(tx, caller, params.id));
-    }),
-  );
+  act(shiftCalls.relieve, async (tx, { params, body, caller, now }) => {
+    const shift = await findShift(tx, caller, params.id);
+    return toShift(await relieve(tx, caller, shift, body, now));
+  });
+
+  act(shiftCalls.cancel, async (tx, { params, body, caller, now }) => {
+    const shift = await findShift(tx, caller, params.id);
+    await cancelShift(tx, caller, shift, body.reason, now);
+    return toShift(await findShift(tx, caller, params.id));
+  });
+
+  act(dutyCalls.end, async (tx, { params, body, caller, now }) => {
+    const shift = await findShift(tx, caller, params.id);
+    await endDuty(tx, caller, shift, body, now);
+    return toShift(await findShift(tx, caller, params.id));
+  });
 }

@@ -260,10 +260,71 @@ function payRequests(agency: WorkingAgency): Record<string, SampleRequest> {
   };
 }
 
+function badDayRequests({
+  active,
+  finished,
+  scheduled,
+  reliever,
+  claim,
+  vouch,
+  line,
+  period,
+  locked,
+  guard,
+}: WorkingAgency): Record<string, SampleRequest> {
+  const reason = 'Sample';
+  const claimants: Role[] = ['guard', ...operations];
+  return {
+    'GET /shifts/:id/relievers': {
+      who: operations,
+      ...about(scheduled),
+      query: { search: 'sample' },
+    },
+    'POST /shifts/:id/relieve': {
+      who: operations,
+      ...about(active),
+      body: { memberId: reliever.id, reason, endAt: active.endAt },
+    },
+    'GET /shifts/:id/claims': { who: members, ...about(finished) },
+    'POST /shifts/:id/claims': {
+      who: claimants,
+      ...about(active),
+      body: {
+        kind: 'on_orders',
+        from: active.startAt,
+        to: active.endAt,
+        reason,
+      },
+    },
+    'POST /claims': {
+      who: claimants,
+      body: { shiftIds: [finished.id, active.id], kind: 'on_post', reason },
+    },
+    'DELETE /claims/:id': { who: operations, ...about(vouch) },
+    'DELETE /me/claims/:id': { who: guards, ...about(claim) },
+    'POST /timesheets/claims': {
+      who: payroll,
+      body: { lines: [{ id: line.id }], accept: true, reason },
+    },
+    'GET /timesheets/late-lines': {
+      who: paid,
+      query: { period: locked.id, memberId: guard.id },
+    },
+    'GET /periods/unsettled': { who: payroll },
+    'GET /periods/:id/differences': { who: payroll, ...about(locked) },
+    'POST /periods/:id/settle': {
+      who: payroll,
+      ...about(locked),
+      body: { periodId: period.id, reason, memberIds: [guard.id] },
+    },
+  };
+}
+
 /** For every call: who may make it, and a good request about this agency's records. */
 export const sampleRequests = (agency: WorkingAgency) => ({
   ...accountRequests(agency),
   ...rosterRequests(agency),
   ...dutyRequests(agency),
   ...payRequests(agency),
+  ...badDayRequests(agency),
 });

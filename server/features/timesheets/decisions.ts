@@ -1,19 +1,49 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { paidMinutes } from '@guard/core/pay/paidTime';
+import type { Period } from '@guard/core/periods/periodBook';
 import type { AuditAction, AuditDetail } from '@guard/core/schemas/audit';
 import { wallClockAt } from '@guard/core/time/calendar';
-import { payDecided } from '../../derived/changes';
+import { linesDecided } from '../../derived/changes';
+import { priceNow } from '../../derived/current';
+import { groupBy } from '../../platform/db/groupBy';
 import type { Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
+import { notFound, refusal } from '../../platform/http/errors';
 import { detailsOf, recordAudit } from '../../records/audit';
+import {
+  linesIn,
+  loadCurrentLines,
+  loadLinesOfShifts,
+  saveLine,
+} from '../../records/currentLines';
 import { untickedReview } from '../../records/lineReview';
 import {
-  evidenceJson,
-  overrideOf,
+  contentOf,
+  decisionsJson,
+  type LineContent,
+  type LineRecord,
+  overrideJson,
   type StoredOverride,
 } from '../../records/lines';
-import { nameOf } from '../../records/members';
-import { setOverride } from '../../records/overrides';
-import { findOpenLines, type OpenLine } from './access';
+import { membersOf, nameOf } from '../../records/members';
+import { loadBook } from '../../records/periods';
+import { presentLine } from '../../records/pricedLines';
+
+/** A line as it stands within one job of decisions. */
+export interface OpenLine {
+  record: LineRecord;
+  period: Period;
+  fullName: string;
+}
+
+export function changedRefusal({ record, fullName }: OpenLine) {
+  const { time, override } = contentOf(record);
+  return refusal(
+    'changed',
+    `This line of ${fullName} has changed. It now has ${time.verifiedMin} min verified and ${paidMinutes(time, override)} min paid. Look at it again.`,
+  );
+}
 
 /** Opens lines for HR's decisions, each of which is recorded with who and when. */
 export async function decideOn(
@@ -23,69 +53,200 @@ export async function decideOn(
   by: 'id' | 'shiftId',
   ids: readonly string[],
 ) {
-  const { lines, firstPeriod, timezone } = await findOpenLines(
-    tx,
-    caller.agencyId,
-    by,
-    ids,
+  const records = await loadCurrentLines(tx, all =>
+    all.where(`line.${by}`, 'in', ids).where('agencyId', '=', caller.agencyId),
   );
+  if (records.filter(record => record.standing).length < new Set(ids).size) {
+    throw notFound('timesheet line');
+  }
+  const book = await loadBook(tx, caller.agencyId);
   const byName = await nameOf(tx, caller.memberId);
-  await payDecided(
-    tx,
-    firstPeriod,
-    lines.map(line => line.memberId),
-  );
+  const lines: OpenLine[] = [];
+  for (const record of records.sort((a, b) => a.startAt - b.startAt)) {
+    lines.push({
+      record,
+      period: book.at(record.startAt),
+      fullName: await nameOf(tx, record.memberId),
+    });
+  }
 
-  const audit = (line: OpenLine, action: AuditAction, details: AuditDetail[]) =>
+  const audit = (
+    { record, fullName }: OpenLine,
+    action: AuditAction,
+    details: AuditDetail[],
+  ) =>
     recordAudit(tx, caller, {
       at: now,
       action,
-      subjectId: line.id,
-      subject: `${line.fullName}, ${wallClockAt(line.startAt, timezone)}`,
+      subjectId: record.id,
+      subject: `${fullName}, ${wallClockAt(record.startAt, book.agency.timezone)}`,
       details,
     });
 
-  async function setReviewed(line: OpenLine, reviewed: boolean) {
-    if (line.review !== (reviewed ? 'unreviewed' : 'reviewed')) {
-      return;
-    }
-    await tx
-      .updateTable('timesheetLines')
-      .set(
-        reviewed
-          ? { review: 'reviewed', reviewedAt: now, reviewedByName: byName }
-          : untickedReview(
-              evidenceJson.read(line.evidence),
-              line.changedSinceDecision,
-            ),
-      )
-      .where('id', '=', line.id)
-      .execute();
-    await audit(line, 'line.reviewed', detailsOf({ reviewed }));
+  async function save(line: OpenLine, values: Partial<LineRecord>) {
+    line.record = await saveLine(tx, line.period, line.record, values);
   }
 
-  async function override(
+  /** A line with an undecided claim stays listed. */
+  async function setReviewed(line: OpenLine, reviewed: boolean) {
+    const { record } = line;
+    if (
+      record.review === (reviewed ? 'unreviewed' : 'reviewed') &&
+      !record.claimedMin
+    ) {
+      await save(
+        line,
+        reviewed
+          ? { review: 'reviewed', reviewedAt: now, reviewedByName: byName }
+          : untickedReview(contentOf(record), record.changedSinceDecision),
+      );
+      await audit(line, 'line.reviewed', detailsOf({ reviewed }));
+    }
+  }
+
+  async function recordStep(
     line: OpenLine,
-    wanted: StoredOverride | null,
-    body: { overrideReason?: string | null; markReviewed?: boolean },
+    before: LineContent,
+    override: StoredOverride | null,
+    reason: string | null,
   ) {
-    // A request sent again, because its reply was lost, adds no second step.
-    if (!isDeepStrictEqual(wanted, overrideOf(line))) {
-      const reason = body.overrideReason || null;
-      const { fromMin, toMin } = await setOverride(tx, line, wanted, {
+    const [fromMin, toMin] = [
+      paidMinutes(before.time, before.override),
+      paidMinutes(before.time, override),
+    ];
+    const times = override?.kind === 'times' ? override : null;
+    await tx
+      .insertInto('overrideSteps')
+      .values({
+        id: randomUUID(),
+        lineId: line.record.id,
+        memberId: line.record.memberId,
         at: now,
         byName,
         reason,
-      });
-      await audit(line, wanted ? 'line.overridden' : 'line.override_cleared', [
-        { field: 'paidMin', from: fromMin, to: toMin },
-        ...detailsOf({ reason: reason ?? undefined }),
-      ]);
-    }
-    if (body.markReviewed) {
-      await setReviewed(line, true);
+        kind: override?.kind ?? 'cleared',
+        fromMin,
+        toMin,
+        fromAt: times?.from ?? null,
+        toAt: times?.to ?? null,
+      })
+      .execute();
+    await audit(line, override ? 'line.overridden' : 'line.override_cleared', [
+      { field: 'paidMin', from: fromMin, to: toMin },
+      ...detailsOf({ reason: reason ?? undefined }),
+    ]);
+  }
+
+  /** Sets a line's override, or the decisions on its claims. Taking one back returns it to review. */
+  async function change(
+    line: OpenLine,
+    wanted: Partial<Pick<LineContent, 'override' | 'decisions'>>,
+    reason: string | null,
+  ) {
+    const { record } = line;
+    const before = contentOf(record);
+    const after = { ...before, ...wanted };
+    const review = untickedReview(after, record.changedSinceDecision);
+    const staysTicked =
+      record.review === 'reviewed' && after.override && !review.claimedMin;
+    await save(line, {
+      override: after.override && overrideJson.write(after.override),
+      decisions:
+        after.decisions.length > 0
+          ? decisionsJson.write(after.decisions)
+          : null,
+      revision: record.revision + 1,
+      ...(staysTicked
+        ? { claimedMin: review.claimedMin, stakeMin: review.stakeMin }
+        : review),
+    });
+    if (!isDeepStrictEqual(after.override, before.override)) {
+      await recordStep(line, before, after.override, reason);
     }
   }
 
-  return { lines, setReviewed, override };
+  /** Works out all that follows, ticks off the lines that are `done`, and returns every line, priced. */
+  async function conclude(done: OpenLine[] = []) {
+    await linesDecided(tx, book, records);
+    const reload = () =>
+      loadLinesOfShifts(
+        tx,
+        records.map(record => record.shiftId),
+      );
+    const current = await reload();
+    for (const line of done) {
+      line.record = current.get(line.record.shiftId)!;
+      await setReviewed(line, true);
+    }
+    for (const [period, group] of groupBy(lines, line =>
+      book.on(line.period.startDate),
+    )) {
+      await priceNow(
+        tx,
+        book,
+        period,
+        group.map(line => line.record.memberId),
+      );
+    }
+    const priced = await reload();
+    const guards = await membersOf(tx, caller.agencyId)
+      .where(
+        'id',
+        'in',
+        records.map(record => record.memberId),
+      )
+      .execute();
+    return records.map(({ shiftId, memberId }) => {
+      const { fullName, employeeNo } = guards.find(
+        guard => guard.id === memberId,
+      )!;
+      const record = priced.get(shiftId)!;
+      return presentLine({
+        ...record,
+        pricing: record.pricing!,
+        fullName,
+        employeeNo,
+      });
+    });
+  }
+
+  return {
+    lines,
+    signature: { at: now, byName },
+    audit,
+    change,
+    setReviewed,
+    conclude,
+  };
+}
+export type Deciding = Awaited<ReturnType<typeof decideOn>>;
+
+/** Parts lines into those that are as HR saw them, and the ids of those that have changed. */
+export async function asSeen(
+  tx: Tx,
+  lines: OpenLine[],
+  seen: readonly { id: string; revision?: number }[] = [],
+) {
+  const changed: OpenLine[] = [];
+  for (const line of lines) {
+    const { id, revision } = line.record;
+    const saw = seen.find(each => each.id === id)?.revision ?? revision;
+    // A locked line itself is still as it was, whatever its copy says.
+    const isOriginal = () =>
+      linesIn(tx, 'timesheetLines')
+        .where('id', '=', id)
+        .where('revision', '=', saw)
+        .where('standing', '=', 1)
+        .executeTakeFirst();
+    if (
+      saw !== revision &&
+      !(line.period.lock && saw > 0 && saw < revision && (await isOriginal()))
+    ) {
+      changed.push(line);
+    }
+  }
+  return {
+    unchanged: lines.filter(line => !changed.includes(line)),
+    changedIds: changed.map(line => line.record.id),
+  };
 }

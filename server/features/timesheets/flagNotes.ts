@@ -19,7 +19,7 @@ export async function loadFlagNotes(db: Db, shiftIds: string[]) {
             'explanation',
           ])
           .where('shifts.id', 'in', shiftIds)
-          // The shift may once have been another guard's.
+          // Up to database version 2, a shift could change its guard.
           .whereRef('flags.memberId', '=', 'shifts.memberId')
           .where(eb =>
             eb('note', 'is not', null).or('explanation', 'is not', null),

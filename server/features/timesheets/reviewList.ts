@@ -1,12 +1,16 @@
 import type { Period } from '@guard/core/periods/periodBook';
 import type { Page } from '@guard/core/schemas/fields';
 import type { ReviewItem } from '@guard/core/schemas/statement';
-import { afterLockOf } from '../../derived/current';
 import type { Db } from '../../platform/db/types';
 import { fetchPage, type PageRequest } from '../../platform/http/paging';
 import { giveWay } from '../../platform/scheduling/giveWay';
 import { evidenceJson } from '../../records/lines';
-import { presentLine, selectPricedLines } from '../../records/pricedLines';
+import {
+  presentLine,
+  selectLateLines,
+  selectPricedLines,
+} from '../../records/pricedLines';
+import { afterLockOf } from './afterLock';
 import { loadFlagNotes } from './flagNotes';
 
 export async function reviewList(
@@ -17,11 +21,10 @@ export async function reviewList(
     ...request
   }: PageRequest & { show: 'unreviewed' | 'reviewed' | 'after_lock' },
 ): Promise<Page<ReviewItem>> {
-  const lines = selectPricedLines(db, period.id);
   const page = await fetchPage(
     show === 'after_lock'
-      ? lines.where('evidenceAfterLock', 'is not', null)
-      : lines.where('review', '=', show),
+      ? selectLateLines(db, period.id)
+      : selectPricedLines(db, period.id).where('review', '=', show),
     request,
     {
       by: { stakeMin: 'integer', startAt: 'integer', id: 'text' },
@@ -34,7 +37,7 @@ export async function reviewList(
   );
   const items: ReviewItem[] = [];
   for (const line of page.items) {
-    const afterLock = await afterLockOf(db, period, line);
+    const afterLock = await afterLockOf(db, period, line.shiftId);
     items.push(
       Object.assign(presentLine(line), {
         stakeMin: line.stakeMin,
@@ -43,7 +46,7 @@ export async function reviewList(
         afterLock,
       }),
     );
-    // Each difference prices a guard's whole period twice.
+
     await giveWay();
   }
   return { items, nextCursor: page.nextCursor };

@@ -2,12 +2,16 @@ import { timesheetCalls } from '@guard/core/api/timesheets';
 import { pricedPeriod } from '../../derived/current';
 import type { Caller } from '../../platform/http/caller';
 import { fetchPage, mapPage } from '../../platform/http/paging';
-import { presentLine, selectPricedLines } from '../../records/pricedLines';
+import {
+  presentLine,
+  selectLateLines,
+  selectPricedLines,
+} from '../../records/pricedLines';
 import { pageOfRows, placesOf, totalsOf } from '../../records/timesheetRows';
 import type { Api } from '../api';
 import { memberInView } from './access';
 import { registerAdjustmentRoutes } from './adjustmentRoutes';
-import { registerOverrideRoutes } from './overrideRoutes';
+import { registerDecisionRoutes } from './decisionRoutes';
 import { reviewList } from './reviewList';
 import { statementOf } from './statement';
 
@@ -42,18 +46,21 @@ export function registerTimesheetRoutes(api: Api) {
     placesOf(db, (await prepared(caller, query)).period),
   );
 
-  route(timesheetCalls.lines, async ({ caller, query }) => {
-    const { period, memberId } = await prepared(caller, query);
-    const lines = selectPricedLines(db, period);
-    const page = await fetchPage(
-      memberId ? lines.where('line.memberId', '=', memberId) : lines,
-      query,
-      {
-        by: { memberId: 'text', startAt: 'integer' },
-      },
-    );
-    return mapPage(page, presentLine);
-  });
+  for (const [call, select] of [
+    [timesheetCalls.lines, selectPricedLines],
+    [timesheetCalls.lateLines, selectLateLines],
+  ] as const) {
+    route(call, async ({ caller, query }) => {
+      const { period, memberId } = await prepared(caller, query);
+      const lines = select(db, period);
+      const page = await fetchPage(
+        memberId ? lines.where('line.memberId', '=', memberId) : lines,
+        query,
+        { by: { memberId: 'text', startAt: 'integer', id: 'text' } },
+      );
+      return mapPage(page, presentLine);
+    });
+  }
 
   route(timesheetCalls.review, async ({ caller, query }) => {
     const { period } = await pricedPeriod(
@@ -68,6 +75,6 @@ export function registerTimesheetRoutes(api: Api) {
     statementOf(database, caller, params.id, clock.now()),
   );
 
-  registerOverrideRoutes(api);
+  registerDecisionRoutes(api);
   registerAdjustmentRoutes(api);
 }

@@ -1,46 +1,32 @@
 import { figuresOf, segmentsOf, verifiedSpans } from '@guard/core/pay/account';
 import { paidSpans } from '@guard/core/pay/paidTime';
+import type { Period } from '@guard/core/periods/periodBook';
 import type { OverrideStep } from '@guard/core/schemas/override';
 import type { Statement } from '@guard/core/schemas/statement';
 import { toIso, toIsoOrNull } from '@guard/core/time/units';
 import {
-  afterLockOf,
-  rereadLines,
+  currentClaims,
+  pricedPeriod,
   runningEvidence,
 } from '../../derived/current';
 import type { Database } from '../../platform/db/database';
 import type { Db } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
-import { found } from '../../platform/http/errors';
+import {
+  presentAdjustment,
+  selectAdjustments,
+} from '../../records/adjustments';
 import { evidenceJson, overrideOf } from '../../records/lines';
 import { loadBook, presentPeriod } from '../../records/periods';
 import {
   presentDeductions,
   presentLine,
   presentSpan,
+  selectPricedLines,
 } from '../../records/pricedLines';
+import { findShift } from '../../records/shifts';
+import { afterLockOf } from './afterLock';
 import { loadFlagNotes } from './flagNotes';
-
-async function findShift(db: Db, caller: Caller, shiftId: string) {
-  const shift = await db
-    .selectFrom('shifts')
-    .innerJoin('members', 'members.id', 'shifts.memberId')
-    .innerJoin('posts', 'posts.id', 'shifts.postId')
-    .select([
-      'memberId',
-      'fullName',
-      'postId',
-      'posts.name as postName',
-      'status',
-    ])
-    .where('shifts.id', '=', shiftId)
-    .where('shifts.agencyId', '=', caller.agencyId)
-    .$if(caller.role === 'guard', own =>
-      own.where('memberId', '=', caller.memberId),
-    )
-    .executeTakeFirst();
-  return found(shift, 'shift');
-}
 
 async function loadOverrideSteps(
   db: Db,
@@ -61,7 +47,7 @@ async function loadOverrideSteps(
       'toAt',
     ])
     .where('lineId', '=', lineId)
-    // The shift may once have been another guard's.
+    // Up to database version 2, a shift could change its guard.
     .$if(caller.role === 'guard', own =>
       own.where('memberId', '=', caller.memberId),
     )
@@ -75,6 +61,26 @@ async function loadOverrideSteps(
   }));
 }
 
+async function loadAdjustments(
+  db: Db,
+  period: Period,
+  memberId: string,
+  lineId: string,
+) {
+  const rows = await selectAdjustments(db, period.agencyId)
+    .where('adjustments.active', '=', 1)
+    .where(eb =>
+      eb('lineId', '=', lineId).or(
+        eb
+          .and({ settlesPeriodId: period.id, memberId })
+          .and('lineId', 'is', null),
+      ),
+    )
+    .orderBy('key')
+    .execute();
+  return rows.map(presentAdjustment);
+}
+
 /** A shift with a line is explained by that line, so a locked one reads as it was paid. */
 export async function statementOf(
   database: Database,
@@ -84,24 +90,28 @@ export async function statementOf(
 ): Promise<Statement> {
   const db = database.read;
   const shift = await findShift(db, caller, shiftId);
-  const standing = await db
-    .selectFrom('timesheetLines')
-    .selectAll()
+  const { memberId, memberName: fullName, postId, postName, status } = shift;
+  const book = await loadBook(db, caller.agencyId);
+  const period = book.at(shift.startAt);
+  await pricedPeriod(database, caller.agencyId, period.id, [memberId]);
+  const record = await selectPricedLines(db, period.id)
     .where('shiftId', '=', shiftId)
-    .where('standing', '=', 1)
-    .execute();
-  const [record] = await rereadLines(database, standing);
+    .executeTakeFirst();
+  const afterLock = await afterLockOf(db, period, shiftId);
+  const lineId = record?.id ?? afterLock?.lineId;
   const line = record ? presentLine(record) : null;
   const evidence = record
     ? evidenceJson.read(record.evidence)
     : await runningEvidence(db, shiftId, now);
   const { time } = evidence;
   const override = record ? overrideOf(record) : null;
-  const book = await loadBook(db, caller.agencyId);
-  const period = book.at(time.startAt);
   return {
     shiftId,
-    ...shift,
+    memberId,
+    fullName,
+    postId,
+    postName,
+    status,
     ...(line && {
       fullName: line.fullName,
       postName: line.postName,
@@ -124,7 +134,11 @@ export async function statementOf(
     paid: (record ? paidSpans(time, override) : verifiedSpans(time)).map(
       presentSpan,
     ),
-    overrides: record ? await loadOverrideSteps(db, caller, record.id) : [],
-    afterLock: record ? await afterLockOf(db, period, record) : null,
+    overrides: lineId ? await loadOverrideSteps(db, caller, lineId) : [],
+    claims: await currentClaims(db, shiftId, now),
+    adjustments: lineId
+      ? await loadAdjustments(db, period, memberId, lineId)
+      : [],
+    afterLock,
   };
 }

@@ -1,5 +1,5 @@
 import type { EventKind } from '@guard/core/schemas/attendanceEvent';
-import type { FlagState } from '@guard/core/schemas/flag';
+import type { FlagState, WithdrawalReason } from '@guard/core/schemas/flag';
 import type { FlagKind } from '@guard/core/schemas/flagKinds';
 import type { SilenceReason } from '@guard/core/schemas/phoneNote';
 import type { Generated } from 'kysely';
@@ -12,9 +12,7 @@ export interface JudgedShiftColumns {
   backlogBeganAt: number | null;
   /** Release 0.1.0 locked its period, so later rules must make it no difference. */
   keepsFirstRules: Generated<Bit>;
-  /** When a commander ended the duty. */
-  endedAt: number | null;
-  endNote: string | null;
+
   /** When late evidence first shortened or disproved a breach. */
   breachShrankAt: number | null;
 }
@@ -78,6 +76,7 @@ export interface FlagsTable extends SilenceReason {
   openedAt: number;
   closedAt: number | null;
   withdrawn: Bit;
+  withdrawnReason: WithdrawalReason | null;
   possiblyGpsError: Bit;
   /** The agency's `flagsVersion` when the flag was raised. */
   raisedVersion: number;

@@ -1,3 +1,4 @@
+import type { ClaimKind, ClaimSource } from '@guard/core/schemas/claim';
 import type { HolidayKind } from '@guard/core/schemas/holiday';
 import type { OverrideStep } from '@guard/core/schemas/override';
 import type { Generated } from 'kysely';
@@ -22,13 +23,15 @@ export interface TimesheetLinesTable {
   memberId: string;
   postId: string;
   startAt: number;
-  /** 0 while its shift is neither completed nor missed. */
+  /** 0 while its shift has no line, and for one that came after the lock. */
   standing: 0 | 1;
   /** These four are JSON, read and written through `records/lines.ts`. */
   evidence: string;
-  evidenceAfterLock: string | null;
   override: string | null;
+  decisions: string | null;
   pricing: string | null;
+  /** Null when it has no claims. */
+  claimedMin: number | null;
   revision: number;
   changedSinceDecision: 0 | 1;
   review: 'clear' | 'unreviewed' | 'reviewed';
@@ -69,6 +72,32 @@ export interface PayrollTables {
   payCalendars: { agencyId: string; calendar: string; timezone: string };
   payPeriods: PayPeriodsTable;
   timesheetLines: TimesheetLinesTable;
+  /** A locked line never changes. Whatever comes later changes this copy of it. */
+  lateLines: TimesheetLinesTable;
+  claims: {
+    key: Generated<number>;
+    id: string;
+    shiftKey: number;
+    source: Exclude<ClaimSource, 'phone'>;
+    kind: ClaimKind;
+    from: number;
+    to: number;
+    reason: string;
+    byName: string;
+    createdAt: number;
+    active: 0 | 1;
+  };
+  /** What a locked period would have paid a guard, less what it did. */
+  differences: {
+    periodId: string;
+    memberId: string;
+    amount: number;
+    settled: number;
+    /** Separated by commas. */
+    causes: string;
+    /** It changes a work day that runs on into the next period, and so depends on that. */
+    runsOn: 0 | 1;
+  };
   timesheetRows: TimesheetRowsTable;
   /** Guards whose pricing and rows are out of date. */
   staleTimesheets: { periodId: string; memberId: string };
@@ -95,6 +124,9 @@ export interface PayrollTables {
     memberId: string;
     lineId: string | null;
     amount: number;
+    settlesPeriodId: string | null;
+    /** The part that settles that period. Null on one from database version 2, until it is priced. */
+    settled: number | null;
     reason: string;
     createdAt: number;
     createdByName: string;

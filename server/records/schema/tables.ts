@@ -2,7 +2,11 @@ import type { CutOff, PayPeriodType } from '@guard/core/schemas/agency';
 import type { AuditAction } from '@guard/core/schemas/audit';
 import type { PostType } from '@guard/core/schemas/post';
 import type { Role } from '@guard/core/schemas/role';
-import type { CloseCause, ShiftStatus } from '@guard/core/schemas/shift';
+import type {
+  CloseCause,
+  Ending,
+  ShiftStatus,
+} from '@guard/core/schemas/shift';
 import type { Generated } from 'kysely';
 import type { Bit } from '../../platform/db/types';
 import type { EvidenceTables, JudgedShiftColumns } from './evidenceTables';
@@ -74,6 +78,19 @@ interface ShiftsTable extends JudgedShiftColumns {
   closedAt: number | null;
   closedBy: CloseCause | null;
   cancelReason: string | null;
+  /** When a commander took the guard off it, how and why. */
+  endedAt: number | null;
+  endedHow: Ending | null;
+  endNote: string | null;
+  /** When that, or its cancellation, was ordered. */
+  orderedAt: number | null;
+  /** The shift of the guard who took it over. */
+  reliefShiftId: string | null;
+  /** Who ordered the move that it began with, and why. */
+  movedByName: string | null;
+  moveNote: string | null;
+  /** JSON; see `records/formerTerms.ts`. */
+  formerTerms: string | null;
   createdAt: number;
 }
 

@@ -1,5 +1,6 @@
 import type { SchemaVersions } from '../../platform/db/migrate';
 import { createAccountTables } from './migrations/accounts';
+import { addClaimsAndDifferences } from './migrations/claims';
 import { addClockReadings } from './migrations/clockReadings';
 import { addBacklog } from './migrations/backlog';
 import { renameCounters } from './migrations/counterNames';
@@ -35,5 +36,6 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
     addBacklog,
     addFlagNotes,
     refineRates,
+    addClaimsAndDifferences,
   ],
 ];

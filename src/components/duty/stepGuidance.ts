@@ -40,6 +40,7 @@ const CLOSINGS = {
   clock_out: 'done',
   commander: 'ended',
   auto: 'autoClosed',
+  handover: 'done',
 } as const;
 
 function clockGuidance({ kind, readiness }: ClockStep, isBlocked: boolean) {

@@ -12,6 +12,7 @@ import { Badge, type BadgeProps } from '../text/Badge';
 
 const TONES = {
   absent: 'bad',
+  excused: 'warn',
   late: 'warn',
   breach: 'bad',
   stale: 'neutral',

@@ -1,5 +1,6 @@
-import { shortfallsOf } from '@guard/core/pay/account';
-import { listBuckets, type Bucket } from '@guard/core/pay/buckets';
+import { figuresOf, shortfallsOf } from '@guard/core/pay/account';
+import { type Bucket, listBuckets } from '@guard/core/pay/buckets';
+import { isGivenBack } from '@guard/core/pay/paidTime';
 import type { PayPeriod } from '@guard/core/schemas/period';
 import { addDays, formatInstant, wallClockAt } from '@guard/core/time/calendar';
 import { DAY } from '@guard/core/time/units';
@@ -46,27 +47,35 @@ const SHORTFALL_NAMES = Object.entries({
 });
 
 function overrideRemark(line: Line, { kind, reason }: StoredOverride) {
-  const what =
-    kind === 'times'
-      ? 'Times entered by HR'
-      : kind === 'flags'
-        ? `HR gave back ${line.paidMin - line.time.verifiedMin} min`
-        : 'Hours set by HR';
+  const added = line.paidMin - line.time.verifiedMin;
+  const what = {
+    minutes: 'Hours set by HR',
+    times: 'Times entered by HR',
+    flags: `HR gave back ${added} min`,
+    claims: 'Claim accepted by HR',
+  }[kind];
   return `${what}: ${reason}`;
 }
 
 function remarksOf(line: Line) {
   const { evidence, override, paidMin } = line;
-  const shortfalls = shortfallsOf(line.time);
+  // An accepted claim says that the guard was not late or away after all.
+  const shortfalls = shortfallsOf(line.time).filter(
+    each => override?.kind !== 'claims' || !isGivenBack(each, override),
+  );
   return [
-    statusOf(evidence) === 'missed' && (paidMin > 0 ? 'No clock-in' : 'Absent'),
+    evidence.cancelled && 'Shift cancelled',
+    statusOf(evidence) === 'missed' &&
+      (paidMin > 0 || figuresOf(line.time).absentMin === 0
+        ? 'No clock-in'
+        : 'Absent'),
     ...SHORTFALL_NAMES.map(([kind, name]) => {
       const minutes = shortfalls
         .filter(shortfall => shortfall.kind === kind)
         .reduce((sum, shortfall) => sum + shortfall.minutes, 0);
       return minutes > 0 && `${name} ${minutes} min`;
     }),
-    ...(['auto_closed', 'ended_by_commander'] as const).map(
+    ...(['auto_closed', 'ended_by_commander', 'relieved'] as const).map(
       mark => evidence.marks.includes(mark) && MARK_NAMES[mark],
     ),
     override && overrideRemark(line, override),

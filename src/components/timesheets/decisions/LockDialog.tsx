@@ -32,7 +32,7 @@ export function LockDialog({ period, onClose }: Props) {
   const check = checking.currentData;
 
   async function confirm() {
-    await lock({ params }).unwrap();
+    await lock({ params, body: { totalPay: totals?.totalPay } }).unwrap();
     toast.success(t('lock.done', { period: name }));
   }
   const leaveTo = (label: string, go: () => void) => ({

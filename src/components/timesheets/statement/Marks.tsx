@@ -16,6 +16,7 @@ import { Section } from '../../layout/Section';
 import { Quote } from '../../text/Quote';
 
 const ICONS: Record<Mark, LucideIcon> = {
+  relieved: UserCheck,
   offline: CloudOff,
   mock: MapPinOff,
   new_phone: Smartphone,

@@ -17,7 +17,8 @@ export function Timeline({ statement }: { statement: Statement }) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
   const styles = useStyles();
-  const styleOf = (kind: SegmentKind | 'paid') => styles[kind] ?? styles.other;
+  const styleOf = (kind: SegmentKind | 'paid') =>
+    styles[kind] ?? styles.excused;
   const { segments, startAt, endAt, line } = statement;
   const paid = line?.overrideKind ? statement.paid : [];
 
@@ -114,7 +115,7 @@ const useStyles = themedStyles(colors => {
     left_early: notThere,
     absent: { ...hollow, borderColor: colors.bad.fill, borderStyle: 'dashed' },
     remaining: { height: 2, backgroundColor: colors.outline },
-    other: { ...hollow, borderColor: colors.neutral.fill },
+    excused: { ...hollow, borderColor: colors.neutral.fill },
     paid: { height: 4, backgroundColor: colors.text },
   };
 });

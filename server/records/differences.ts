@@ -1,0 +1,31 @@
+import { toPesos } from '@guard/core/money/pesos';
+import type { Db } from '../platform/db/types';
+
+export const differencesIn = (db: Db, periodId: string) =>
+  db.selectFrom('differences').where('periodId', '=', periodId);
+
+export const unsettledIn = (db: Db, periodId: string) =>
+  differencesIn(db, periodId).whereRef('amount', '<>', 'settled');
+
+/** In centavos. The guard's pricing must be up to date. */
+export const differenceOf = async (
+  db: Db,
+  periodId: string,
+  memberId: string,
+) =>
+  (await differencesIn(db, periodId)
+    .select(['amount', 'settled'])
+    .where('memberId', '=', memberId)
+    .executeTakeFirst()) ?? { amount: 0, settled: 0 };
+
+export const presentDifference = ({
+  amount,
+  settled,
+}: {
+  amount: number;
+  settled: number;
+}) => ({
+  differencePay: toPesos(amount),
+  settledPay: toPesos(settled),
+  unsettledPay: toPesos(amount - settled),
+});
