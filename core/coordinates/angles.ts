@@ -13,6 +13,8 @@ interface Reading {
 
 const TOKEN =
   /(?<number>[-+]?\d+(?:\.\d+)?) *(?<unit>[°'"])?|(?<word>[a-z]+)|(?<other>[^\s,;:=/|()[\]{}"])/g;
+/** Looked for first, as one ligature can have become 18 letters, each a token. */
+const FOREIGN = /[^\s -~°]/;
 const AXIS = /^(?:lat|latitude|lng|lon|long|longitude)$/;
 const HEMISPHERE = /^(?:n|s|e|w|north|south|east|west)$/;
 
@@ -80,6 +82,8 @@ const tidy = (text: string) =>
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″“”]|''/g, '"')
     .replace(/[−–]/g, '-')
+    // No angle has an accent, and normalising a long run of them takes quadratic time.
+    .replace(/\p{M}+/gu, '?')
     .normalize('NFKC')
     .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
     .toLowerCase()
@@ -94,6 +98,9 @@ const tidy = (text: string) =>
 /** Every angle in the text, in decimal degrees; null if anything else is there. */
 export function readAngles(typed: string): Angle[] | null {
   const text = tidy(typed);
+  if (FOREIGN.test(text)) {
+    return null;
+  }
   const pointed = text.includes('.')
     ? text
     : text.replace(/(\d),(\d+)/g, '$1.$2');

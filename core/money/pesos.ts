@@ -1,9 +1,14 @@
+const TYPED_MAX_LENGTH = 40;
+
 /** Commas only between groups of three, so "86,88" is refused, not read as 8,688. */
 const TYPED_AMOUNT =
   /^([-+]?)\s*(?:₱|php|p)?\s*([-+]?)(\d{1,3}(?:[, ]\d{3}){1,2}|\d{1,9})(?:\.(\d{0,5}?)0*)?$/i;
 
 /** Pesos as people type them, in whole units of the last decimal; or null. */
 export function parseDecimal(typed: string, decimals: number): number | null {
+  if (typed.length > TYPED_MAX_LENGTH) {
+    return null;
+  }
   const match = TYPED_AMOUNT.exec(
     typed.normalize('NFKC').replace('−', '-').trim(),
   );

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+/** For a number, a date or a time as text. */
+export const FIGURE_MAX_LENGTH = 64;
 export const NAME_MAX_LENGTH = 120;
 export const NOTE_MAX_LENGTH = 1000;
 export const PAGE_MAX_ITEMS = 500;
@@ -7,7 +9,31 @@ export const PAGE_MAX_ITEMS = 500;
 const YEAR_RANGE = 'Use a date between the years 2000 and 2099.';
 const inYearRange = (value: string) => value.startsWith('20');
 
-export const idSchema = z.guid('That is not a valid id.').toLowerCase();
+/**
+ * What every string in a request starts from. zod goes on after a failed check,
+ * and normalising or matching a long text can take minutes, so this one aborts.
+ */
+export const boundedString = (
+  maxLength: number,
+  message: string,
+  tooLong = message,
+) => z.string(message).max(maxLength, { error: tooLong, abort: true });
+
+/** The same, where outer spaces are dropped and do not count. */
+export const trimmedString: typeof boundedString = (
+  maxLength,
+  message,
+  tooLong = message,
+) => z.string(message).trim().max(maxLength, { error: tooLong, abort: true });
+
+export const tooManyCharacters = (maxLength: number) =>
+  `Use at most ${maxLength} characters.`;
+
+const NOT_AN_ID = 'That is not a valid id.';
+
+export const idSchema = boundedString(36, NOT_AN_ID)
+  .check(z.guid(NOT_AN_ID))
+  .toLowerCase();
 export const idParams = z.object({ id: idSchema });
 
 const NOT_AN_INSTANT =
@@ -22,14 +48,15 @@ const spellOut = (instant: string) =>
       (_, upToHours: string, minutes = '00') => `${upToHours}:${minutes}`,
     );
 
-export const instantSchema = z
-  .string(NOT_AN_INSTANT)
+export const instantSchema = boundedString(FIGURE_MAX_LENGTH, NOT_AN_INSTANT)
   .overwrite(spellOut)
   .check(z.iso.datetime({ offset: true, error: NOT_AN_INSTANT }))
   .refine(inYearRange, YEAR_RANGE);
 
-export const dateSchema = z.iso
-  .date('Give the date as YYYY-MM-DD.')
+const NOT_A_DATE = 'Give the date as YYYY-MM-DD.';
+
+export const dateSchema = boundedString(FIGURE_MAX_LENGTH, NOT_A_DATE)
+  .check(z.iso.date(NOT_A_DATE))
   .refine(inYearRange, YEAR_RANGE);
 
 /** Pesos as the API writes them: "86.88". */
@@ -37,10 +64,7 @@ export const pesosSchema = z.string().regex(/^-?\d+\.\d{2}$/);
 
 /** Trimmed text that may be empty. PostgreSQL cannot store NUL. */
 export const optionalText = (maxLength: number, missing = 'Enter text here.') =>
-  z
-    .string(missing)
-    .trim()
-    .max(maxLength, `Use at most ${maxLength} characters.`)
+  trimmedString(maxLength, missing, tooManyCharacters(maxLength))
     .refine(text => !text.includes('\0'), 'Remove the invisible character.')
     .normalize();
 

@@ -7,6 +7,7 @@ import {
   optionalText,
   pageQuery,
   requiredText,
+  trimmedString,
 } from './fields';
 import {
   NEEDS_RATE,
@@ -19,11 +20,8 @@ import { roleSchema } from './role';
 
 const NOT_AN_EMAIL = 'Enter an e-mail address, like name@example.com.';
 
-export const emailSchema = z
-  .string(NOT_AN_EMAIL)
-  .trim()
+export const emailSchema = trimmedString(254, NOT_AN_EMAIL)
   .toLowerCase()
-  .max(254, { error: NOT_AN_EMAIL, abort: true })
   .regex(z.regexes.html5Email, NOT_AN_EMAIL);
 
 export const fullNameSchema = requiredText('Enter the full name.').overwrite(

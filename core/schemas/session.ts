@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MINUTE } from '../time/units';
 import { agencyNameSchema, agencySchema } from './agency';
+import { boundedString, tooManyCharacters, trimmedString } from './fields';
 import { emailSchema, fullNameSchema, memberSchema } from './member';
 
 export const ACCESS_TOKEN_LIFE = 15 * MINUTE;
@@ -9,9 +10,11 @@ export const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_LENGTH = 200;
 
 const passwordSchema = (missing: string) =>
-  z
-    .string(missing)
-    .max(PASSWORD_MAX_LENGTH, `Use at most ${PASSWORD_MAX_LENGTH} characters.`)
+  boundedString(
+    PASSWORD_MAX_LENGTH,
+    missing,
+    tooManyCharacters(PASSWORD_MAX_LENGTH),
+  )
     // Keyboards differ in how they encode a letter such as ñ.
     .normalize('NFKC');
 
@@ -25,7 +28,7 @@ const NO_PASSWORD = 'Enter your password.';
 const knownPasswordSchema = passwordSchema(NO_PASSWORD).min(1, NO_PASSWORD);
 
 const tokenSchema = (missing: string) =>
-  z.string(missing).trim().min(1, missing).max(500, missing);
+  trimmedString(500, missing).min(1, missing);
 const linkTokenSchema = tokenSchema('This link is incomplete. Open it again.');
 
 export const sessionSchema = z.object({

@@ -1,8 +1,10 @@
 import type { Call } from '@guard/core/api/call';
-import { errorSchema } from '@guard/core/schemas/fields';
+import { errorSchema, optionalText } from '@guard/core/schemas/fields';
+import { watchNormalizing } from '@guard/core/text/testing/watchNormalizing';
 import { DAY } from '@guard/core/time/units';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { z } from 'zod';
 import { dumpTables } from '../testing/dumpTables';
 import { serverForTest } from '../testing/serverForTest';
 import { startTestServer } from '../testing/testServer';
@@ -12,6 +14,7 @@ import {
 } from '../testing/workingAgency';
 import { spoiledRequests } from './testing/badValues';
 import { nameOf, sampleRequests } from './testing/sampleRequests';
+import { unboundedFields } from './testing/unboundedFields';
 
 /** Of each call's requests, this many that its schema stops and this many that it lets by. */
 const TRIES = Number(process.env.BAD_INPUT_TRIES ?? 25);
@@ -34,9 +37,36 @@ async function servedCalls() {
   );
 }
 
-test.each(
-  (await servedCalls()).map((call): [string, Call] => [nameOf(call), call]),
-)(
+const calls = await servedCalls();
+
+test('no field of any call is worked on before its size is checked', () => {
+  const unbounded = calls.flatMap(call =>
+    [call.params, call.query, call.body].flatMap(part =>
+      part ? unboundedFields(part, nameOf(call)) : [],
+    ),
+  );
+  expect(unbounded).toEqual([]);
+});
+
+test('a field that is worked on first is found, however deep it lies', () => {
+  const schema = z.object({
+    sound: z.array(optionalText(9)).min(1).max(9),
+    goesOn: z.string().max(9).normalize().optional(),
+    late: z.string().normalize().max(9, { abort: true }),
+    read: z.union([z.string(), z.number()]).transform(Number),
+    list: z.array(z.int()),
+    items: z.array(z.object({ text: z.string().regex(/a/) })).max(9),
+  });
+  expect(unboundedFields(schema, '')).toEqual([
+    ' goesOn',
+    ' late',
+    ' read',
+    ' list',
+    ' items text',
+  ]);
+});
+
+test.each(calls.map((call): [string, Call] => [nameOf(call), call]))(
   '%s answers bad input with no 500, and a refusal writes nothing',
   async (name, call) => {
     const server = await serverForTest({ now: JUST_AFTER_CUT_OFF });
@@ -44,6 +74,7 @@ test.each(
     const { who, ...good } = sampleRequests(agency)[name]!;
     const client =
       who === 'anyone' ? server.client() : agency.byRole[who.at(-1)!];
+    const longestMarkRun = watchNormalizing();
     const requests = spoiledRequests(call, good);
     let stored = await dumpTables(server.database);
 
@@ -80,6 +111,11 @@ test.each(
         }
       }
     }
+    for (const request of requests.filter(each => each.isSlowText)) {
+      await attempt(request);
+    }
+    expect(longestMarkRun()).toBeLessThan(10);
+
     // What was accepted must not trip up the timer later.
     await server.advanceTo(JUST_AFTER_CUT_OFF + 2 * DAY);
   },

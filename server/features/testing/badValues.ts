@@ -2,6 +2,9 @@ import type { Call } from '@guard/core/api/call';
 import { z } from 'zod';
 import type { LooseInput } from '../../testing/testClient';
 
+/** Normalising it takes seconds, and it fits in the smallest body. */
+const SLOW_TEXT = `a${'\u0301'.repeat(16_000)}${'\u0316'.repeat(16_000)}`;
+
 const BAD_VALUES: unknown[] = [
   ...[undefined, null, true, [], [[]], [null], {}, { toString: 1 }],
   JSON.parse('{"__proto__": {"role": "admin"}}'),
@@ -14,6 +17,7 @@ const BAD_VALUES: unknown[] = [
   '2099-12-31T23:59:59.999999-23:59',
   '00000000-0000-0000-0000-000000000000',
   Array(3000).fill(1),
+  SLOW_TEXT,
 ];
 
 type Path = string[];
@@ -71,6 +75,7 @@ export function spoiledRequests(call: Call, good: LooseInput) {
         return {
           input: { ...good, [part]: spoiled },
           label: `${[part, ...path].join('.')} = ${JSON.stringify(value)?.slice(0, 60)}`,
+          isSlowText: value === SLOW_TEXT,
           passesSchema: schema.safeParse(spoiled ?? {}).success,
         };
       }),

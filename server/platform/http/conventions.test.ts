@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { json as readJson } from 'node:stream/consumers';
 import { gunzipSync } from 'node:zlib';
 import { authCalls } from '@guard/core/api/auth';
+import { evidenceCalls } from '@guard/core/api/evidence';
 import { healthCalls } from '@guard/core/api/health';
 import { postCalls } from '@guard/core/api/posts';
 import { errorSchema } from '@guard/core/schemas/fields';
@@ -42,6 +43,19 @@ test("every error has a message, a code and the server's time", async () => {
   for (const reply of replies) {
     expect(errorSchema.parse(reply.json()).message).toMatch(/^[A-Z].*\.$/);
     expect(reply.headers['x-server-time']).toBe(String(server.clock.now()));
+  }
+});
+
+test('a million small values are refused before they are parsed', async () => {
+  const { guard } = await agencyForTest();
+  for (const run of ['{},', '[', '0,', '{"a":']) {
+    const payload = '['.padEnd(3_000_000, run);
+    const reply = await guard.send(
+      evidenceCalls.sendEvent,
+      { body: {} },
+      { payload },
+    );
+    expect(reply.json().message).toBe('The request holds too many values.');
   }
 });
 

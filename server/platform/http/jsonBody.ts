@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import { giveWay } from '../scheduling/giveWay';
-import { refusal } from './errors';
+import { ApiError, refusal } from './errors';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -10,7 +10,25 @@ declare module 'fastify' {
 }
 
 /** About twenty pings. */
-const SMALL_BODY_BYTES = 4096;
+export const SMALL_BODY_BYTES = 4096;
+
+/** Any body up to this size parses quickly, and the largest backlog is smaller. */
+const UNCOUNTED_BYTES = 512 * 1024;
+/** Three times what the largest backlog holds. */
+const MAX_VALUES = 60_000;
+const BEFORE_A_VALUE = Buffer.from(',[{');
+
+/** Room for a photo is also room for a million `{}`, which parse a hundred times slower. */
+function hasTooManyValues(json: Buffer) {
+  let count = 0;
+  return BEFORE_A_VALUE.some(sign => {
+    let at = json.indexOf(sign);
+    while (at >= 0 && ++count <= MAX_VALUES) {
+      at = json.indexOf(sign, at + 1);
+    }
+    return at >= 0;
+  });
+}
 
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
@@ -25,6 +43,9 @@ function parseJson(bytes: Buffer): unknown {
 export async function readJsonBody(request: FastifyRequest, bytes: Buffer) {
   if (bytes.length <= SMALL_BODY_BYTES) {
     return parseJson(bytes);
+  }
+  if (bytes.length > UNCOUNTED_BYTES && hasTooManyValues(bytes)) {
+    throw new ApiError(413, 'too_large', 'The request holds too many values.');
   }
   await request.routeOptions.config.admitLargeBody?.(request, bytes.length);
   await giveWay();
