@@ -7,8 +7,7 @@ import { loadFullMember } from '../../records/members';
 import { endSessionsOf } from '../../records/sessions';
 import type { Api } from '../api';
 import { createAgency } from './createAgency';
-import { createGuessLimit } from './guessLimit';
-import { hashPassword, passwordMatches } from './passwords';
+import { createPasswordQueue } from './passwordQueue';
 import { endSession, type Sessions } from './sessions';
 
 const wrongSignIn = () =>
@@ -41,12 +40,12 @@ export function registerAuthRoutes(
   { route, act, database, clock }: Api,
   sessions: Sessions,
 ) {
-  const guess = createGuessLimit(clock);
+  const passwords = createPasswordQueue(clock);
 
-  route(authCalls.setUp, async ({ body }) => {
+  route(authCalls.setUp, async ({ body, request }) => {
     // Checked before the costly hash, and again when the link is spent.
     await findLink(database.read, 'setup', body.token, clock.now());
-    const passwordHash = await hashPassword(body.password);
+    const passwordHash = await passwords.hash(request, body.password);
     return database.write(async tx => {
       await spendLink(tx, 'setup', body.token, clock.now());
       const { adminId } = await createAgency(tx, body, clock.now());
@@ -55,9 +54,9 @@ export function registerAuthRoutes(
     });
   });
 
-  route(authCalls.acceptInvite, async ({ body }) => {
+  route(authCalls.acceptInvite, async ({ body, request }) => {
     await findLink(database.read, 'invite', body.token, clock.now());
-    const passwordHash = await hashPassword(body.password);
+    const passwordHash = await passwords.hash(request, body.password);
     return database.write(async tx => {
       const link = await spendLink(tx, 'invite', body.token, clock.now());
       await setPassword(tx, link.memberId!, passwordHash);
@@ -67,8 +66,11 @@ export function registerAuthRoutes(
 
   route(authCalls.signIn, async ({ body: { email, password }, request }) => {
     const account = await findAccount(database.read, { email });
-    const matches = await guess(email, request.ip, () =>
-      passwordMatches(account?.passwordHash, password),
+    const matches = await passwords.matches(
+      request,
+      email,
+      account?.passwordHash,
+      password,
     );
     if (!account || !matches) {
       throw wrongSignIn();
@@ -101,8 +103,11 @@ export function registerAuthRoutes(
     request,
   }: RouteInput<typeof authCalls.changePassword>) {
     const account = await findAccount(database.read, { id: caller.memberId });
-    const matches = await guess(caller.memberId, request.ip, () =>
-      passwordMatches(account?.passwordHash, body.currentPassword),
+    const matches = await passwords.matches(
+      request,
+      caller.memberId,
+      account?.passwordHash,
+      body.currentPassword,
     );
     if (!matches) {
       throw refusal(
@@ -111,7 +116,7 @@ export function registerAuthRoutes(
         'currentPassword',
       );
     }
-    return hashPassword(body.newPassword);
+    return passwords.hash(request, body.newPassword);
   }
 
   act(
