@@ -45,15 +45,29 @@ test('a burst is worked in order, and what would overfill the line is asked to r
   expect(started).toEqual([...uploads, -1]);
 });
 
+test("one member's backlogs do not keep another's waiting", async () => {
+  const { config, onSend } = queueLargeBodies();
+  let order = '';
+  await Promise.all(
+    [...'aaaaaab'].map(async memberId => {
+      const request = { caller: { memberId } };
+      await config.admitLargeBody(request, MB);
+      order += memberId;
+      onSend(request, null, null, () => {});
+    }),
+  );
+  expect(order).toBe('aabaaaa');
+});
+
 test('an upload gives up its place when it is refused, fails or is abandoned', async () => {
   const http = await createHttp({ clock: systemClock });
   onTestFinished(() => http.close());
   let hangUp = () => {};
-  createRouter(http, () => Promise.reject()).route(
+  createRouter(http, async () => ({ memberId: 'a', role: 'guard' })).route(
     {
       method: 'POST',
       path: '/uploads',
-      access: 'anyone',
+      access: ['guard'],
       body: z.object({ fate: z.enum(['stored', 'failed', 'abandoned']) }),
       reply: z.object({}),
     },

@@ -9,8 +9,9 @@ const AT_WORK_BYTES = 256 * 1024;
 export const WAITING_BYTES = 48 * 1024 * 1024;
 
 /**
- * Route options that let a burst of large uploads in a few at a time. The rest
- * wait unparsed, off the heap, and past a limit their senders are asked to retry.
+ * Route options that let a burst of large uploads in a few at a time, members
+ * taking turns. The rest wait unparsed, off the heap, and past a limit their
+ * senders are asked to retry.
  */
 export function queueLargeBodies() {
   const atWork = createSemaphore(AT_WORK_BYTES);
@@ -19,9 +20,12 @@ export function queueLargeBodies() {
     config: {
       async admitLargeBody(request, bytes) {
         if (atWork.waitingWeight() + bytes > WAITING_BYTES) {
-          throw slowDown('Many phones are uploading at once.', 5 * SECOND);
+          throw slowDown('Too many uploads at once.', 5 * SECOND);
         }
-        releases.set(request, await atWork.acquire(bytes));
+        releases.set(
+          request,
+          await atWork.acquire(bytes, request.caller?.memberId),
+        );
       },
     },
     // Unlike `onResponse`, this also runs when the sender has hung up.

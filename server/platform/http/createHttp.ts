@@ -8,6 +8,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { version } from '../../../package.json';
 import type { Clock } from '../scheduling/clock';
+import { limitBodiesInFlight } from './bodiesInFlight';
 import { notFound, refusal } from './errors';
 import { readJsonBody } from './jsonBody';
 import { DEFAULT_BODY_LIMIT, publicPage } from './route';
@@ -65,6 +66,7 @@ export async function createHttp({
       throw new Error(`The route ${url} has no access rule.`);
     }
   });
+  limitBodiesInFlight(http);
   http.setErrorHandler(sendError);
   http.setNotFoundHandler((request, reply) =>
     sendError(notFound('address'), request, reply),

@@ -134,7 +134,8 @@ export function createRouter(
             .send(output.open());
         }
         if (typeof call.reply !== 'string') {
-          return output;
+          // Fastify would skip `onSend` for an empty reply to a sender who has hung up.
+          return output === undefined ? reply.send() : output;
         }
         const { content, fileName } = output as FileContent;
         if (fileName) {
