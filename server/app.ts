@@ -1,4 +1,3 @@
-import { healthCalls } from '@guard/core/api/health';
 import { createClockRecovery } from './derived/clockRecovery';
 import { queueRejudging, rejudgeAhead } from './derived/judging/rejudge';
 import { createJudgingTimer } from './derived/judging/timer';
@@ -10,6 +9,7 @@ import { createCallerLookup } from './features/auth/callers';
 import { registerAuthRoutes } from './features/auth/routes';
 import { createSessions } from './features/auth/sessions';
 import { createTokens } from './features/auth/tokens';
+import { registerHealthRoutes } from './features/health/routes';
 import type { Database } from './platform/db/database';
 import { serveBrowserApp } from './platform/http/browserApp';
 import { createHttp, type HttpOptions } from './platform/http/createHttp';
@@ -75,11 +75,10 @@ export async function buildApp(options: AppOptions) {
     fontsDir: options.fontsDir,
     originOf: request => publicUrl ?? `${request.protocol}://${request.host}`,
   };
-  route(healthCalls.reachable, async () => {});
-  route(healthCalls.health, async () => {
-    await database.read.selectFrom('schemaVersions').selectAll().execute();
-    return { status: 'ok' as const, demo };
-  });
+  const noteFailure = registerHealthRoutes(api, demo);
+  http.addHook('onError', async (_request, _reply, error) =>
+    noteFailure(error),
+  );
   registerAuthRoutes(api, sessions);
   FEATURES.forEach(register => register(api));
   if (options.appDir) {
@@ -95,9 +94,10 @@ export async function buildApp(options: AppOptions) {
     runDue: ticker.runDue,
     /** Keeps doing so until `http` is closed. */
     startTimer: () =>
-      ticker.start(TICK_MS, error =>
-        http.log.error({ error: loggable(error) }, 'Timed work failed'),
-      ),
+      ticker.start(TICK_MS, error => {
+        noteFailure(error);
+        http.log.error({ error: loggable(error) }, 'Timed work failed');
+      }),
     /** Signs a member in without a password, for the demo and for tests. */
     openSession: (memberId: string) =>
       database.write(tx => sessions.open(tx, memberId)),

@@ -5,7 +5,8 @@ export const healthCalls = {
   health: {
     method: 'GET',
     path: '/health',
-    summary: 'Answers 200 when the server and its database are ready',
+    summary:
+      'Answers 200 when the server is ready, and 503 without its database or on a full disk',
     access: 'anyone',
     reply: z.object({ status: z.literal('ok'), demo: z.boolean() }),
   },

@@ -62,7 +62,7 @@ export async function commandForTest() {
           },
           body: input.body ? JSON.stringify(input.body) : null,
         });
-      return { url, printed, kill, send };
+      return { url, printed, exited, kill, send };
     },
   };
 }

@@ -6,6 +6,12 @@ const connection = new Sqlite(workerData, { fileMustExist: true });
 connection.pragma('synchronous = NORMAL');
 
 parentPort?.on('message', () => {
-  connection.pragma('wal_checkpoint(passive)');
-  parentPort?.postMessage('done');
+  try {
+    connection.pragma('wal_checkpoint(passive)');
+    parentPort?.postMessage(null);
+  } catch (error) {
+    // An error would lose its code on the way.
+    const { code, stack } = /** @type {NodeJS.ErrnoException} */ (error);
+    parentPort?.postMessage({ code, stack });
+  }
 });

@@ -34,6 +34,8 @@ export interface Connections {
   begin: CompiledQuery;
   /** Where a commit does not sync itself, resolves once it is on disk. */
   sync?(): Promise<void>;
+  /** Runs under the write lock, before the first commit and its sync. */
+  recover?(): Promise<void>;
   afterClose?(): Promise<void>;
   ddl: Ddl;
 }
@@ -72,7 +74,10 @@ export async function openDatabase(
     },
   };
   try {
-    await database.write(tx => migrate(tx, connections.ddl, versions));
+    await database.write(async tx => {
+      await connections.recover?.();
+      await migrate(tx, connections.ddl, versions);
+    });
   } catch (error) {
     await database.close();
     throw error;

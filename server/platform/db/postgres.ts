@@ -6,7 +6,7 @@ import {
 import pg from 'pg';
 import type { Connections } from './database';
 import { postgresDdl } from './ddl';
-import { DatabaseOutage } from './outage';
+import { DatabaseOutage, UnconfirmedCommit } from './outage';
 import { statementNames } from './prepared';
 
 const { INT8, NUMERIC } = pg.types.builtins;
@@ -19,10 +19,11 @@ types.setTypeParser(NUMERIC, Number);
 /** Connection, resource, shutdown and disk faults; a standby; a stalled transaction. */
 const OUTAGE_STATE = /^(08|53|57|58|25006|25P03)/;
 
-function classify(error: unknown): never {
+function classify(error: unknown, statement: string): never {
   const queryAtFault =
     error instanceof pg.DatabaseError && !OUTAGE_STATE.test(error.code ?? '');
-  throw queryAtFault ? error : new DatabaseOutage(error);
+  const Outage = statement === 'commit' ? UnconfirmedCommit : DatabaseOutage;
+  throw queryAtFault ? error : new Outage(error);
 }
 
 function pooled(connectionString: string, max: number) {
@@ -48,7 +49,7 @@ function pooled(connectionString: string, max: number) {
     const query = (text: string, values: unknown[]) =>
       client
         .query({ name: statementNames.get(text), text, values })
-        .catch(classify)
+        .catch((error: unknown) => classify(error, text))
         .catch((error: unknown) => {
           broken ||= error instanceof DatabaseOutage;
           throw error;

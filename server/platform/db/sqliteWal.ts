@@ -1,8 +1,13 @@
 import { once } from 'node:events';
-import { realpathSync } from 'node:fs';
-import { open, type FileHandle } from 'node:fs/promises';
+import { createReadStream, realpathSync } from 'node:fs';
+import { open, writeFile, type FileHandle } from 'node:fs/promises';
 import { Worker } from 'node:worker_threads';
 import type Sqlite from 'better-sqlite3';
+import {
+  isFailedSync,
+  logDiskFault,
+  stopAfterFailedSync,
+} from '../storage/diskFaults';
 
 /** A longer WAL copies fewer pages, but its flush holds up the commits' syncs. */
 const WAL_PAGES = 8000;
@@ -24,6 +29,7 @@ export function manageWal(connection: Sqlite.Database, walPages = WAL_PAGES) {
 
   // The WAL lies beside the real file, wherever a link to it may be.
   const file = realpathSync(connection.name);
+  const walFile = `${file}-wal`;
 
   // Closing a handle drops this process's locks on the file, so they stay open.
   let wal: FileHandle | undefined;
@@ -31,7 +37,6 @@ export function manageWal(connection: Sqlite.Database, walPages = WAL_PAGES) {
   let checkpointer: Worker | undefined;
   let copying: Promise<void> | undefined;
   let isCaughtUp = false;
-  let hasFailed = false;
   let copyAt = walPages;
 
   function pagesLeft() {
@@ -48,10 +53,24 @@ export function manageWal(connection: Sqlite.Database, walPages = WAL_PAGES) {
       },
     );
     checkpointer.postMessage('checkpoint');
-    await once(checkpointer, 'message').catch((error: unknown) => {
-      checkpointer = undefined;
-      throw error;
-    });
+    const [failure] = await once(checkpointer, 'message').catch(
+      (error: unknown) => {
+        checkpointer = undefined;
+        throw error;
+      },
+    );
+    if (failure) {
+      throw failure;
+    }
+  }
+
+  /** What could not be copied, as on a full disk, is safe in the WAL: no write fails for it. */
+  function putOffCheckpoint(error: unknown) {
+    if (isFailedSync(error)) {
+      stopAfterFailedSync(error);
+    }
+    logDiskFault('A checkpoint failed, and will be tried again.', error);
+    copyAt += LAST_PAGES;
   }
 
   /** Writes go on meanwhile, so each round leaves a shorter rest. */
@@ -60,50 +79,39 @@ export function manageWal(connection: Sqlite.Database, walPages = WAL_PAGES) {
     for (let round = 0; round < MAX_ROUNDS; round++) {
       await checkpoint();
       // SQLite would leave all of this to the last round, for which writes wait.
-      await database.datasync();
+      await database.datasync().catch(stopAfterFailedSync);
       if (pagesLeft() <= LAST_PAGES) {
         break;
       }
     }
   }
 
-  /** A failed sync may have dropped pages, and a second one would not say so. */
-  function rewriteFromWal() {
-    if (connection.pragma('wal_checkpoint(truncate)', { simple: true })) {
-      throw new Error('The WAL is in use, so it cannot be repaired yet.');
-    }
-    hasFailed = false;
-  }
-
-  async function syncAndTrim() {
-    wal ??= await open(`${file}-wal`, 'r+');
-    await wal.datasync();
-    if (isCaughtUp) {
-      isCaughtUp = false;
-      // With nothing left in it, the WAL starts over at the next write.
-      await checkpoint();
-      // A long reader, such as a backup, can hold it back.
-      copyAt = pagesLeft() + walPages;
-    } else if (!copying && pagesLeft() >= copyAt) {
-      copying = catchUp()
-        .then(
-          () => void (isCaughtUp = true),
-          () => void (hasFailed = true),
-        )
-        .finally(() => (copying = undefined));
-    }
+  async function trim() {
+    // With nothing left in it, the WAL starts over at the next write.
+    await checkpoint();
+    // A long reader, such as a backup, can hold it back.
+    copyAt = pagesLeft() + walPages;
   }
 
   return {
+    /**
+     * After a failed sync the system still shows the pages that it could not
+     * write, and no later sync writes them. So the WAL is written over itself.
+     */
+    recover: () =>
+      writeFile(walFile, createReadStream(walFile), { flag: 'r+' }),
     /** Call it after each commit, and begin no write until it has ended. */
     async sync() {
-      if (hasFailed) {
-        rewriteFromWal();
+      wal ??= await open(walFile, 'r+');
+      await wal.datasync().catch(stopAfterFailedSync);
+      if (isCaughtUp) {
+        isCaughtUp = false;
+        await trim().catch(putOffCheckpoint);
+      } else if (!copying && pagesLeft() >= copyAt) {
+        copying = catchUp()
+          .then(() => void (isCaughtUp = true), putOffCheckpoint)
+          .finally(() => (copying = undefined));
       }
-      await syncAndTrim().catch((error: unknown) => {
-        hasFailed = true;
-        throw error;
-      });
     },
     async afterClose() {
       await copying;

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import { giveWay } from '../scheduling/giveWay';
+import { isFailedSync, stopAfterFailedSync } from '../storage/diskFaults';
 import { DatabaseOutage, isOutage } from './outage';
 import type { Tx } from './types';
 
@@ -73,6 +74,9 @@ export function createWriteQueue(
         });
       answers.forEach(answer => answer());
     } catch (error) {
+      if (isFailedSync(error)) {
+        stopAfterFailedSync(error);
+      }
       if (taken.length > 1) {
         rollbackListeners.forEach(listener => listener());
       }

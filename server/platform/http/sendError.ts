@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isOutage } from '../db/outage';
+import { isOutage, UnconfirmedCommit } from '../db/outage';
 import { ApiError, notFound, refusal } from './errors';
 
 const RETRY_AFTER_OUTAGE_SEC = 5;
@@ -7,6 +7,13 @@ const RETRY_AFTER_OUTAGE_SEC = 5;
 function toApiError(error: FastifyError, request: FastifyRequest) {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (error instanceof UnconfirmedCommit) {
+    return new ApiError(
+      503,
+      'unconfirmed',
+      'The database did not confirm this change. Check whether it was saved before you make it again.',
+    );
   }
   if (isOutage(error)) {
     return new ApiError(

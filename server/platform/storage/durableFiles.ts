@@ -2,14 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join, resolve } from 'node:path';
+import { stopAfterFailedSync } from './diskFaults';
 
 async function syncToDisk(path: string) {
   const handle = await open(path, 'r');
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
+  await handle.sync().catch(stopAfterFailedSync);
+  await handle.close();
 }
 
 /** Creates a folder that only its owner can read, and that survives a power cut. */

@@ -1,7 +1,14 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import {
+  readdir,
+  readFile,
+  rm,
+  stat,
+  statfs,
+  writeFile,
+} from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { MINUTE } from '@guard/core/time/units';
 import {
   makePrivateFolder,
@@ -42,6 +49,11 @@ export function createPhotoStore(folder: string) {
     read: async (path: string): Promise<Buffer | undefined> =>
       has(path) ? readFile(join(folder, path)) : undefined,
     has,
+    async freeBytes() {
+      const disk = await statfs(existsSync(folder) ? folder : dirname(folder));
+      // Some network disks report no size at all.
+      return disk.blocks > 0 ? disk.bavail * disk.bsize : Infinity;
+    },
     markPending,
     confirm,
     async remove(path: string) {
