@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useTheme } from '../../themes/theme';
 import { ConfirmDialog } from '../sheets/ConfirmDialog';
 import { FieldButton } from './FieldButton';
@@ -30,11 +31,15 @@ export function WallClockField({
   const { t } = useTranslation('common');
   const theme = useTheme();
   const [draft, setDraft] = useState<Date>();
-  const close = () => setDraft(undefined);
+  // Android's picker goes back to `value` whenever a callback changes.
+  const close = useStableCallback(() => setDraft(undefined));
   const commit = (picked: Date) => {
     close();
     onChange(formatInstant(picked.getTime(), ZONE, PATTERNS[mode]));
   };
+  const onPicked = useStableCallback((_: unknown, picked: Date) =>
+    commit(picked),
+  );
   const held = toPickerDate({ mode, value });
   const shown =
     mode === 'date'
@@ -57,7 +62,7 @@ export function WallClockField({
             value={draft}
             timeZoneName={ZONE}
             is24Hour
-            onValueChange={(_, picked) => commit(picked)}
+            onValueChange={onPicked}
             onDismiss={close}
           />
         ) : (
