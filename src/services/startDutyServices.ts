@@ -1,5 +1,6 @@
 import { SECOND } from '@guard/core/time/units';
 import { checkClock } from './api/checkClock';
+import { startKeepAlive } from './background/keepAlive';
 import { doubtClockUntilNextReply } from './clock/trustedTime';
 import { inForeground } from './device/appState';
 import { network } from './device/network';
@@ -11,6 +12,11 @@ import { startPermissions } from './permissions/permissions';
 import { sendAcknowledgement, startPrivacy } from './permissions/privacy';
 import { session } from './session/session';
 import { startPosition } from './position/position';
+import {
+  answerStoppedAlarm,
+  startStoppedAlarm,
+  STOPPED_ALARM,
+} from './tracking/stoppedAlarm';
 import { startTracker, trackingStore } from './tracking/tracker';
 import { startTrackingAlerts } from './tracking/trackingAlerts';
 import { startDutyStore } from './duty/dutyStore';
@@ -22,6 +28,8 @@ const ROSTER_POLL = 30 * SECOND;
 
 let guardId: string | null | undefined;
 let poll: ReturnType<typeof setInterval> | undefined;
+let markStarted = () => {};
+const started = new Promise<void>(resolve => (markStarted = resolve));
 
 const onDuty = () => trackingStore.get() !== null;
 
@@ -60,7 +68,12 @@ function followSession() {
 
 /** Call synchronously from the entry file: Android may start the app with no screen. */
 export function registerBackgroundWork() {
-  notifications.register();
+  notifications.register(async id => {
+    await started;
+    if (id === STOPPED_ALARM) {
+      await answerStoppedAlarm();
+    }
+  });
 }
 
 /** Call once, when storage is unlocked and the session restored. */
@@ -69,6 +82,7 @@ export function startDutyServices() {
   startPermissions();
   startPrivacy();
   startPosition();
+  startKeepAlive();
   startDutyStore();
   startTracker();
   startTrackingAlerts();
@@ -80,6 +94,7 @@ export function startDutyServices() {
 
   session.subscribe(followSession);
   followSession();
+  startStoppedAlarm();
   network.link.subscribe(() => network.link.get().connected && catchUp());
   inForeground.subscribe(() => {
     if (inForeground.get()) {
@@ -87,4 +102,5 @@ export function startDutyServices() {
       catchUp();
     }
   });
+  markStarted();
 }

@@ -2,34 +2,69 @@ import notifee, {
   AlarmType,
   AndroidForegroundServiceType,
   AndroidImportance,
+  EventType,
   TriggerType,
   type Notification,
   type NotificationAndroid,
 } from '@notifee/react-native';
 import { Platform, Vibration } from 'react-native';
 import { i18n } from '../../i18n/i18n';
+import type { Permissions } from './systemPermissions';
 import type { TrayNotice } from './trayNotice';
+
+/** `unseen`: it started, but was then stopped or had its notification hidden. */
+type ServiceState = 'running' | 'stopped' | 'unseen';
 
 /** Calls take effect in order and never throw: tracking must outlive them. */
 export interface Notifications {
-  /** Call once, before the app is registered. */
-  register: () => void;
+  /**
+   * Call once, before the app is registered. `onDelivered` hears of each notice
+   * shown while the app is off screen; Android starts a killed app to tell it.
+   */
+  register: (onDelivered: (id: string) => Promise<void>) => void;
   show: (notice: TrayNotice) => void;
   /** The system shows it even if the app has been killed by then. */
   schedule: (notice: TrayNotice, phoneTime: number) => void;
   cancel: (id: string) => void;
   cancelScheduled: (idPrefix: string) => void;
   vibrate: () => void;
-  /** Android crashes unless the app is in front and may use location. */
-  startService: (notice: TrayNotice) => void;
+  /** Android crashes unless the app may use location at that moment. */
+  startService: (notice: TrayNotice, onStarted: () => void) => void;
   stopService: () => void;
+  /** An iPhone needs no service, so there it is always running. */
+  serviceState: () => Promise<ServiceState>;
+  mayStartInBackground: (permissions: Permissions) => boolean;
 }
 
-let lastCall: Promise<unknown> = Promise.resolve();
-let endService = () => {};
+const ANDROID_12 = 31;
+/** Notifee answers before Android has acted, and a start that overtakes a stop crashes. */
+const STOP_TAKES_MS = 500;
 
-function inTurn(call: () => Promise<unknown>) {
-  lastCall = lastCall.then(call).catch(console.warn);
+let lastCall: Promise<unknown> = Promise.resolve();
+let service: { id?: string; end: () => void } | null = null;
+let onServiceStarted = () => {};
+
+function inTurn<Result>(call: () => Promise<Result>) {
+  const result = lastCall.then(call).catch(console.warn);
+  lastCall = result;
+  return result;
+}
+
+function endServiceTask() {
+  service?.end();
+  service = null;
+}
+
+/** Nothing tells the app that the system stopped a service, but its notification goes. */
+async function readServiceState(): Promise<ServiceState> {
+  if (Platform.OS !== 'android') {
+    return 'running';
+  }
+  if (!service) {
+    return 'stopped';
+  }
+  const shown = await notifee.getDisplayedNotifications();
+  return shown.some(({ id }) => id === service?.id) ? 'running' : 'unseen';
 }
 
 async function notificationOf(
@@ -64,12 +99,20 @@ async function notificationOf(
 }
 
 export const notifications: Notifications = {
-  register() {
+  register(onDelivered) {
     // The service lasts, and JavaScript timers run, while this promise is pending.
     notifee.registerForegroundService(
-      () => new Promise(resolve => (endService = resolve)),
+      ({ id }) =>
+        new Promise(end => {
+          service = { id, end };
+          onServiceStarted();
+        }),
     );
-    notifee.onBackgroundEvent(async () => {});
+    notifee.onBackgroundEvent(async ({ type, detail }) => {
+      if (type === EventType.DELIVERED && detail.notification?.id) {
+        await onDelivered(detail.notification.id);
+      }
+    });
   },
   show: notice =>
     inTurn(async () =>
@@ -98,25 +141,30 @@ export const notifications: Notifications = {
       }
     }),
   vibrate: () => Vibration.vibrate([0, 600, 200, 600, 200, 600]),
-  startService(notice) {
-    if (Platform.OS === 'android') {
-      inTurn(async () =>
-        notifee.displayNotification(
-          await notificationOf(notice, 'onDuty', {
-            asForegroundService: true,
-            foregroundServiceTypes: [
-              AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
-            ],
-            ongoing: true,
-            autoCancel: false,
-          }),
-        ),
-      );
-    }
-  },
-  stopService: () =>
+  startService: (notice, onStarted) =>
     inTurn(async () => {
-      await notifee.stopForegroundService();
-      endService();
+      // Notifee ignores a start for as long as it believes that the last one runs.
+      if (service) {
+        await notifee.stopForegroundService();
+        await new Promise<void>(resolve => setTimeout(resolve, STOP_TAKES_MS));
+        endServiceTask();
+      }
+      onServiceStarted = onStarted;
+      await notifee.displayNotification(
+        await notificationOf(notice, 'onDuty', {
+          asForegroundService: true,
+          foregroundServiceTypes: [
+            AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
+          ],
+          ongoing: true,
+          autoCancel: false,
+        }),
+      );
     }),
+  stopService: () =>
+    inTurn(() => notifee.stopForegroundService().then(endServiceTask)),
+  serviceState: async () => (await inTurn(readServiceState)) ?? 'unseen',
+  mayStartInBackground: ({ backgroundLocation, batteryLimited }) =>
+    backgroundLocation === 'granted' &&
+    (!batteryLimited || Number(Platform.Version) < ANDROID_12),
 };

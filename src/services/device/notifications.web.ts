@@ -40,6 +40,14 @@ export const notifications = {
       .filter(id => id.startsWith(idPrefix))
       .forEach(unschedule),
   vibrate() {},
-  startService: notice => display(SERVICE_ID, notice),
+  startService(notice, onStarted) {
+    display(SERVICE_ID, notice);
+    onStarted();
+  },
   stopService: () => display(SERVICE_ID),
+  serviceState: async () =>
+    simulatedPhone.get().notices.some(({ id }) => id === SERVICE_ID)
+      ? 'running'
+      : 'stopped',
+  mayStartInBackground: () => true,
 } satisfies Notifications;

@@ -160,8 +160,8 @@ test('a killed app leaves a notice that comes in time to save the pay', async ()
   expect(await duty.stored.flags()).toEqual([]);
 });
 
-test("Android's service starts only with the app in front and location allowed", async () => {
-  const duty = await onDuty();
+test("under battery optimisation, Android's service starts only with the app in front and location allowed", async () => {
+  const duty = await onDuty({ phone: { batteryLimited: true } });
   await duty.set({ appState: 'background' });
   await duty.restart();
   expect([fakePhone.watching, fakePhone.foregroundService]).toEqual([

@@ -1,18 +1,13 @@
-import { MINUTE, SECOND } from '@guard/core/time/units';
 import { i18n } from '../../i18n/i18n';
-import { toPhoneTime, trustedNow } from '../clock/trustedTime';
-import { inForeground } from '../device/appState';
+import { keepAlive } from '../background/keepAlive';
+import { trustedNow } from '../clock/trustedTime';
 import { notifications } from '../device/notifications';
 import type { TrayNotice } from '../device/trayNotice';
 import { dutyStore } from '../duty/dutyStore';
-import { permissionsStore } from '../permissions/permissions';
-import { sessionExpired } from '../session/session';
+import { batterySaverOn } from '../position/switches';
 import { outsideCost } from './outsideCost';
 import { trackingStore, type Tracking } from './tracker';
 import { troubleWords } from './troubleWords';
-
-/** How long past its time a ping may be before the system says that the app is gone. */
-const OVERDUE_AFTER = 3 * MINUTE;
 
 interface Warning extends Omit<TrayNotice, 'id'> {
   /** The guard is told again each time this changes. */
@@ -20,8 +15,6 @@ interface Warning extends Omit<TrayNotice, 'id'> {
 }
 
 const stages = new Map<string, string | null>();
-let serviceRunning = false;
-let lastPingAt: number | null | undefined;
 
 function warn(id: string, warning: Warning | null) {
   const stage = warning?.stage ?? null;
@@ -92,54 +85,31 @@ function troubleWarning({ trouble, shiftId }: Tracking): Warning | null {
   return { stage: body, title: i18n.t('tracking:trouble.title'), body };
 }
 
-/** A killed app cannot speak, so each ping puts off a notice left with the system. */
-function putOffStoppedNotice(tracking: Tracking | null) {
-  const pingAt = tracking?.lastPingAt ?? null;
-  if (pingAt === lastPingAt) {
-    return;
-  }
-  lastPingAt = pingAt;
-  const notice = {
-    id: 'stopped',
-    title: i18n.t('tracking:trouble.title'),
-    body: i18n.t('tracking:trouble.closed'),
-  };
-  notifications.cancel(notice.id);
-  const { agency } = dutyStore.get();
-  if (tracking && agency) {
-    const dueAt = trustedNow() + agency.pingIntervalSec * SECOND;
-    notifications.schedule(notice, toPhoneTime(dueAt + OVERDUE_AFTER));
-  } else if (sessionExpired()) {
-    notifications.show(notice);
-  }
-}
+const saverWarning = (): Warning | null =>
+  batterySaverOn.get()
+    ? {
+        stage: 'on',
+        title: i18n.t('tracking:batterySaver.title'),
+        body: i18n.t('tracking:batterySaver.body'),
+      }
+    : null;
 
-function syncService() {
-  const wanted =
-    trackingStore.get() !== null &&
-    permissionsStore.get()?.location === 'granted';
-  if (wanted && !serviceRunning && inForeground.get()) {
-    serviceRunning = true;
-    notifications.startService({
+function followTracking() {
+  const tracking = trackingStore.get();
+  keepAlive(
+    tracking && {
       id: 'service',
       title: i18n.t('tracking:service.title'),
       body: i18n.t('tracking:service.body'),
-    });
-  } else if (!wanted && serviceRunning) {
-    serviceRunning = false;
-    notifications.stopService();
-  }
+    },
+  );
+  warn('outside', tracking && outsideWarning(tracking));
+  warn('trouble', tracking && troubleWarning(tracking));
+  warn('saver', tracking && saverWarning());
 }
 
 /** Keeps the app alive on duty, and warns the guard, who may have no signal. */
 export function startTrackingAlerts() {
-  trackingStore.subscribe(() => {
-    const tracking = trackingStore.get();
-    syncService();
-    warn('outside', tracking && outsideWarning(tracking));
-    warn('trouble', tracking && troubleWarning(tracking));
-    putOffStoppedNotice(tracking);
-  });
-  permissionsStore.subscribe(syncService);
-  inForeground.subscribe(syncService);
+  trackingStore.subscribe(followTracking);
+  batterySaverOn.subscribe(followTracking);
 }

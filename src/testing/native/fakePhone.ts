@@ -25,6 +25,8 @@ interface SentRequest {
 
 const factorySettings = () => ({
   os: 'ios' as 'ios' | 'android',
+  /** Android's. */
+  apiLevel: 34,
   brand: 'Apple',
   deviceId: 'test-phone',
   /** A fraction, or -1 for unknown. */
@@ -61,6 +63,8 @@ const factorySettings = () => ({
   /** What the guard answers when asked; `granted` where left out. */
   answers: {} as Partial<Record<PermissionName, Grant | 'approximate'>>,
   batteryLimited: false,
+  /** As when the guard leaves the app just as the service starts. */
+  refusesService: false,
   biometric: 'passed' as BiometricResult,
   diskFull: false,
   /** Called before each write to or removal from storage. */
@@ -77,6 +81,8 @@ const emptyRecords = () => ({
   settingsOpened: [] as string[],
   biometricPrompts: 0,
   vibrations: 0,
+  serviceStarts: 0,
+  /** Set it to null to have the system stop the service. */
   foregroundService: null as Notification | null,
   displayed: new Map<string, Notification>(),
   scheduled: new Map<string, { notification: Notification; at: number }>(),
@@ -94,6 +100,8 @@ function createPhone() {
     ...factorySettings(),
     ...emptyRecords(),
     processId: 0,
+    /** Runs the app's background handler, as Android does for a notice that it shows. */
+    tellDelivered(_notification: Notification) {},
 
     /** Changes the hardware, and fires the events that a phone would. */
     set(change: Partial<PhoneSettings>) {

@@ -9,6 +9,18 @@ const GPS_SETTINGS = ['position', 'accuracyM', 'mocked'];
 let stop: (() => void) | null = null;
 let lastFixAt = 0;
 
+/** Off screen, Android gives few fixes or none, unless a service runs. */
+function isWithheld(isFirstFix: boolean) {
+  const { os, appState, batterySaver, foregroundService } = fakePhone;
+  const occasional =
+    isFirstFix && fakePhone.permissions.backgroundLocation === 'granted';
+  return (
+    os === 'android' &&
+    appState === 'background' &&
+    (batterySaver || !(foregroundService || occasional))
+  );
+}
+
 /** Keeps the library's defaults and faults, so that the adapter must undo them. */
 function watchPosition(
   onPosition: (position: object) => void,
@@ -23,7 +35,12 @@ function watchPosition(
   }
   let reported: LatLng | null = null;
   const allowed = fakePhone.permissions.location === 'granted';
-  const starts = allowed && fakePhone.locationOn;
+  // iOS starts by itself once location is on, but never from the background.
+  const starts =
+    allowed &&
+    (fakePhone.os === 'ios'
+      ? fakePhone.appState !== 'background'
+      : fakePhone.locationOn);
   fakePhone.watching = true;
   fakePhone.watchStuck = false;
   fakePhone.watchesStarted++;
@@ -33,7 +50,8 @@ function watchPosition(
     if (!isAlive() || !starts || !position || !locationOn || watchStuck) {
       return;
     }
-    if (reported && distanceM(reported, position) < distanceFilter) {
+    const tooNear = reported && distanceM(reported, position) < distanceFilter;
+    if (tooNear || isWithheld(!reported)) {
       return;
     }
     reported = position;
@@ -52,7 +70,9 @@ function watchPosition(
   }
 
   const first = setTimeout(() =>
-    starts ? report() : onError({ ...CODES, code: allowed ? 2 : 1 }),
+    allowed && fakePhone.locationOn
+      ? report()
+      : onError({ ...CODES, code: allowed ? 2 : 1 }),
   );
   const regular = setInterval(report, interval);
   const unsubscribe = fakePhone.onChange(change => {

@@ -1,27 +1,18 @@
-import type { Notification, TimestampTrigger } from '@notifee/react-native';
+import type {
+  Event,
+  Notification,
+  TimestampTrigger,
+} from '@notifee/react-native';
+import { EventType } from '@notifee/react-native/dist/types/Notification';
 import validateChannel from '@notifee/react-native/dist/validators/validateAndroidChannel';
 import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
 import validateTrigger from '@notifee/react-native/dist/validators/validateTrigger';
 import { fakePhone, isAlive } from './fakePhone';
+import { registerService, startService, stopService } from './notifeeService';
 
+export { EventType };
 export * from '@notifee/react-native/dist/types/NotificationAndroid';
 export * from '@notifee/react-native/dist/types/Trigger';
-
-let runner: (() => Promise<void>) | null = null;
-
-/** Each of these refusals is a native crash on a phone. */
-function startService(notification: Notification) {
-  const { appState, permissions } = fakePhone;
-  if (!runner || appState !== 'active' || permissions.location !== 'granted') {
-    throw new Error('The foreground service may not start now.');
-  }
-  fakePhone.foregroundService = notification;
-  void runner().then(() => {
-    if (fakePhone.foregroundService === notification) {
-      fakePhone.foregroundService = null;
-    }
-  });
-}
 
 const whileAlive =
   <Args extends unknown[]>(call: (...args: Args) => unknown) =>
@@ -30,10 +21,14 @@ const whileAlive =
 
 /** The library's own validators check what it is given. */
 export default {
-  registerForegroundService(task: () => Promise<void>) {
-    runner = task;
+  registerForegroundService: registerService,
+  onBackgroundEvent(handler: (event: Event) => Promise<void>) {
+    fakePhone.tellDelivered = notification => {
+      if (isAlive() && fakePhone.appState === 'background') {
+        void handler({ type: EventType.DELIVERED, detail: { notification } });
+      }
+    };
   },
-  onBackgroundEvent() {},
   createChannel: whileAlive(validateChannel),
   displayNotification: whileAlive((notification: Notification) => {
     const { id = '' } = validateNotification(notification);
@@ -42,7 +37,16 @@ export default {
     } else if (fakePhone.permissions.notifications === 'granted') {
       fakePhone.displayed.set(id, notification);
     }
+    fakePhone.tellDelivered(notification);
   }),
+  getDisplayedNotifications: whileAlive(() =>
+    fakePhone.permissions.notifications === 'granted'
+      ? [fakePhone.foregroundService, ...fakePhone.displayed.values()].flatMap(
+          notification =>
+            notification ? { id: notification.id, notification } : [],
+        )
+      : [],
+  ),
   createTriggerNotification: whileAlive(
     (notification: Notification, trigger: TimestampTrigger) => {
       const { id = '' } = validateNotification(notification);
@@ -62,7 +66,7 @@ export default {
     fakePhone.scheduled.delete(id);
     fakePhone.displayed.delete(id);
   }),
-  stopForegroundService: whileAlive(() => (fakePhone.foregroundService = null)),
+  stopForegroundService: whileAlive(stopService),
   isBatteryOptimizationEnabled: async () =>
     fakePhone.os === 'android' && fakePhone.batteryLimited,
   openBatteryOptimizationSettings: async () =>

@@ -4,6 +4,9 @@ const { default: Platform } = jest.requireActual(
   'react-native/Libraries/Utilities/Platform',
 );
 
-export default Object.defineProperty(Platform, 'OS', {
-  get: () => fakePhone.os,
+export default Object.defineProperties(Platform, {
+  OS: { get: () => fakePhone.os },
+  Version: {
+    get: () => (fakePhone.os === 'android' ? fakePhone.apiLevel : '18.0'),
+  },
 });
