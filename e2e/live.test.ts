@@ -1,6 +1,7 @@
 import { dutyCalls } from '@guard/core/api/duty';
 import { shiftCalls } from '@guard/core/api/shifts';
 import { offsetBy } from '@guard/core/geofence/distance';
+import { FIXES } from '@guard/core/judge/testing/sampleFixes';
 import { MINUTE, SECOND, toIso } from '@guard/core/time/units';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
@@ -195,4 +196,22 @@ test('a commander extends a shift, then ends the duty and moves the guard at onc
     startAt: ended.closedAt,
     endAt: toIso(at('16:00')),
   });
+});
+
+test('a guard on weak GPS is shown with how far off it is, and flagged once that is far', async () => {
+  const { site, phone, page } = await watchForTest('desk');
+  await site.pass(5 * MINUTE, 5 * MINUTE);
+  await phone.send(phone.pings(at('08:01'), at('08:05'), FIXES.near));
+  await see(page, 'Weak GPS for 4 min: 240 m outside, ±700 m');
+  await see(page, '1 on post');
+
+  for (const from of [at('08:06'), at('08:12')]) {
+    await site.pass(6 * MINUTE, 6 * MINUTE);
+    await phone.send(phone.pings(from, from + 5 * MINUTE, FIXES.far));
+  }
+  await see(page, 'May be away: 8.9 km outside, ±51 m');
+  await see(page, 'Unconfirmed');
+  await press(page, /New flag: Probably away/);
+  await see(page, 'too far from the post for its error to explain');
+  await see(page, /^8\.9 km$/);
 });

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
+import { proximityOf } from '@guard/core/judge/judgedPing';
 import {
   agencyChangeSchema,
   AGENCY_DEFAULTS,
@@ -9,13 +10,16 @@ import { SECOND } from '@guard/core/time/units';
 import { Command, Option } from 'commander';
 import { validate } from '../server/platform/http/validate';
 import { readTrace } from './replay/readTrace';
-import { placeAt, replayTrace, type Replay } from './replay/replayTrace';
+import { replayOnPhone } from './replay/replayOnPhone';
+import { placeAt, replayTrace } from './replay/replayTrace';
+import type { Replay } from './replay/resultOf';
 
 interface Options {
   radius: string;
   polygon?: string;
   grace?: string;
   accuracyLimit?: string;
+  phone?: boolean;
 }
 
 function readCorner(typed: string) {
@@ -55,8 +59,8 @@ function readLimits(options: Options) {
 }
 
 function describe({ flags, points, statement }: Replay) {
-  const count = (verdict: string) =>
-    `${points.filter(point => point.verdict === verdict).length} ${verdict}`;
+  const count = (sort: string) =>
+    `${points.filter(point => point.verdict === sort || proximityOf(point) === sort).length} ${sort}`;
   const secondOf = (instant: string) =>
     (Date.parse(instant) - Date.parse(statement.startAt)) / SECOND;
   const flagLines = flags.map(
@@ -65,7 +69,7 @@ function describe({ flags, points, statement }: Replay) {
       (flag.possiblyGpsError ? ' (possibly GPS error)' : ''),
   );
   return [
-    `Fixes: ${['inside', 'outside', 'unknown'].map(count).join(', ')}`,
+    `Fixes: ${['inside', 'outside', 'unknown'].map(count).join(', ')} (${count('near')}, ${count('far')})`,
     `Shift: ${statement.status}`,
     `Flags: ${flags.length || 'none'}`,
     ...flagLines,
@@ -96,13 +100,15 @@ await new Command('npm run replay --')
     '--accuracy-limit <metres>',
     `accuracy limit (default: ${AGENCY_DEFAULTS.accuracyLimitM})`,
   )
+  .option('--phone', "let the app's tracker choose which fixes become pings")
   .action(async (path: string, options: Options) => {
     // npm runs scripts from the package's folder, not from where it was called.
     const trace = readTrace(
       await readFile(resolve(process.env.INIT_CWD ?? '', path)),
     );
+    const replay = options.phone ? replayOnPhone : replayTrace;
     console.log(
-      describe(await replayTrace(trace, readAor(options), readLimits(options))),
+      describe(await replay(trace, readAor(options), readLimits(options))),
     );
   })
   .parseAsync()

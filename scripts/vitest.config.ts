@@ -1,5 +1,9 @@
 import { defineProject } from 'vitest/config';
 
 export default defineProject({
-  test: { name: 'scripts', testTimeout: 60_000 },
+  test: {
+    name: 'scripts',
+    exclude: ['replay/phone/**', '**/node_modules/**'],
+    testTimeout: 60_000,
+  },
 });

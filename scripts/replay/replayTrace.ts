@@ -1,12 +1,8 @@
 import { dutyCalls } from '@guard/core/api/duty';
-import { evidenceCalls } from '@guard/core/api/evidence';
-import { flagCalls } from '@guard/core/api/flags';
-import { timesheetCalls } from '@guard/core/api/timesheets';
 import type { Aor } from '@guard/core/geofence/aor';
 import { offsetBy } from '@guard/core/geofence/distance';
 import { verdictOf } from '@guard/core/geofence/verdict';
 import type { Agency } from '@guard/core/schemas/agency';
-import { PAGE_MAX_ITEMS } from '@guard/core/schemas/fields';
 import { SHIFT_MIN_LENGTH } from '@guard/core/schemas/shiftLength';
 import { POST_CENTER } from '../../server/testing/testAgency';
 import { testPhone } from '../../server/testing/testPhone';
@@ -15,6 +11,7 @@ import {
   type TestServer,
 } from '../../server/testing/testServer';
 import type { TraceFix } from './readTrace';
+import { resultOf } from './resultOf';
 
 export type Limits = Pick<Agency, 'breachGraceSec' | 'accuracyLimitM'>;
 
@@ -67,15 +64,7 @@ async function replayOn(
     });
   }
   await server.advanceTo(endAt + 1);
-
-  const flags = await hr.call(flagCalls.list, {
-    query: { shiftId: shift.id, limit: PAGE_MAX_ITEMS },
-  });
-  return {
-    flags: flags.items.reverse(),
-    points: (await hr.call(evidenceCalls.trail, { params })).points,
-    statement: await hr.call(timesheetCalls.statement, { params }),
-  };
+  return resultOf(hr, shift.id);
 }
 
 /**
@@ -91,4 +80,3 @@ export async function replayTrace(trace: TraceFix[], aor: Aor, limits: Limits) {
     await server.close();
   }
 }
-export type Replay = Awaited<ReturnType<typeof replayTrace>>;

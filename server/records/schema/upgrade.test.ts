@@ -3,67 +3,23 @@ import { evidenceCalls } from '@guard/core/api/evidence';
 import { flagCalls } from '@guard/core/api/flags';
 import { timesheetCalls } from '@guard/core/api/timesheets';
 import { MINUTE, toIso } from '@guard/core/time/units';
-import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
-import pg from 'pg';
 import { expect, test } from 'vitest';
 import { forgetDerivedData } from '../../derived/testing/fromScratch';
-import {
-  advanceSequences,
-  moveToPostgres,
-} from '../../features/maintenance/moveToPostgres';
-import { postgresDdl, sqliteDdl } from '../../platform/db/ddl';
-import { migrate } from '../../platform/db/migrate';
-import { databaseFileIn } from '../../platform/storage/dataDir';
-import { makePrivateFolder } from '../../platform/storage/durableFiles';
+import { moveToPostgres } from '../../features/maintenance/moveToPostgres';
 import { tokenOf } from '../../testing/linkToken';
 import { serverForTest } from '../../testing/serverForTest';
-import { createSharedStorage, storageAt } from '../../testing/sharedStorage';
+import { storageAt } from '../../testing/sharedStorage';
 import type { TestMember } from '../../testing/testAgency';
 import { createPostgresSchema, postgresUrl } from '../../testing/testDatabase';
 import { testPhone } from '../../testing/testPhone';
+import { storageAtVersion } from './testing/storageAtVersion';
 import { toTheCentimetre } from './testing/toTheCentimetre';
 import version1 from './testing/version1.json';
 import { expectReleasedAnswers, unpack, version2 } from './testing/version2';
-import { SCHEMA_VERSIONS } from './versions';
-
-/** A database as its release left it, which this program has not yet opened. */
-async function storageAtVersion1(stored: object = version1.tables) {
-  const storage = await createSharedStorage();
-  const connectionString = storage.env.DATABASE_URL;
-  await makePrivateFolder(storage.dataDir);
-  const db = new Kysely<any>({
-    dialect: connectionString
-      ? new PostgresDialect({ pool: new pg.Pool({ connectionString }) })
-      : new SqliteDialect({
-          database: new Sqlite(databaseFileIn(storage.dataDir)),
-        }),
-  });
-  await migrate(
-    db,
-    connectionString ? postgresDdl : sqliteDdl,
-    SCHEMA_VERSIONS.slice(0, 1),
-  );
-  const pings = version1.tables.pings.map(ping => ({
-    ...ping,
-    id: Buffer.from(ping.id, 'hex'),
-  }));
-  const tables = { ...stored, pings, schemaVersions: [] };
-  for (const [table, rows] of Object.entries(tables)) {
-    if (rows.length > 0) {
-      await db.insertInto(table).values(rows).execute();
-    }
-  }
-  if (connectionString) {
-    await advanceSequences(db);
-  }
-  await db.destroy();
-  return storage;
-}
 
 test('a database at version 1 opens whole, with its sign-ins and a shift in progress', async () => {
   const { now, adminAccessToken, guardRefreshToken, activeShiftId } = version1;
-  const storage = await storageAtVersion1();
+  const storage = await storageAtVersion(1, version1.tables);
   const server = await serverForTest({
     ...(await storage.serverOptions()),
     now,
@@ -118,7 +74,7 @@ test('a flag gets back the notes that were written over', async () => {
       details: JSON.stringify(details),
     });
   }
-  const storage = await storageAtVersion1(tables);
+  const storage = await storageAtVersion(1, tables);
   const server = await serverForTest({
     ...(await storage.serverOptions()),
     now,

@@ -92,9 +92,10 @@ async function notificationOf(
       channelId: channel,
       smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
+      onlyAlertOnce: notice.quiet ?? false,
       ...android,
     },
-    ios: { sound: 'default' },
+    ios: notice.quiet ? {} : { sound: 'default' },
   };
 }
 

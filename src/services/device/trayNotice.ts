@@ -3,4 +3,6 @@ export interface TrayNotice {
   id: string;
   title: string;
   body: string;
+  /** It replaces an earlier one without a sound. */
+  quiet?: boolean;
 }

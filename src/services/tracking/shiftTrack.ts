@@ -26,6 +26,7 @@ interface AwaitingFix {
 }
 
 export type Outside = ((WayBack & { awaitsFix: false }) | AwaitingFix) & {
+  since: number;
   /** Null once it is a breach. */
   returnBy: number | null;
 };
@@ -120,10 +121,11 @@ export class ShiftTrack {
     if (!excursion) {
       return null;
     }
-    const returnBy = excursion.inBreach ? null : now + excursion.graceLeftMs;
+    const { since, inBreach, graceLeftMs } = excursion;
+    const run = { since, returnBy: inBreach ? null : now + graceLeftMs };
     return this.lastVerdict === 'unknown'
-      ? { awaitsFix: true, isNear: !!this.trail.run?.nearEnd, returnBy }
-      : this.wayBack && { ...this.wayBack, awaitsFix: false, returnBy };
+      ? { awaitsFix: true, isNear: !!this.trail.run?.nearEnd, ...run }
+      : this.wayBack && { ...this.wayBack, awaitsFix: false, ...run };
   }
 
   toStored() {

@@ -10,24 +10,30 @@ import { trackingStore, type Tracking } from './tracker';
 import { troubleWords } from './troubleWords';
 
 interface Warning extends Omit<TrayNotice, 'id'> {
-  /** The guard is told again each time this changes. */
+  /** The notice is rewritten when this changes, and the guard alerted if it is new. */
   stage: string;
 }
 
-const stages = new Map<string, string | null>();
+/** The stages that each warning has been through since it appeared, the latest last. */
+const stages = new Map<string, string[]>();
 
 function warn(id: string, warning: Warning | null) {
-  const stage = warning?.stage ?? null;
-  if (stages.get(id) === stage) {
+  const told = stages.get(id);
+  if (told && told.at(-1) === warning?.stage) {
     return;
   }
-  stages.set(id, stage);
-  if (warning) {
-    notifications.show({ id, title: warning.title, body: warning.body });
+  if (!warning) {
+    stages.set(id, []);
+    notifications.cancel(id);
+    return;
+  }
+  const { stage, title, body } = warning;
+  const quiet = told?.includes(stage);
+  stages.set(id, [...(told ?? []).filter(each => each !== stage), stage]);
+  notifications.show({ id, title, body, quiet });
+  if (!quiet) {
     // A notification alone is silent when the guard has refused them.
     notifications.vibrate();
-  } else {
-    notifications.cancel(id);
   }
 }
 
@@ -60,7 +66,11 @@ function outsideWarning({ shiftId, outside }: Tracking): Warning | null {
   });
   if (kind === 'grace') {
     const body = i18n.t('tracking:outside.body', { post, seconds });
-    return { stage: seconds > 60 ? 'grace' : 'last minute', title, body };
+    return {
+      stage: `${outside.since}, last minute ${seconds <= 60}`,
+      title,
+      body,
+    };
   }
   const words = kind === 'deducting' ? 'breachBody' : 'unpaidBody';
   return {

@@ -2,6 +2,7 @@ import { evidenceCalls } from '@guard/core/api/evidence';
 import { flagCalls } from '@guard/core/api/flags';
 import { shiftCalls } from '@guard/core/api/shifts';
 import { timesheetCalls } from '@guard/core/api/timesheets';
+import type { Aor } from '@guard/core/geofence/aor';
 import { offsetBy } from '@guard/core/geofence/distance';
 import type { AgencyChange } from '@guard/core/schemas/agency';
 import type { EventKind } from '@guard/core/schemas/attendanceEvent';
@@ -48,6 +49,8 @@ interface Options {
   startAt?: number;
   endAt?: number;
   radiusM?: number;
+  /** In place of the circle. */
+  aor?: Aor;
   settings?: AgencyChange;
   phone?: Partial<PhoneSettings>;
 }
@@ -61,8 +64,7 @@ export async function guardAtPost(options: Options = {}) {
   const guard = await agency.addGuard();
   const post = await agency.addPost({
     name: 'Sample Mall',
-    center: CENTER,
-    radiusM,
+    ...(options.aor ?? { center: CENTER, radiusM }),
   });
   const shift = await agency.addShift({ guard, post, startAt, endAt });
   const ofShift = (id: string) => ({ params: { id }, query: {} });
