@@ -1,5 +1,6 @@
 import app from './en/app.json';
 import audit from './en/audit.json';
+import claims from './en/claims.json';
 import common from './en/common.json';
 import duty from './en/duty.json';
 import flags from './en/flags.json';
@@ -20,6 +21,7 @@ import tracking from './en/tracking.json';
 export const english = {
   app,
   audit,
+  claims,
   common,
   duty,
   flags,

@@ -1,5 +1,6 @@
 import app from './fil/app.json';
 import audit from './fil/audit.json';
+import claims from './fil/claims.json';
 import common from './fil/common.json';
 import duty from './fil/duty.json';
 import flags from './fil/flags.json';
@@ -20,6 +21,7 @@ import tracking from './fil/tracking.json';
 export const filipino = {
   app,
   audit,
+  claims,
   common,
   duty,
   flags,
