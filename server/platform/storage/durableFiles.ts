@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import { basename, dirname, join, resolve } from 'node:path';
 import { stopAfterFailedSync } from './diskFaults';
 
@@ -55,6 +55,3 @@ export async function removeDraftsIn(folder: string, prefix = '') {
 
 export const removeDraftsOf = (file: string) =>
   removeDraftsIn(dirname(file), `${basename(file)}.`);
-
-export const writeDurably = (file: string, content: Buffer) =>
-  publishDurably(file, draft => writeFile(draft, content, { mode: 0o600 }));

@@ -12,8 +12,8 @@ import { dirname, join } from 'node:path';
 import { MINUTE } from '@guard/core/time/units';
 import {
   makePrivateFolder,
+  publishDurably,
   removeDraftsOf,
-  writeDurably,
 } from './durableFiles';
 
 /** Longer than a request holds a photo between saving it and its commit. */
@@ -41,8 +41,13 @@ export function createPhotoStore(folder: string) {
     async save(jpeg: Buffer) {
       const hash = createHash('sha256').update(jpeg).digest('hex');
       const path = `${hash.slice(0, 2)}/${hash.slice(2)}.jpg`;
-      await markPending(path);
-      await writeDurably(join(folder, path), jpeg);
+      // The mark is made alongside the draft, and is there before the photo is.
+      const marked = markPending(path);
+      const published = publishDurably(join(folder, path), async draft => {
+        await writeFile(draft, jpeg, { mode: 0o600 });
+        await marked;
+      });
+      await Promise.all([marked, published]);
       return path;
     },
     /** Undefined for one that is lost, as after a restore that lacked it. */
