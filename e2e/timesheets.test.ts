@@ -123,6 +123,11 @@ test('the table sorts, searches and filters, and only a filter narrows an export
   expect(rowsOf((await download(page, /^Shifts/)).bytes)).toHaveLength(2);
   const dtr = await download(page, /^Daily Time Record/);
   expect(dtr.bytes.subarray(0, 5).toString()).toBe('%PDF-');
+  expect(dtr.name).toMatch(/-client-banks-draft\.pdf$/);
+  await page.getByRole('checkbox', { name: /^Show rates and pay/ }).click();
+  expect((await download(page, /^Daily Time Record/)).name).toMatch(
+    /-client-banks-with-pay-draft\.pdf$/,
+  );
 });
 
 test('HR closes a cut-off: bulk give-back, entered times, a tick and the lock', async () => {

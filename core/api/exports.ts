@@ -1,4 +1,5 @@
-import { PAYROLL } from '../schemas/role';
+import { z } from 'zod';
+import { PAYROLL, STAFF } from '../schemas/role';
 import { timesheetFilter } from '../schemas/timesheet';
 import type { Call } from './call';
 
@@ -22,9 +23,14 @@ export const exportCalls = {
   dtr: {
     method: 'GET',
     path: '/timesheets/dtr.pdf',
-    summary: 'The Daily Time Record, a page per guard and client',
-    access: PAYROLL,
-    query: timesheetFilter,
+    summary:
+      'The Daily Time Record, a page per guard and client; it shows money only if HR or an admin adds pay=true',
+    access: STAFF,
+    query: timesheetFilter.extend({
+      pay: z
+        .union([z.boolean(), z.stringbool()], 'Give true or false.')
+        .optional(),
+    }),
     reply: 'application/pdf',
   },
 } as const satisfies Record<string, Call>;

@@ -85,8 +85,10 @@ export async function payrollForTest(
     return scheduled;
   }
 
-  const download = (kind: ExportKind, filter: Partial<TimesheetFilter> = {}) =>
-    hr.call(exportCalls[kind], { query: { period: period.id, ...filter } });
+  const download = (
+    kind: ExportKind,
+    filter: Partial<TimesheetFilter> & { pay?: boolean } = {},
+  ) => hr.call(exportCalls[kind], { query: { period: period.id, ...filter } });
 
   return {
     ...world,

@@ -1,8 +1,10 @@
 import { Readable } from 'node:stream';
 import { exportCalls, type ExportKind } from '@guard/core/api/exports';
 import { exportFileName } from '@guard/core/periods/exportFileName';
+import { PAYROLL } from '@guard/core/schemas/role';
 import type { TimesheetFilter } from '@guard/core/schemas/timesheet';
 import { pricedPeriod } from '../../derived/current';
+import { notAllowed } from '../../platform/http/errors';
 import { detailsOf, recordAudit } from '../../records/audit';
 import { periodName, presentPeriod } from '../../records/periods';
 import { scopeOf } from '../../records/timesheetRows';
@@ -11,6 +13,7 @@ import { rowBatches, rowsWithLines, timeRecords } from './batches';
 import { guardsCsv, shiftsCsv } from './csv';
 import type { Letterhead } from './dtr/frame';
 import { writeDtr } from './dtr/writeDtr';
+import { filterLabels } from './filterLabels';
 
 type Writer = (
   letterhead: Letterhead,
@@ -44,6 +47,10 @@ export function registerExportRoutes({
 
   function serve(kind: ExportKind, write: Writer) {
     route(exportCalls[kind], async ({ caller, query }) => {
+      const withPay = 'pay' in query && query.pay === true;
+      if (withPay && !PAYROLL.some(role => role === caller.role)) {
+        throw notAllowed();
+      }
       // A bad filter has to be refused before the reply begins.
       scopeOf(query);
       const { book, period } = await pricedPeriod(
@@ -55,8 +62,12 @@ export function registerExportRoutes({
         period: presentPeriod(book, period),
         agencyName: period.lock?.agencyName ?? book.agency.name,
         asOf: period.lock?.at ?? clock.now(),
+        withPay,
       };
-      const fileName = exportFileName(kind, letterhead.period);
+      const fileName = exportFileName(kind, letterhead.period, [
+        ...(await filterLabels(db, query)),
+        ...(withPay ? ['with pay'] : []),
+      ]);
       await database.write(tx =>
         recordAudit(tx, caller, {
           at: clock.now(),

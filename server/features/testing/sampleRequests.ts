@@ -228,7 +228,7 @@ function payRequests(agency: WorkingAgency): Record<string, SampleRequest> {
     },
     'GET /timesheets/export.csv': { who: payroll, query },
     'GET /timesheets/shifts.csv': { who: payroll, query },
-    'GET /timesheets/dtr.pdf': { who: payroll, query },
+    'GET /timesheets/dtr.pdf': { who: staff, query },
     'GET /adjustments': { who: paid, query },
     'POST /adjustments': {
       who: payroll,

@@ -2,12 +2,14 @@ import type { PayPeriod } from '@guard/core/schemas/period';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Rows from 'lucide-react-native/icons/rows-3';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ExportScope } from '../../services/timesheets/shareExport';
 import { MenuRow } from '../buttons/MenuRow';
 import { FailureNotice } from '../feedback/FailureNotice';
 import { Notice } from '../feedback/Notice';
+import { CheckboxRow } from '../inputs/ToggleRows';
 import { Sheet } from '../sheets/Sheet';
 import { Txt } from '../text/Txt';
 import { useExport } from './useExport';
@@ -29,7 +31,11 @@ const FILES = [
 export function ExportSheet({ period, only, onClose }: Props) {
   const { t } = useTranslation('timesheets');
   const { periodName } = useWording();
-  const { start, preparing, error } = useExport(period, only?.scope);
+  const [pay, setPay] = useState(false);
+  const { start, preparing, error } = useExport(period, {
+    ...only?.scope,
+    pay,
+  });
   return (
     <Sheet title={t('export.title')} onClose={onClose}>
       <Txt tone="muted">
@@ -55,6 +61,13 @@ export function ExportSheet({ period, only, onClose }: Props) {
           />
         ))}
       </View>
+      <CheckboxRow
+        label={t('export.pay.name')}
+        detail={t('export.pay.detail')}
+        value={pay}
+        onChange={setPay}
+        disabled={!!preparing}
+      />
       <FailureNotice error={error} />
     </Sheet>
   );

@@ -6,7 +6,10 @@ import { MINUTE } from '@guard/core/time/units';
 import { callApi } from '../api/callApi';
 import { shareFile } from '../device/shareFile';
 
-export type ExportScope = Omit<TimesheetFilter, 'period' | 'search'>;
+export type ExportScope = Omit<TimesheetFilter, 'period' | 'search'> & {
+  /** Only the DTR has the choice. */
+  pay?: boolean;
+};
 
 /** Covers the whole transfer, and a large agency's DTR runs to megabytes. */
 const DOWNLOAD = { timeoutMs: 10 * MINUTE };

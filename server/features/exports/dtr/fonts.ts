@@ -12,8 +12,8 @@ const MAX_WORDS_KEPT = 500;
 const opened = new Map<string, Font>();
 
 /**
- * Parsing a font and shaping a word are slow, so all documents share both.
- * pdfkit's own cache of words has no limit, and would keep every name and amount.
+ * Parsing a font and shaping text are slow, so all documents share both. pdfkit
+ * asks several times for the shape of each text that it does not keep itself.
  */
 export async function fontOf(fontsDir: string, weight: Weight) {
   const file = join(fontsDir, `NotoSans-${weight}.ttf`);

@@ -7,12 +7,15 @@ import type { RowWithLines } from '../batches';
 import { bucketName } from '../wording';
 import { asHours } from './entries';
 import { AMBER, GREEN, INK, MUTED, PAGE, type Pen } from './pen';
+import { STAND_IN } from './printable';
 
 export interface Letterhead {
   agencyName: string;
   period: PayPeriod;
   /** When the period was locked, or when this draft was made. */
   asOf: number;
+  /** The payroll's own copy. The one that a client signs shows no money. */
+  withPay: boolean;
 }
 
 export const TABLE_TOP = 164;
@@ -29,7 +32,7 @@ const distinct = (values: string[]) => [...new Set(values)].join(', ');
 /** The head and foot of every page, worded once. */
 export function letterheadDrawer(
   pen: Pen,
-  { agencyName, period, asOf }: Letterhead,
+  { agencyName, period, asOf, withPay }: Letterhead,
 ) {
   const stamp = formatInstant(asOf, period.timezone, 'D MMM YYYY, HH:mm');
   const draft = period.state === 'open';
@@ -37,6 +40,7 @@ export function letterheadDrawer(
   const footer = draft
     ? `Draft of ${stamp}. Figures can change until the period is locked.`
     : `Locked on ${stamp} by ${period.lockedByName}.`;
+  const state = draft ? 'DRAFT: NOT YET LOCKED' : 'FINAL';
   return () => {
     pen.text(agencyName, PAGE.left, 50, {
       size: 11,
@@ -45,7 +49,7 @@ export function letterheadDrawer(
       width: 330,
     });
     pen.text('Daily Time Record', PAGE.left, 74, { size: 20, weight: 'Bold' });
-    pen.text(draft ? 'DRAFT: NOT YET LOCKED' : 'FINAL', PAGE.left, 50, {
+    pen.text(withPay ? `WITH PAY · ${state}` : state, PAGE.left, 50, {
       size: 9,
       weight: 'Bold',
       color: draft ? AMBER : GREEN,
@@ -56,7 +60,7 @@ export function letterheadDrawer(
       weight: 'Medium',
       align: 'right',
     });
-    pen.rule(PAGE.left, 84, PAGE.width, GREEN, 1.5);
+    pen.rules(PAGE.left, [84], PAGE.width, GREEN, 1.5);
     pen.text(footer, PAGE.left, PAGE.bottom, {
       size: 6.5,
       color: MUTED,
@@ -74,7 +78,12 @@ export function drawIdentity(pen: Pen, { row, lines }: RowWithLines) {
     width: number,
   ) => {
     pen.text(label, x, y, LABEL);
-    pen.text(value, x, y + 14, { size: 10.5, weight: 'Medium', width });
+    pen.text(value, x, y + 14, {
+      size: 10.5,
+      weight: 'Medium',
+      width,
+      oneOff: true,
+    });
   };
   field('SECURITY GUARD', row.fullName, PAGE.left, 102, 250);
   field('EMPLOYEE NO.', row.employeeNo ?? '–', 300, 102, 259);
@@ -88,7 +97,16 @@ export function drawIdentity(pen: Pen, { row, lines }: RowWithLines) {
   );
 }
 
-export function drawPageNumber(pen: Pen, page: number, pages: number) {
+/** Drawn last, once it is known what the page holds. */
+export function drawPageFoot(pen: Pen, page: number, pages: number) {
+  if (pen.pageHasStandIn()) {
+    pen.text(
+      `“${STAND_IN}” stands in for a letter that this form cannot print. The app and the CSV files have the full text.`,
+      PAGE.left,
+      PAGE.bottom - 10,
+      { size: 6.5, color: AMBER },
+    );
+  }
   pen.text(`Page ${page} of ${pages}`, PAGE.left, PAGE.bottom, {
     size: 6.5,
     color: MUTED,
@@ -103,10 +121,11 @@ export const heightOfSummary = (row: TimesheetRow) =>
 
 export function drawSummary(
   pen: Pen,
-  { row, lines }: RowWithLines,
-  period: PayPeriod,
+  record: RowWithLines,
+  { period, withPay }: Letterhead,
   top: number,
 ) {
+  const { row } = record;
   pen.text(
     `Hours are h:mm, in ${period.timezone} time; +1 is the next day. Night, rest-day and holiday hours are part of the paid hours. * Entered by HR.`,
     PAGE.left,
@@ -114,22 +133,26 @@ export function drawSummary(
     { size: 6.5, color: MUTED },
   );
   const y = top + 32;
-  pen.text('PAID HOURS BY RATE', PAGE.left, y, LABEL);
+  pen.text('PAID HOURS BY TYPE', PAGE.left, y, LABEL);
   row.buckets.forEach((bucket, index) => {
     const x = PAGE.left + Math.floor(index / bucketRows(row)) * 184;
     const baseline = y + 2 + ((index % bucketRows(row)) + 1) * BUCKET_STEP;
     pen.text(bucketName(bucket), x, baseline, { size: 7.5, width: 105 });
-    pen.text(`× ${bucket.multiplier}`, x + 108, baseline, {
-      size: 7.5,
-      color: MUTED,
-    });
-    pen.text(asHours(bucket.minutes), x, baseline, {
-      size: 7.5,
-      width: 168,
-      align: 'right',
-    });
+    pen.cells(
+      [
+        [`× ${bucket.multiplier}`, x + 108],
+        [asHours(bucket.minutes), x + 168, 'right'],
+      ],
+      baseline,
+      { size: 7.5 },
+    );
   });
+  if (withPay) {
+    drawPay(pen, record, y);
+  }
+}
 
+function drawPay(pen: Pen, { row, lines }: RowWithLines, y: number) {
   const x = 415;
   const width = PAGE.right - x;
   const amount = (
@@ -144,6 +167,7 @@ export function drawSummary(
       size,
       weight,
       width: width - 50,
+      oneOff: true,
       align: 'right',
     });
   };
@@ -156,7 +180,7 @@ export function drawSummary(
   );
   amount('Gross pay', displayPesos(row.grossPay), y + 26);
   amount('Premium pay', displayPesos(row.premiumPay), y + 38);
-  pen.rule(x, y + 43, width, INK);
+  pen.rules(x, [y + 43], width, INK);
   amount('Total pay', displayPesos(row.totalPay), y + 56, 'Bold');
 }
 
@@ -175,13 +199,14 @@ export function drawSignatures(pen: Pen, { row }: RowWithLines) {
   ] as const;
   signers.forEach(([role, caption], index) => {
     const x = PAGE.left + (index * (PAGE.width - width)) / 2;
-    pen.rule(x, y, width, INK);
+    pen.rules(x, [y], width, INK);
     pen.text(role, x, y + 11, { weight: 'Medium' });
     pen.paragraph(caption, x, y + 14, {
       size: 6.5,
       color: MUTED,
       width,
       height: 20,
+      oneOff: caption === row.fullName,
     });
   });
 }

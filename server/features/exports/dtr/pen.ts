@@ -1,4 +1,5 @@
 import { fontOf, type Weight, WEIGHTS } from './fonts';
+import { printable } from './printable';
 
 export const INK = '#111111';
 export const MUTED = '#5F5F5F';
@@ -19,13 +20,35 @@ interface TextStyle {
   /** Where a paragraph is cut. */
   height?: number;
   align?: 'left' | 'right';
+  /** A name, an amount or a remark, which other pages are unlikely to repeat. */
+  oneOff?: boolean;
+}
+
+/** A few of the form's own words or figures, which start at `x`, or end there. */
+export type Cell = [text: string, x: number, align?: 'right'];
+
+/** The em, en and hair spaces, with their widths in tenths of an em. */
+const SPACES = [
+  ['\u2003', 10],
+  ['\u2002', 5],
+  ['\u200A', 1],
+] as const;
+
+function blankOf(tenths: number) {
+  let blank = '';
+  let left = tenths;
+  for (const [space, width] of SPACES) {
+    blank += space.repeat(left / width);
+    left %= width;
+  }
+  return blank;
 }
 
 const USUAL_SIZE = 8;
 const SMALLEST_SIZE = 6;
 
-/** The font has no tab. */
-const withoutTabs = (value: string) => value.replaceAll('\t', ' ');
+/** pdfkit keeps the shape of every word until the end, except in text that names its features. */
+const featuresOf = ({ oneOff }: TextStyle) => (oneOff ? [] : undefined);
 
 /** The few strokes that the form is drawn with. */
 export async function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
@@ -33,9 +56,13 @@ export async function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
     // @ts-expect-error pdfkit documents a fontkit font as a source; its types are older.
     doc.registerFont(weight, await fontOf(fontsDir, weight));
   }
+  const regular = await fontOf(fontsDir, 'Regular');
 
   const inFont = ({ weight = 'Regular', size = USUAL_SIZE }: TextStyle) =>
     doc.font(weight, size);
+
+  const widthOf = (value: string, style: TextStyle) =>
+    doc.widthOfString(value, { features: featuresOf(style) });
 
   let fill: string | undefined;
   function inColor(color: string) {
@@ -45,14 +72,39 @@ export async function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
     return doc;
   }
 
+  let pageHasStandIn = false;
+  function toPrint(value: string) {
+    const { shown, hasStandIn } = printable(value, regular);
+    pageHasStandIn ||= hasStandIn;
+    return shown;
+  }
+
+  /** Such a paragraph is spared the search for line breaks, which is slow. */
+  const isOneLine = (shown: string, style: TextStyle) =>
+    widthOf(shown, style) <= (style.width ?? PAGE.width) &&
+    !shown.includes('\n');
+
   function paragraph(value: string, x: number, top: number, style: TextStyle) {
     const { color = INK, width = PAGE.width, height } = style;
+    const shown = toPrint(value);
     inFont(style);
-    inColor(color).text(withoutTabs(value), x, top, {
-      width,
-      height,
-      ellipsis: true,
+    inColor(color).text(shown, x, top, {
+      features: featuresOf(style),
+      ...(isOneLine(shown, style)
+        ? { lineBreak: false }
+        : { width, height, ellipsis: true }),
     });
+  }
+
+  function heightOf(value: string, style: TextStyle) {
+    const { shown } = printable(value, regular);
+    inFont(style);
+    return isOneLine(shown, style)
+      ? doc.currentLineHeight(true)
+      : doc.heightOfString(shown, {
+          features: featuresOf(style),
+          width: style.width,
+        });
   }
 
   /** One line on the baseline `y`. Text too long for its width is set smaller, then cut. */
@@ -61,9 +113,9 @@ export async function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
       return;
     }
     const { size = USUAL_SIZE, color = INK, width = PAGE.width } = style;
-    const line = value.replace(/\s{2,}|[^\S ]/g, ' ');
+    const line = toPrint(value.replace(/\s{2,}|\n/g, ' '));
     inFont(style);
-    const natural = style.width || style.align ? doc.widthOfString(line) : 0;
+    const natural = style.width || style.align ? widthOf(line, style) : 0;
     const fitted = size * Math.min(1, width / natural);
     if (fitted < SMALLEST_SIZE) {
       paragraph(line, x, y - 11, { ...style, size: SMALLEST_SIZE, height: 18 });
@@ -72,27 +124,60 @@ export async function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
     const indent = style.align === 'right' ? Math.max(0, width - natural) : 0;
     inColor(color)
       .fontSize(fitted)
-      .text(line, x + indent, y, { baseline: 'alphabetic', lineBreak: false });
+      .text(line, x + indent, y, {
+        baseline: 'alphabetic',
+        lineBreak: false,
+        features: featuresOf(style),
+      });
+  }
+
+  /** Set as one text with blanks between, since pdfkit's cost is mostly by the text. */
+  function cells(row: Cell[], y: number, style: TextStyle = {}) {
+    const { size = USUAL_SIZE, color = INK } = style;
+    const left = row[0]![1];
+    inFont(style);
+    const spaceWidth = widthOf(' ', style);
+    let line = '';
+    let end = left - spaceWidth;
+    for (const [value, x, align] of row.filter(([shown]) => shown)) {
+      const width = widthOf(value, style);
+      const gap = (align ? x - width : x) - end - spaceWidth;
+      const tenths = Math.max(0, Math.round((10 * gap) / size));
+      line += `${blankOf(tenths)}${line && ' '}${value}`;
+      end += (tenths * size) / 10 + spaceWidth + width;
+    }
+    inColor(color).text(line, left, y, {
+      baseline: 'alphabetic',
+      lineBreak: false,
+    });
+  }
+
+  function rules(
+    x: number,
+    ys: number[],
+    width: number,
+    color = RULE,
+    thickness = 0.5,
+  ) {
+    inColor(color);
+    ys.forEach(y => doc.rect(x, y - thickness / 2, width, thickness));
+    doc.fill();
   }
 
   return {
     text,
+    cells,
     paragraph,
-    heightOf: (value: string, style: TextStyle) =>
-      inFont(style).heightOfString(withoutTabs(value), { width: style.width }),
-    rule(x: number, y: number, width: number, color = RULE, thickness = 0.5) {
-      doc
-        .moveTo(x, y)
-        .lineTo(x + width, y)
-        .lineWidth(thickness)
-        .stroke(color);
-    },
+    heightOf,
+    rules,
     band(y: number, height: number, color = TINT) {
       inColor(color).rect(PAGE.left, y, PAGE.width, height).fill();
     },
+    pageHasStandIn: () => pageHasStandIn,
     addPage() {
       doc.addPage();
       fill = undefined;
+      pageHasStandIn = false;
     },
   };
 }

@@ -4,7 +4,7 @@ import type { RowWithLines } from '../batches';
 import { entriesIn, hoursOf, type Entry } from './entries';
 import {
   drawIdentity,
-  drawPageNumber,
+  drawPageFoot,
   drawSignatures,
   drawSummary,
   heightOfSummary,
@@ -52,6 +52,14 @@ function formFor(pen: Pen, letterhead: Letterhead) {
   const drawLetterhead = letterheadDrawer(pen, letterhead);
   const entriesOf = entriesIn(period);
 
+  async function drawClosing(record: RowWithLines, top: number) {
+    const paidShifts = record.lines.filter(line => line.paidMin > 0).length;
+    drawTotal(pen, hoursOf(record.row.buckets), paidShifts, top);
+    drawSummary(pen, record, letterhead, top + TOTAL_HEIGHT);
+    await giveWay();
+    drawSignatures(pen, record);
+  }
+
   /** One guard's shifts for one client. */
   async function drawRecord(record: RowWithLines) {
     const { row, lines } = record;
@@ -71,19 +79,20 @@ function formFor(pen: Pen, letterhead: Letterhead) {
         await giveWay();
         drawEntry(pen, entry, y, height);
       }
-      drawPageNumber(pen, index + 1, pages.length);
+      const rowEnds = page.map(({ y, height }) => y + height);
+      pen.rules(PAGE.left, rowEnds, PAGE.width);
+      if (page === pages.at(-1)) {
+        await drawClosing(record, bottom);
+      }
+      drawPageFoot(pen, index + 1, pages.length);
     }
-    const paidShifts = lines.filter(line => line.paidMin > 0).length;
-    drawTotal(pen, hoursOf(row.buckets), paidShifts, bottom);
-    drawSummary(pen, record, period, bottom + TOTAL_HEIGHT);
-    await giveWay();
-    drawSignatures(pen, record);
   }
 
   function drawEmpty() {
     pen.addPage();
     drawLetterhead();
     pen.text('There are no shifts to record.', PAGE.left, 116, { size: 10 });
+    drawPageFoot(pen, 1, 1);
   }
 
   return { drawRecord, drawEmpty };
@@ -100,7 +109,6 @@ export async function* writeDtr(
     size: 'A4',
     lang: 'en',
     autoFirstPage: false,
-    fontLayoutCache: false,
     pdfVersion: '1.5',
     // @ts-expect-error pdfkit's types are older than this option.
     objectStreams: true,
