@@ -85,7 +85,11 @@ test('a guard is added as people type, with refusals inline and nothing lost', a
 
   const query = { search: 'pena' };
   expect((await hr.call(memberCalls.list, { query })).items).toMatchObject([
-    { fullName: 'José Peña', email: 'jose@example.com', hourlyRate: '135.8125' },
+    {
+      fullName: 'José Peña',
+      email: 'jose@example.com',
+      hourlyRate: '135.8125',
+    },
   ]);
   await press(page, 'Back');
   await see(page, 'S-7 · ₱135.8125 an hour');
