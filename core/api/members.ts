@@ -10,6 +10,7 @@ import {
 } from '../schemas/member';
 import {
   payTermsSchema,
+  seenStepSchema,
   stepChangeSchema,
   stepParams,
 } from '../schemas/payTerms';
@@ -97,6 +98,7 @@ export const memberCalls = {
     summary: 'Take back one rate or rest day; the audit trail keeps it',
     access: PAYROLL,
     params: stepParams,
+    body: seenStepSchema,
     reply: memberSchema,
   },
   invite: {

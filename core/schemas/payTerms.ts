@@ -68,3 +68,6 @@ export const stepChangeSchema = z
   })
   .partial();
 export type StepChange = z.output<typeof stepChangeSchema>;
+
+/** The value that was seen. If the step now has another, it is not removed. */
+export const seenStepSchema = stepChangeSchema.omit({ effectiveFrom: true });

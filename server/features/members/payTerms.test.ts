@@ -163,6 +163,19 @@ test('a removed step leaves no gap, and one rate always remains', async () => {
   );
 });
 
+test('two officers who remove the first rate do not remove the next as well', async () => {
+  const { hr, step, change, history } = await guardAt('2027-01-18 09:00');
+  await change({ hourlyRate: '95', effectiveFrom: '2027-02-01' });
+  await change({ hourlyRate: '99', effectiveFrom: '2027-03-01' });
+  const seen = {
+    params: step('hourlyRate', 'first'),
+    body: { hourlyRate: '86.88' },
+  };
+  await hr.call(memberCalls.removeStep, seen);
+  expect((await hr.refused(memberCalls.removeStep, seen)).code).toBe('changed');
+  expect(await history()).toHaveLength(2);
+});
+
 test('a day at ₱695 a day pays 695.00, and pay follows each correction', async () => {
   const { agency, hr, work, csv } = await payrollForTest();
   const guard = await agency.addGuard({ hourlyRate: '₱695/day' });

@@ -162,10 +162,20 @@ export async function changeStep(
 }
 
 /** The step before it then runs on. The first has none, so the next takes its place. */
-export async function removeStep(edit: Edit, which: StepParams) {
+export async function removeStep(
+  edit: Edit,
+  which: StepParams,
+  seen: StepChange,
+) {
   const { tx, member } = edit;
   const { term } = which;
   const { next, from, isFirst, audited } = await findStep(edit, which);
+  if (seen[term] !== undefined && seen[term] !== audited[term]) {
+    throw refusal(
+      'changed',
+      'A colleague has just changed this one. Look at the list again.',
+    );
+  }
   if (!isFirst) {
     await deleteStep(tx, member.id, term, from);
   } else if (next) {

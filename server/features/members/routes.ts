@@ -114,9 +114,9 @@ export function registerMemberRoutes(api: Api) {
     return loadFullMember(tx, member.id, now);
   });
 
-  act(memberCalls.removeStep, async (tx, { params, caller, now }) => {
+  act(memberCalls.removeStep, async (tx, { params, body, caller, now }) => {
     const member = await findManagedMember(tx, caller, params.id);
-    await removeStep({ tx, actor: caller, member, now }, params);
+    await removeStep({ tx, actor: caller, member, now }, params, body);
     return loadFullMember(tx, member.id, now);
   });
 

@@ -48,10 +48,11 @@ export function StepDialog({
   const [isRemoving, setRemoving] = useState(false);
   const { hourlyRate, restDay, effectiveFrom } = step;
   const params = { id, term, date: effectiveFrom ?? FIRST_STEP };
+  const value = term === 'hourlyRate' ? { hourlyRate } : { restDay };
   const form = useApiForm({
     schema: stepChangeSchema,
     defaultValues: {
-      ...(term === 'hourlyRate' ? { hourlyRate } : { restDay }),
+      ...value,
       ...(effectiveFrom && { effectiveFrom }),
     },
     question: (_, edited) => questionAboutRate(edited.hourlyRate),
@@ -112,7 +113,9 @@ export function StepDialog({
           title={t(`terms.${term}.removeTitle`)}
           message={t('terms.removeEffect', { fallback })}
           confirmLabel={t(`terms.${term}.remove`)}
-          onConfirm={() => remove({ params }).unwrap().then(onClose)}
+          onConfirm={() =>
+            remove({ params, body: value }).unwrap().then(onClose)
+          }
           onClose={() => setRemoving(false)}
         />
       )}
