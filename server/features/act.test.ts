@@ -4,10 +4,20 @@ import { memberCalls } from '@guard/core/api/members';
 import { postCalls } from '@guard/core/api/posts';
 import { DAY, HOUR, SECOND } from '@guard/core/time/units';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { dumpTables } from '../testing/dumpTables';
 import { agencyForTest, serverForTest } from '../testing/serverForTest';
 import { createSharedStorage } from '../testing/sharedStorage';
 import { POST_CENTER } from '../testing/testAgency';
 import type { TestClient } from '../testing/testClient';
+import {
+  createWorkingAgency,
+  JUST_AFTER_CUT_OFF,
+} from '../testing/workingAgency';
+import {
+  nameOf,
+  SAMPLE_PASSWORD,
+  sampleRequests,
+} from './testing/sampleRequests';
 
 const keyed = (key: string = randomUUID()) => ({
   headers: { 'Idempotency-Key': key },
@@ -26,6 +36,57 @@ const addGate = (member: TestClient, key: object, fields = {}) =>
 const countGates = async (member: TestClient) =>
   (await member.call(postCalls.list, { query: { search: 'Gate' } })).items
     .length;
+
+/** Evidence has ids of its own, and a look for clashes writes nothing. */
+const UNKEYED = [
+  'POST /attendance-events',
+  'POST /pings',
+  'POST /phone-notes',
+  'POST /shifts/clashes',
+];
+
+test(
+  'every signed-in write that is sent again changes nothing more',
+  { timeout: 120_000 },
+  async () => {
+    const server = await serverForTest({ now: JUST_AFTER_CUT_OFF });
+    const writes = server.app.calls.filter(
+      call =>
+        call.method !== 'GET' &&
+        call.access !== 'anyone' &&
+        !UNKEYED.includes(nameOf(call)),
+    );
+    expect(writes.length).toBeGreaterThan(30);
+
+    for (const call of writes) {
+      const name = nameOf(call);
+      const agency = await createWorkingAgency(server);
+      const { who, ...input } = sampleRequests(agency)[name];
+      const member = agency.byRole[who.at(-1)];
+      if (call === authCalls.changePassword) {
+        await server.setPassword(member.id, SAMPLE_PASSWORD);
+      }
+      const key = keyed();
+      const first = await member.send(call, input, key);
+      const stored = await dumpTables(server.database);
+      const again = await member.send(call, input, key);
+
+      const status = call.status ?? 200;
+      expect
+        .soft([first.statusCode, again.statusCode], name)
+        .toEqual([status, status]);
+      expect.soft(again.body, name).toBe(first.body);
+      expect.soft(await dumpTables(server.database), name).toEqual(stored);
+      // A write that is harmless twice in a row still undoes one made in between.
+      const other = await (call === authCalls.acknowledgePrivacy
+        ? addGate(member, key)
+        : member.send(authCalls.acknowledgePrivacy, {}, key));
+      expect
+        .soft(other.json().code, `${name} keeps its key`)
+        .toBe('key_reused');
+    }
+  },
+);
 
 test('copies sent at once, or later to another server, write once and get the first answer', async () => {
   const storage = await createSharedStorage();

@@ -16,6 +16,7 @@ export async function loadRosterEffect(
     started: await own
       .where('shifts.status', '=', 'scheduled')
       .where('shifts.startAt', '<=', now)
+      .where('shifts.endedAt', 'is', null)
       .orderBy('shifts.startAt', 'desc')
       .executeTakeFirst(),
   };
