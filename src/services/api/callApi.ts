@@ -2,7 +2,7 @@ import { authCalls } from '@guard/core/api/auth';
 import type { Call, CallInput } from '@guard/core/api/call';
 import { ACCESS_TOKEN_LIFE } from '@guard/core/schemas/session';
 import { SECOND } from '@guard/core/time/units';
-import { trustedNow } from '../clock/trustedTime';
+import { isServerClockAhead, trustedNow } from '../clock/trustedTime';
 import {
   beginSession,
   currentTokens,
@@ -33,7 +33,11 @@ function tokensOf(memberId: string | undefined) {
 
 /** Only the server's own 401 ends a session, and only the one that it refused. */
 async function endIfRefused(tokens: Tokens, error: unknown): Promise<never> {
-  if (hasStatus(error, 401) && currentTokens() === tokens) {
+  if (
+    hasStatus(error, 401) &&
+    currentTokens() === tokens &&
+    !isServerClockAhead()
+  ) {
     await endSession('expired');
   }
   throw error;

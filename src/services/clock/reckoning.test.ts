@@ -103,6 +103,10 @@ describe("when the server's clock moves", () => {
     expect([59 * MINUTE, HOUR].map(offsetAfter)).toEqual([0, 10 * HOUR]);
   });
 
+  test('a phone that has drifted behind it is corrected at once', () => {
+    expect(told(anchored(), START + 2 * MINUTE).offset).toBe(2 * MINUTE);
+  });
+
   test.each([-10 * HOUR, 10 * HOUR])(
     'one that was %d ms out and is put right is followed at once',
     error => {

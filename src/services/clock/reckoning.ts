@@ -1,10 +1,12 @@
-import { CLOCK_AHEAD_MS, SILENCE_MS } from '@guard/core/judge/limits';
+import { SILENCE_MS } from '@guard/core/judge/limits';
 import { phoneFormat } from '@guard/core/storage/storedFormat';
-import { DAY, HOUR, SECOND } from '@guard/core/time/units';
+import { DAY, HOUR, MINUTE, SECOND } from '@guard/core/time/units';
 import { z } from 'zod';
 
 /** The network corrects a phone's clock by less than this. */
 const CHANGE_TOLERANCE = 30 * SECOND;
+/** Less may be the phone's own drift, and following it opens no stale gap. */
+const SMALLEST_LEAP = 5 * MINUTE;
 /** How long a server's clock must stay ahead before the phone follows it. */
 const LEAP_BELIEVED_AFTER = HOUR;
 
@@ -122,7 +124,7 @@ export function corrected(current: Reckoning, reply: TimedReply): Reckoning {
   // Both its own earlier word and the phone's clock speak against the server.
   const leapt =
     current.anchored &&
-    least - offset > CLOCK_AHEAD_MS &&
+    least - offset > SMALLEST_LEAP &&
     Math.abs(least) > Math.abs(offset);
   const serverLeaptAt = current.serverLeaptAt ?? timeOf(current);
   if (leapt && timeOf(current) - serverLeaptAt < LEAP_BELIEVED_AFTER) {

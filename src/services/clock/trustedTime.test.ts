@@ -201,3 +201,31 @@ test('a reboot with no signal costs no minute, and marks what follows for HR', a
   ]);
   expect(duty.app.clockChange.get()).toBeNull();
 });
+
+test.each([
+  ['10 h', 10 * HOUR],
+  ['90 days', 90 * DAY],
+])(
+  "every minute is verified when the server's clock is %s ahead for two of them",
+  async (_, leap) => {
+    const duty = await guardAtPost({ endAt: at('08:00') });
+    const moveServerClock = (by: number) =>
+      duty.server.clock.set(duty.now() + by);
+    await duty.clock('clock_in');
+    await duty.set({ appState: 'background' });
+    await duty.passTo(at('06:30'), MINUTE);
+
+    moveServerClock(leap);
+    await duty.pass(2 * MINUTE);
+    expect(await duty.stored.shift()).toMatchObject({ closedBy: 'auto' });
+    moveServerClock(-leap);
+
+    await duty.passTo(at('08:00'), MINUTE);
+    expect(fakePhone.serviceStarts).toBe(1);
+    await duty.clock('clock_out');
+    expect(await duty.stored.pings()).toHaveLength(120);
+    expect(await duty.stored.verifiedMin()).toBe(120);
+    expect((await duty.stored.flags()).filter(f => !f.withdrawn)).toEqual([]);
+    expect(duty.app.outboxStore.get().rejected).toEqual([]);
+  },
+);

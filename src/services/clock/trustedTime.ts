@@ -16,6 +16,8 @@ import {
 } from './reckoning';
 
 const SAVE_EVERY = 10 * SECOND;
+/** How long a server is given, once its clock is right, to undo what the leap did. */
+const SERVER_RECOVERS_IN = 30 * SECOND;
 
 interface ClockChange {
   /** When it was noticed, in trusted time. */
@@ -30,6 +32,7 @@ const change = createObservable<ClockChange | null>(null);
 let latest: Reckoning | undefined;
 let saved: Reckoning | undefined;
 let heardSinceForeground = false;
+let serverRecoversBy = -Infinity;
 
 /** The latest change to the phone's clock that this run of the app has noticed. */
 export const clockChange: Observable<ClockChange | null> = change;
@@ -76,8 +79,11 @@ export const wasClockDisturbed = () => reckon().unverified;
 export const isClockVerified = () =>
   heardSinceForeground && !wasClockDisturbed() && !isServerClockAhead();
 
-/** While it is, what the server says has closed or been missed is not so. */
-export const isServerClockAhead = () => reckon().serverLeaptAt !== null;
+/** While it is, nothing that the server calls over, too old or expired need be so. */
+export function isServerClockAhead() {
+  const current = reckon();
+  return current.serverLeaptAt !== null || timeOf(current) < serverRecoversBy;
+}
 
 export function doubtClockUntilNextReply() {
   heardSinceForeground = false;
@@ -85,5 +91,10 @@ export function doubtClockUntilNextReply() {
 
 export function noteServerTime(reply: TimedReply) {
   heardSinceForeground = true;
-  keep(corrected(reckon(), reply));
+  const current = reckon();
+  const next = corrected(current, reply);
+  if (current.serverLeaptAt !== null && next.serverLeaptAt === null) {
+    serverRecoversBy = timeOf(current) + SERVER_RECOVERS_IN;
+  }
+  keep(next);
 }

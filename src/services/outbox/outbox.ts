@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@guard/core/time/units';
-import { trustedNow } from '../clock/trustedTime';
+import { isServerClockAhead, trustedNow } from '../clock/trustedTime';
 import { network } from '../device/network';
 import { createObservable, type Observable } from '../observable';
 import type {
@@ -154,6 +154,11 @@ async function drain() {
         ? null
         : { refused: items.map(({ id }) => ({ id, ...refusal })) };
     });
+    if (receipt?.refused.length && isServerClockAhead()) {
+      throw new Error(
+        "The server's clock is ahead, so its refusal may not stand.",
+      );
+    }
     failures = 0;
     if (receipt) {
       applyReceipt(owner, batch, receipt);

@@ -5,6 +5,7 @@ import { toPhoneTime, trustedNow } from '../clock/trustedTime';
 import { notifications } from '../device/notifications';
 import { dutyStore } from '../duty/dutyStore';
 import { restartIfSilent } from '../position/position';
+import { readSwitches } from '../position/switches';
 import { sessionExpired } from '../session/session';
 import { trackingStore } from './tracker';
 
@@ -47,6 +48,7 @@ export async function answerStoppedAlarm() {
   if (sessionExpired()) {
     return;
   }
+  readSwitches();
   await reviveService();
   restartIfSilent();
   putOffAlarm();
