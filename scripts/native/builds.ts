@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
-
-type Platform = 'android' | 'ios';
+import type { Platform } from './release/system/device';
 
 const REACT_NATIVE = 'node_modules/react-native';
 
@@ -52,13 +51,16 @@ export function checkCodegen(platform: Platform, output: string) {
   assert.ok(readdirSync(folder).length > 0, 'Nothing was generated');
 }
 
+export const bundlePath = (platform: Platform, output: string) =>
+  join(output, `${platform}.bundle`);
+
 /** Gives the release bundle's path. Its source map is beside it. */
 export function buildBundle(
   platform: Platform,
   output: string,
   { minify = false } = {},
 ) {
-  const bundle = join(output, `${platform}.bundle`);
+  const bundle = bundlePath(platform, output);
   node(
     `${REACT_NATIVE}/cli.js`,
     ...['bundle', '--platform', platform, '--dev', 'false'],

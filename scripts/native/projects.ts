@@ -102,6 +102,20 @@ const infoPlistSchema = z.object({
   NSFaceIDUsageDescription: reason,
   NSLocationWhenInUseUsageDescription: reason,
   NSLocationAlwaysAndWhenInUseUsageDescription: reason,
+  // App Store Connect asks for this because react-native-share links the library.
+  NSPhotoLibraryUsageDescription: reason,
+  UIApplicationSceneManifest: z.object({
+    UIApplicationSupportsMultipleScenes: z.literal(false),
+    UISceneConfigurations: z.object({
+      UIWindowSceneSessionRoleApplication: z.tuple([
+        z.object({
+          UISceneDelegateClassName: z.literal(
+            '$(PRODUCT_MODULE_NAME).SceneDelegate',
+          ),
+        }),
+      ]),
+    }),
+  }),
   NSAppTransportSecurity: z.object({
     NSAllowsArbitraryLoads: z.literal(false),
   }),
@@ -153,7 +167,12 @@ export function checkXcodeProject() {
   }
   assertHolds(
     builtFiles.map(file => file?.name),
-    ['AppDelegate.swift', 'BootSplash.storyboard', ...fonts()],
+    [
+      'AppDelegate.swift',
+      'SceneDelegate.swift',
+      'BootSplash.storyboard',
+      ...fonts(),
+    ],
     'The project',
   );
 }
