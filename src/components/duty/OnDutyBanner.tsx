@@ -38,6 +38,9 @@ export function OnDutyBanner({ shift, tracking, readiness, now }: Props) {
       const { title, message } = positionGuidance(given);
       return `${title}. ${message}`;
     }
+    if (shift.nextClockInAt) {
+      return t('banner.handedOver', { time: format.time(shift.endAt) });
+    }
     return now < shift.startAt
       ? t('banner.early', { time: format.time(shift.startAt) })
       : t('banner.onPost');

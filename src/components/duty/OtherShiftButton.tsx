@@ -5,7 +5,7 @@ import type { ClockAction } from '../../services/duty/nextStep';
 import { PillButton } from '../buttons/PillButton';
 import { distanceWords } from './positionWords';
 
-/** At a handover two shifts can be clocked, and the raised button holds only one. */
+/** Just before a handover two shifts can be clocked, and the raised button holds only one. */
 export function OtherShiftButton({ shift, event, readiness }: ClockAction) {
   const { t } = useTranslation('duty');
   const navigation = useNavigation();

@@ -13,9 +13,13 @@ const TONES = {
   active: 'good',
   completed: 'good',
   missed: 'bad',
+  relieved: 'neutral',
 } as const;
 
 function statusAt(shift: DutyShift, now: number) {
+  if (shift.endedHow === 'relieved') {
+    return 'relieved';
+  }
   if (shift.clockInAt === null) {
     return now > shift.endAt ? 'missed' : 'scheduled';
   }

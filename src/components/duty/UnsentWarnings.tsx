@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { useObservable } from '../../hooks/useObservable';
-import { expiresAt, nearsExpiry } from '../../services/outbox/expiry';
+import { expiriesOf } from '../../services/outbox/expiry';
 import { outboxStore } from '../../services/outbox/outbox';
 import { Notice } from '../feedback/Notice';
 
@@ -12,19 +12,24 @@ export function UnsentWarnings() {
   const { t } = useTranslation(['outbox', 'tracking']);
   const format = useFormat();
   const now = useNow(MINUTE);
-  const { oldestAt, storageFull } = useObservable(outboxStore);
-  const deadline = expiresAt(oldestAt ?? now);
-  const state = now < deadline ? 'expiry' : 'expired';
+  const outbox = useObservable(outboxStore);
+  const gravest = expiriesOf(outbox)
+    .filter(({ warnsAt }) => now >= warnsAt)
+    .at(-1);
+  const state = gravest && now < gravest.at ? 'expiry' : 'expired';
   return (
     <>
-      {nearsExpiry(oldestAt, now) && (
+      {gravest && (
         <Notice
           tone="bad"
-          title={t(`${state}.title`, { time: format.time(deadline) })}
-          message={t(`${state}.message`)}
+          title={t(`${state}.${gravest.kind}.title`, {
+            time: format.time(gravest.at),
+            day: format.day(gravest.at),
+          })}
+          message={t(`${state}.${gravest.kind}.message`)}
         />
       )}
-      {storageFull && (
+      {outbox.storageFull && (
         <Notice
           tone="bad"
           title={t('tracking:storageFull.title')}

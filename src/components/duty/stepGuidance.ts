@@ -1,3 +1,5 @@
+import { excusedUntil } from '@guard/core/judge/excuses';
+import { closeOf } from '@guard/core/judge/facts';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -7,13 +9,19 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import type { Formatters } from '../../i18n/formatters';
 import { i18n, plainWords } from '../../i18n/i18n';
 import { handset } from '../../services/device/handset';
+import { factsOf } from '../../services/duty/dutyShift';
 import type { DutyShift } from '../../services/duty/dutyStore';
 import type { ClockStep, NextStep } from '../../services/duty/nextStep';
 import type { GuidanceProps } from './Guidance';
-import { positionGuidance } from './positionWords';
+import {
+  directionWords,
+  distanceWords,
+  positionGuidance,
+} from './positionWords';
 
 const t = i18n.getFixedT(null, 'duty', 'step');
 
@@ -23,6 +31,8 @@ const FIXED = {
   missed: { tone: 'bad', icon: CalendarX },
   done: { tone: 'good', icon: CircleCheck },
   ended: { tone: 'neutral', icon: CircleCheck },
+  relieved: { tone: 'neutral', icon: UserCheck },
+  handover: { tone: 'good', icon: MapPinCheck },
   autoClosed: { tone: 'warn', icon: Clock },
   ready: { tone: 'good', icon: MapPinCheck },
   blocked: { tone: 'bad', icon: CircleAlert },
@@ -43,14 +53,52 @@ const CLOSINGS = {
   handover: 'done',
 } as const;
 
-function clockGuidance({ kind, readiness }: ClockStep, isBlocked: boolean) {
+/** A guard who is sent on to another post has done nothing wrong by not being there yet. */
+function wayToNextPost(
+  { shift, readiness, other }: ClockStep,
+  now: number,
+  format: Formatters,
+): GuidanceProps | null {
+  const dueAt = excusedUntil(factsOf(shift));
+  const isMoved = shift.afterMove && now <= dueAt;
+  if (
+    readiness.kind !== 'outside' ||
+    !(isMoved || other?.event === 'clock_out')
+  ) {
+    return null;
+  }
+  return {
+    ...positionGuidance(readiness),
+    tone: 'warn',
+    title: t('goTo.title', { post: shift.post.name }),
+    message: t(isMoved ? 'goTo.moved' : 'goTo.handover', {
+      distance: distanceWords(readiness.distanceM),
+      direction: directionWords(readiness.bearingDeg),
+      time: format.time(Math.min(dueAt, shift.endAt)),
+    }),
+  };
+}
+
+function clockGuidance(
+  step: ClockStep,
+  now: number,
+  format: Formatters,
+  isBlocked: boolean,
+) {
+  const { kind, readiness, other } = step;
   if (!handset.canClockIn()) {
     return fixed('browser');
   }
   const obstacle = readiness.kind !== 'ready' && positionGuidance(readiness);
   switch (kind) {
-    case 'clock_in':
-      return obstacle || fixed(isBlocked ? 'blocked' : 'ready');
+    case 'clock_in': {
+      const ready = other?.event === 'clock_out' ? 'handover' : 'ready';
+      return (
+        wayToNextPost(step, now, format) ||
+        obstacle ||
+        fixed(isBlocked ? 'blocked' : ready)
+      );
+    }
     case 'clock_out':
       return {
         ...fixed('timeToClockOut'),
@@ -70,6 +118,9 @@ export function stepGuidance(
   /** Something about the phone would stop a clock event from counting. */
   isBlocked: boolean,
 ): GuidanceProps | null {
+  if ('shift' in step && step.shift.endedHow === 'relieved') {
+    return fixed('relieved');
+  }
   switch (step.kind) {
     case 'loading':
       return null;
@@ -77,7 +128,7 @@ export function stepGuidance(
     case 'missed':
       return fixed(step.kind);
     case 'done': {
-      const cause = step.shift.closedBy ?? 'auto';
+      const cause = step.shift.closedBy ?? closeOf(factsOf(step.shift)).by;
       return cause in CLOSINGS
         ? fixed(CLOSINGS[cause])
         : { ...fixed('ended'), title: plainWords(cause) };
@@ -102,6 +153,6 @@ export function stepGuidance(
         }),
       };
     default:
-      return clockGuidance(step, isBlocked);
+      return clockGuidance(step, now, format, isBlocked);
   }
 }

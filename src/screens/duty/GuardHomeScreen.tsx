@@ -11,6 +11,7 @@ import {
   DutyHeader,
 } from '../../components/duty/DutyHeader';
 import { DutyMap } from '../../components/duty/DutyMap';
+import { DutyNews } from '../../components/duty/DutyNews';
 import { DutyShifts } from '../../components/duty/DutyShifts';
 import { DutyStatus } from '../../components/duty/DutyStatus';
 import { LostTimeNotices } from '../../components/duty/LostTimeNotices';
@@ -95,6 +96,7 @@ function Home() {
           now={now}
         />
         <UnsentWarnings />
+        <DutyNews />
         <LostTimeNotices />
         {handset.canClockIn() && (
           <PhoneWarnings faults={faults} onDuty={tracking !== null} />

@@ -11,13 +11,13 @@ import { Section } from '../../components/layout/Section';
 import { Txt } from '../../components/text/Txt';
 import { useFormat } from '../../hooks/useFormat';
 import { useObservable } from '../../hooks/useObservable';
-import { translateMessage } from '../../i18n/translateMessage';
 import type { Rejection } from '../../services/outbox/formats';
 import {
   dismissRejected,
   outboxStore,
   sendNow,
 } from '../../services/outbox/outbox';
+import { rejectionWords } from '../../services/outbox/rejections';
 
 export function OutboxScreen() {
   const { t } = useTranslation('outbox');
@@ -82,13 +82,15 @@ export function OutboxScreen() {
   );
 }
 
-function RejectedCard({ id, kind, at, count, message }: Rejection) {
+function RejectedCard(rejection: Rejection) {
+  const { id, kind, at, count, claimedShiftId } = rejection;
+  const tone = claimedShiftId ? 'warn' : 'bad';
   const { t } = useTranslation('outbox');
   const format = useFormat();
   const name = kind === 'ping' ? t('pings', { count }) : t(`kind.${kind}`);
   return (
     <Card
-      bar="bad"
+      bar={tone}
       footer={
         <PillButton
           variant="secondary"
@@ -100,7 +102,7 @@ function RejectedCard({ id, kind, at, count, message }: Rejection) {
     >
       <Txt variant="heading">{name}</Txt>
       <Txt tone="muted">{format.dateTime(at)}</Txt>
-      <Txt tone="bad">{translateMessage(message)}</Txt>
+      <Txt tone={tone}>{rejectionWords(rejection)}</Txt>
     </Card>
   );
 }

@@ -1,4 +1,10 @@
-import { closeOf, shiftFacts, type ShiftFacts } from '@guard/core/judge/facts';
+import {
+  autoCloseAt,
+  clockInOpensAt,
+  closeOf,
+  shiftFacts,
+  type ShiftFacts,
+} from '@guard/core/judge/facts';
 import { savedAorSchema } from '@guard/core/schemas/aor';
 import type { MyShift } from '@guard/core/schemas/duty';
 import { CLOSE_CAUSES } from '@guard/core/schemas/shift';
@@ -14,6 +20,10 @@ export const dutyShiftSchema = z.object({
   clockInAt: z.number().nullable(),
   closedAt: z.number().nullable(),
   closedBy: tolerant(z.enum(CLOSE_CAUSES)).nullable(),
+  /** When and how a commander took the guard off it, with or without a clock-in. */
+  endedAt: z.number().nullish(),
+  endedHow: z.string().nullish(),
+  afterMove: z.boolean().optional(),
   post: z.object({
     id: z.string(),
     name: z.string(),
@@ -21,7 +31,12 @@ export const dutyShiftSchema = z.object({
     aor: savedAorSchema,
   }),
 });
-export type DutyShift = z.infer<typeof dutyShiftSchema>;
+
+export interface DutyShift extends z.infer<typeof dutyShiftSchema> {
+  /** The clock-in to the guard's next shift opens by the time that this one ends. */
+  isFollowed?: boolean;
+  nextClockInAt?: number;
+}
 
 const parseOrNull = (iso: string | null) => (iso ? Date.parse(iso) : null);
 
@@ -43,15 +58,20 @@ export function shiftsIn(reply: MyShift): DutyShift[] {
         clockInAt: parseOrNull(shift.clockInAt),
         closedAt: parseOrNull(shift.closedAt),
         closedBy: shift.closedBy,
+        endedAt: parseOrNull(shift.endedAt),
+        endedHow: shift.endedHow,
+        afterMove: shift.afterMove,
         post: { id, name, client, aor: savedAorSchema.parse(post) },
       };
     })
     .sort((a, b) => a.startAt - b.startAt);
 }
 
-/** Closed by a commander, or for a cause that this release does not know. */
-export const wasEnded = ({ closedBy }: DutyShift) =>
-  closedBy !== null && closedBy !== 'clock_out' && closedBy !== 'auto';
+const CLOSED_WITHOUT_ORDER = [null, 'clock_out', 'auto', 'handover'];
+
+/** When a commander ended it, or it closed for a cause that this release does not know. */
+export const endedAtOf = ({ endedAt, closedAt, closedBy }: DutyShift) =>
+  endedAt ?? (CLOSED_WITHOUT_ORDER.includes(closedBy) ? null : closedAt);
 
 export const factsOf = (shift: DutyShift): ShiftFacts =>
   shiftFacts({
@@ -60,7 +80,9 @@ export const factsOf = (shift: DutyShift): ShiftFacts =>
     graceSec: shift.graceSec,
     clockInAt: shift.clockInAt,
     clockOutAt: shift.closedBy === 'clock_out' ? shift.closedAt : null,
-    endedAt: wasEnded(shift) ? shift.closedAt : null,
+    endedAt: endedAtOf(shift),
+    nextClockInAt: shift.nextClockInAt,
+    afterMove: shift.afterMove,
   });
 
 /** Clocked in and not closed, by the server or by the passing of time. */
@@ -88,3 +110,22 @@ export function withEvent(
     ? { ...shift, closedAt: event.at, closedBy: 'clock_out' }
     : shift;
 }
+
+/** Tells each shift of the one after it, whose clock-in will close it. */
+export const withHandovers = (shifts: DutyShift[]) =>
+  shifts.map((shift): DutyShift => {
+    const later = shifts.filter(next => next.startAt >= shift.endAt);
+    return {
+      ...shift,
+      isFollowed: later.some(
+        next => !next.endedAt && clockInOpensAt(next) <= shift.endAt,
+      ),
+      nextClockInAt: later
+        .flatMap(next => next.clockInAt ?? [])
+        .find(at => at <= autoCloseAt(shift)),
+    };
+  });
+
+/** It is over, and the guard is due at their next shift rather than at its post. */
+export const awaitsHandover = (shift: DutyShift, now: number) =>
+  !!shift.isFollowed && now >= shift.endAt;

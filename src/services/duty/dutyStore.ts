@@ -1,6 +1,6 @@
 import { createObservable, type Observable } from '../observable';
 import { outboxStore } from '../outbox/outbox';
-import { withEvent, type DutyShift } from './dutyShift';
+import { withEvent, withHandovers, type DutyShift } from './dutyShift';
 import { roster, type Roster } from './roster';
 
 export type { DutyShift };
@@ -12,9 +12,10 @@ export interface Duty {
   agency: Roster['agency'] | null;
   /** Earliest first. */
   shifts: DutyShift[];
+  news: Roster['news'];
 }
 
-const NOTHING = { fetchedAt: null, agency: null, shifts: [] };
+const NOTHING = { fetchedAt: null, agency: null, shifts: [], news: [] };
 
 const state = createObservable<Duty>({ status: 'loading', ...NOTHING });
 
@@ -32,7 +33,10 @@ function merge() {
     status: 'ready',
     fetchedAt: stored.fetchedAt,
     agency: stored.agency,
-    shifts: stored.shifts.map(shift => events.reduce(withEvent, shift)),
+    shifts: withHandovers(
+      stored.shifts.map(shift => events.reduce(withEvent, shift)),
+    ),
+    news: stored.news,
   });
 }
 

@@ -3,7 +3,7 @@ import { clockInOpensAt, closeOf } from '@guard/core/judge/facts';
 import type { EventKind } from '@guard/core/schemas/attendanceEvent';
 import { DAY, HOUR } from '@guard/core/time/units';
 import type { Position } from '../position/position';
-import { factsOf, isOpen, type DutyShift } from './dutyShift';
+import { awaitsHandover, factsOf, isOpen, type DutyShift } from './dutyShift';
 import type { Duty } from './dutyStore';
 import { readinessAt, type Readiness } from './readiness';
 
@@ -45,18 +45,23 @@ export function eventDue(shift: DutyShift, now: number): EventKind | null {
 /** Shifts whose clock-in has not opened yet, earliest first. */
 export const upcomingShifts = (duty: Duty, now: number) =>
   duty.shifts.filter(
-    shift => shift.clockInAt === null && now < clockInOpensAt(shift),
+    shift =>
+      shift.clockInAt === null && !shift.endedAt && now < clockInOpensAt(shift),
   );
 
 /**
  * Lower comes first. A clock-in that can be made now leads, because each minute
  * that it waits past the start is unpaid, while a late clock-out costs nothing.
+ * At a handover none is needed.
  */
 function urgencyOf({ shift, event, readiness }: ClockAction, now: number) {
   const ready = readiness.kind === 'ready';
   const running = now >= shift.startAt && now < shift.endAt;
   if (event === 'clock_in') {
     return ready ? 0 : running ? 2 : 5;
+  }
+  if (awaitsHandover(shift, now)) {
+    return 6;
   }
   if (now >= shift.endAt) {
     return ready ? 1 : 4;
@@ -76,7 +81,9 @@ function clockStep(actions: ClockAction[], now: number): ClockStep | null {
 }
 
 const overAt = (shift: DutyShift) =>
-  shift.clockInAt === null ? shift.endAt : closeOf(factsOf(shift)).at;
+  shift.clockInAt === null
+    ? (shift.endedAt ?? shift.endAt)
+    : closeOf(factsOf(shift)).at;
 
 /** What Home tells the guard to do. */
 export function nextStep(
@@ -88,8 +95,10 @@ export function nextStep(
   if (!agency) {
     return { kind: duty.status === 'failed' ? 'unavailable' : 'loading' };
   }
+  // Of two open shifts the earlier closes by itself.
+  const handedOver = shifts.filter(shift => isOpen(shift, now)).slice(0, -1);
   const actions = shifts.flatMap(shift => {
-    const event = eventDue(shift, now);
+    const event = handedOver.includes(shift) ? null : eventDue(shift, now);
     const { aor } = shift.post;
     const readiness = () =>
       readinessAt(aor, agency.accuracyLimitM, position, now);

@@ -9,6 +9,11 @@ import type { Answer } from '../outbox/outbox';
 import { updateAgency } from '../session/session';
 import { storedValue } from '../storage/storedValue';
 import { dutyShiftSchema, shiftsIn, withEvent } from './dutyShift';
+import {
+  changesBetween,
+  rosterChangeSchema,
+  type RosterChange,
+} from './rosterChanges';
 
 const rosterSchema = z.object({
   memberId: z.string(),
@@ -21,6 +26,8 @@ const rosterSchema = z.object({
     accuracyLimitM: z.number(),
   }),
   shifts: z.array(dutyShiftSchema),
+  /** The latest change to each shift, until it is over or the guard dismisses it. */
+  news: z.array(rosterChangeSchema).default([]),
 });
 export type Roster = z.infer<typeof rosterSchema>;
 
@@ -64,13 +71,34 @@ async function fetchOnce(memberId: string): Promise<Roster | null> {
   }
 }
 
+function withNews(fetched: Roster): Roster {
+  const known = state.get();
+  if (typeof known === 'string') {
+    return fetched;
+  }
+  const now = fetched.fetchedAt;
+  const fresh = changesBetween(known.shifts, fetched.shifts, now);
+  const standing = known.news.filter(
+    ({ shiftId, endAt }) =>
+      endAt > now && !fresh.some(change => change.shiftId === shiftId),
+  );
+  return { ...fetched, news: [...standing, ...fresh] };
+}
+
+export function dismissNews(change: RosterChange) {
+  const known = state.get();
+  if (typeof known === 'object') {
+    keep({ ...known, news: known.news.filter(each => each !== change) });
+  }
+}
+
 async function fetchUntilCurrent() {
   while (guardId) {
     const changesBefore = changes;
     const fetched = await fetchOnce(guardId);
     if (changes === changesBefore) {
       if (fetched) {
-        keep(fetched);
+        keep(withNews(fetched));
       } else if (state.get() === 'loading') {
         state.set('failed');
       }

@@ -3,8 +3,9 @@ import { createFormatters } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
 import { clockChange, toPhoneTime, trustedNow } from '../clock/trustedTime';
 import { notifications } from '../device/notifications';
-import { isOpen, wasEnded, type DutyShift } from './dutyShift';
+import type { DutyShift } from './dutyShift';
 import { dutyStore, type Duty } from './dutyStore';
+import { changeWords } from './rosterChanges';
 
 const REMINDER = 'reminder/';
 /** Early enough to clock in before the first paid minute. */
@@ -15,24 +16,37 @@ let scheduled: string | undefined;
 const reminderId = (shift: DutyShift, edge: 'start' | 'end') =>
   `${REMINDER}${shift.id}/${edge}`;
 
-/** Takes a reminder out of the tray once the guard has done what it asks. */
-function clearAnswered(before: DutyShift, { shifts }: Duty) {
-  const shift = shifts.find(({ id }) => id === before.id);
-  if (shift?.clockInAt && !before.clockInAt) {
-    notifications.cancel(reminderId(shift, 'start'));
+/** The edge that the guard has still to clock, if any. A handover needs no clock-out. */
+function edgeToClock(shift: DutyShift | undefined) {
+  if (!shift || shift.closedAt !== null || shift.endedAt) {
+    return null;
   }
-  if (shift?.closedAt && !before.closedAt) {
-    notifications.cancel(reminderId(shift, 'end'));
+  if (shift.clockInAt === null) {
+    return 'start';
+  }
+  return shift.isFollowed || shift.nextClockInAt ? null : 'end';
+}
+
+/** Takes a reminder out of the tray once it is answered, or no longer true. */
+function clearOutdated(before: DutyShift, { shifts }: Duty) {
+  const shift = shifts.find(({ id }) => id === before.id);
+  const edge = edgeToClock(before);
+  if (
+    edge &&
+    (edge !== edgeToClock(shift) ||
+      before[`${edge}At`] !== shift?.[`${edge}At`])
+  ) {
+    notifications.cancel(reminderId(before, edge));
   }
 }
 
 function remindersFor({ agency, shifts }: Duty) {
   const now = trustedNow();
   return shifts.flatMap(shift => {
-    const started = shift.clockInAt !== null;
-    const edge = started ? 'end' : 'start';
-    const at = started ? shift.endAt : shift.startAt - REMIND_BEFORE_START;
-    if (!agency || shift.closedAt !== null || at <= now) {
+    const edge = edgeToClock(shift);
+    const at =
+      edge === 'end' ? shift.endAt : shift.startAt - REMIND_BEFORE_START;
+    if (!agency || !edge || at <= now) {
       return [];
     }
     const time = createFormatters(agency.timezone).time(shift[`${edge}At`]);
@@ -58,19 +72,19 @@ function scheduleReminders() {
   }
 }
 
-function announceChange(before: DutyShift, { agency, shifts }: Duty) {
-  const shift = shifts.find(({ id }) => id === before.id);
-  const ended = shift && wasEnded(shift);
-  if (!shift || !agency || (!ended && shift.endAt === before.endAt)) {
+function announceNews(previous: Duty, { agency, news }: Duty) {
+  // What was stored has been announced by an earlier run of the app.
+  if (previous.status !== 'ready' || !agency) {
     return;
   }
-  const change = ended ? 'ended' : 'end';
-  const time = createFormatters(agency.timezone).time(shift.endAt);
-  notifications.show({
-    id: 'changed',
-    title: i18n.t(`tracking:changed.${change}Title`, { time }),
-    body: i18n.t(`tracking:changed.${change}Body`, { post: shift.post.name }),
-  });
+  for (const change of news) {
+    if (!previous.news.includes(change)) {
+      notifications.show({
+        id: `changed/${change.shiftId}`,
+        ...changeWords(change, agency.timezone),
+      });
+    }
+  }
 }
 
 /** Reminds the guard of each start and end, and passes on the commander's changes. */
@@ -78,10 +92,8 @@ export function startShiftAlerts() {
   let previous = dutyStore.get();
   dutyStore.subscribe(() => {
     const duty = dutyStore.get();
-    previous.shifts
-      .filter(shift => isOpen(shift, trustedNow()))
-      .forEach(shift => announceChange(shift, duty));
-    previous.shifts.forEach(shift => clearAnswered(shift, duty));
+    announceNews(previous, duty);
+    previous.shifts.forEach(shift => clearOutdated(shift, duty));
     previous = duty;
     scheduleReminders();
   });

@@ -1,11 +1,28 @@
-import { EVENT_MAX_AGE_MS } from '@guard/core/judge/limits';
-import { HOUR } from '@guard/core/time/units';
+import { EVENT_MAX_AGE_MS, PING_MAX_AGE_MS } from '@guard/core/judge/limits';
+import { DAY, HOUR } from '@guard/core/time/units';
+import type { UnsentEvent } from './formats';
 
-/** When the server stops taking an item. */
-export const expiresAt = (oldestAt: number) => oldestAt + EVENT_MAX_AGE_MS;
+/** How long the server takes each, and notice enough to travel to a signal. */
+const LIMITS = {
+  event: { maxAge: EVENT_MAX_AGE_MS, notice: 6 * HOUR },
+  ping: { maxAge: PING_MAX_AGE_MS, notice: DAY },
+};
 
-/** Early enough to wake up, and to travel to a signal. */
-export const warnsAt = (oldestAt: number) => expiresAt(oldestAt) - 6 * HOUR;
-
-export const nearsExpiry = (oldestAt: number | null, now: number) =>
-  oldestAt !== null && now >= warnsAt(oldestAt);
+/** When the oldest unsent clock event, and then the oldest ping, becomes too old. */
+export function expiriesOf(unsent: {
+  events: UnsentEvent[];
+  oldestAt: number | null;
+}) {
+  const oldest = {
+    event: unsent.events.find(event => !event.mocked)?.at,
+    ping: unsent.oldestAt,
+  };
+  return (['event', 'ping'] as const).flatMap(kind => {
+    const recordedAt = oldest[kind];
+    if (!recordedAt) {
+      return [];
+    }
+    const at = recordedAt + LIMITS[kind].maxAge;
+    return { kind, at, warnsAt: at - LIMITS[kind].notice };
+  });
+}

@@ -59,6 +59,8 @@ const rejectionSchema = z.object({
   at: z.number(),
   message: z.string(),
   count: z.number(),
+  /** The shift whose recorded time goes to HR, though this clock-in was refused. */
+  claimedShiftId: z.string().optional(),
 });
 export type Rejection = z.infer<typeof rejectionSchema>;
 export const rejectionsFormat = phoneFormat(z.array(rejectionSchema));

@@ -11,6 +11,7 @@ import type {
 } from './formats';
 import { isStorageFull } from '../storage/persistentStore';
 import { Queue, type Batch } from './queue';
+import { rejectionOf } from './rejections';
 import {
   refusalIn,
   uploadEvent,
@@ -47,6 +48,8 @@ export interface Answer extends Receipt {
   memberId: string;
   /** Null for pings and notes. */
   event: QueuedEvent | null;
+  /** What the guard is told, if the event was refused. */
+  rejection?: Rejection;
 }
 
 const EMPTY: OutboxState = {
@@ -124,14 +127,21 @@ const announce = (answer: Answer) =>
 function applyReceipt(owner: Queue, batch: Batch, receipt: Receipt) {
   const items = itemsOf(batch);
   const event = 'event' in batch ? batch.event : null;
-  for (const { id, message, code } of receipt.refused) {
-    const item = items.find(sent => sent.id === id);
-    // A phone pings on until it hears of the close, and the guard loses nothing by it.
-    if (item && code !== 'after_close') {
-      owner.reject({ ...item, message });
+  for (const refusal of receipt.refused) {
+    const item = items.find(sent => sent.id === refusal.id);
+    const news =
+      item &&
+      rejectionOf(item, refusal, {
+        hasMoreQueued: owner.size > items.length,
+        earlier: owner.rejected,
+        now: trustedNow(),
+      });
+    if (news) {
+      owner.reject(news);
     }
   }
-  announce({ ...receipt, memberId: owner.memberId, event });
+  const rejection = owner.rejected.find(({ id }) => id === event?.id);
+  announce({ ...receipt, memberId: owner.memberId, event, rejection });
   owner.removeOldest(items.length);
 }
 

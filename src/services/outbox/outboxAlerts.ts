@@ -1,12 +1,14 @@
 import { HOUR } from '@guard/core/time/units';
 import { createFormatters } from '../../i18n/formatters';
 import { i18n } from '../../i18n/i18n';
-import { translateMessage } from '../../i18n/translateMessage';
 import { toPhoneTime, trustedNow } from '../clock/trustedTime';
 import { notifications } from '../device/notifications';
 import { session } from '../session/session';
-import { expiresAt, warnsAt } from './expiry';
+import { expiriesOf } from './expiry';
 import { onAnswer, outboxStore } from './outbox';
+import { rejectionWords } from './rejections';
+
+const EXPIRY_NAMES = { event: 'expiry', ping: 'pingExpiry' } as const;
 
 /** The id holds the guard, so that a warning outlasts another guard's sign-in. */
 const idOf = (name: string, memberId: string) => `${name}/${memberId}`;
@@ -19,51 +21,60 @@ let warnedFor = '';
  */
 function warnOfUnsent() {
   const signedIn = session.get();
-  const { oldestAt, stalled, events } = outboxStore.get();
+  const unsent = outboxStore.get();
+  const { oldestAt, stalled, events } = unsent;
   if (!signedIn || (oldestAt !== null && !stalled && events.length === 0)) {
     return;
   }
   const memberId = signedIn.member.id;
-  const clockOut = events.filter(event => event.kind === 'clock_out').at(-1);
-  const subject = [memberId, oldestAt, clockOut?.id].join();
+  const subject = [memberId, oldestAt, events.length, i18n.language].join();
   if (subject === warnedFor) {
     return;
   }
   warnedFor = subject;
-  if (oldestAt === null) {
-    notifications.cancel(idOf('expiry', memberId));
-    notifications.cancel(idOf('unsent', memberId));
-    return;
+
+  const format = createFormatters(signedIn.agency.timezone);
+  const now = trustedNow();
+  const warnings = new Map<string, { body: string; at: number }>();
+  for (const { kind, at, warnsAt } of expiriesOf(unsent)) {
+    if (now < at) {
+      const name = EXPIRY_NAMES[kind];
+      const parts = { time: format.time(at), day: format.day(at) };
+      const body = i18n.t(`tracking:unsent.${name}Body`, parts);
+      warnings.set(name, { body, at: warnsAt });
+    }
   }
-  const title = i18n.t('tracking:unsent.title');
-  const { time } = createFormatters(signedIn.agency.timezone);
-  if (trustedNow() < expiresAt(oldestAt)) {
-    const body = i18n.t('tracking:unsent.expiryBody', {
-      time: time(expiresAt(oldestAt)),
-    });
-    notifications.schedule(
-      { id: idOf('expiry', memberId), title, body },
-      toPhoneTime(warnsAt(oldestAt)),
-    );
-  }
-  if (clockOut && trustedNow() < clockOut.at + HOUR) {
+  const clockOut = events.filter(event => event.kind === 'clock_out').at(-1);
+  if (clockOut) {
     const body = i18n.t('tracking:unsent.body');
-    notifications.schedule(
-      { id: idOf('unsent', memberId), title, body },
-      toPhoneTime(clockOut.at + HOUR),
-    );
+    warnings.set('unsent', { body, at: clockOut.at + HOUR });
+  }
+
+  const title = i18n.t('tracking:unsent.title');
+  for (const name of ['unsent', ...Object.values(EXPIRY_NAMES)]) {
+    const id = idOf(name, memberId);
+    const warning = warnings.get(name);
+    if (warning) {
+      notifications.schedule(
+        { id, title, body: warning.body },
+        toPhoneTime(warning.at),
+      );
+    } else {
+      notifications.cancel(id);
+    }
   }
 }
 
 export function startOutboxAlerts() {
   outboxStore.subscribe(warnOfUnsent);
+  i18n.on('languageChanged', warnOfUnsent);
   // A guard who believes that they are on duty must hear otherwise at once.
-  onAnswer(({ event, refused: [refusal] }) => {
-    if (event && refusal) {
+  onAnswer(({ event, rejection }) => {
+    if (event && rejection) {
       notifications.show({
         id: 'refused',
         title: i18n.t(`tracking:refused.${event.kind}`),
-        body: translateMessage(refusal.message),
+        body: rejectionWords(rejection),
       });
     }
   });

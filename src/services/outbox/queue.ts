@@ -121,17 +121,15 @@ export class Queue {
     }
   }
 
-  reject({ id, kind, at, message }: Omit<Rejection, 'count'>) {
+  reject(rejection: Rejection) {
+    const { id, kind, message } = rejection;
     const [latest, ...earlier] = this.rejected;
     const continues =
       kind === 'ping' && latest?.kind === kind && latest.message === message;
     this.keepRejections(
       continues
         ? [{ ...latest, count: latest.count + 1 }, ...earlier]
-        : [
-            { id, kind, at, message, count: 1 },
-            ...this.rejected.filter(rejection => rejection.id !== id),
-          ],
+        : [rejection, ...this.rejected.filter(other => other.id !== id)],
     );
   }
 
@@ -182,6 +180,7 @@ export class Queue {
       at: oldestAt ?? this.now(),
       ...events.find(event => event.place === head),
       message: i18n.t('tracking:unreadable'),
+      count: 1,
     });
     this.removeOldest(1);
   }

@@ -4,7 +4,7 @@ import { trustedNow, wasClockDisturbed } from '../clock/trustedTime';
 import { inForeground } from '../device/appState';
 import { handset } from '../device/handset';
 import type { LocationTrouble } from '../device/location';
-import { isOpen } from '../duty/dutyShift';
+import { awaitsHandover, isOpen } from '../duty/dutyShift';
 import { dutyStore } from '../duty/dutyStore';
 import { refreshRoster, type Roster } from '../duty/roster';
 import { createObservable, type Observable } from '../observable';
@@ -148,8 +148,15 @@ function troubleOf({ heardAt }: TrackingRun, now: number): Tracking['trouble'] {
   );
 }
 
-const paidTrack = ({ tracks }: TrackingRun, now: number) =>
-  tracks.filter(track => track.shift.startAt <= now).at(-1) ?? tracks[0];
+/** Once the guard has clocked in at another post, the old one is no longer theirs to keep. */
+function paidTrack({ tracks }: TrackingRun, now: number) {
+  const latest = tracks.at(-1);
+  const paidHere = tracks.filter(
+    ({ shift }) =>
+      shift.startAt <= now && shift.post.id === latest?.shift.post.id,
+  );
+  return paidHere.at(-1) ?? latest;
+}
 
 function publish(now: number) {
   const track = run && paidTrack(run, now);
@@ -159,7 +166,7 @@ function publish(now: number) {
           shiftId: track.shift.id,
           lastPingAt: track.lastPingAt,
           verifiedMin: track.verifiedMin(now),
-          outside: track.outside(now),
+          outside: awaitsHandover(track.shift, now) ? null : track.outside(now),
           trouble: troubleOf(run, now),
         }
       : null;
