@@ -1,12 +1,16 @@
-import { roundToMinutes } from '@guard/core/judge/minutes';
+import { minutesIn } from '@guard/core/judge/minutes';
 import type { Statement } from '@guard/core/schemas/statement';
-import { useNavigation } from '@react-navigation/native';
+import { subtractSpans } from '@guard/core/time/spans';
+import { toIso } from '@guard/core/time/units';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useObservable } from '../../hooks/useObservable';
+import { useSession } from '../../hooks/useSession';
 import { dutyStore } from '../../services/duty/dutyStore';
 import { timeLostTo, type LostTime } from '../../services/notes/lostTime';
 import { dismissGap, silenceLog } from '../../services/notes/phoneNotes';
+import { ClaimDialog } from '../claims/ClaimDialog';
 import { Notice } from '../feedback/Notice';
 import { causeWords } from '../flags/SilenceCause';
 import { useShiftRecord } from '../timesheets/useRecords';
@@ -23,40 +27,61 @@ export function LostTimeNotices() {
     ));
 }
 
-/** Another phone may have covered the gap, or HR given it back. */
-const isPaid = ({ from, to }: LostTime, { paid }: Statement) =>
-  paid.some(span => Date.parse(span.from) <= from && Date.parse(span.to) >= to);
+/** It is claimed, or paid after all: another phone may have been reporting. */
+function isDealtWith(lost: LostTime, { paid, claims }: Statement) {
+  const covered = [...paid, ...claims].map(({ from, to }) => ({
+    from: Date.parse(from),
+    to: Date.parse(to),
+  }));
+  return minutesIn(subtractSpans([lost], covered)) <= 1;
+}
 
 function LostTimeNotice(lost: LostTime) {
   const { t } = useTranslation(['duty', 'outbox']);
-  const navigation = useNavigation();
   const format = useFormat();
+  const { member } = useSession();
+  const [isClaiming, setClaiming] = useState(false);
   const { gap, shift, from, to } = lost;
   const statement = useShiftRecord(shift.id).data?.statement;
-  if (statement && isPaid(lost, statement)) {
-    return null;
-  }
+  const isOver = !!statement && !isClaiming && isDealtWith(lost, statement);
+  useEffect(() => {
+    if (isOver) {
+      dismissGap(gap);
+    }
+  }, [isOver, gap]);
+
   const sentences = [
     t('lost.when', { from: format.time(from), to: format.time(to) }),
     gap.cause && `${causeWords(gap)}.`,
     t('lost.remedy'),
   ];
   return (
-    <Notice
-      tone="warn"
-      title={t('lost.title', {
-        time: format.minutes(roundToMinutes(to - from)),
-      })}
-      message={sentences.filter(Boolean).join(' ')}
-      action={{
-        label: t('lost.claim'),
-        onPress: () =>
-          navigation.navigate('ShiftStatement', { shiftId: shift.id }),
-      }}
-      otherAction={{
-        label: t('outbox:dismiss'),
-        onPress: () => dismissGap(gap),
-      }}
-    />
+    <>
+      <Notice
+        tone="warn"
+        title={t('lost.title', { time: format.minutes(minutesIn([lost])) })}
+        message={sentences.filter(Boolean).join(' ')}
+        action={{ label: t('lost.claim'), onPress: () => setClaiming(true) }}
+        otherAction={{
+          label: t('outbox:dismiss'),
+          onPress: () => dismissGap(gap),
+        }}
+      />
+      {isClaiming && (
+        <ClaimDialog
+          shift={{
+            id: shift.id,
+            memberName: member.fullName,
+            postName: shift.post.name,
+            startAt: toIso(shift.startAt),
+            endAt: toIso(shift.endAt),
+          }}
+          from={from}
+          to={to}
+          reason={causeWords(gap)}
+          onClose={() => setClaiming(false)}
+        />
+      )}
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { claimCalls } from '@guard/core/api/claims';
 import { dutyCalls } from '@guard/core/api/duty';
 import { flagCalls } from '@guard/core/api/flags';
 import { HOUR, MINUTE, SECOND } from '@guard/core/time/units';
@@ -5,8 +6,10 @@ import { launchApp } from '../../testing/launchApp';
 import { fakePhone } from '../../testing/native/fakePhone';
 import { clock, openGuardApp } from './testing/openGuardApp';
 
-test('after a gap Home says what was lost and why, with no signal too', async () => {
-  const { world, app } = await openGuardApp({ phone: { battery: 0.02 } });
+test('after a gap Home says what was lost and why, with no signal too, and takes a claim', async () => {
+  const { world, app, shift } = await openGuardApp({
+    phone: { battery: 0.02 },
+  });
   await clock(app, 'In');
   await app.pass(65 * SECOND);
   app.kill();
@@ -19,9 +22,18 @@ test('after a gap Home says what was lost and why, with no signal too', async ()
   expect(
     later.screen.getByText(/from 06:01 to 06:26\. Battery died at 2%\./),
   ).toBeVisible();
-  await later.press('Dismiss');
-  await later.pass(2 * MINUTE, MINUTE);
-  expect(later.screen.queryByText(/was not verified/)).toBeNull();
+
+  await later.after(() => fakePhone.set({ radio: 'online' }));
+  await later.press('Claim this time');
+  await later.press('Send claim');
+
+  const params = { id: shift.id };
+  expect(
+    (await world.agency.hr.call(claimCalls.list, { params })).items,
+  ).toMatchObject([
+    { source: 'guard', minutes: 25, reason: 'Battery died at 2%' },
+  ]);
+  expect(later.screen.queryAllByText(/was not verified/).length).toBe(0);
 });
 
 test('an open timesheet and statement follow the upload of a backlog', async () => {
@@ -44,7 +56,7 @@ test('an open timesheet and statement follow the upload of a backlog', async () 
   expect(getByText('Missed')).toBeVisible();
 
   holdEvents(false);
-  await app.after(() => fakePhone.set({ radio: 'online' }));
+  await app.after(require('../../services/outbox/outbox').sendNow);
 
   expect(getByText(/^Completed · In 06:00/)).toBeVisible();
   expect(queryAllByText(/Missed$|not sent yet|No pings/).length).toBe(0);

@@ -53,13 +53,11 @@ test.each(CHANGES)(
     expect(duty.app.outboxStore.get().rejected).toMatchObject([
       { kind: 'clock_in', claimedShiftId: duty.shift.id },
     ]);
-    expect(fakePhone.tray()).toMatchObject([
-      {
-        title: 'Your clock-in was not accepted',
-        body: expect.stringContaining('goes to HR as a claim'),
-      },
-      { title },
-    ]);
+    expect(trayTitles()).toContain(title);
+    expect(fakePhone.tray()).toContainEqual({
+      title: 'Your clock-in was not accepted',
+      body: expect.stringContaining('goes to HR as a claim'),
+    });
     const { hr } = duty.agency;
     const { items } = await hr.call(shiftCalls.list, {
       query: { memberId: duty.guard.id },
@@ -151,6 +149,7 @@ test('tracking resumes when a shift that closed by itself is extended', async ()
   const duty = await guardAtPost({ now: at('06:59'), endAt: at('07:00') });
   await duty.clock('clock_in');
   await duty.set({ radio: 'airplane' });
+  await duty.passTo(at('08:00:10'), HOUR);
   await duty.passTo(at('08:20'), HOUR);
   await duty.set({ radio: 'online' });
   expect(duty.app.trackingStore.get()).toBeNull();

@@ -5,11 +5,11 @@ import { MINUTE } from '@guard/core/time/units';
 import { factsOf, type DutyShift } from '../duty/dutyShift';
 import type { Gap } from './silenceLog';
 
-/** The paid time that a gap cost each of its shifts, as they now stand. */
+/** The paid time that a gap cost its shift, as that now stands. */
 export const timeLostTo = (gap: Gap, shifts: DutyShift[]) =>
   shifts.flatMap(shift => {
     const { id, clockInAt, startAt, endAt } = shift;
-    if (!gap.shiftIds.includes(id) || clockInAt === null) {
+    if (id !== gap.shiftId || clockInAt === null) {
       return [];
     }
     const onDuty = { from: clockInAt, to: closeOf(factsOf(shift)).at };

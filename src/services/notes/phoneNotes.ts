@@ -45,9 +45,9 @@ function keep(next: SilenceLog) {
   log.set(next);
 }
 
-export function dismissGap({ from }: Gap) {
+export function dismissGap(dismissed: Gap) {
   const { quiet, gaps } = log.get();
-  keep({ quiet, gaps: gaps.filter(gap => gap.from !== from) });
+  keep({ quiet, gaps: gaps.filter(gap => gap !== dismissed) });
 }
 
 const heardAt = ({ notes, from }: NonNullable<SilenceLog['quiet']>) =>

@@ -6,19 +6,15 @@ import { z } from 'zod';
 
 const GAPS_KEPT = 20;
 
-const spanOfShifts = z.object({
-  /** The shifts that were open. */
-  shiftIds: z.array(z.string()),
-  from: z.number(),
-});
-
 const noteSchema = z.object({
   at: z.number(),
   kind: z.string(),
   batteryPct: z.number().nullable(),
 });
 
-const gapSchema = spanOfShifts.extend({
+const gapSchema = z.object({
+  shiftId: z.string(),
+  from: z.number(),
   to: z.number(),
   ...silenceReasonSchema.shape,
 });
@@ -27,8 +23,14 @@ export type Gap = z.infer<typeof gapSchema>;
 
 const logSchema = z.object({
   /** What has happened since the last ping. Null off duty. */
-  quiet: spanOfShifts
-    .extend({ batteryPct: z.number().nullable(), notes: z.array(noteSchema) })
+  quiet: z
+    .object({
+      /** The shifts that were open at that ping. */
+      shiftIds: z.array(z.string()),
+      from: z.number(),
+      batteryPct: z.number().nullable(),
+      notes: z.array(noteSchema),
+    })
     .nullable(),
   /** Those that the guard has not dismissed, oldest first. */
   gaps: z.array(gapSchema),
@@ -51,6 +53,6 @@ export function gapsUntil(
   const reason = reasonForSilence({ ...quiet, to, ranToClose }, notes);
   return [
     ...gaps.filter(gap => gap.from !== from),
-    { shiftIds, from, to, ...reason },
+    ...shiftIds.map(shiftId => ({ shiftId, from, to, ...reason })),
   ].slice(-GAPS_KEPT);
 }
