@@ -63,8 +63,16 @@ test.each<[number, Refusal | null]>([
   [startAt + DAY + 1, 'too_old'],
   [startAt - MINUTE, null],
   [startAt - MINUTE - 1, 'in_future'],
-])('evidence may be a day old or a minute ahead (%#)', (now, refusal) => {
+])('an event may be a day old or a minute ahead (%#)', (now, refusal) => {
   expect(eventRefusal(scheduled, clockIn, now)).toBe(refusal);
+});
+
+test.each<[number, Refusal | null]>([
+  [startAt + 7 * DAY, null],
+  [startAt + 7 * DAY + 1, 'ping_too_old'],
+  [startAt - MINUTE, null],
+  [startAt - MINUTE - 1, 'in_future'],
+])('a ping may be a week old or a minute ahead (%#)', (now, refusal) => {
   expect(pingRefusal(scheduled, startAt, now)).toBe(refusal);
 });
 

@@ -90,7 +90,7 @@ export function timingRefusal(
   if (at < facts.clockInAt) {
     return 'before_clock_in';
   }
-  return at > autoCloseAt(facts) ? 'too_late' : null;
+  return at > autoCloseAt(facts.formerly ?? facts) ? 'too_late' : null;
 }
 
 function proofRefusal(event: ClockEvent): Refusal | null {

@@ -2,7 +2,7 @@ import { assessShift } from '../judge/assessShift';
 import type { ShiftFacts } from '../judge/facts';
 import type { JudgedPing } from '../judge/judgedPing';
 import { PROMPT_UPLOAD_MS } from '../judge/limits';
-import { mergeSpans, subtractSpans, totalMs } from '../time/spans';
+import { mergeSpans, type Span, subtractSpans, totalMs } from '../time/spans';
 import { MINUTE } from '../time/units';
 import { STAYED_PAST_END_MIN } from './review';
 
@@ -29,28 +29,46 @@ function beforeClockIn(facts: ShiftFacts, fixes: readonly JudgedPing[]) {
     : [];
 }
 
-function cutOffByRoster(facts: ShiftFacts, fixes: readonly JudgedPing[]) {
-  const { startAt, endAt, clockInAt, endedAt, formerly } = facts;
-  if (clockInAt === null || (endedAt === null && !formerly)) {
+function afterClockIn(
+  facts: ShiftFacts,
+  fixes: readonly JudgedPing[],
+  verified: readonly Span[],
+) {
+  const { clockInAt, endedAt, formerly } = facts;
+  if (clockInAt === null) {
     return [];
   }
   const clockOutAt = facts.clockOutAt ?? fixes.at(-1)?.at ?? clockInAt;
   const spans = subtractSpans(
     verifiedAs(facts, fixes, { clockInAt, clockOutAt }),
-    [{ from: startAt, to: Math.min(endAt, endedAt ?? endAt) }],
+    verified,
   );
-  // A phone takes a ping or two to hear of an order, and a handover takes a while.
+  // A phone takes a ping or two to hear of an order, and a change of guard takes a while.
   const usualMs =
-    endedAt === null ? STAYED_PAST_END_MIN * MINUTE : PROMPT_UPLOAD_MS;
+    formerly && endedAt === null
+      ? STAYED_PAST_END_MIN * MINUTE
+      : PROMPT_UPLOAD_MS;
   return totalMs(spans) > usualMs ? spans : [];
 }
 
 /**
  * The phone's own claim: time on post that it recorded and that does not count,
- * for want of a clock-in or because the roster changed. `fixes` are in time order.
+ * because an event is missing or was refused, or because the roster changed.
  */
-export const recordedSpans = (
+export function recordedSpans(
   facts: ShiftFacts,
-  fixes: readonly JudgedPing[],
-) =>
-  mergeSpans([...beforeClockIn(facts, fixes), ...cutOffByRoster(facts, fixes)]);
+  pings: readonly JudgedPing[],
+  refusedOnPost: readonly { at: number }[],
+  verified: readonly Span[],
+) {
+  const isCut =
+    facts.endedAt !== null || facts.formerly || refusedOnPost.length > 0;
+  const fixes = [
+    ...refusedOnPost.map(({ at }): JudgedPing => ({ at, verdict: 'inside' })),
+    ...pings,
+  ].sort((a, b) => a.at - b.at);
+  return mergeSpans([
+    ...beforeClockIn(facts, fixes),
+    ...(isCut ? afterClockIn(facts, fixes, verified) : []),
+  ]);
+}

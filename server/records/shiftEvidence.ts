@@ -42,9 +42,9 @@ const nextClockInIn = (db: Db, table: 'attendanceEvents' | 'attempts') =>
     )
     .where('next.shiftKey', '<>', sql.ref<number>('shifts.key'))
     .where('next.insideAor', '=', 1)
-    // The phone hands over though the roster has changed meanwhile.
+    // The phone hands over, not knowing that its clock-in will be refused.
     .$if(table === 'attempts', attempts =>
-      attempts.where('next.code', 'in', ROSTER_REFUSALS),
+      attempts.where('next.code', 'in', [...ROSTER_REFUSALS, 'too_old']),
     );
 
 const loadEvents = (db: Db, shiftKeys: number[]) =>

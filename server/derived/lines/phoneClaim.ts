@@ -7,6 +7,7 @@ import { PING_MAX_AGE_MS } from '@guard/core/judge/limits';
 import { minutesIn } from '@guard/core/judge/minutes';
 import type { LineClaim } from '@guard/core/pay/claims';
 import { recordedSpans } from '@guard/core/pay/recordedTime';
+import type { Span } from '@guard/core/time/spans';
 import type { Selectable } from 'kysely';
 import type { Db, Tables } from '../../platform/db/types';
 import { fromPingRow } from '../../records/pings';
@@ -65,6 +66,7 @@ export async function loadPhoneClaim(
   },
   attempts: readonly Attempt[],
   rulesAt: RulesAt,
+  verified: readonly Span[],
 ): Promise<LineClaim[]> {
   const sound = attempts.filter(
     ({ code, biometricOk, mocked, at }) =>
@@ -97,13 +99,7 @@ export async function loadPhoneClaim(
       onPost = sound.filter(attempt => isInAor(aor, attempt));
     }
   }
-  const spans = recordedSpans(
-    { ...facts, graceSec },
-    [
-      ...onPost.map(({ at }) => ({ at, verdict: 'inside' as const })),
-      ...fixes,
-    ].sort((a, b) => a.at - b.at),
-  );
+  const spans = recordedSpans({ ...facts, graceSec }, fixes, onPost, verified);
   const hasSelfie =
     onPost.some(({ kind }) => kind === 'clock_in') ||
     spans.some(({ to }) => to > (facts.clockInAt ?? Infinity));

@@ -82,7 +82,13 @@ export async function loadFindings(db: Db, shiftIds: string[], now: number) {
           ),
 
       refusedAttempts: ownAttempts.length,
-      phoneClaims: await loadPhoneClaim(db, loaded, ownAttempts, rulesAt),
+      phoneClaims: await loadPhoneClaim(
+        db,
+        loaded,
+        ownAttempts,
+        rulesAt,
+        assessment.verified,
+      ),
       statedClaims: claims.get(shift.key) ?? [],
       storedPings: pings.length,
 

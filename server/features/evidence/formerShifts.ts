@@ -72,14 +72,15 @@ export async function placeOnFormerShifts(
   }
   const isDuring = (terms: ShiftTimes, { at }: TimedFix) =>
     at >= clockInOpensAt(terms) && at <= terms.endAt;
-  const keptOn = (fix: TimedFix) =>
-    isUnaware(fix)
-      ? all.findLast(
-          terms =>
-            terms.keptOn &&
-            isDuring({ ...terms, endAt: autoCloseAt(terms) }, fix),
-        )?.keptOn
+  function keptOn(fix: TimedFix) {
+    const terms = all.findLast(
+      each =>
+        each.keptOn && isDuring({ ...each, endAt: autoCloseAt(each) }, fix),
+    );
+    return terms && isUnaware(fix)
+      ? { ...terms.keptOn!, isInside: isInside(terms, fix) }
       : undefined;
+  }
   const fitsNow = (fix: TimedFix) =>
     isDuring(shift, fix) &&
     (all.every(({ postId }) => postId === shift.postId) ||

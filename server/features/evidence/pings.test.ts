@@ -1,7 +1,12 @@
 import { evidenceCalls } from '@guard/core/api/evidence';
 import { DAY, toIso } from '@guard/core/time/units';
 import { expect, test } from 'vitest';
-import { at, dutyForTest, shiftForTest, watchShift } from '../../testing/shiftForTest';
+import {
+  at,
+  dutyForTest,
+  shiftForTest,
+  watchShift,
+} from '../../testing/shiftForTest';
 import { OUTSIDE } from '../../testing/testPhone';
 import { MAX_PINGS_PER_SHIFT } from './storePings';
 
@@ -10,12 +15,12 @@ const { sendPings, trail } = evidenceCalls;
 test('the first of 100 queued pings is refused, and the rest and the clock-out are stored', async () => {
   const { server, hr, params, phone, status } = await dutyForTest();
   await server.advanceTo(at('08:00'));
-  const tooOld = phone.ping(at('07:59') - DAY);
+  const tooOld = phone.ping(at('07:59') - 7 * DAY);
   expect(
     await phone.send([tooOld, ...phone.pings(at('06:01'), at('07:39'))]),
   ).toMatchObject({
     accepted: 99,
-    rejected: [{ id: tooOld.id, code: 'too_old' }],
+    rejected: [{ id: tooOld.id, code: 'ping_too_old' }],
   });
   await phone.clockOut({ at: at('07:40'), queuedOffline: true });
   expect(await status()).toBe('completed');

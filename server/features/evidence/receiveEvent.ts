@@ -174,7 +174,7 @@ async function keepAttempt(
     : fault;
   const attempt = {
     ...row,
-    shiftKey: former?.key ?? row.shiftKey,
+    ...(former && { shiftKey: former.key, insideAor: toBit(former.isInside) }),
     code: given.code,
     reason: given.message,
   };

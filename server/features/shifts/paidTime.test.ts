@@ -6,7 +6,7 @@ import { on, payrollForTest } from '../../testing/payrollForTest';
 
 test('time that an override already pays cannot be rostered again', async () => {
   const { agency, hr, miss, schedule, override } = await payrollForTest();
-  const { shift, line } = await miss('01-18 06:00', '01-18 14:00');
+  const { line } = await miss('01-18 06:00', '01-18 14:00');
   const next = await schedule('01-18 16:00', '01-18 20:00');
   await hr.call(timesheetCalls.overrideTimes, {
     params: { lineId: (await line()).id },
@@ -24,7 +24,6 @@ test('time that an override already pays cannot be rostered again', async () => 
   await expect(schedule('01-18 14:00', '01-18 16:00')).rejects.toThrow(refused);
   await expect(move(next.shift, earlier)).rejects.toThrow(refused);
 
-  await move(shift, { endAt: toIso(on('01-18 13:00')) });
   await override(await line(), null);
   expect(await move(next.shift, earlier)).toMatchObject(earlier);
 });

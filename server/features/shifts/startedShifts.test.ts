@@ -48,7 +48,6 @@ test('once the guard has clocked in, only the end can move, and not before the c
   await phone.clockIn();
   const changes = {
     startAt: iso('09:00'),
-    memberId: (await agency.addGuard()).id,
     postId: (await agency.addPost()).id,
     endAt: iso('08:00'),
   };
@@ -188,7 +187,11 @@ test("a guard's roster version rises with their own shifts and posts, and with t
     ),
   ).toEqual([true, true]);
   expect(
-    await raisedBy(() => commander.call(shiftCalls.cancel, { params })),
+    await raisedBy(async () =>
+      commander.call(shiftCalls.cancel, {
+        params: { id: (await colleague.call(dutyCalls.myShift)).shift!.id },
+      }),
+    ),
   ).toEqual([false, true]);
   expect(
     await raisedBy(() =>

@@ -114,7 +114,13 @@ test('the data folder of 0.1.0 gives the answers and photos that it gave then', 
 
 test('its shifts, judged and priced afresh, give the same again', async () => {
   const server = await serverAtVersion2();
-  await forgetDerivedData(server);
+  await forgetDerivedData(
+    server,
+    await server.database.read
+      .selectFrom('agencies')
+      .select('id')
+      .executeTakeFirstOrThrow(),
+  );
   await server.advance(0);
   await expectReleasedAnswers(server, version2.adminAccessToken);
 });
