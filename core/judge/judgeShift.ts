@@ -184,8 +184,9 @@ export function judgeShift(
   }
 
   flags.push(...lastingFlags(facts, trail, lastAt, close.at, close.at));
-  // A clock-out can lie past the close, if the shift was cut short.
-  if (close.by === 'auto' && facts.clockOutAt === null) {
+  // A guard whose shift was cut short may have worked on past the close.
+  const wasCutShort = (facts.formerly?.endAt ?? 0) > facts.endAt;
+  if (close.by === 'auto' && !wasCutShort) {
     flags.push(flagOf('missed_clock_out', close.at, close.at));
   }
   return {

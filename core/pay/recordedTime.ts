@@ -2,7 +2,13 @@ import { assessShift } from '../judge/assessShift';
 import type { ShiftFacts } from '../judge/facts';
 import type { JudgedPing } from '../judge/judgedPing';
 import { PROMPT_UPLOAD_MS } from '../judge/limits';
-import { mergeSpans, type Span, subtractSpans, totalMs } from '../time/spans';
+import {
+  clipSpans,
+  mergeSpans,
+  type Span,
+  subtractSpans,
+  totalMs,
+} from '../time/spans';
 import { MINUTE } from '../time/units';
 import { STAYED_PAST_END_MIN } from './review';
 
@@ -34,7 +40,7 @@ function afterClockIn(
   fixes: readonly JudgedPing[],
   verified: readonly Span[],
 ) {
-  const { clockInAt, endedAt, formerly } = facts;
+  const { clockInAt, endAt, endedAt } = facts;
   if (clockInAt === null) {
     return [];
   }
@@ -45,10 +51,12 @@ function afterClockIn(
   );
   // A phone takes a ping or two to hear of an order, and a change of guard takes a while.
   const usualMs =
-    formerly && endedAt === null
-      ? STAYED_PAST_END_MIN * MINUTE
-      : PROMPT_UPLOAD_MS;
-  return totalMs(spans) > usualMs ? spans : [];
+    endedAt === null ? STAYED_PAST_END_MIN * MINUTE : PROMPT_UPLOAD_MS;
+  const beyond = clipSpans(spans, {
+    from: Math.min(endAt, endedAt ?? endAt),
+    to: Infinity,
+  });
+  return totalMs(beyond) > usualMs ? spans : subtractSpans(spans, beyond);
 }
 
 /**

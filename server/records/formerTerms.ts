@@ -4,6 +4,7 @@ import {
   type ShiftFacts,
 } from '@guard/core/judge/facts';
 import { columnFormat } from '@guard/core/storage/storedFormat';
+import { DAY } from '@guard/core/time/units';
 import { z } from 'zod';
 import type { EventColumns } from './schema/evidenceTables';
 
@@ -53,22 +54,21 @@ export function factsOfChanges(
         ? clockIn.at >= clockInOpensAt(terms) && clockIn.at <= terms.endAt
         : terms.startAt === shift.startAt),
   );
-  const changedOnDuty = worked.filter(
-    terms => terms.changedAt >= (clockIn?.at ?? Infinity),
-  );
+  // A phone that had no signal at the clock-in may have had none for a day.
+  const heardUntil = clockIn
+    ? clockIn.at - (clockIn.queuedOffline ? DAY : 0)
+    : Infinity;
+  const unheard = worked.filter(terms => terms.changedAt >= heardUntil);
 
   const formerly = {
-    startAt: Math.min(
-      shift.startAt,
-      ...changedOnDuty.map(terms => terms.startAt),
-    ),
+    startAt: Math.min(shift.startAt, ...unheard.map(terms => terms.startAt)),
     endAt: Math.max(shift.endAt, ...worked.map(terms => terms.endAt)),
   };
   const unawareUntil = Math.max(
     ...all.map(terms => terms.keptOn?.at ?? 0),
-    ...changedOnDuty.map(terms => terms.startAt),
+    ...unheard.map(terms => terms.startAt),
   );
-  const extensions = changedOnDuty
+  const extensions = unheard
     .filter(terms => terms.endAt < shift.endAt)
     .map(terms => {
       const closedAt = Math.min(autoCloseAt(terms), clockOut?.at ?? Infinity);

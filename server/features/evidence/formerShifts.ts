@@ -82,7 +82,8 @@ export async function placeOnFormerShifts(
       : undefined;
   }
   const fitsNow = (fix: TimedFix) =>
-    isDuring(shift, fix) &&
+    fix.at >= shift.startAt &&
+    fix.at <= shift.endAt &&
     (all.every(({ postId }) => postId === shift.postId) ||
       isInside(shift, fix));
 

@@ -4,6 +4,7 @@ import type {
   AttendanceEvent,
   EventUpload,
 } from '@guard/core/schemas/attendanceEvent';
+import { DAY } from '@guard/core/time/units';
 import { eventArrived } from '../../derived/changes';
 import { type Db, toBit, type Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
@@ -18,8 +19,8 @@ import { loadFacts } from '../../records/shiftEvidence';
 import type { Api } from '../api';
 import { placeOnFormerShifts } from './formerShifts';
 
-/** Of mocked events, and of attempts: each keeps a photo, so they are bounded. */
-const MAX_KEPT_PER_SHIFT = 50;
+/** Mocked events for a shift, and attempts for a shift or in a day: each keeps a photo. */
+const MAX_KEPT = 50;
 
 const notYours = () =>
   new ApiError(
@@ -83,7 +84,7 @@ async function review(
     fault = notYours();
   } else if (code) {
     fault = refusal(code, REFUSALS[code]);
-  } else if (mocked && facts.mockedEventsAt.length >= MAX_KEPT_PER_SHIFT) {
+  } else if (mocked && facts.mockedEventsAt.length >= MAX_KEPT) {
     fault = tooManyMocked();
   }
 
@@ -124,13 +125,17 @@ async function keepsAttempt(db: Db, { row }: Review) {
     .select('id')
     .where(eb =>
       eb('id', '=', row.id).or(
-        eb.and({ shiftKey: row.shiftKey, memberId: row.memberId }),
+        eb('memberId', '=', row.memberId).and(
+          eb('shiftKey', '=', row.shiftKey).or(
+            'receivedAt',
+            '>',
+            row.receivedAt - DAY,
+          ),
+        ),
       ),
     )
     .execute();
-  return (
-    kept.length < MAX_KEPT_PER_SHIFT && !kept.some(({ id }) => id === row.id)
-  );
+  return kept.length < MAX_KEPT && !kept.some(({ id }) => id === row.id);
 }
 
 const isSelfieUsed = async (db: Db, agencyId: string, selfiePath: string) =>

@@ -16,7 +16,7 @@ import {
   type LineRecord,
 } from '../../records/lines';
 import type { TestServer } from '../testServer';
-import type { SimulatedGuard } from './guard';
+import { type SimulatedGuard, STEP } from './guard';
 
 type Line = LineRecord & { content: LineContent; paid: Span[] };
 
@@ -71,6 +71,15 @@ export function expectRecordedTimeShown(
     .flatMap(({ content }) => [
       ...verifiedSpans(content.time),
       ...spansOf(content.claims),
+      // Neither is a ping that meets an order, nor a change of guard, made a claim.
+      ...[content.time.window, ...spansOf(content.claims)].flatMap(span =>
+        span
+          ? {
+              from: span.to,
+              to: span.to + (span.to === content.time.endAt ? 3 : 1) * STEP,
+            }
+          : [],
+      ),
     ]);
   for (const { id, recorded } of duties.values()) {
     expect(
