@@ -25,6 +25,10 @@ const arbitraryShift = fc
       { weight: 4, arbitrary: fc.constant(null) },
       minuteMark(21, 180),
     ),
+    nextClockInAt: fc.oneof(
+      { weight: 4, arbitrary: fc.constant(undefined) },
+      minuteMark(90, 200),
+    ),
     mockedEventsAt: fc.array(minuteMark(-29, 120), { maxLength: 2 }),
     newDevice: fc.boolean(),
     pings: arbitraryPings(startAt - 30 * MINUTE),

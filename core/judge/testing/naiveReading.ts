@@ -27,7 +27,9 @@ export function naiveReading(
     possiblyGpsError = false,
   ) => flags.push({ kind, openedAt, closedAt, possiblyGpsError });
 
+  const handoverAt = Math.max(endAt, facts.nextClockInAt ?? Infinity);
   const closesAt = Math.min(
+    handoverAt,
     clockOutAt ?? Infinity,
     endedAt ?? Infinity,
     endAt + 60 * MIN,
@@ -154,7 +156,7 @@ export function naiveReading(
   if ((clockInAt ?? now) > startAt + 15 * MIN) {
     raise('missed_clock_in', startAt + 15 * MIN, clockInAt ?? overAt);
   }
-  if (close !== null && !closedByHand) {
+  if (close !== null && !closedByHand && close !== handoverAt) {
     raise('missed_clock_out', close, close);
   }
   if (clockInAt !== null && facts.newDevice) {
@@ -211,10 +213,16 @@ export function naiveReading(
     }
   }
 
+  // The way to the next post, once the shift is over, is held against nobody.
+  const isExcused = (flag: NaiveFlag) =>
+    facts.nextClockInAt !== undefined &&
+    flag.openedAt >= endAt &&
+    ['aor_breach', 'stale_location'].includes(flag.kind);
+
   return {
     status,
     liveState,
-    flags: inFixedOrder(flags),
+    flags: inFixedOrder(flags.filter(flag => !isExcused(flag))),
     verifiedMin: rounded(verifiedMs),
     deductedMin: rounded(Math.max(0, to - from)) - rounded(verifiedMs),
     unconfirmedMin: rounded(unconfirmedMs),
