@@ -48,7 +48,11 @@ export function GuardDetails({
   return (
     <Stack role="region" aria-label={guard.fullName} style={styles.details}>
       <Row gap="md">
-        <Avatar name={guard.fullName} size={44} dot={stateTone(guard.state)} />
+        <Avatar
+          name={guard.fullName}
+          size={44}
+          dot={mayBeAway(guard) ? 'warn' : stateTone(guard.state)}
+        />
         <View style={styles.fill}>
           <Txt variant="heading" role="heading" aria-level={2}>
             {guard.fullName}
@@ -97,7 +101,7 @@ function Status({ guard, post }: Pick<GuardDetailsProps, 'guard' | 'post'>) {
     .join(' ');
   return (
     <Row gap="md" style={[styles.tile, { backgroundColor: tint }]}>
-      <StateGlyph state={guard.state} size={20} />
+      <StateGlyph state={guard.state} doubted={mayBeAway(guard)} size={20} />
       <View style={styles.fill}>
         <Txt variant="label" tone={tone}>
           {text}

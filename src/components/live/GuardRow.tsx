@@ -10,6 +10,7 @@ import { Tappable } from '../buttons/Tappable';
 import { StateGlyph } from '../maps/scene/StateGlyph';
 import { Txt } from '../text/Txt';
 import { useGuardStatus } from './useGuardStatus';
+import { mayBeAway } from './weakPing';
 
 interface Props {
   guard: LiveGuard;
@@ -39,7 +40,7 @@ export const GuardRow = memo(function ({ guard, post, onPress }: Props) {
   const { text, tone } = useGuardStatus(guard, post);
   return (
     <Tappable onPress={() => onPress(guard.shiftId)} style={styles.row}>
-      <StateGlyph state={guard.state} size={18} />
+      <StateGlyph state={guard.state} doubted={mayBeAway(guard)} size={18} />
       <View style={styles.words}>
         <Txt>{guard.fullName}</Txt>
         <Txt variant="caption" tone={tone === 'good' ? 'muted' : tone}>

@@ -7,11 +7,13 @@ import { themedStyles, useTheme } from '../../../themes/theme';
 
 interface Props {
   state: LiveState;
+  /** The latest ping speaks against the state. */
+  doubted?: boolean;
   size?: number;
 }
 
 /** A guard's state, told by shape as well as colour. Only the triangle is an SVG, which costs several views. */
-export const StateGlyph = memo(function ({ state, size = 16 }: Props) {
+export const StateGlyph = memo(function ({ state, doubted, size = 16 }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
   if (state === 'outside') {
@@ -27,7 +29,7 @@ export const StateGlyph = memo(function ({ state, size = 16 }: Props) {
       </Svg>
     );
   }
-  const shape = styles[state] ?? styles.stale;
+  const shape = styles[doubted ? 'doubted' : state] ?? styles.stale;
   return <View style={[shape, { width: size - 2, height: size - 2 }]} />;
 });
 
@@ -40,6 +42,7 @@ const useStyles = themedStyles(colors => {
   };
   return {
     on_post: { ...disc, backgroundColor: colors.good.fill },
+    doubted: { ...disc, borderWidth: 4, borderColor: colors.warn.text },
     stale: { ...disc, borderRadius: 2, backgroundColor: colors.neutral.fill },
     not_clocked_in: {
       ...disc,
