@@ -5,7 +5,7 @@ import type { Db, Tx } from '../platform/db/types';
 import { loadAgency, recordLimits } from './agencies';
 import { readAor, recordAor } from './posts';
 
-export interface Rules {
+interface Rules {
   aor: Aor;
   accuracyLimitM: number;
   breachGraceSec: number;

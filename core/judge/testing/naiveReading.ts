@@ -156,7 +156,8 @@ export function naiveReading(
   if ((clockInAt ?? now) > startAt + 15 * MIN) {
     raise('missed_clock_in', startAt + 15 * MIN, clockInAt ?? overAt);
   }
-  if (close !== null && !closedByHand && close !== handoverAt) {
+  const wantsClockOut = clockOutAt === null && close !== handoverAt;
+  if (close !== null && !closedByHand && wantsClockOut) {
     raise('missed_clock_out', close, close);
   }
   if (clockInAt !== null && facts.newDevice) {
