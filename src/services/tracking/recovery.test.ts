@@ -135,6 +135,17 @@ describe("Android's service", () => {
   });
 });
 
+test('the alarm keeps quiet while the app runs with no GPS, and rings if it is then killed', async () => {
+  const duty = await phoneInPocket();
+  await duty.set({ position: null });
+  await duty.pass(6 * MINUTE, MINUTE);
+  expect(trayTitles()).toHaveLength(1);
+
+  duty.reboot(4 * MINUTE);
+
+  expect(trayTitles()).toEqual([STOPPED]);
+});
+
 test("an iPhone's watch is left running through a silence in the background", async () => {
   const duty = await phoneInPocket({
     os: 'ios',

@@ -17,6 +17,7 @@ export const STOPPED_ALARM = 'stopped';
 const OVERDUE_AFTER = 3 * MINUTE;
 /** Enough for a fix and its upload. Notifee allows a minute. */
 const AWAKE_FOR = 45 * SECOND;
+const HEARTBEAT = 30 * SECOND;
 
 let lastPingAt: number | undefined;
 
@@ -66,4 +67,10 @@ export function startStoppedAlarm() {
     }
   });
   isKeptAlive.subscribe(() => isKeptAlive.get() && putOffAlarm());
+  // An app that runs but gets no fix has given its own warning, with the reason.
+  setInterval(() => {
+    if (trackingStore.get()?.trouble && isKeptAlive.get()) {
+      putOffAlarm();
+    }
+  }, HEARTBEAT);
 }
