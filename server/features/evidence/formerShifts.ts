@@ -72,11 +72,13 @@ export async function placeOnFormerShifts(
   }
   const isDuring = (terms: ShiftTimes, { at }: TimedFix) =>
     at >= clockInOpensAt(terms) && at <= terms.endAt;
+  const fitting = (fix: TimedFix) =>
+    all.filter(terms => isDuring(terms, fix) && isInside(terms, fix));
   function keptOn(fix: TimedFix) {
-    const terms = all.findLast(
-      each =>
-        each.keptOn && isDuring({ ...each, endAt: autoCloseAt(each) }, fix),
+    const open = all.filter(terms =>
+      isDuring({ ...terms, endAt: autoCloseAt(terms) }, fix),
     );
+    const terms = [...open, ...fitting(fix)].findLast(each => each.keptOn);
     return terms && isUnaware(fix)
       ? { ...terms.keptOn!, isInside: isInside(terms, fix) }
       : undefined;
@@ -89,10 +91,9 @@ export async function placeOnFormerShifts(
 
   const made = [];
   for (const fix of fixes.filter(each => isUnaware(each) && !fitsNow(each))) {
-    const terms = all.findLast(
-      each => isDuring(each, fix) && isInside(each, fix),
-    );
-    if (terms && !keptOn(fix)) {
+    const candidates = fitting(fix);
+    const terms = candidates.at(-1);
+    if (terms && !candidates.some(each => each.keptOn)) {
       terms.keptOn = await keep(tx, shift, terms, now);
       made.push({ ...terms.keptOn, memberId: shift.memberId });
     }
