@@ -198,3 +198,17 @@ test('the profile keeps its choices over a reload, and signing out leaves nothin
   await press(page, 'Mag-sign in');
   await page.getByRole('tab', { name: 'Guwardiya' }).waitFor();
 });
+
+test('a promoted guard is signed out, and their page offers the new invite', async () => {
+  const { site, admin, guard } = await agencySiteForTest();
+  await site.server.setPassword(guard.id, PASSWORD);
+  const page = await site.open({ as: admin, path: `members/${guard.id}` });
+  await press(page, 'Edit details');
+  await page.getByRole('radio', { name: 'Commander' }).click();
+  await press(page, 'Save');
+  await see(page, 'need a new invite to sign in');
+  await press(page, 'Change role');
+  await see(page, 'can sign in only after a new invite');
+  await press(page, 'Create invite link');
+  expect(await field(page, 'Invite link').inputValue()).toContain('token=');
+});
