@@ -99,6 +99,17 @@ test.each([
   expect(await workDay(jump, restarts)).toEqual(undisturbed);
 });
 
+test('a live ping stays out of the index of what rests on the clock', async () => {
+  const { server, phone } = await dutyForTest();
+  const readings = () =>
+    server.database.read.selectFrom('judgings').select('clockReadAt').execute();
+  await server.advanceTo(at('06:01:30'));
+  await phone.send([phone.ping(at('06:01'))]);
+  expect(await readings()).toEqual([{ clockReadAt: null }]);
+  await server.advanceTo(at('06:12'));
+  expect(await readings()).toEqual([{ clockReadAt: at('06:12') }]);
+});
+
 test('phones fetch their roster again after a jump, but not after a plain restart', async () => {
   const { server, guard } = await dutyForTest();
   const version = async () =>

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { authCalls } from '@guard/core/api/auth';
 import { evidenceCalls } from '@guard/core/api/evidence';
 import { flagCalls } from '@guard/core/api/flags';
+import { shiftCalls } from '@guard/core/api/shifts';
 import { timesheetCalls } from '@guard/core/api/timesheets';
-import { MINUTE, toIso } from '@guard/core/time/units';
+import { DAY, MINUTE, toIso } from '@guard/core/time/units';
 import { expect, test } from 'vitest';
 import { forgetDerivedData } from '../../derived/testing/fromScratch';
 import { moveToPostgres } from '../../features/maintenance/moveToPostgres';
@@ -90,6 +92,29 @@ test('a flag gets back the notes that were written over', async () => {
       text,
     })),
   );
+});
+
+test('a future shift that a clock once marked as missed is scheduled again', async () => {
+  const { now, adminAccessToken, tables } = structuredClone(version1) as any;
+  const missed = {
+    ...tables.shifts[0],
+    key: 100,
+    id: randomUUID(),
+    startAt: now + 9 * DAY,
+    endAt: now + 9 * DAY + 480 * MINUTE,
+    status: 'missed',
+    clockInAt: null,
+    closedAt: null,
+    closedBy: null,
+  };
+  tables.shifts.push(missed);
+  tables.judgings.push({ ...tables.judgings[0], shiftKey: missed.key, deadline: null });
+  const storage = await storageAtVersion1(tables);
+  const server = await serverForTest({ ...(await storage.serverOptions()), now });
+  await server.advance(0);
+  expect(
+    await server.client(adminAccessToken).call(shiftCalls.get, { params: missed }),
+  ).toMatchObject({ status: 'scheduled' });
 });
 
 /** Today's server on the data folder of 0.1.0, which on PostgreSQL is moved there first. */
