@@ -108,12 +108,21 @@ test('a future shift that a clock once marked as missed is scheduled again', asy
     closedBy: null,
   };
   tables.shifts.push(missed);
-  tables.judgings.push({ ...tables.judgings[0], shiftKey: missed.key, deadline: null });
-  const storage = await storageAtVersion1(tables);
-  const server = await serverForTest({ ...(await storage.serverOptions()), now });
+  tables.judgings.push({
+    ...tables.judgings[0],
+    shiftKey: missed.key,
+    deadline: null,
+  });
+  const storage = await storageAtVersion(1, tables);
+  const server = await serverForTest({
+    ...(await storage.serverOptions()),
+    now,
+  });
   await server.advance(0);
   expect(
-    await server.client(adminAccessToken).call(shiftCalls.get, { params: missed }),
+    await server
+      .client(adminAccessToken)
+      .call(shiftCalls.get, { params: missed }),
   ).toMatchObject({ status: 'scheduled' });
 });
 

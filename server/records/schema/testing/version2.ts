@@ -35,7 +35,19 @@ export async function unpack(name: 'dataFolder' | 'backupFolder') {
 
 const records = (csv: string) => parse(csv, { bom: true, columns: true });
 
-/** Fields and columns may have been added since, but nothing has gone or changed. */
+/** Each change that was meant has its step in the changelog. */
+function asUpgraded(url: string, answer: any) {
+  if (url.endsWith('show=after_lock')) {
+    return {
+      items: answer.items.map(({ id, afterLock }) => ({ id, afterLock })),
+    };
+  }
+  return url.endsWith('/statement') && answer.status === 'cancelled'
+    ? { ...answer, scheduledMin: 0, remainingMin: 0, segments: [] }
+    : answer;
+}
+
+/** Fields and columns may have been added since, but nothing else has gone or changed. */
 export async function expectReleasedAnswers(
   server: TestServer,
   adminAccessToken: string,
@@ -44,7 +56,7 @@ export async function expectReleasedAnswers(
   const get = (url: string) => server.app.http.inject({ url, headers });
   const { json, csv, photoHashes } = version2.answers;
   for (const [url, answer] of Object.entries<object>(json)) {
-    const expected = toTheCentimetre(answer);
+    const expected = toTheCentimetre(asUpgraded(url, answer));
     // The live map's, which moves on whenever a shift is judged.
     delete expected.cursor;
     expect.soft((await get(url)).json(), url).toMatchObject(expected);
