@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { isOpen } from '../../services/duty/dutyShift';
 import type { DutyShift } from '../../services/duty/dutyStore';
+import { eventDue } from '../../services/duty/nextStep';
 import type { Tracking } from '../../services/tracking/tracker';
 import { radius, space } from '../../themes/metrics';
 import { themedStyles } from '../../themes/theme';
@@ -32,7 +33,8 @@ export function DutyHeader({ shift, tracking, now }: Props) {
 
   function times() {
     if (!shift?.clockInAt) {
-      return t('header.offDuty');
+      const isMoving = shift?.afterMove && eventDue(shift, now);
+      return t(isMoving ? 'header.moving' : 'header.offDuty');
     }
     const timeIn = format.time(shift.clockInAt);
     if (shift.closedAt && shift.closedBy === 'clock_out') {

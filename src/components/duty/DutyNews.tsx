@@ -14,14 +14,22 @@ export function DutyNews() {
   const { t } = useTranslation(['outbox', 'tracking']);
   const { zone } = useFormat();
   const rejected = useObservable(outboxStore, outbox => outbox.rejected);
-  const news = useObservable(dutyStore, duty => duty.news);
+  const { news, shifts } = useObservable(dutyStore);
+  const clockedAt = shifts.flatMap(
+    ({ clockInAt, closedAt, closedBy }) =>
+      (closedBy === 'clock_out' ? closedAt : clockInAt) ?? [],
+  );
+  // A refusal is old news once the guard has clocked again.
+  const refusals = rejected.filter(({ at }) =>
+    clockedAt.every(each => each <= at),
+  );
   // The head of Home already tells of a duty that was ended, relieved or moved.
   const untold = news.filter(
     ({ kind }) => kind === 'cancelled' || kind === 'retimed' || kind === 'end',
   );
   return (
     <>
-      {rejected.map(
+      {refusals.map(
         rejection =>
           rejection.kind !== 'ping' && (
             <Notice

@@ -1,14 +1,15 @@
 import { minutesIn } from '@guard/core/judge/minutes';
 import type { Statement } from '@guard/core/schemas/statement';
 import { subtractSpans } from '@guard/core/time/spans';
-import { toIso } from '@guard/core/time/units';
+import { MINUTE, toIso } from '@guard/core/time/units';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
 import { useObservable } from '../../hooks/useObservable';
 import { useSession } from '../../hooks/useSession';
 import { dutyStore } from '../../services/duty/dutyStore';
-import { timeLostTo, type LostTime } from '../../services/notes/lostTime';
+import { lostTimeIn, type LostTime } from '../../services/notes/lostTime';
 import { dismissGap, silenceLog } from '../../services/notes/phoneNotes';
 import { ClaimDialog } from '../claims/ClaimDialog';
 import { Notice } from '../feedback/Notice';
@@ -17,10 +18,9 @@ import { useShiftRecord } from '../timesheets/useRecords';
 
 /** Tells what each gap in tracking cost, until the guard claims or dismisses it. */
 export function LostTimeNotices() {
-  const gaps = useObservable(silenceLog, log => log.gaps);
+  const log = useObservable(silenceLog);
   const shifts = useObservable(dutyStore, duty => duty.shifts);
-  return gaps
-    .flatMap(gap => timeLostTo(gap, shifts))
+  return lostTimeIn(log, shifts, useNow(MINUTE))
     .reverse()
     .map(lost => (
       <LostTimeNotice key={`${lost.shift.id} ${lost.from}`} {...lost} />

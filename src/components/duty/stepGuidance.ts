@@ -61,21 +61,25 @@ function wayToNextPost(
 ): GuidanceProps | null {
   const dueAt = excusedUntil(factsOf(shift));
   const isMoved = shift.afterMove && now <= dueAt;
-  if (
-    readiness.kind !== 'outside' ||
-    !(isMoved || other?.event === 'clock_out')
-  ) {
+  const isHandover =
+    other?.event === 'clock_out' && readiness.kind === 'outside';
+  if (readiness.kind === 'ready' || !(isMoved || isHandover)) {
     return null;
   }
+  const position = positionGuidance(readiness);
+  const way =
+    readiness.kind === 'outside'
+      ? t('goTo.way', {
+          distance: distanceWords(readiness.distanceM),
+          direction: directionWords(readiness.bearingDeg),
+        })
+      : `${position.title}. ${position.message}`;
+  const time = format.time(Math.min(dueAt, shift.endAt));
   return {
-    ...positionGuidance(readiness),
+    ...position,
     tone: 'warn',
     title: t('goTo.title', { post: shift.post.name }),
-    message: t(isMoved ? 'goTo.moved' : 'goTo.handover', {
-      distance: distanceWords(readiness.distanceM),
-      direction: directionWords(readiness.bearingDeg),
-      time: format.time(Math.min(dueAt, shift.endAt)),
-    }),
+    message: t(isMoved ? 'goTo.moved' : 'goTo.handover', { way, time }),
   };
 }
 

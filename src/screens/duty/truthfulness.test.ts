@@ -1,6 +1,7 @@
 import { claimCalls } from '@guard/core/api/claims';
 import { dutyCalls } from '@guard/core/api/duty';
 import { flagCalls } from '@guard/core/api/flags';
+import { shiftCalls } from '@guard/core/api/shifts';
 import { HOUR, MINUTE, SECOND } from '@guard/core/time/units';
 import { launchApp } from '../../testing/launchApp';
 import { fakePhone } from '../../testing/native/fakePhone';
@@ -158,4 +159,23 @@ test('a late guard can explain the missed clock-in', async () => {
   expect((await world.agency.hr.call(flagCalls.list)).items).toMatchObject([
     { kind: 'missed_clock_in', explanation: 'The road was flooded' },
   ]);
+});
+
+test('Home tells of a cancelled shift, and of its refused clock-in until the guard clocks again', async () => {
+  const { world, app, guard, post, shift } = await openGuardApp();
+  const { getByText, queryAllByText } = app.screen;
+  await app.after(() => fakePhone.set({ radio: 'airplane' }));
+  const params = { id: shift.id };
+  await world.agency.commander.call(shiftCalls.cancel, { params, body: {} });
+  await world.agency.addShift({ guard, post });
+  await clock(app, 'In');
+  await app.pass(65 * SECOND, MINUTE);
+
+  await app.after(() => fakePhone.set({ radio: 'online' }));
+  expect(getByText('Your shift was cancelled')).toBeVisible();
+  expect(getByText(/goes to HR as a claim/)).toBeVisible();
+
+  await clock(app, 'In');
+  await app.press('Dismiss');
+  expect(queryAllByText(/not accepted|was cancelled/).length).toBe(0);
 });
