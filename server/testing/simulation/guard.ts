@@ -113,7 +113,11 @@ export function simulateGuard(
     ).json();
     const heard = [shift ?? [], upcoming, recent].flat();
     duties.forEach(duty => (duty.isOver = true));
-    for (const { id, postId, afterMove, ...told } of heard) {
+    for (const { id, postId, ...told } of heard) {
+      const afterMove = heard.some(
+        before =>
+          before.endedHow === 'moved' && before.endedAt === told.startAt,
+      );
       const [startAt, endAt] = [
         Date.parse(told.startAt),
         Date.parse(told.endAt),

@@ -59,7 +59,10 @@ export function requestsOf(
     const near = shifts.filter(
       each => each.endAt > now - 6 * HOUR && each.startAt < now + 6 * HOUR,
     );
-    const shift = pick(near);
+    const paid = shifts.filter(({ id }) =>
+      lines.some(line => line.shiftId === id && line.override),
+    );
+    const shift = pick([...near, ...paid, ...paid]);
     const claimed = pick(shifts.filter(each => each.startAt < now));
     const line = pick(lines);
     const undecided = lines.filter(each => each.claimedMin);
