@@ -27,6 +27,7 @@ export const differenceSchema = differenceSumsSchema.extend({
   /** Late evidence or claims; a rate or rest day; a holiday; a work day across the cut-off. */
   causes: z.array(z.enum(DIFFERENCE_CAUSES)),
 });
+export type Difference = z.infer<typeof differenceSchema>;
 
 /** A locked period with differences to settle or claims to decide. */
 export const unsettledPeriodSchema = z.object({
@@ -35,6 +36,7 @@ export const unsettledPeriodSchema = z.object({
   unsettledPay: pesosSchema,
   claimedLines: z.int(),
 });
+export type UnsettledPeriod = z.infer<typeof unsettledPeriodSchema>;
 
 export const settlementSchema = z.object({
   /** The open period that pays. */

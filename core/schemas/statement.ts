@@ -81,6 +81,8 @@ export const statementSchema = figuresSchema.extend({
   endNote: z.string().nullable(),
   /** Null until the shift is over; the figures above are then running ones. */
   line: lineSchema.nullable(),
+  /** The line with all that came after the lock, if anything did. It may be the only one. */
+  lateLine: lineSchema.nullable(),
   /** The time that is paid, with overrides and rounding laid on. */
   paid: z.array(stretchSchema),
   /** Oldest first. */

@@ -42,6 +42,7 @@ export type StackParams = {
   GuardLines: { periodId: string; memberId: string };
   ShiftStatement: { shiftId: string };
   NeedsReview: { periodId: string };
+  Differences: { periodId: string };
   Holidays: { year?: string } | undefined;
 
   AgencySettings: undefined;

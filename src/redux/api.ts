@@ -11,7 +11,6 @@ import { callOnce } from '../services/api/callOnce';
 import type { Reply } from '../services/api/send';
 
 const TAGS = [
-  'Adjustments',
   'Agency',
   'Audit',
   'Flags',
@@ -20,6 +19,7 @@ const TAGS = [
   'Members',
   'Periods',
   'Posts',
+  'Review',
   'Shifts',
   'Timesheets',
 ] as const;

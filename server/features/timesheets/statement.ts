@@ -22,6 +22,7 @@ import {
   presentDeductions,
   presentLine,
   presentSpan,
+  selectLateLines,
   selectPricedLines,
 } from '../../records/pricedLines';
 import { findShift } from '../../records/shifts';
@@ -98,6 +99,11 @@ export async function statementOf(
     .where('shiftId', '=', shiftId)
     .executeTakeFirst();
   const afterLock = await afterLockOf(db, period, shiftId);
+  const late =
+    afterLock &&
+    (await selectLateLines(db, period.id)
+      .where('shiftId', '=', shiftId)
+      .executeTakeFirst());
   const lineId = record?.id ?? afterLock?.lineId;
   const line = record ? presentLine(record) : null;
   const evidence = record
@@ -131,6 +137,7 @@ export async function statementOf(
     notes: (await loadFlagNotes(db, [shiftId]))(shiftId),
     endNote: evidence.endNote,
     line,
+    lateLine: late ? presentLine(late) : null,
     paid: (record ? paidSpans(time, override) : verifiedSpans(time)).map(
       presentSpan,
     ),

@@ -42,6 +42,7 @@ export function PillButton({
   }[variant];
   return (
     <Tappable
+      once
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled}

@@ -2,6 +2,8 @@ import {
   Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
+  type NativeTouchEvent,
   type PressableProps,
   type Role,
   type StyleProp,
@@ -9,9 +11,12 @@ import {
 } from 'react-native';
 import { TOUCH_TARGET } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
+import { isSecondPress } from './isSecondPress';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
+  /** A double press counts once, whatever its first half has moved under the finger. */
+  once?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,10 +32,22 @@ const pressOnSpace = (onPress: () => void) => ({
   },
 });
 
+let pressedOnce: NativeTouchEvent | undefined;
+
+function counts(event: GestureResponderEvent | undefined, once: boolean) {
+  const press = event?.nativeEvent;
+  if (press && pressedOnce && isSecondPress(press, pressedOnce)) {
+    return false;
+  }
+  pressedOnce = once ? press : undefined;
+  return true;
+}
+
 /** The base of everything tappable: a role, a thumb's size and a pressed look. */
 export function Tappable({
   role = 'button',
   onPress,
+  once = false,
   style,
   ...pressable
 }: Props) {
@@ -42,7 +59,7 @@ export function Tappable({
       {...pressable}
       {...(takesSpace && pressOnSpace(onPress))}
       role={role}
-      onPress={() => onPress()}
+      onPress={event => counts(event, once) && onPress()}
       android_ripple={{ color: colors.ripple, foreground: true }}
       style={({ pressed }) => [
         styles.target,

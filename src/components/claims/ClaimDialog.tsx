@@ -32,11 +32,19 @@ interface Props extends ClaimOffer {
   shift: ClaimedShift;
   /** The guard's other shifts, which can be claimed whole along with this one. */
   others?: readonly (ClaimedShift & { remark?: string })[];
+  /** Opens on the choice of whole shifts. */
+  several?: boolean;
   onClose: () => void;
 }
 
 /** A commander vouches for a guard, or a guard claims their own time. */
-export function ClaimDialog({ shift, others = [], onClose, ...offer }: Props) {
+export function ClaimDialog({
+  shift,
+  others = [],
+  several = false,
+  onClose,
+  ...offer
+}: Props) {
   const { t } = useTranslation('claims');
   const format = useFormat();
   const claimant = useClaimant() ?? 'commander';
@@ -67,7 +75,7 @@ export function ClaimDialog({ shift, others = [], onClose, ...offer }: Props) {
       kind: offer.kind ?? 'on_post',
       from: format.time(offered.from),
       to: format.time(offered.to),
-      several: false,
+      several,
       shiftIds: [shift.id],
       reason: offer.reason ?? '',
     },

@@ -3,19 +3,40 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { Tone } from '../../themes/colors';
 import { radius, space } from '../../themes/metrics';
+import { useTheme } from '../../themes/theme';
+import { PillButton } from '../buttons/PillButton';
 import { Notice } from './Notice';
+import type { ToastAction } from './toast';
+
+function Message(props: { tone: Tone; text: string; action?: ToastAction }) {
+  const { tone, text, action } = props;
+  const { tint } = useTheme().colors[tone];
+  return (
+    <View style={styles.frame}>
+      <View style={[styles.lifted, { backgroundColor: tint }]}>
+        <View style={styles.words}>
+          <Notice tone={tone} message={text} />
+        </View>
+        {action && (
+          <PillButton
+            variant="quiet"
+            label={action.label}
+            onPress={() => {
+              Toast.hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
 
 const toastOf =
   (tone: Tone): ToastConfig[string] =>
-  ({ text1 = '', isVisible }) =>
+  ({ text1 = '', isVisible, props }) =>
     // A hidden toast stays mounted, where a screen reader would still find it.
-    isVisible && (
-      <View style={styles.frame}>
-        <View style={styles.lifted}>
-          <Notice tone={tone} message={text1} />
-        </View>
-      </View>
-    );
+    isVisible && <Message tone={tone} text={text1} action={props?.action} />;
 
 const config: ToastConfig = {
   success: toastOf('good'),
@@ -34,9 +55,13 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 480,
     paddingHorizontal: space.lg,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
+  words: { flex: 1, pointerEvents: 'none' },
   lifted: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
     borderRadius: radius.card,
     boxShadow: '0 4px 16px rgba(0,0,0,0.35)',
   },

@@ -20,8 +20,9 @@ const TONES = {
 } as const;
 export const deductionTone = withFallback(TONES, 'warn');
 
-/** Reasons that no deduction or mark already tells. */
+/** Reasons that no deduction, claim or mark already tells. */
 const isUntold = (reason: ReviewReason) =>
+  reason !== 'claimed' &&
   reason !== 'missed' &&
   reason !== 'late' &&
   reason !== 'cut_short' &&
@@ -29,8 +30,11 @@ const isUntold = (reason: ReviewReason) =>
   reason !== 'marked';
 
 export function lineTone(line: TimesheetLine): Tone {
+  if (line.claimedMin > 0) {
+    return 'warn';
+  }
   if (line.paidMin >= line.scheduledMin) {
-    return 'good';
+    return line.paidMin > 0 ? 'good' : 'neutral';
   }
   return line.deductions.some(
     ({ kind, givenBack }) => !givenBack && deductionTone(kind) === 'bad',
@@ -52,6 +56,9 @@ export function LineBadges({ line, withoutDeductions, forReview }: Props) {
   const format = useFormat();
   const badges: BadgeProps[] = [];
 
+  if (line.status === 'cancelled') {
+    badges.push({ label: t('cancelled.badge') });
+  }
   const kinds = withoutDeductions ? [] : line.deductions.map(each => each.kind);
   for (const kind of new Set(kinds)) {
     const minutes = line.deductions
@@ -66,6 +73,15 @@ export function LineBadges({ line, withoutDeductions, forReview }: Props) {
   if (line.overrideKind) {
     badges.push({ label: t(`overridden.${line.overrideKind}`), tone: 'good' });
   }
+  const labelOf = (figure: 'claimedMin' | 'paidElsewhereMin') =>
+    `${t(`figure.${figure}`)} ${format.minutes(line[figure])}`;
+  // A single claim gives its own minutes.
+  if (line.claimedMin > 0 && line.claims.length > 1) {
+    badges.push({ label: labelOf('claimedMin'), tone: 'warn' });
+  }
+  if (line.paidElsewhereMin > 0) {
+    badges.push({ label: labelOf('paidElsewhereMin') });
+  }
   for (const mark of line.marks) {
     badges.push({
       label: t(`mark.${mark}`),
@@ -76,6 +92,7 @@ export function LineBadges({ line, withoutDeductions, forReview }: Props) {
     badges.push({ label: t(`reason.${reason}`), tone: 'warn' });
   }
   if (
+    line.verifiedMin > 0 &&
     line.verifiedMin === line.scheduledMin &&
     !line.marks.some(castsDoubt) &&
     !withoutDeductions

@@ -46,6 +46,14 @@ export function useWording() {
         .filter(Boolean)
         .join(' '),
 
+    /** Nothing, where the paid time is the same. */
+    afterLock: (wouldMin: number, lockedMin: number) =>
+      wouldMin !== lockedMin &&
+      t('afterLock.would', {
+        would: format.minutes(wouldMin),
+        paid: format.minutes(lockedMin),
+      }),
+
     bucket: ({ dayType, restDay, overtime, night }: PaidBucket) =>
       joined(
         (dayType !== 'ordinary' || !(restDay || overtime || night)) &&

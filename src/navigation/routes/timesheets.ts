@@ -1,4 +1,5 @@
 import { PAYROLL } from '@guard/core/schemas/role';
+import { DifferencesScreen } from '../../screens/timesheets/DifferencesScreen';
 import { GuardLinesScreen } from '../../screens/timesheets/GuardLinesScreen';
 import { HolidaysScreen } from '../../screens/timesheets/HolidaysScreen';
 import { NeedsReviewScreen } from '../../screens/timesheets/NeedsReviewScreen';
@@ -20,6 +21,12 @@ export const timesheetRoutes = {
   NeedsReview: {
     component: NeedsReviewScreen,
     path: 'periods/:periodId/review',
+    roles: PAYROLL,
+    tab: 'Timesheets',
+  },
+  Differences: {
+    component: DifferencesScreen,
+    path: 'periods/:periodId/differences',
     roles: PAYROLL,
     tab: 'Timesheets',
   },

@@ -1,3 +1,4 @@
+import { claimCalls } from '@guard/core/api/claims';
 import { evidenceCalls } from '@guard/core/api/evidence';
 import { flagCalls } from '@guard/core/api/flags';
 import { periodCalls } from '@guard/core/api/periods';
@@ -29,7 +30,6 @@ import {
 } from '../api';
 
 const PAY: Tag[] = ['Timesheets', 'Periods', 'Holidays', 'Shifts', 'Members'];
-const ADJUSTED: Tag[] = ['Adjustments', 'Timesheets'];
 
 export const timesheetsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -42,6 +42,8 @@ export const timesheetsApi = api.injectEndpoints({
     }),
     recentPeriods: query(build, periodCalls.list, ['Periods']),
     lockCheck: query(build, periodCalls.lockCheck, PAY),
+    unsettledPeriods: query(build, periodCalls.unsettled, PAY),
+    differences: allPagesQuery(build, periodCalls.differences, PAY),
     timesheetRows: pagedQuery(build, timesheetCalls.table, PAY),
     timesheetTotals: query(build, timesheetCalls.totals, PAY),
     timesheetPlaces: query(build, timesheetCalls.places, ['Posts', 'Shifts']),
@@ -64,22 +66,22 @@ export const timesheetsApi = api.injectEndpoints({
     }),
     shiftAttempts: allPagesQuery(build, evidenceCalls.attempts),
     // Too long to fetch again after each decision, which amends it instead.
-    reviewList: allPagesQuery(build, timesheetCalls.review, ['Adjustments']),
+    reviewList: allPagesQuery(build, timesheetCalls.review, ['Review']),
     reviewStart: firstPageQuery(build, timesheetCalls.review),
 
     setReviewed: mutation(build, timesheetCalls.setReviewed, ['Timesheets']),
+    decideClaims: mutation(build, claimCalls.decide, ['Timesheets']),
     giveBack: mutation(build, timesheetCalls.giveBack, ['Timesheets']),
     overrideMinutes: mutation(build, timesheetCalls.override, ['Timesheets']),
     overrideTimes: mutation(build, timesheetCalls.overrideTimes, [
       'Timesheets',
     ]),
-    addAdjustment: mutation(build, timesheetCalls.adjust, ADJUSTED),
-    removeAdjustment: mutation(
-      build,
-      timesheetCalls.removeAdjustment,
-      ADJUSTED,
-    ),
+    addAdjustment: mutation(build, timesheetCalls.adjust, ['Timesheets']),
+    removeAdjustment: mutation(build, timesheetCalls.removeAdjustment, [
+      'Timesheets',
+    ]),
     lockPeriod: mutation(build, periodCalls.lock, ['Periods']),
+    settle: mutation(build, periodCalls.settle, ['Timesheets']),
     explainFlag: mutation(build, flagCalls.explain, ['Timesheets', 'Flags']),
   }),
 });

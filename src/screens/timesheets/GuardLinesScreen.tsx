@@ -7,6 +7,7 @@ import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Row } from '../../components/layout/Stack';
 import { AdjustmentDialog } from '../../components/timesheets/decisions/AdjustmentDialog';
+import { GuardDifference } from '../../components/timesheets/differences/GuardDifference';
 import { ExportSheet } from '../../components/timesheets/ExportSheet';
 import { GuardPeriod } from '../../components/timesheets/guard/GuardPeriod';
 import { useGuardTimesheet } from '../../components/timesheets/useRecords';
@@ -44,6 +45,9 @@ export function GuardLinesScreen({
         timesheet={timesheet}
         onPeriodChange={id => navigation.setParams({ periodId: id })}
       >
+        {period?.state === 'locked' && (
+          <GuardDifference period={period} memberId={memberId} />
+        )}
         {period && (
           <Row wrap>
             <PillButton

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/buttons/PillButton';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ClaimShifts } from '../../components/timesheets/guard/ClaimShifts';
 import { GuardPeriod } from '../../components/timesheets/guard/GuardPeriod';
 import { ShiftsUnderWay } from '../../components/timesheets/guard/ShiftsUnderWay';
 import { useGuardTimesheet } from '../../components/timesheets/useRecords';
@@ -24,6 +25,7 @@ export function MyTimesheetScreen() {
         onPeriodChange={setPeriodId}
       >
         {!timesheet.data?.next && <ShiftsUnderWay />}
+        {timesheet.data && <ClaimShifts timesheet={timesheet.data} />}
         {isStranded && (
           <PillButton
             variant="secondary"

@@ -1,14 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureNotice } from '../../components/feedback/FailureNotice';
 import { Pending } from '../../components/feedback/Pending';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
-import { SettleDialog } from '../../components/timesheets/decisions/SettleDialog';
 import { InPeriodZone } from '../../components/timesheets/InPeriodZone';
 import { OfflineNotice } from '../../components/timesheets/OfflineNotice';
-import { LineActions } from '../../components/timesheets/statement/LineActions';
 import { StatementBody } from '../../components/timesheets/statement/StatementBody';
+import { useStatementActions } from '../../components/timesheets/statement/useStatementActions';
 import { UnsentEvidenceNotice } from '../../components/timesheets/UnsentEvidenceNotice';
 import { useShiftRecord } from '../../components/timesheets/useRecords';
 import { joined } from '../../components/timesheets/useWording';
@@ -36,9 +34,8 @@ function StatementPage({
   const format = useFormat();
   const isWide = useIsWide();
   const forHr = useSession().member.role !== 'guard';
-  const [isSettling, setSettling] = useState(false);
-  const settle = () => setSettling(true);
   const statement = record?.statement;
+  const { actions, footer, dialogs } = useStatementActions(statement, forHr);
 
   return (
     <ScreenFrame
@@ -57,16 +54,7 @@ function StatementPage({
           }
         />
       }
-      footer={
-        forHr &&
-        statement?.line && (
-          <LineActions
-            line={statement.line}
-            isLocked={statement.period.state === 'locked'}
-            onAdjust={settle}
-          />
-        )
-      }
+      footer={footer}
     >
       <UnsentEvidenceNotice />
       <OfflineNotice savedAt={offlineSince} />
@@ -75,19 +63,11 @@ function StatementPage({
       {record && (
         <StatementBody
           record={record}
-          forHr={forHr}
           isOffline={!!offlineSince}
-          onSettle={settle}
+          {...actions}
         />
       )}
-      {isSettling && statement?.line && (
-        <SettleDialog
-          line={statement.line}
-          period={statement.period}
-          afterLock={statement.afterLock}
-          onClose={() => setSettling(false)}
-        />
-      )}
+      {dialogs}
     </ScreenFrame>
   );
 }

@@ -80,6 +80,26 @@ test('My Timesheet and its shifts can be read after a cold start with no signal'
   ]);
 });
 
+test('a double tap ticks one line, though the next has moved under the finger', async () => {
+  const { world, period } = await cutOffDay();
+  const app = await launchApp(world, {
+    as: world.agency.hr,
+    link: `guardattendance://periods/${period.id}/review`,
+  });
+  async function tap(name: RegExp, timestamp: number) {
+    app.fireEvent.press(app.screen.getByRole('button', { name }), {
+      nativeEvent: { pageX: 200, pageY: 300, timestamp },
+    });
+    await app.waitForIdle();
+  }
+
+  await tap(/^Mark reviewed: Elmer/, 1000);
+  await tap(/^Mark reviewed: Dina/, 1200);
+  expect(app.screen.getByText('Select all 3')).toBeOnTheScreen();
+  await tap(/^Mark reviewed: Dina/, 1700);
+  expect(app.screen.getByText('Select all 2')).toBeOnTheScreen();
+});
+
 test("the phone's pickers give the agency's wall clock, whatever the phone's zone", async () => {
   const { world, absent } = await cutOffDay();
   const app = await launchApp(world, {

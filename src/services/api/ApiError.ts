@@ -39,6 +39,9 @@ export const isApiFailure = (error: unknown): error is ApiFailure =>
 export const hasStatus = (error: unknown, status: number) =>
   isApiFailure(error) && error.status === status;
 
+export const hasCode = (error: unknown, code: string) =>
+  isApiFailure(error) && error.code === code;
+
 /** No answer came, or the server failed on the way: the write may have been done. */
 export const isOutcomeUnknown = (error: unknown) =>
   isApiFailure(error) && (error.status === 0 || error.status >= 500);

@@ -1,15 +1,12 @@
-import { tolerant } from '@guard/core/schemas/tolerant';
-import { phoneFormat } from '@guard/core/storage/storedFormat';
+import type { StoredFormat } from '@guard/core/storage/storedFormat';
 import { DAY } from '@guard/core/time/units';
-import { z } from 'zod';
 import { trustedNow } from '../clock/trustedTime';
 import { storage } from '../device/storage';
 import { session } from '../session/session';
 import { storedValue } from '../storage/storedValue';
+import { shiftCopyFormat, timesheetCopyFormat } from './copyFormats';
 import {
   fetchShiftRecord,
-  guardTimesheetSchema,
-  shiftRecordSchema,
   type GuardTimesheet,
   type ShiftRecord,
 } from './records';
@@ -26,8 +23,10 @@ const isOwn = (memberId: string) => {
   return member?.role === 'guard' && member.id === memberId;
 };
 
-function copies<Data>(kind: string, data: z.ZodType<Data>) {
-  const format = phoneFormat(z.object({ savedAt: z.number(), data }));
+function copies<Data>(
+  kind: string,
+  format: StoredFormat<{ savedAt: number; data: Data }>,
+) {
   const copy = (id: string) =>
     storedValue(storage.cache, keyOf(`${kind}/${id}`), format);
   return {
@@ -50,8 +49,8 @@ function copies<Data>(kind: string, data: z.ZodType<Data>) {
   };
 }
 
-const timesheets = copies('period', tolerant(guardTimesheetSchema));
-const shifts = copies('shift', tolerant(shiftRecordSchema));
+const timesheets = copies('period', timesheetCopyFormat);
+const shifts = copies('shift', shiftCopyFormat);
 
 export const readTimesheetCopy = (memberId: string, periodId = CURRENT) =>
   isOwn(memberId) ? timesheets.read(periodId) : undefined;
@@ -66,11 +65,13 @@ export function keepShift(record: ShiftRecord) {
 }
 
 /** Fetches only what changed, to spare the guard's mobile data. */
-async function keepShiftsOf({ lines }: GuardTimesheet) {
-  for (const line of lines) {
-    const kept = shifts.read(line.shiftId)?.data.statement.line;
-    if (JSON.stringify(kept) !== JSON.stringify(line)) {
-      keepShift(await fetchShiftRecord(line.shiftId));
+async function keepShiftsOf(timesheet: GuardTimesheet) {
+  for (const version of ['line', 'lateLine'] as const) {
+    for (const line of timesheet[`${version}s`]) {
+      const kept = shifts.read(line.shiftId)?.data.statement[version];
+      if (JSON.stringify(kept) !== JSON.stringify(line)) {
+        keepShift(await fetchShiftRecord(line.shiftId));
+      }
     }
   }
 }

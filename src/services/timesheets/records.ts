@@ -15,6 +15,8 @@ export const guardTimesheetSchema = periodViewSchema.extend({
   /** Null with no lines and no adjustments. */
   totals: timesheetRowSchema.nullable(),
   lines: z.array(lineSchema),
+  /** Lines as they stand with what came after the lock. */
+  lateLines: z.array(lineSchema),
   adjustments: z.array(adjustmentSchema),
 });
 export type GuardTimesheet = z.infer<typeof guardTimesheetSchema>;
@@ -33,22 +35,29 @@ export async function fetchGuardTimesheet(
   const view = await fetchPeriodView(periodId);
   // Shifts last an hour or more, so one guard's period fits in a page.
   const query = { period: view.period.id, memberId, limit: PAGE_MAX_ITEMS };
-  const [rows, lines, adjustments] = await Promise.all([
+  const [rows, lines, adjustments, late] = await Promise.all([
     callApi(timesheetCalls.table, { query }),
     callApi(timesheetCalls.lines, { query }),
     callApi(timesheetCalls.adjustments, { query }),
+    view.period.state === 'locked'
+      ? callApi(timesheetCalls.lateLines, { query })
+      : undefined,
   ]);
   return {
     ...view,
     totals: rows.items[0] ?? null,
     lines: lines.items,
+    lateLines: late?.items ?? [],
     adjustments: adjustments.items,
   };
 }
 
+export const fetchStatement = (shiftId: string) =>
+  callApi(timesheetCalls.statement, { params: { id: shiftId } });
+
 export async function fetchShiftRecord(shiftId: string): Promise<ShiftRecord> {
   const [statement, flags] = await Promise.all([
-    callApi(timesheetCalls.statement, { params: { id: shiftId } }),
+    fetchStatement(shiftId),
     callApi(flagCalls.list, { query: { shiftId, limit: PAGE_MAX_ITEMS } }),
   ]);
   return { statement, flags: flags.items.reverse() };

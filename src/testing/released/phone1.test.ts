@@ -56,6 +56,10 @@ test('with no signal, all that version 1 stored opens', async () => {
     flags: [{ kind: 'missed_clock_in' }],
   });
   expect(app.screen.getAllByText(/Sample Mall/)).not.toEqual([]);
+
+  await app.press('Timesheet Ko', 'tab');
+  await app.press(/0 min · ₱0.00/);
+  expect(app.screen.getByText(/^Walang clock-in, kaya/)).toBeOnTheScreen();
 });
 
 test('its whole queue uploads, and is paid as that release paid it', async () => {

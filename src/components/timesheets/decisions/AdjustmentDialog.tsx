@@ -5,22 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { timesheetsApi } from '../../../redux/endpoints/timesheets';
-import { Pending } from '../../feedback/Pending';
 import { toast } from '../../feedback/toast';
-import { ChoiceChips } from '../../inputs/Chips';
+import { ChoiceChips, type Choice } from '../../inputs/Chips';
 import { FormField } from '../../inputs/FormField';
 import { FormTextField } from '../../inputs/FormTextField';
-import { Dialog } from '../../sheets/Dialog';
 import { FormDialog } from '../../sheets/FormDialog';
 import { Txt } from '../../text/Txt';
-import { signedPesos, unsigned, useWording } from '../useWording';
+import { signedPesos, unsigned } from '../useWording';
+import { PayingPeriods } from './PayingPeriods';
 
 interface Props {
   guard: { memberId: string; fullName: string };
   /** The period in which the mistake was found. */
   about: PayPeriod;
-  /** A locked line to settle, and the pesos still owed on it. */
-  settles?: { lineId: string; amount: string; reason: string };
+  /** The locked line that it is made against. */
+  lineId?: string;
   onClose: () => void;
 }
 
@@ -33,44 +32,31 @@ const formSchema = newAdjustmentSchema
     error: 'Remove the minus, or choose to take the amount off.',
   });
 
-const RECENT_PERIODS = { query: { limit: 4 } };
-
 export function AdjustmentDialog(props: Props) {
   const { t } = useTranslation('timesheets');
   const { about, onClose } = props;
-  const { data, error, refetch } =
-    timesheetsApi.useRecentPeriodsQuery(RECENT_PERIODS);
-  const later = data?.items
-    .filter(each => each.state === 'open' && each.startDate > about.startDate)
-    .reverse();
-  const periods = about.state === 'open' ? [about] : later;
-
-  return periods ? (
-    <AdjustmentForm {...props} periods={periods} />
-  ) : (
-    <Dialog title={t('adjustment.add')} onClose={onClose}>
-      <Pending error={error} onRetry={refetch} />
-    </Dialog>
+  return (
+    <PayingPeriods about={about} title={t('adjustment.add')} onClose={onClose}>
+      {periods => <AdjustmentForm {...props} periods={periods} />}
+    </PayingPeriods>
   );
 }
 
 function AdjustmentForm({
   guard,
-  settles,
+  lineId,
   periods,
   onClose,
-}: Props & { periods: PayPeriod[] }) {
+}: Props & { periods: Choice<string>[] }) {
   const { t } = useTranslation('timesheets');
-  const { periodName } = useWording();
   const [add] = timesheetsApi.useAddAdjustmentMutation();
-  const owed = Number(settles?.amount ?? 0);
   const form = useApiForm({
     schema: formSchema,
     defaultValues: {
-      periodId: periods[0]?.id ?? '',
-      direction: owed < 0 ? 'takeOff' : 'add',
-      amount: settles && owed ? unsigned(settles.amount) : '',
-      reason: settles?.reason ?? '',
+      periodId: periods[0]?.value ?? '',
+      direction: 'add',
+      amount: '',
+      reason: '',
     },
     save: ({ direction, amount, ...rest }) =>
       add({
@@ -78,7 +64,7 @@ function AdjustmentForm({
           ...rest,
           amount: direction === 'add' ? amount : `-${unsigned(amount)}`,
           memberId: guard.memberId,
-          lineId: settles?.lineId,
+          lineId,
         },
       }).unwrap(),
     onSaved({ amount }) {
@@ -90,6 +76,7 @@ function AdjustmentForm({
   return (
     <FormDialog title={t('adjustment.add')} form={form} onClose={onClose}>
       <Txt tone="muted">{t('adjustment.intro', { name: guard.fullName })}</Txt>
+      {!!lineId && <Txt tone="muted">{t('adjustment.settlesFirst')}</Txt>}
       <FormField
         control={form.control}
         name="direction"
@@ -119,10 +106,7 @@ function AdjustmentForm({
           <ChoiceChips
             {...field}
             label={t('adjustment.period')}
-            choices={periods.map(period => ({
-              value: period.id,
-              label: periodName(period),
-            }))}
+            choices={periods}
           />
         )}
       />

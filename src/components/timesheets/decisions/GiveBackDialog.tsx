@@ -1,34 +1,41 @@
-import type { Deduction, TimesheetLine } from '@guard/core/schemas/line';
+import type { Deduction } from '@guard/core/schemas/line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
+import { timesheetsApi } from '../../../redux/endpoints/timesheets';
 import { Notice } from '../../feedback/Notice';
 import { toast } from '../../feedback/toast';
 import { NoteDialog } from '../../inputs/NoteDialog';
 import { CheckboxRow } from '../../inputs/ToggleRows';
 import { Txt } from '../../text/Txt';
+import { returnableOf, sumOf } from '../lineFacts';
 import { joined, useWording } from '../useWording';
-import { returnableOf, useDecisions } from './useDecisions';
+import { canDecide, type DecisionProps } from './decision';
+import { LineChanges } from './LineChanges';
+import { useSeenLines } from './useSeenLines';
 
-interface Props {
-  lines: TimesheetLine[];
+interface Props extends DecisionProps {
   /** One flag; without it, HR chooses among the kinds that the lines have. */
   flagId?: string;
-  onClose: () => void;
 }
 
 const KINDS = ['stale', 'breach'] as const;
 
-const sum = (numbers: number[]) => numbers.reduce((a, b) => a + b, 0);
-
-export function GiveBackDialog({ lines, flagId, onClose }: Props) {
+export function GiveBackDialog(props: Props) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
   const wording = useWording();
-  const { giveBack } = useDecisions();
+  const [giveBack] = timesheetsApi.useGiveBackMutation();
+  const { lines, changes, submit } = useSeenLines(props);
 
-  const returnable = lines.flatMap(returnableOf);
+  const returnable = lines.flatMap(line =>
+    returnableOf(line).map(deduction => ({ ...deduction, line })),
+  );
+  const [flagId] = useState(
+    props.flagId ??
+      (returnable.length === 1 ? returnable[0]?.flagId : undefined),
+  );
   const groups = KINDS.map(kind => ({
     kind,
     flags: returnable.filter(each => each.kind === kind),
@@ -43,17 +50,20 @@ export function GiveBackDialog({ lines, flagId, onClose }: Props) {
   const [markReviewed, setMarkReviewed] = useState(
     !flagId || returnable.length === 1,
   );
-  const sharedMin = sum(chosen.map(each => each.sharedMin));
+  const sharedMin = sumOf(chosen, each => each.sharedMin);
 
-  async function save(reason: string) {
-    const flagIds = chosen.map(each => each.flagId);
-    const saved = await giveBack(flagIds, reason, markReviewed);
-    const paidBefore = new Map(lines.map(line => [line.id, line.paidMin]));
-    const minutes = sum(
-      saved.map(line => line.paidMin - (paidBefore.get(line.id) ?? 0)),
+  // A call takes so many flags, not lines, so a line goes in once for each.
+  const save = (overrideReason: string) =>
+    submit(
+      chosen.map(each => ({ ...each.line, flagId: each.flagId })),
+      (seen, batch) => {
+        const flagIds = batch.map(each => each.flagId);
+        const body = { flagIds, lines: seen, overrideReason, markReviewed };
+        return giveBack({ body }).unwrap();
+      },
+      (_, addedMin) =>
+        toast.success(t('giveBack.done', { time: format.minutes(addedMin) })),
     );
-    toast.success(t('giveBack.done', { time: format.minutes(minutes) }));
-  }
 
   const [line] = lines;
   return (
@@ -61,12 +71,13 @@ export function GiveBackDialog({ lines, flagId, onClose }: Props) {
       title={t('giveBack.title')}
       fieldLabel={t('reasonLabel')}
       placeholder={t('giveBack.example')}
-      confirmLabel={t('giveBack.action')}
+      confirmLabel={t('decision.giveBack')}
       disabled={chosen.length === 0}
       onConfirm={save}
-      onClose={onClose}
+      onClose={props.onClose}
     >
-      {flagId && line && (
+      <LineChanges changes={changes} />
+      {flagId && line && chosen.length > 0 && (
         <View>
           <Txt variant="label">
             {joined(line.fullName, format.day(line.startAt))}
@@ -76,6 +87,9 @@ export function GiveBackDialog({ lines, flagId, onClose }: Props) {
           ))}
         </View>
       )}
+      {(flagId ? chosen : returnable).length === 0 && (
+        <Txt>{t('giveBack.nothingLeft')}</Txt>
+      )}
       <View>
         {!flagId &&
           groups.map(({ kind, flags }) => (
@@ -84,7 +98,7 @@ export function GiveBackDialog({ lines, flagId, onClose }: Props) {
               label={t(`segment.${kind}`)}
               detail={t('giveBack.flags', {
                 count: flags.length,
-                time: format.minutes(sum(flags.map(each => each.minutes))),
+                time: format.minutes(sumOf(flags, each => each.minutes)),
               })}
               value={kinds.includes(kind)}
               onChange={isOn =>
@@ -94,11 +108,13 @@ export function GiveBackDialog({ lines, flagId, onClose }: Props) {
               }
             />
           ))}
-        <CheckboxRow
-          label={t('review.alsoTick')}
-          value={markReviewed}
-          onChange={setMarkReviewed}
-        />
+        {lines.some(each => canDecide('tick', each)) && (
+          <CheckboxRow
+            label={t('review.alsoTick')}
+            value={markReviewed}
+            onChange={setMarkReviewed}
+          />
+        )}
       </View>
       {sharedMin > 0 && (
         <Notice

@@ -1,10 +1,13 @@
 import { displayPesos } from '@guard/core/money/pesos';
 import type { LockCheck, PayPeriod } from '@guard/core/schemas/period';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
+import { useFreshData } from '../../../hooks/useFreshData';
 import { timesheetsApi } from '../../../redux/endpoints/timesheets';
+import { hasCode } from '../../../services/api/ApiError';
 import { Notice } from '../../feedback/Notice';
 import { Pending } from '../../feedback/Pending';
 import { toast } from '../../feedback/toast';
@@ -21,6 +24,7 @@ interface Props {
 
 export function LockDialog({ period, onClose }: Props) {
   const { t } = useTranslation('timesheets');
+  const format = useFormat();
   const navigation = useNavigation();
   const name = useWording().periodName(period);
   const params = { id: period.id };
@@ -29,10 +33,24 @@ export function LockDialog({ period, onClose }: Props) {
     query: { period: period.id },
   });
   const [lock] = timesheetsApi.useLockPeriodMutation();
-  const check = checking.currentData;
+  // Once there are figures to lock, only a refusal puts others in their place.
+  const latest = useFreshData(checking);
+  const [seen, setSeen] = useState<LockCheck>();
+  if (!seen?.canLock && latest?.canLock) {
+    setSeen(latest);
+  }
+  const check = seen?.canLock ? seen : latest;
 
   async function confirm() {
-    await lock({ params, body: { totalPay: totals?.totalPay } }).unwrap();
+    const { totalPay, unreviewedLines } = check ?? {};
+    try {
+      await lock({ params, body: { totalPay, unreviewedLines } }).unwrap();
+    } catch (error) {
+      if (hasCode(error, 'changed')) {
+        setSeen(await checking.refetch().unwrap());
+      }
+      throw error;
+    }
     toast.success(t('lock.done', { period: name }));
   }
   const leaveTo = (label: string, go: () => void) => ({
@@ -57,7 +75,16 @@ export function LockDialog({ period, onClose }: Props) {
       {!!check?.unreviewedLines && (
         <Notice
           tone="warn"
-          message={t('lock.unreviewed', { count: check.unreviewedLines })}
+          message={[
+            t('lock.unreviewed', { count: check.unreviewedLines }),
+            check.claimedLines > 0 &&
+              t('lock.claims', {
+                count: check.claimedLines,
+                time: format.minutes(check.claimedMin),
+              }),
+          ]
+            .filter(Boolean)
+            .join('\n\n')}
           action={leaveTo(t('review.open'), () =>
             navigation.navigate('NeedsReview', { periodId: period.id }),
           )}
@@ -85,7 +112,7 @@ export function LockDialog({ period, onClose }: Props) {
           <ValueRow
             strong
             label={t('figure.totalPay')}
-            value={displayPesos(totals.totalPay)}
+            value={displayPesos(check.totalPay)}
           />
         </Stack>
       )}
@@ -122,7 +149,7 @@ function Blockers({ check }: { check: LockCheck }) {
         </View>
       ))}
       {unlisted > 0 && (
-        <Txt tone="muted">{t('lock.andMore', { number: unlisted })}</Txt>
+        <Txt tone="muted">{t('andMore', { number: unlisted })}</Txt>
       )}
     </Stack>
   ) : null;

@@ -1,8 +1,8 @@
-import type { TimesheetLine } from '@guard/core/schemas/line';
 import { toIso } from '@guard/core/time/units';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { z } from 'zod';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useFormat } from '../../../hooks/useFormat';
 import { timesheetsApi } from '../../../redux/endpoints/timesheets';
@@ -16,19 +16,19 @@ import { Row } from '../../layout/Stack';
 import { FormDialog } from '../../sheets/FormDialog';
 import { Txt } from '../../text/Txt';
 import { joined } from '../useWording';
+import { canDecide, type DecisionProps } from './decision';
+import { LineChanges } from './LineChanges';
 import { minutesEntered, overrideFormSchema, spanOf } from './overrideForm';
+import { useSeenLines } from './useSeenLines';
 
-interface Props {
-  line: TimesheetLine;
-  onSaved?: () => void;
-  onClose: () => void;
-}
-
-export function OverrideDialog({ line, onSaved, onClose }: Props) {
+export function OverrideDialog(props: DecisionProps) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
   const [sendMinutes] = timesheetsApi.useOverrideMinutesMutation();
   const [sendTimes] = timesheetsApi.useOverrideTimesMutation();
+  const { onClose } = props;
+  const { lines, changes, submit } = useSeenLines(props);
+  const line = lines[0] ?? props.lines[0]!;
   const params = { lineId: line.id };
   const from = line.overrideFrom ?? line.startAt;
   const to = line.overrideTo ?? line.endAt;
@@ -44,26 +44,36 @@ export function OverrideDialog({ line, onSaved, onClose }: Props) {
     markReviewed: true,
   } as const;
 
+  function send(values: z.output<typeof overrideFormSchema>) {
+    const decision = {
+      overrideReason: values.overrideReason,
+      markReviewed: values.markReviewed && canDecide('tick', line),
+      revision: line.revision,
+    };
+    if (values.by === 'minutes') {
+      const body = { ...decision, overrideMin: values.overrideMin };
+      return sendMinutes({ params, body }).unwrap();
+    }
+    const span = spanOf(values, format.zone);
+    const body = { ...decision, from: toIso(span.from), to: toIso(span.to) };
+    return sendTimes({ params, body }).unwrap();
+  }
+
   const form = useApiForm({
     schema: overrideFormSchema,
     defaultValues,
-    save(values) {
-      if (values.by === 'minutes') {
-        const { overrideMin, overrideReason, markReviewed } = values;
-        const body = { overrideMin, overrideReason, markReviewed };
-        return sendMinutes({ params, body }).unwrap();
-      }
-      const span = spanOf(values, format.zone);
-      const { overrideReason, markReviewed } = values;
-      const times = { from: toIso(span.from), to: toIso(span.to) };
-      const body = { ...times, overrideReason, markReviewed };
-      return sendTimes({ params, body }).unwrap();
-    },
-    onSaved({ paidMin }) {
-      toast.success(t('override.done', { time: format.minutes(paidMin) }));
-      onSaved?.();
-      onClose();
-    },
+    save: values =>
+      submit(
+        [line],
+        async () => ({ items: [await send(values)] }),
+        (_, addedMin) =>
+          toast.success(
+            t('override.done', {
+              time: format.minutes(line.paidMin + addedMin),
+            }),
+          ),
+      ),
+    onSaved: onClose,
   });
   const { control } = form;
   const values = form.watch();
@@ -71,11 +81,12 @@ export function OverrideDialog({ line, onSaved, onClose }: Props) {
 
   return (
     <FormDialog
-      title={t('override.action')}
+      title={t('decision.override')}
       saveLabel={t('override.save')}
       form={form}
       onClose={onClose}
     >
+      <LineChanges changes={changes} />
       <Txt tone="muted">
         {joined(
           line.fullName,
@@ -130,7 +141,11 @@ export function OverrideDialog({ line, onSaved, onClose }: Props) {
         ))
       )}
       {minutes !== undefined && (
-        <Txt variant="label" tone="good" aria-live="polite">
+        <Txt
+          variant="label"
+          tone={minutes < line.paidMin ? 'warn' : 'good'}
+          aria-live="polite"
+        >
           {t('override.preview', {
             to: format.minutes(minutes),
             from: format.minutes(line.paidMin),
@@ -144,7 +159,7 @@ export function OverrideDialog({ line, onSaved, onClose }: Props) {
         hint={t('guardSeesReason')}
         multiline
       />
-      {line.needsReview && (
+      {canDecide('tick', line) && (
         <FormField
           control={control}
           name="markReviewed"

@@ -37,6 +37,13 @@ export function AdjustmentCard({ adjustment, canRemove }: Props) {
       >
         <Txt variant="heading">{amount}</Txt>
         <Txt>{reason}</Txt>
+        {adjustment.settlesPeriodId && (
+          <Txt variant="caption" tone="muted">
+            {t('adjustment.settles', {
+              amount: signedPesos(adjustment.settledPay),
+            })}
+          </Txt>
+        )}
         <Txt variant="caption" tone="muted">
           {joined(createdByName, format.dateTime(createdAt))}
         </Txt>

@@ -15,6 +15,7 @@ import type { useGuardTimesheet } from '../useRecords';
 import { AdjustmentCard } from './AdjustmentCard';
 import { LineCard } from './LineCard';
 import { PeriodTotals } from './PeriodTotals';
+import { shiftsOf } from './shiftsOf';
 
 interface Props {
   timesheet: ReturnType<typeof useGuardTimesheet>;
@@ -33,14 +34,14 @@ export function GuardPeriod({
 }: Props) {
   const { t } = useTranslation('timesheets');
   const [mapped, setMapped] = useState<TimesheetLine>();
-  const newestFirst = useMemo(() => data && [...data.lines].reverse(), [data]);
+  const shifts = useMemo(() => data && shiftsOf(data), [data]);
   const isOpen = data?.period.state === 'open';
 
   return (
     <InPeriodZone period={data?.period}>
       <DataList
-        items={newestFirst}
-        keyOf={line => line.id}
+        items={shifts}
+        keyOf={({ line }) => line.id}
         error={error}
         onRefresh={refetch}
         empty={{
@@ -52,15 +53,17 @@ export function GuardPeriod({
           <>
             {data && <PeriodSwitcher view={data} onChange={onPeriodChange} />}
             <OfflineNotice savedAt={offlineSince} />
-            {data?.totals && <PeriodTotals totals={data.totals} />}
+            {data?.totals && (
+              <PeriodTotals totals={data.totals} lines={data.lines} />
+            )}
             {children}
           </>
         }
-        renderItem={line => (
+        renderItem={shift => (
           <LineCard
-            line={line}
+            {...shift}
             forReview={forHr && isOpen}
-            onShowMap={() => setMapped(line)}
+            onShowMap={() => setMapped(shift.line)}
           />
         )}
         footer={

@@ -1,5 +1,4 @@
 import { displayPesos } from '@guard/core/money/pesos';
-import type { TimesheetLine } from '@guard/core/schemas/line';
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
@@ -8,23 +7,29 @@ import { useFormat } from '../../../hooks/useFormat';
 import { space } from '../../../themes/metrics';
 import { IconButton } from '../../buttons/IconButton';
 import { DayCard } from '../../cards/DayCard';
+import { ClaimStory } from '../../claims/ClaimCard';
+import { Divider } from '../../layout/Divider';
 import { Stack } from '../../layout/Stack';
 import { Badge } from '../../text/Badge';
 import { Txt } from '../../text/Txt';
 import { LineBadges, lineTone } from '../LineBadges';
-import { joined } from '../useWording';
+import { untoldReasonOf } from '../lineFacts';
+import { joined, useWording } from '../useWording';
+import type { ListedShift } from './shiftsOf';
 
-interface Props {
-  line: TimesheetLine;
+interface Props extends ListedShift {
   forReview: boolean;
   onShowMap: () => void;
 }
 
-export function LineCard({ line, forReview, onShowMap }: Props) {
+export function LineCard({ line, paid, forReview, onShowMap }: Props) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
   const navigation = useNavigation();
   const { shiftId, startAt, clockInAt, clockOutAt } = line;
+  const { paidMin = 0, totalPay = '0.00' } = paid ?? {};
+  const since = useWording().afterLock(line.paidMin, paidMin);
+  const reason = untoldReasonOf(line);
   return (
     <View>
       <DayCard
@@ -35,7 +40,7 @@ export function LineCard({ line, forReview, onShowMap }: Props) {
       >
         <Stack style={styles.besidePin}>
           <Txt variant="heading">
-            {joined(format.minutes(line.paidMin), displayPesos(line.totalPay))}
+            {joined(format.minutes(paidMin), displayPesos(totalPay))}
           </Txt>
           <Txt variant="caption" tone="muted">
             {line.postName}
@@ -49,19 +54,36 @@ export function LineCard({ line, forReview, onShowMap }: Props) {
                   ? t('out', { time: format.time(clockOutAt) })
                   : t('noClockOut'),
               )
-            : t('scheduledFor', {
-                times: format.timeRange(startAt, line.endAt),
-              })}
+            : t(
+                line.status === 'cancelled'
+                  ? 'cancelled.times'
+                  : 'scheduledFor',
+                {
+                  times: format.timeRange(startAt, line.endAt),
+                },
+              )}
         </Txt>
         <LineBadges line={line} forReview={forReview} />
-        {!!line.overrideReason && (
+        {!paid && <Badge tone="warn" label={t('afterLock.badge')} />}
+        {since && (
+          <Txt variant="caption" tone="warn">
+            {since}
+          </Txt>
+        )}
+        {!!reason && (
           <Txt variant="caption" tone="muted" numberOfLines={2}>
-            {t('hrSaid', { reason: line.overrideReason })}
+            {t('hrSaid', { reason })}
           </Txt>
         )}
         {forReview && line.needsReview && (
           <Badge tone="warn" label={t('review.title')} />
         )}
+        {line.claims.map(claim => (
+          <Stack key={claim.id} gap="sm" style={styles.claim}>
+            <Divider />
+            <ClaimStory claim={claim} />
+          </Stack>
+        ))}
       </DayCard>
       {clockInAt && (
         <IconButton
@@ -77,5 +99,6 @@ export function LineCard({ line, forReview, onShowMap }: Props) {
 
 const styles = StyleSheet.create({
   besidePin: { gap: 0, paddingRight: space.xxl },
+  claim: { marginTop: space.xs },
   pin: { position: 'absolute', top: space.xs, right: space.xs },
 });

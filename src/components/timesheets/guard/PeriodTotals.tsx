@@ -1,3 +1,4 @@
+import type { TimesheetLine } from '@guard/core/schemas/line';
 import type { TimesheetRow } from '@guard/core/schemas/timesheet';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -13,24 +14,37 @@ import { Divider } from '../../layout/Divider';
 import { Txt } from '../../text/Txt';
 import { ValueRow } from '../../text/ValueRow';
 import { PaidHeadline } from '../Figures';
+import { paidElsewhereOf, sumOf } from '../lineFacts';
 import { PayBreakdown } from '../PayBreakdown';
 import { isZeroPesos, signedPesos, useWording } from '../useWording';
 
-export function PeriodTotals({ totals }: { totals: TimesheetRow }) {
+interface Props {
+  totals: TimesheetRow;
+  lines: TimesheetLine[];
+}
+
+export function PeriodTotals({ totals, lines }: Props) {
   const { t } = useTranslation('timesheets');
   const { colors } = useTheme();
   const [isOpen, setOpen] = useState(false);
   const format = useFormat();
   const { signedTime } = useWording();
   const { scheduledMin, verifiedMin, deductedMin, paidMin } = totals;
+  const excusedMin = sumOf(lines, line => line.excusedMin);
+  const elsewhereMin = sumOf(lines, paidElsewhereOf);
   // With the scheduled time, these add up to the paid time.
   const steps = [
     {
       label: t('figure.lateOrAbsent'),
-      minutes: verifiedMin + deductedMin - scheduledMin,
+      minutes: verifiedMin + deductedMin + excusedMin - scheduledMin,
     },
+    { label: t('figure.excusedMin'), minutes: -excusedMin },
     { label: t('figure.deductedMin'), minutes: -deductedMin },
-    { label: t('section.history'), minutes: paidMin - verifiedMin },
+    {
+      label: t('section.history'),
+      minutes: paidMin + elsewhereMin - verifiedMin,
+    },
+    { label: t('figure.paidElsewhereMin'), minutes: -elsewhereMin },
   ];
   const Arrow = isOpen ? ChevronUp : ChevronDown;
   return (

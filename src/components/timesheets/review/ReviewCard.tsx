@@ -1,4 +1,4 @@
-import type { ReviewItem } from '@guard/core/schemas/statement';
+import type { AfterLock, ReviewItem } from '@guard/core/schemas/statement';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -12,16 +12,20 @@ import { useTheme } from '../../../themes/theme';
 import { PillButton } from '../../buttons/PillButton';
 import { Tappable } from '../../buttons/Tappable';
 import { Card } from '../../cards/Card';
+import { ClaimStory } from '../../claims/ClaimCard';
 import { CheckboxRow } from '../../inputs/ToggleRows';
+import { Divider } from '../../layout/Divider';
 import { Row, Stack } from '../../layout/Stack';
-import { Txt } from '../../text/Txt';
-import { AfterLockNotice } from '../AfterLockNotice';
-import { returnableOf } from '../decisions/useDecisions';
-import { LineBadges, lineTone } from '../LineBadges';
 import { Quote } from '../../text/Quote';
+import { Txt } from '../../text/Txt';
+import { canDecide, type Decision } from '../decisions/decision';
+import { LineBadges, lineTone } from '../LineBadges';
+import { untoldReasonOf } from '../lineFacts';
 import { joined, useWording } from '../useWording';
 
-export type Decision = 'tick' | 'giveBack' | 'override' | 'settle';
+/** A card has room for two buttons, each the first of its list that applies. */
+const FIRST_BUTTON = ['decline', 'giveBack', 'takeBack', 'override'] as const;
+const SECOND_BUTTON = ['accept', 'tick', 'untick'] as const;
 
 interface Props {
   item: ReviewItem;
@@ -43,25 +47,37 @@ export const ReviewCard = memo(function ({
   const navigation = useNavigation();
   const isWide = useIsWide();
   const { colors } = useTheme();
-  const { shiftId, fullName, startAt, needsReview } = item;
+  const { shiftId, fullName, startAt } = item;
   const name = `${fullName}, ${format.day(startAt)}`;
-  const button = (label: string, decision: Decision) => ({
-    label,
-    spokenLabel: `${label}: ${name}`,
-    onPress: () => onDecide(item, decision),
-  });
+  function button(
+    decisions: readonly Decision[],
+    variant: 'secondary' | 'quiet',
+  ) {
+    const decision = decisions.find(each => canDecide(each, item, isLocked));
+    return (
+      decision && (
+        <PillButton
+          variant={variant}
+          icon={
+            decision === 'tick' || decision === 'accept' ? Check : undefined
+          }
+          label={t(`decision.${decision}`)}
+          spokenLabel={`${t(`decision.${decision}`)}: ${name}`}
+          onPress={() => onDecide(item, decision)}
+        />
+      )
+    );
+  }
 
   return (
     <Card bar={lineTone(item)}>
-      <Row gap="xs" style={[styles.top, !isLocked && styles.withBox]}>
-        {!isLocked && (
-          <CheckboxRow
-            hideLabel
-            label={t('review.select', { name })}
-            value={isPicked}
-            onChange={isOn => onPick(item, isOn)}
-          />
-        )}
+      <Row gap="xs" style={styles.top}>
+        <CheckboxRow
+          hideLabel
+          label={t('review.select', { name })}
+          value={isPicked}
+          onChange={isOn => onPick(item, isOn)}
+        />
         <Tappable
           role="link"
           onPress={() => navigation.navigate('ShiftStatement', { shiftId })}
@@ -89,50 +105,29 @@ export const ReviewCard = memo(function ({
         <Stack gap="sm" style={styles.story}>
           {!isWide && <PaidOfScheduled item={item} />}
           <Story item={item} />
-          {item.afterLock && (
-            <AfterLockNotice
-              afterLock={item.afterLock}
-              paidMin={item.paidMin}
-              onSettle={() => onDecide(item, 'settle')}
-            />
-          )}
         </Stack>
-        {!isLocked && (
-          <Row wrap style={styles.buttons}>
-            {returnableOf(item).length > 0 ? (
-              <PillButton
-                variant="secondary"
-                {...button(t('giveBack.action'), 'giveBack')}
-              />
-            ) : (
-              <PillButton
-                variant="secondary"
-                {...button(t('override.action'), 'override')}
-              />
-            )}
-            <PillButton
-              variant="quiet"
-              icon={needsReview ? Check : undefined}
-              {...button(
-                t(needsReview ? 'review.tick' : 'review.reopen'),
-                'tick',
-              )}
-            />
-          </Row>
-        )}
+        {/* The list reuses this card, and the keyboard's focus must not pass to another line with it. */}
+        <Row key={item.id} wrap style={styles.buttons}>
+          {button(FIRST_BUTTON, 'secondary')}
+          {button(SECOND_BUTTON, 'quiet')}
+        </Row>
       </Row>
     </Card>
   );
 });
 
+const lockedMinOf = ({ paidMin, differenceMin }: AfterLock) =>
+  paidMin - differenceMin;
+
 function PaidOfScheduled({ item }: { item: ReviewItem }) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
+  const { afterLock, paidMin, scheduledMin } = item;
   return (
     <Txt variant="label">
-      {t('review.paidOf', {
-        paid: format.minutes(item.paidMin),
-        scheduled: format.minutes(item.scheduledMin),
+      {t(scheduledMin > 0 ? 'review.paidOf' : 'review.paid', {
+        paid: format.minutes(afterLock ? lockedMinOf(afterLock) : paidMin),
+        scheduled: format.minutes(scheduledMin),
       })}
     </Txt>
   );
@@ -141,15 +136,20 @@ function PaidOfScheduled({ item }: { item: ReviewItem }) {
 function Story({ item }: { item: ReviewItem }) {
   const { t } = useTranslation('timesheets');
   const wording = useWording();
+  const since =
+    item.afterLock &&
+    wording.afterLock(item.paidMin, lockedMinOf(item.afterLock));
+  const granted = item.overrideKind === 'claims' ? 'accepted' : 'givenBack';
   return (
     <>
+      {since && <Txt tone="warn">{since}</Txt>}
       {item.deductions.map(deduction => (
         <Txt
           key={`${deduction.kind} ${deduction.from}`}
           tone={deduction.givenBack ? 'muted' : 'plain'}
         >
           {deduction.givenBack
-            ? t('deduction.givenBack', {
+            ? t(`deduction.${granted}`, {
                 sentence: wording.deduction(deduction),
               })
             : wording.deduction(deduction)}
@@ -163,14 +163,19 @@ function Story({ item }: { item: ReviewItem }) {
         </Fragment>
       ))}
       <Quote by={t('said.commander')} words={item.endNote} />
-      <Quote by={t('said.hr')} words={item.overrideReason} />
+      <Quote by={t('said.hr')} words={untoldReasonOf(item)} />
+      {item.claims.map(claim => (
+        <Fragment key={claim.id}>
+          <Divider />
+          <ClaimStory claim={claim} />
+        </Fragment>
+      ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { marginTop: -space.sm },
-  withBox: { marginLeft: -space.md },
+  top: { marginTop: -space.sm, marginLeft: -space.md },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
   body: { alignItems: 'flex-end' },

@@ -13,7 +13,6 @@ export function ReviewFilters({ list }: { list: ReviewList }) {
   const { t } = useTranslation('timesheets');
   const isWide = useIsWide();
   const { show, items = [], picked, isWhole } = list;
-  const canDecide = show !== 'after_lock';
   const topics = {
     hideLabel: true,
     label: t('review.topic'),
@@ -31,7 +30,7 @@ export function ReviewFilters({ list }: { list: ReviewList }) {
   return (
     <>
       <Row wrap gap="md">
-        {canDecide && (
+        {show !== 'after_lock' && (
           <View style={styles.shrinks}>
             <ChoiceChips
               hideLabel
@@ -55,7 +54,7 @@ export function ReviewFilters({ list }: { list: ReviewList }) {
           </View>
         )}
       </Row>
-      {canDecide && items.length > 0 && (
+      {items.length > 0 && (
         <>
           {isWide ? (
             <ChoiceChips {...topics} />

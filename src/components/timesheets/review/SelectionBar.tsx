@@ -6,36 +6,51 @@ import { themedStyles } from '../../../themes/theme';
 import { PillButton } from '../../buttons/PillButton';
 import { Row } from '../../layout/Stack';
 import { Txt } from '../../text/Txt';
-import { returnableOf } from '../decisions/useDecisions';
+import { canDecide, type Decision } from '../decisions/decision';
 
 interface Props {
   picked: ReviewItem[];
-  isSaving: boolean;
-  onDecide: (decision: 'tick' | 'giveBack') => void;
+  isLocked: boolean;
+  isTicking: boolean;
+  onDecide: (decision: Decision, lines: ReviewItem[]) => void;
 }
 
-export function SelectionBar({ picked, isSaving, onDecide }: Props) {
+/** The last that applies is the main one. */
+const IN_BULK = [
+  'takeBack',
+  'giveBack',
+  'untick',
+  'tick',
+  'decline',
+  'accept',
+] as const;
+
+export function SelectionBar({ picked, isLocked, isTicking, onDecide }: Props) {
   const { t } = useTranslation('timesheets');
   const styles = useStyles();
   const summary = t('review.selected', { number: picked.length });
+  const offered = IN_BULK.map(decision => ({
+    decision,
+    lines: picked.filter(line => canDecide(decision, line, isLocked)),
+  })).filter(({ lines }) => lines.length > 0);
   return (
     <View role="toolbar" aria-label={summary} style={styles.bar}>
       <Txt variant="label" aria-live="polite" style={styles.count}>
         {summary}
       </Txt>
       <Row wrap style={styles.buttons}>
-        {picked.some(item => returnableOf(item).length > 0) && (
+        {offered.map(({ decision, lines }, index) => (
           <PillButton
-            variant="secondary"
-            label={t('giveBack.action')}
-            onPress={() => onDecide('giveBack')}
+            key={decision}
+            variant={index === offered.length - 1 ? 'primary' : 'secondary'}
+            label={
+              t(`decision.${decision}`) +
+              (lines.length < picked.length ? ` (${lines.length})` : '')
+            }
+            busy={isTicking && (decision === 'tick' || decision === 'untick')}
+            onPress={() => onDecide(decision, lines)}
           />
-        )}
-        <PillButton
-          label={t(picked[0]?.needsReview ? 'review.tick' : 'review.reopen')}
-          busy={isSaving}
-          onPress={() => onDecide('tick')}
-        />
+        ))}
       </Row>
     </View>
   );

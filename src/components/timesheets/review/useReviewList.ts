@@ -21,6 +21,14 @@ export type Topic = ReturnType<typeof topicsOf>[number];
 const wordsOf = ({ fullName, employeeNo, postName, client }: ReviewItem) =>
   [fullName, employeeNo, postName, client].join(' ');
 
+/** A decision amends its line in place, which takes it off the list, or after a lock down it. */
+const listedOf = (items: ReviewItem[], show: ReviewShow) =>
+  show === 'after_lock'
+    ? [...items].sort(
+        (a, b) => Math.sign(b.claimedMin) - Math.sign(a.claimedMin),
+      )
+    : items.filter(item => item.needsReview === (show === 'unreviewed'));
+
 export function useReviewList(period: PayPeriod) {
   const [chosenShow, setShow] = useState<ReviewShow>();
   const [search, setSearch] = useState('');
@@ -39,13 +47,8 @@ export function useReviewList(period: PayPeriod) {
   const loaded = isWhole ? currentData : error ? undefined : start;
   useRefetchOnReturn(refetch);
 
-  // A decision amends its line in place, which takes it off this list.
   const listed = useMemo(
-    () =>
-      loaded?.filter(
-        item =>
-          show === 'after_lock' || item.needsReview === (show === 'unreviewed'),
-      ),
+    () => loaded && listedOf(loaded, show),
     [loaded, show],
   );
   const found = useSearch(listed, wordsOf, search);

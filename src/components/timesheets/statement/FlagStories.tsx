@@ -1,5 +1,6 @@
 import type { Flag } from '@guard/core/schemas/flag';
 import type { Deduction } from '@guard/core/schemas/line';
+import Hand from 'lucide-react-native/icons/hand';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
@@ -14,15 +15,11 @@ import { NoteDialog } from '../../inputs/NoteDialog';
 import { Section } from '../../layout/Section';
 import { Badge } from '../../text/Badge';
 import { Txt } from '../../text/Txt';
-import { GiveBackDialog } from '../decisions/GiveBackDialog';
-import { returnableOf } from '../decisions/useDecisions';
 import { deductionTone } from '../LineBadges';
 import { Quote } from '../../text/Quote';
+import { isClaimable, returnableOf } from '../lineFacts';
 import { joined, useWording } from '../useWording';
-
-interface Props extends ShiftRecord {
-  forHr: boolean;
-}
+import type { StatementActions } from './actions';
 
 /** The flag behind a deduction. Lateness and absence go with a missed clock-in. */
 const flagOf = ({ kind, flagId }: Deduction, flags: Flag[]) =>
@@ -33,21 +30,25 @@ const flagOf = ({ kind, flagId }: Deduction, flags: Flag[]) =>
   );
 
 /** A sentence for each deduction and flag, with what people said about it. */
-export function FlagStories({ statement, flags, forHr }: Props) {
+export function FlagStories({
+  statement,
+  flags,
+  onDecide,
+  onClaim,
+}: ShiftRecord & StatementActions) {
   const { t } = useTranslation(['timesheets', 'flags']);
   const format = useFormat();
   const wording = useWording();
   const [explaining, setExplaining] = useState<Flag>();
-  const [returningId, setReturningId] = useState<string>();
   const { deductions, line, period } = statement;
   const returnable =
-    forHr && line && period.state === 'open' ? returnableOf(line) : [];
+    onDecide && line && period.state === 'open' ? returnableOf(line) : [];
   const told = deductions.map(deduction => flagOf(deduction, flags));
   const others = flags.filter(flag => !told.includes(flag));
 
   const explainButton = (flag: Flag | undefined) =>
     flag &&
-    !forHr &&
+    !onDecide &&
     !flag.withdrawn && (
       <PillButton
         variant="secondary"
@@ -61,10 +62,33 @@ export function FlagStories({ statement, flags, forHr }: Props) {
       <PillButton
         variant="secondary"
         icon={Undo}
-        label={t('giveBack.action')}
-        onPress={() => setReturningId(flagId ?? undefined)}
+        label={t('decision.giveBack')}
+        onPress={() => onDecide?.('giveBack', flagId ?? undefined)}
       />
     );
+  const claimButton = (deduction: Deduction) =>
+    onClaim &&
+    (!line || line.paidMin < line.scheduledMin) &&
+    isClaimable(deduction, statement) && (
+      <PillButton
+        variant="secondary"
+        icon={Hand}
+        label={t('claim.this')}
+        onPress={() => onClaim({ from: deduction.from, to: deduction.to })}
+      />
+    );
+  function buttonsFor(deduction: Deduction, flag: Flag | undefined) {
+    const first = giveBackButton(deduction) || claimButton(deduction);
+    const second = explainButton(flag);
+    return (
+      (first || second) && (
+        <>
+          {first}
+          {second}
+        </>
+      )
+    );
+  }
 
   return (
     <>
@@ -74,11 +98,14 @@ export function FlagStories({ statement, flags, forHr }: Props) {
             <Card
               key={`${deduction.kind} ${deduction.from}`}
               bar={deduction.givenBack ? 'good' : deductionTone(deduction.kind)}
-              footer={giveBackButton(deduction) || explainButton(told[index])}
+              footer={buttonsFor(deduction, told[index])}
             >
               <Txt>{wording.deduction(deduction)}</Txt>
               {deduction.givenBack && (
-                <Badge tone="good" label={t('overridden.flags')} />
+                <Badge
+                  tone="good"
+                  label={t(`overridden.${line?.overrideKind ?? 'flags'}`)}
+                />
               )}
               <Remarks flag={told[index]} />
             </Card>
@@ -96,7 +123,11 @@ export function FlagStories({ statement, flags, forHr }: Props) {
                 )}
               </Txt>
               <Txt tone="muted">
-                {t(flag.withdrawn ? 'flagWithdrawn' : 'flagCostsNothing')}
+                {t(
+                  flag.withdrawn
+                    ? `withdrawn.${flag.withdrawnReason ?? 'disproved'}`
+                    : 'flagCostsNothing',
+                )}
               </Txt>
               <Remarks flag={flag} />
             </Card>
@@ -107,13 +138,6 @@ export function FlagStories({ statement, flags, forHr }: Props) {
         <ExplainDialog
           flag={explaining}
           onClose={() => setExplaining(undefined)}
-        />
-      )}
-      {returningId && line && (
-        <GiveBackDialog
-          lines={[line]}
-          flagId={returningId}
-          onClose={() => setReturningId(undefined)}
         />
       )}
     </>

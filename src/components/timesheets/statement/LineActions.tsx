@@ -2,57 +2,57 @@ import type { TimesheetLine } from '@guard/core/schemas/line';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsWide } from '../../../hooks/useIsWide';
-import { PillButton } from '../../buttons/PillButton';
+import { PillButton, type PillButtonProps } from '../../buttons/PillButton';
 import { Row } from '../../layout/Stack';
-import { OverrideDialog } from '../decisions/OverrideDialog';
-import { useTickOff } from '../decisions/useTickOff';
+import { canDecide, type Decision } from '../decisions/decision';
 
 interface Props {
   line: TimesheetLine;
   isLocked: boolean;
+  isTicking: boolean;
+  onDecide: (decision: Decision) => void;
   onAdjust: () => void;
 }
 
 /** What HR can do with a line. */
-export function LineActions({ line, isLocked, onAdjust }: Props) {
+export function LineActions(props: Props) {
   const { t } = useTranslation('timesheets');
-  const { tickOff, isSaving } = useTickOff();
-  const [isOverriding, setOverriding] = useState(false);
+  const { line, isLocked, isTicking: busy, onDecide, onAdjust } = props;
   const style = !useIsWide() && styles.shared;
+  const button = (decision: Decision, look?: Partial<PillButtonProps>) =>
+    canDecide(decision, line, isLocked) && (
+      <PillButton
+        {...look}
+        label={t(`decision.${decision}`)}
+        onPress={() => onDecide(decision)}
+        style={style}
+      />
+    );
   return (
     <Row wrap style={styles.row}>
       <PillButton
         variant="secondary"
         icon={isLocked ? Lock : Pencil}
-        label={t('override.action')}
+        label={t('decision.override')}
         disabled={isLocked}
-        onPress={() => setOverriding(true)}
+        onPress={() => onDecide('override')}
         style={style}
       />
       {isLocked && (
         <PillButton
+          variant="secondary"
           label={t('adjustment.add')}
           onPress={onAdjust}
           style={style}
         />
       )}
-      {!isLocked && line.reviewReasons.length > 0 && (
-        <PillButton
-          variant={line.needsReview ? 'primary' : 'secondary'}
-          icon={line.needsReview ? Check : undefined}
-          label={t(line.needsReview ? 'review.tick' : 'review.reopen')}
-          busy={isSaving}
-          onPress={() => tickOff([line], line.needsReview)}
-          style={style}
-        />
-      )}
-      {isOverriding && (
-        <OverrideDialog line={line} onClose={() => setOverriding(false)} />
-      )}
+      {button('decline', { variant: 'secondary' })}
+      {button('accept') ||
+        button('tick', { icon: Check, busy }) ||
+        button('untick', { variant: 'secondary', busy })}
     </Row>
   );
 }

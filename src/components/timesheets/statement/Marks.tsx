@@ -31,7 +31,7 @@ const ICONS: Record<Mark, LucideIcon> = {
 
 export function Marks({ statement }: { statement: Statement }) {
   const { t } = useTranslation(['timesheets', 'app']);
-  return statement.marks.length > 0 ? (
+  return statement.marks.length > 0 || statement.endNote ? (
     <Section title={t('section.marks')}>
       {statement.marks.map(mark => (
         <Notice

@@ -1,46 +1,37 @@
 import type { Statement } from '@guard/core/schemas/statement';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
-import { timesheetsApi } from '../../../redux/endpoints/timesheets';
 import { PillButton } from '../../buttons/PillButton';
 import { Card } from '../../cards/Card';
-import { NoteDialog } from '../../inputs/NoteDialog';
 import { Section } from '../../layout/Section';
 import { Txt } from '../../text/Txt';
 import { Quote } from '../../text/Quote';
+import { canDecide } from '../decisions/decision';
 import { joined } from '../useWording';
+import type { StatementActions } from './actions';
 
-interface Props {
-  statement: Statement;
-  canClear: boolean;
-}
-
-export function OverrideHistory({ statement, canClear }: Props) {
+export function OverrideHistory({
+  statement,
+  onDecide,
+}: StatementActions & { statement: Statement }) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
-  const [override] = timesheetsApi.useOverrideMinutesMutation();
-  const [isClearing, setClearing] = useState(false);
-  const { line, overrides } = statement;
-  if (!line || overrides.length === 0) {
+  const { line, overrides, period } = statement;
+  if (overrides.length === 0) {
     return null;
   }
-  const clear = (reason: string) =>
-    override({
-      params: { lineId: line.id },
-      body: { overrideMin: null, overrideReason: reason || null },
-    }).unwrap();
 
   return (
     <Section
       title={t('section.history')}
       action={
-        canClear &&
-        line.overrideKind && (
+        onDecide &&
+        line &&
+        canDecide('clear', line, period.state === 'locked') && (
           <PillButton
             variant="quiet"
-            label={t('override.clear')}
-            onPress={() => setClearing(true)}
+            label={t('decision.clear')}
+            onPress={() => onDecide('clear')}
           />
         )
       }
@@ -61,23 +52,16 @@ export function OverrideHistory({ statement, canClear }: Props) {
           </Txt>
           <Quote by={t('reasonLabel')} words={step.reason} />
           <Txt variant="caption" tone="muted">
-            {joined(step.byName, format.dateTime(step.at))}
+            {joined(
+              step.byName,
+              format.dateTime(step.at),
+              !!period.lockedAt &&
+                step.at > period.lockedAt &&
+                t('afterLock.title'),
+            )}
           </Txt>
         </Card>
       ))}
-      {isClearing && (
-        <NoteDialog
-          optional
-          title={t('override.clear')}
-          message={t('override.clearEffect', {
-            time: format.minutes(line.verifiedMin),
-          })}
-          fieldLabel={t('optionalReason')}
-          confirmLabel={t('override.clear')}
-          onConfirm={clear}
-          onClose={() => setClearing(false)}
-        />
-      )}
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import { roundToMinutes } from '@guard/core/judge/minutes';
 import type { Statement } from '@guard/core/schemas/statement';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
@@ -6,6 +7,7 @@ import { Divider } from '../../layout/Divider';
 import { Txt } from '../../text/Txt';
 import { ValueRow } from '../../text/ValueRow';
 import { PaidHeadline } from '../Figures';
+import { paidElsewhereOf } from '../lineFacts';
 import { joined, useWording } from '../useWording';
 import { Timeline } from './Timeline';
 
@@ -13,6 +15,7 @@ const TAKEN_OFF = [
   'absentMin',
   'lateMin',
   'leftEarlyMin',
+  'excusedMin',
   'deductedMin',
   'remainingMin',
 ] as const;
@@ -22,7 +25,14 @@ export function ShiftSummary({ statement }: { statement: Statement }) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
   const { line, status, clockInAt, clockOutAt, verifiedMin } = statement;
-  const byOverride = line ? line.paidMin - verifiedMin : 0;
+  const elsewhereMin = line ? paidElsewhereOf(line) : 0;
+  const claimedMin = (statement.lateLine ?? line)?.claimedMin ?? 0;
+  const wasMoved =
+    status !== 'cancelled' &&
+    statement.scheduledMin <
+      roundToMinutes(
+        Date.parse(statement.endAt) - Date.parse(statement.startAt),
+      );
   const { signedTime } = useWording();
 
   return (
@@ -50,21 +60,41 @@ export function ShiftSummary({ statement }: { statement: Statement }) {
       ))}
       <ValueRow
         strong
-        label={t(line ? 'figure.verifiedMin' : 'figure.verifiedSoFar')}
+        label={t(
+          line || statement.lateLine
+            ? 'figure.verifiedMin'
+            : 'figure.verifiedSoFar',
+        )}
         value={format.minutes(verifiedMin)}
       />
       {line?.overrideKind && (
-        <>
-          <ValueRow
-            label={t(`overridden.${line.overrideKind}`)}
-            value={signedTime(byOverride)}
-          />
-          <ValueRow
-            strong
-            label={t('figure.paidMin')}
-            value={format.minutes(line.paidMin)}
-          />
-        </>
+        <ValueRow
+          label={t(`overridden.${line.overrideKind}`)}
+          value={signedTime(line.paidMin + elsewhereMin - verifiedMin)}
+        />
+      )}
+      {elsewhereMin > 0 && (
+        <ValueRow
+          label={t('figure.paidElsewhereMin')}
+          value={signedTime(-elsewhereMin)}
+        />
+      )}
+      {line && (line.overrideKind || elsewhereMin > 0) && (
+        <ValueRow
+          strong
+          label={t('figure.paidMin')}
+          value={format.minutes(line.paidMin)}
+        />
+      )}
+      {claimedMin > 0 && (
+        <Txt variant="caption" tone="warn">
+          {t('claim.waiting', { time: format.minutes(claimedMin) })}
+        </Txt>
+      )}
+      {wasMoved && (
+        <Txt variant="caption" tone="muted">
+          {t('movedNote')}
+        </Txt>
       )}
       {statement.unconfirmedMin > 0 && (
         <Txt variant="caption" tone="muted">

@@ -12,48 +12,57 @@ import { Section } from '../../layout/Section';
 import { Row, Stack } from '../../layout/Stack';
 import { Txt } from '../../text/Txt';
 import { ValueRow } from '../../text/ValueRow';
-import { AfterLockNotice } from '../AfterLockNotice';
+import { AdjustmentCard } from '../guard/AdjustmentCard';
 import { PayBreakdown } from '../PayBreakdown';
+import type { StatementActions } from './actions';
+import { AfterLockNotice } from './AfterLockNotice';
+import { Claims } from './Claims';
 import { Evidence } from './Evidence';
 import { FlagStories } from './FlagStories';
 import { Marks } from './Marks';
 import { OverrideHistory } from './OverrideHistory';
 import { ShiftSummary } from './ShiftSummary';
 
-interface Props {
+interface Props extends StatementActions {
   record: ShiftRecord;
-  forHr: boolean;
   isOffline: boolean;
-  onSettle: () => void;
 }
 
-export function StatementBody({ record, forHr, isOffline, onSettle }: Props) {
+export function StatementBody({ record, isOffline, ...actions }: Props) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
   const isWide = useIsWide();
   const backlogsSent = useBacklogsSent();
   const { statement } = record;
-  const { line, period, afterLock, status } = statement;
+  const { line, lateLine, period, afterLock, adjustments } = statement;
   const isLocked = period.state === 'locked';
+  const isCancelled = statement.status === 'cancelled';
+  const current = lateLine ?? line;
+  const forHr = !!actions.onDecide;
 
-  if (status === 'cancelled') {
-    return <Notice message={t('cancelledShift')} />;
+  if (isCancelled && !current) {
+    return <Notice message={t('cancelled.noLine')} />;
   }
   const Columns = isWide ? Row : Stack;
   return (
     <>
-      {!line && <Notice message={t('runningFigures')} />}
-      {isLocked && (
+      {isCancelled && <Notice message={t('cancelled.claimed')} />}
+      {!current && <Notice message={t('runningFigures')} />}
+      {isLocked && line && (
         <Notice icon={Lock} message={t(forHr ? 'lock.hr' : 'lock.guard')} />
       )}
-      {line && afterLock && (
+      {afterLock && (
         <AfterLockNotice
           afterLock={afterLock}
-          paidMin={line.paidMin}
-          onSettle={forHr ? onSettle : undefined}
+          isNew={!line}
+          onSettle={actions.onSettle}
         />
       )}
+      {current?.reviewReasons.includes('overlap') && (
+        <Notice tone="warn" message={t('overlapNote')} />
+      )}
       {forHr &&
+        !isLocked &&
         line?.needsReview &&
         line.reviewReasons.includes('evidence_changed') && (
           <Notice tone="warn" message={t('review.cameBack')} />
@@ -61,12 +70,10 @@ export function StatementBody({ record, forHr, isOffline, onSettle }: Props) {
       <Columns gap="xl" style={isWide && styles.columns}>
         <Stack gap="xl" grow={isWide}>
           <ShiftSummary statement={statement} />
-          <FlagStories {...record} forHr={forHr} />
+          <Claims statement={statement} {...actions} />
+          <FlagStories {...record} {...actions} />
           <Marks statement={statement} />
-          <OverrideHistory
-            statement={statement}
-            canClear={forHr && !isLocked}
-          />
+          <OverrideHistory statement={statement} {...actions} />
           {forHr && line?.reviewedAt && !line.needsReview && (
             <Txt variant="caption" tone="muted">
               {t('review.by', {
@@ -89,6 +96,17 @@ export function StatementBody({ record, forHr, isOffline, onSettle }: Props) {
                   {t('roundedOnce')}
                 </Txt>
               </Card>
+            </Section>
+          )}
+          {adjustments.length > 0 && (
+            <Section title={t('figure.adjustments')}>
+              {adjustments.map(adjustment => (
+                <AdjustmentCard
+                  key={adjustment.id}
+                  adjustment={adjustment}
+                  canRemove={false}
+                />
+              ))}
             </Section>
           )}
           {isOffline ? (

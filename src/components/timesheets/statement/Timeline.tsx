@@ -6,6 +6,7 @@ import { space } from '../../../themes/metrics';
 import { themedStyles } from '../../../themes/theme';
 import { Row, Stack } from '../../layout/Stack';
 import { Txt } from '../../text/Txt';
+import { openClaimsOf } from '../lineFacts';
 
 interface Stretch {
   from: string;
@@ -17,13 +18,19 @@ export function Timeline({ statement }: { statement: Statement }) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
   const styles = useStyles();
-  const styleOf = (kind: SegmentKind | 'paid') =>
+  const styleOf = (kind: SegmentKind | 'paid' | 'claimed') =>
     styles[kind] ?? styles.excused;
   const { segments, startAt, endAt, line } = statement;
-  const paid = line?.overrideKind ? statement.paid : [];
+  const as = (kind: 'paid' | 'claimed', stretches: Stretch[]) =>
+    stretches.map(({ from, to }) => ({ kind, from, to }));
+  const paid = as(
+    'paid',
+    line?.overrideKind || line?.paidElsewhereMin ? statement.paid : [],
+  );
+  const claimed = as('claimed', openClaimsOf(statement));
 
-  // An override may pay time outside the schedule.
-  const edges = [{ from: startAt, to: endAt }, ...paid]
+  // An override or a claim may reach outside the schedule.
+  const edges = [{ from: startAt, to: endAt }, ...paid, ...claimed]
     .flatMap(({ from, to }) => [from, to])
     .map(Date.parse);
   const first = Math.min(...edges);
@@ -36,35 +43,33 @@ export function Timeline({ statement }: { statement: Statement }) {
   });
   const describe = (name: string, { from, to }: Stretch) =>
     `${name} ${format.timeRange(from, to)}`;
-  const spoken = [
-    ...segments.map(each => describe(t(`segment.${each.kind}`), each)),
-    ...paid.map(each => describe(t('segment.paid'), each)),
-  ].join(', ');
-  const kinds: (SegmentKind | 'paid')[] = [
-    ...new Set(segments.map(segment => segment.kind)),
-    ...(paid.length > 0 ? (['paid'] as const) : []),
-  ];
+  const drawn = [...segments, ...paid, ...claimed];
+  const spoken = drawn
+    .map(each => describe(t(`segment.${each.kind}`), each))
+    .join(', ');
+  const kinds = [...new Set(drawn.map(each => each.kind))];
+  if (drawn.length === 0) {
+    return null;
+  }
 
   return (
     <Stack gap="sm">
       <Stack gap="xs" accessible role="img" aria-label={spoken}>
-        <View style={styles.track}>
-          {segments.map(segment => (
-            <View
-              key={segment.from}
-              style={[styles.placed, styleOf(segment.kind), place(segment)]}
-            />
-          ))}
-        </View>
-        {paid.length > 0 && (
-          <View style={styles.paidTrack}>
-            {paid.map(stretch => (
+        {[segments, paid, claimed].map(
+          (track, index) =>
+            track.length > 0 && (
               <View
-                key={stretch.from}
-                style={[styles.placed, styles.paid, place(stretch)]}
-              />
-            ))}
-          </View>
+                key={index}
+                style={index === 0 ? styles.track : styles.thinTrack}
+              >
+                {track.map((each, position) => (
+                  <View
+                    key={position}
+                    style={[styles.placed, styleOf(each.kind), place(each)]}
+                  />
+                ))}
+              </View>
+            ),
         )}
         <Row style={styles.axis}>
           {[first, (first + last) / 2, last].map(instant => (
@@ -96,7 +101,7 @@ const useStyles = themedStyles(colors => {
   const hollow = { height: '70%', borderWidth: 2 } as const;
   return {
     track: { height: 44, justifyContent: 'center' },
-    paidTrack: { height: 4 },
+    thinTrack: { height: 4 },
     // A minute of a long shift would otherwise be thinner than a pixel.
     placed: { position: 'absolute', minWidth: 3 },
     axis: { justifyContent: 'space-between' },
@@ -116,6 +121,12 @@ const useStyles = themedStyles(colors => {
     absent: { ...hollow, borderColor: colors.bad.fill, borderStyle: 'dashed' },
     remaining: { height: 2, backgroundColor: colors.outline },
     excused: { ...hollow, borderColor: colors.neutral.fill },
+    claimed: {
+      height: 4,
+      borderTopWidth: 4,
+      borderStyle: 'dotted',
+      borderColor: colors.warn.fill,
+    },
     paid: { height: 4, backgroundColor: colors.text },
   };
 });

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { useIsWide } from '../../../hooks/useIsWide';
-import { timesheetsApi } from '../../../redux/endpoints/timesheets';
 import type { Tone } from '../../../themes/colors';
 import { PillButton } from '../../buttons/PillButton';
 import { Card } from '../../cards/Card';
@@ -17,7 +16,6 @@ import { Txt } from '../../text/Txt';
 import { LockDialog } from '../decisions/LockDialog';
 import { ExportSheet } from '../ExportSheet';
 import { useExport } from '../useExport';
-import { isZeroPesos } from '../useWording';
 import type { Place } from './useTimesheetTable';
 
 const STAGE_TONES = {
@@ -26,28 +24,11 @@ const STAGE_TONES = {
   waiting: 'neutral',
   ready: 'good',
   locked: 'good',
-  changed: 'warn',
 } satisfies Record<string, Tone>;
 
-/** Lines whose evidence came after the lock, less those that are settled. */
-function useUnsettledLines({ period, linesChangedAfterLock }: LockCheck) {
-  const { currentData } = timesheetsApi.useReviewListQuery(
-    { query: { period: period.id, show: 'after_lock' } },
-    { skip: linesChangedAfterLock === 0 },
-  );
-  return (
-    currentData?.filter(
-      ({ afterLock }) => afterLock && !isZeroPesos(afterLock.unsettledPay),
-    ).length ?? linesChangedAfterLock
-  );
-}
-
-function stageOf(
-  check: LockCheck,
-  unsettledLines: number,
-): keyof typeof STAGE_TONES {
+function stageOf(check: LockCheck): keyof typeof STAGE_TONES {
   if (check.period.state === 'locked') {
-    return unsettledLines > 0 ? 'changed' : 'locked';
+    return 'locked';
   }
   if (check.unreviewedLines > 0) {
     return 'review';
@@ -74,10 +55,9 @@ export function PeriodActions({ check, place }: Props) {
   const [panel, setPanel] = useState<'lock' | 'export'>();
   const close = () => setPanel(undefined);
 
-  const unsettledLines = useUnsettledLines(check);
-  const stage = stageOf(check, unsettledLines);
+  const stage = stageOf(check);
   const facts = {
-    count: stage === 'changed' ? unsettledLines : check.unreviewedLines,
+    count: check.unreviewedLines,
     date: format.day(period.endDate),
     name: period.lockedByName,
     when: period.lockedAt && format.dateTime(period.lockedAt),
@@ -100,8 +80,8 @@ export function PeriodActions({ check, place }: Props) {
         <Row wrap style={isWide ? styles.shrinks : styles.whole}>
           {(period.state === 'open' || check.linesChangedAfterLock > 0) && (
             <PillButton
-              {...look(stage === 'review' || stage === 'changed')}
-              label={t('review.open')}
+              {...look(stage === 'review')}
+              label={t(stage === 'locked' ? 'afterLock.open' : 'review.open')}
               onPress={() =>
                 navigation.navigate('NeedsReview', { periodId: period.id })
               }

@@ -11,6 +11,7 @@ import { FailureNotice } from '../../feedback/FailureNotice';
 import { Pending } from '../../feedback/Pending';
 import { Stack } from '../../layout/Stack';
 import { DataList } from '../../lists/DataList';
+import { UnsettledPeriods } from '../differences/UnsettledPeriods';
 import { DeskTable } from './DeskTable';
 import { PeriodActions } from './PeriodActions';
 import { SumsCard } from './SumsCard';
@@ -38,6 +39,7 @@ export function PeriodTable({ periodId }: { periodId: string }) {
   };
   const controls = (
     <>
+      <UnsettledPeriods periods={table.unsettled} />
       {check && <PeriodActions check={check} place={table.place} />}
       <TableFilters periodId={periodId} table={table} />
     </>

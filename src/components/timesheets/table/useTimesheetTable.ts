@@ -37,8 +37,10 @@ export function useTimesheetTable(periodId: string) {
   });
   const totals = timesheetsApi.useTimesheetTotalsQuery({ query: filter });
   const check = timesheetsApi.useLockCheckQuery({ params: { id: periodId } });
+  const unsettled = timesheetsApi.useUnsettledPeriodsQuery();
   const { items, loadMore } = usePagedItems(pages);
-  const refetch = () => [pages, totals, check].forEach(each => each.refetch());
+  const refetch = () =>
+    [pages, totals, check, unsettled].forEach(each => each.refetch());
   useRefetchOnReturn(refetch);
 
   return {
@@ -53,7 +55,8 @@ export function useTimesheetTable(periodId: string) {
     rows: pages.error && !pages.currentData ? undefined : items,
     totals: totals.error ? totals.currentData : totals.data,
     check: check.currentData,
-    error: pages.error ?? totals.error ?? check.error,
+    unsettled: unsettled.data?.items ?? [],
+    error: pages.error ?? totals.error ?? check.error ?? unsettled.error,
     loadingMore: pages.isFetchingNextPage,
     loadMore,
     refetch,
