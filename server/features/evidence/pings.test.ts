@@ -213,7 +213,7 @@ test('the trail gives back what was sent, with what counted and how far out', as
   expect((await hr.call(trail, { params, query })).points).toMatchObject([
     { id: sent.id },
   ]);
-  expect((await guard.call(trail, { params })).points).toHaveLength(3);
+  expect((await guard.call(trail, { params })).points).toHaveLength(4);
 });
 
 test('a guard sees the positions that their statement says were sent with no clock-in', async () => {
@@ -226,4 +226,14 @@ test('a guard sees the positions that their statement says were sent with no clo
   });
 
   expect(points).toHaveLength(31);
+});
+
+test("a guard sees no stray pings on a shift that may have been another guard's", async () => {
+  const { agency, guard, params, phone } = await shiftForTest();
+  await phone.stay(at('06:00'), at('06:30'));
+  const other = await agency.addGuard();
+  const body = phone.event('clock_in', { queuedOffline: true });
+  await other.send(evidenceCalls.sendEvent, { body });
+
+  expect((await guard.call(trail, { params })).points).toEqual([]);
 });

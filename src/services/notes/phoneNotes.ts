@@ -61,7 +61,8 @@ function note(kind: NoteKind) {
   }
   // Notes are read in time order, so no two may share an instant.
   const at = Math.max(trustedNow(), heardAt(quiet) + 1);
-  const noted = { at, kind, batteryPct: handset.batteryPct() };
+  const batteryPct = trackingStore.get() && handset.batteryPct();
+  const noted = { at, kind, batteryPct };
   enqueueNotes(
     quiet.shiftIds.map(shiftId => ({ ...noted, shiftId, id: uuid() })),
   );

@@ -54,13 +54,13 @@ function warnOfUnsent() {
   for (const name of ['unsent', ...Object.values(EXPIRY_NAMES)]) {
     const id = idOf(name, memberId);
     const warning = warnings.get(name);
-    if (warning) {
+    if (!warning) {
+      notifications.cancel(id);
+    } else if (warning.at > now) {
       notifications.schedule(
         { id, title, body: warning.body },
         toPhoneTime(warning.at),
       );
-    } else {
-      notifications.cancel(id);
     }
   }
 }
