@@ -5,6 +5,7 @@ import type { Page } from 'playwright-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { seedDemo } from '../server/demo/seedDemo';
 import { passFirstRun } from './steps/firstRun';
+import { lockedStops } from './steps/lockedStops';
 import { tourStops, type Stop } from './steps/tourStops';
 import { cutOffText, seriousFaults } from './support/accessibility';
 import { SIZES } from './support/browser';
@@ -27,15 +28,16 @@ type Visitor = (typeof ROLES)[number] | 'nobody';
 let site: Site;
 let stops: Record<Visitor, Stop[]>;
 
+async function as(role: Role) {
+  const { client } = site.server;
+  const session = await client().call(demoCalls.signIn, { body: { role } });
+  return client(session.accessToken);
+}
+
 beforeAll(async () => {
   site = await startSite({
     prepare: async ({ app, clock }) => void (await seedDemo(app, clock)),
   });
-  const as = async (role: Role) => {
-    const { client } = site.server;
-    const session = await client().call(demoCalls.signIn, { body: { role } });
-    return client(session.accessToken);
-  };
   const admin = await as('admin');
   const breaches = await admin.call(flagCalls.list, {
     query: { kind: 'aor_breach' },
@@ -93,7 +95,7 @@ async function tour(visitor: Visitor, look: TourLook) {
     faults.push(...(await faultsOf(page, 'first-run', look)));
     await passFirstRun(page);
   }
-  for (const [name, path, shows] of stops[visitor]) {
+  for (const [name, path, shows, dialogs = {}] of stops[visitor]) {
     await page.goto(`${site.url}/app/${path}`);
     if (shows) {
       await shown(page, shows).first().waitFor();
@@ -101,6 +103,12 @@ async function tour(visitor: Visitor, look: TourLook) {
     faults.push(...(await faultsOf(page, name, look)));
     // A screen that a role cannot open gives way to another.
     expect(page.url()).toContain(`/app/${path.split('?')[0]}`);
+    for (const [dialog, button] of Object.entries(dialogs)) {
+      await press(page, button);
+      await page.getByRole('dialog').waitFor();
+      faults.push(...(await faultsOf(page, dialog, look)));
+      await page.keyboard.press('Escape');
+    }
   }
   await page.context().close();
   return faults.map(fault => `${look.theme}, ${look.language}, ${fault}`);
@@ -123,4 +131,11 @@ test('a link opened while signed out leads to its screen, above its own tab', as
   await page.getByRole('tab', { name: 'Settings', selected: true }).waitFor();
   await press(page, 'Back');
   await see(page, 'Agency rules');
+});
+
+// Last, because a lock cannot be undone.
+test('after a lock, no screen has a serious fault or cut-off text', async () => {
+  stops.hr = await lockedStops(await as('admin'));
+  const faults = await Promise.all(LOOKS.map(look => tour('hr', look)));
+  expect(faults.flat()).toEqual([]);
 });

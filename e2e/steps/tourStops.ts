@@ -9,7 +9,13 @@ import type { Role } from '@guard/core/schemas/role';
 import type { TestClient } from '../../server/testing/testClient';
 
 /** A screen's address, and sample data that it shows in either language. */
-export type Stop = [name: string, path: string, shows?: string | RegExp];
+export type Stop = [
+  name: string,
+  path: string,
+  shows?: string | RegExp,
+  /** The button that opens each of its dialogs. */
+  dialogs?: Record<string, RegExp>,
+];
 
 /** Every screen of a sample agency, each under a role that uses it. Some show `flag` and its guard. */
 export async function tourStops(
@@ -40,7 +46,12 @@ export async function tourStops(
     guard: [
       ['home', 'home', shift.postName],
       ['my-timesheet', 'my-timesheet', '₱'],
-      ['own-statement', `statements/${ownLine!.shiftId}`, '₱'],
+      [
+        'own-statement',
+        `statements/${ownLine!.shiftId}`,
+        '₱',
+        { claim: /^Claim time you worked|ipinasok mo$/ },
+      ],
       ['permissions', 'permissions'],
       ['unsent', 'unsent'],
       ['profile', 'profile', shift.memberName],
