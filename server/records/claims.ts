@@ -12,7 +12,7 @@ import { groupBy } from '../platform/db/groupBy';
 import { selectIn } from '../platform/db/selectIn';
 import type { Db } from '../platform/db/types';
 
-export const statedClaims = (db: Db) =>
+const statedClaims = (db: Db) =>
   db.selectFrom('claims').where('claims.active', '=', 1);
 
 /** What commanders and guards have claimed for each shift, oldest first. */

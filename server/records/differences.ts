@@ -1,7 +1,7 @@
 import { toPesos } from '@guard/core/money/pesos';
 import type { Db } from '../platform/db/types';
 
-export const differencesIn = (db: Db, periodId: string) =>
+const differencesIn = (db: Db, periodId: string) =>
   db.selectFrom('differences').where('periodId', '=', periodId);
 
 export const unsettledIn = (db: Db, periodId: string) =>

@@ -3,6 +3,7 @@ import {
   clockInOpensAt,
   type ShiftFacts,
 } from '@guard/core/judge/facts';
+import { MISSED_CLOCK_IN_MS, TRAVEL_MS } from '@guard/core/judge/limits';
 import { columnFormat } from '@guard/core/storage/storedFormat';
 import { DAY } from '@guard/core/time/units';
 import { z } from 'zod';
@@ -65,7 +66,12 @@ export function factsOfChanges(
     endAt: Math.max(shift.endAt, ...worked.map(terms => terms.endAt)),
   };
   const unawareUntil = Math.max(
-    ...all.map(terms => terms.keptOn?.at ?? 0),
+    // On hearing of it, the guard has still to get there and clock in.
+    ...all.map(({ keptOn, postId }) =>
+      keptOn
+        ? keptOn.at + (postId === shift.postId ? MISSED_CLOCK_IN_MS : TRAVEL_MS)
+        : 0,
+    ),
     ...unheard.map(terms => terms.startAt),
   );
   const extensions = unheard
