@@ -1,3 +1,4 @@
+import { claimCalls } from '@guard/core/api/claims';
 import { demoCalls } from '@guard/core/api/demo';
 import { dutyCalls } from '@guard/core/api/duty';
 import { liveCalls } from '@guard/core/api/live';
@@ -8,6 +9,7 @@ import type { Role } from '@guard/core/schemas/role';
 import { DAY, HOUR, MINUTE, toIso } from '@guard/core/time/units';
 import { expect, test } from 'vitest';
 import { serverForTest } from '../testing/serverForTest';
+import type { TestClient } from '../testing/testClient';
 import { manila } from '../testing/testServer';
 import { seedDemo } from './seedDemo';
 
@@ -21,6 +23,35 @@ async function demoAt(wallClock: string) {
     return server.client(session.accessToken);
   };
   return { server, turns, as };
+}
+
+const EVERY_INCIDENT = new Set([
+  'relieved',
+  'phone selfie_and_pings on_post',
+  'commander move on_orders',
+  'commander stated on_post',
+  'commander stated on_orders',
+  'guard stated on_post',
+  'guard stated on_orders',
+]);
+
+async function incidentsBetween(staff: TestClient, from: number, to: number) {
+  const { items: shifts } = await staff.call(shiftCalls.list, {
+    query: { from: toIso(from), to: toIso(to), limit: 500 },
+  });
+  const found = new Set<string>();
+  for (const { id, relieverName, claimedBy, afterMove, status } of shifts) {
+    if (relieverName) {
+      found.add('relieved');
+    }
+    if (claimedBy || afterMove || status === 'cancelled') {
+      const { items } = await staff.call(claimCalls.list, { params: { id } });
+      items.forEach(each =>
+        found.add(`${each.source} ${each.basis} ${each.kind}`),
+      );
+    }
+  }
+  return found;
 }
 
 test.each(['2027-01-16 00:00', '2027-03-02 14:37'])(
@@ -38,6 +69,13 @@ test.each(['2027-01-16 00:00', '2027-03-02 14:37'])(
     const rows = await hr.call(timesheetCalls.table, { query: { period } });
     expect(rows.items).toHaveLength(41);
     expect(rows.items.some(row => row.deductedMin > 0)).toBe(true);
+    const { startDate } = await hr.call(periodCalls.get, {
+      params: { id: period },
+    });
+    const start = manila(`${startDate} 00:00`);
+    expect(await incidentsBetween(hr, start, start + 10 * DAY)).toEqual(
+      EVERY_INCIDENT,
+    );
     const locked = await hr.call(periodCalls.lock, { params: { id: period } });
     expect(locked.state).toBe('locked');
 
@@ -53,8 +91,12 @@ test.each(['2027-01-16 00:00', '2027-03-02 14:37'])(
   180_000,
 );
 
-test('the demo keeps a week rostered and guards on post, however long it runs', async () => {
+test('the demo starts with a relief and claims of each kind, and keeps a week rostered and guards on post however long it runs', async () => {
   const { server, turns, as } = await demoAt('2027-01-17 09:10');
+  const now = server.clock.now();
+  expect(await incidentsBetween(await as('hr'), now, now + MINUTE)).toEqual(
+    EVERY_INCIDENT,
+  );
 
   // Past the first shifts' end, into the night, and after a laptop's long sleep.
   for (const wait of [0, 6 * HOUR, 8 * HOUR, 12 * DAY + 3 * HOUR]) {
