@@ -109,7 +109,8 @@ test('a breach is acknowledged and resolved with notes, and says when it still g
   await pick(page, 'State', 'All states');
   await press(page, /^AOR breach Resolved/);
   await see(page, `Resolved by ${by}`);
-  await see(page, 'Note: <b>Sent to the gate</b>');
+  await see(page, 'Calling the guard.');
+  await see(page, '<b>Sent to the gate</b>');
   await see(page, 'The guard is still outside.');
   await see(page, /^20 m$/);
 

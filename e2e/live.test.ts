@@ -181,11 +181,18 @@ test('a commander extends a shift, then ends the duty and moves the guard at onc
   await press(page, 'End duty');
   await page.getByRole('switch', { name: 'Move to another post' }).click();
   await pick(page, 'New post', 'Ayala Bank');
+  await see(page, 'The way there is not lateness.');
   await press(page, 'End and move');
   await fill(page, 'Reason', 'The bank has nobody.');
   await press(page, 'End and move');
   await see(page, 'José Peña is moved');
   await see(page, 'Nobody on duty');
+  await see(page, /^On the way, moved at 08:0\d/);
+  await see(page, 'No rostered post is unmanned');
+  await openTab(page, 'Roster');
+  await pick(page, 'Post', shift.postName);
+  await press(page, /^José Peña 06:00–08:0\d Moved The bank has nobody/);
+  await see(page, 'Reason: The bank has nobody.');
 
   const ended = await commander.call(shiftCalls.get, {
     params: { id: shift.id },

@@ -112,7 +112,7 @@ test('on a phone, a long picker draws only the choices near the view', async () 
 
 test('a shift is reassigned, then cancelled', async () => {
   const { page, who, shifts, agency } = await rosterForTest('desk');
-  const reliever = await agency.addGuard({ fullName: 'Liza Ramos' });
+  await agency.addGuard({ fullName: 'Liza Ramos' });
   await assignShift(page, {
     ...who,
     date: '2027-01-20',
@@ -123,6 +123,9 @@ test('a shift is reassigned, then cancelled', async () => {
   await press(page, new RegExp(who.guard));
   await pick(page, 'Guard', 'Liza Ramos');
   await press(page, 'Save');
+  await see(page, `so it is cancelled for ${who.guard}`);
+  await press(page, 'Give the shift');
+  await see(page, 'Taken over by Liza Ramos');
   await press(page, 'Liza Ramos 06:00–18:00');
 
   await fill(page, 'Ends', '17:00');
@@ -131,7 +134,30 @@ test('a shift is reassigned, then cancelled', async () => {
   await page
     .getByRole('button', { name: 'Liza Ramos 06:00–18:00 Cancelled' })
     .waitFor();
+  expect(
+    (await shifts()).map(each => `${each.memberName} ${each.status}`).sort(),
+  ).toEqual(['Liza Ramos cancelled', `${who.guard} cancelled`]);
+});
+
+test('an edit leaves a colleague’s change to another field standing', async () => {
+  const { site, page, shifts, agency, commander, guard, post } =
+    await rosterForTest('desk');
+  const on20th = (time: string) => manila(`2027-01-20 ${time}`);
+  const { id } = await agency.addShift({
+    guard,
+    post,
+    startAt: on20th('06:00'),
+  });
+  await page.goto(`${site.url}/app/shift?shiftId=${id}`);
+  await fill(page, 'Ends', '15:00');
+  const startAt = toIso(on20th('07:00'));
+  await commander.call(shiftCalls.update, {
+    params: { id },
+    body: { startAt },
+  });
+  await press(page, 'Save');
+  await see(page, '1 shift saved.');
   expect(await shifts()).toMatchObject([
-    { memberId: reliever.id, status: 'cancelled' },
+    { startAt, endAt: toIso(on20th('15:00')) },
   ]);
 });

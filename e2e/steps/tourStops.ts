@@ -2,6 +2,7 @@ import { dutyCalls } from '@guard/core/api/duty';
 import { memberCalls } from '@guard/core/api/members';
 import { periodCalls } from '@guard/core/api/periods';
 import { postCalls } from '@guard/core/api/posts';
+import { shiftCalls } from '@guard/core/api/shifts';
 import { timesheetCalls } from '@guard/core/api/timesheets';
 import { PAGE_MAX_ITEMS } from '@guard/core/schemas/fields';
 import type { Flag } from '@guard/core/schemas/flag';
@@ -31,6 +32,11 @@ export async function tourStops(
     await admin.call(memberCalls.list, { query: { role: 'commander' } })
   ).items;
   const shift = (await guard.call(dutyCalls.myShift)).shift!;
+  const [running = shift] = (
+    await admin.call(shiftCalls.list, {
+      query: { status: 'active', from: shift.startAt, limit: 1 },
+    })
+  ).items;
   const period = (await admin.call(periodCalls.list)).items[0]!.previousId;
   const query = { period };
   const [ownLine] = (await guard.call(timesheetCalls.lines, { query })).items;
@@ -64,6 +70,17 @@ export async function tourStops(
       ['flag', `flags/${flag.id}`, flag.memberName],
       ['roster', 'roster', /\d\d:\d\d–/],
       ['shift-form', `shift?shiftId=${shift.id}`, shift.memberName],
+      [
+        'running-shift',
+        `shift?shiftId=${running.id}`,
+        running.memberName,
+        {
+          relief: /reliever$/,
+          vouch: /^(Vouch for time|Patotohanan)$/,
+          extend: /^(Extend|Pahabain)/,
+          'end-duty': /^(End|Tapusin ang) duty/,
+        },
+      ],
       ['posts', 'posts', posts[0]!.name],
       ['post-form', `post?postId=${shift.postId}`],
     ],

@@ -1,6 +1,6 @@
+import { isUnderWay, reliefEndAt } from '@guard/core/roster/relief';
 import type { ShiftTimes } from '@guard/core/roster/repeat';
 import type { Relief, ShiftChange } from '@guard/core/schemas/shift';
-import { SHIFT_MIN_LENGTH } from '@guard/core/schemas/shiftLength';
 import { toIso } from '@guard/core/time/units';
 import type { Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
@@ -12,14 +12,6 @@ import { cancelShift } from './cancelShifts';
 import { createShifts } from './createShifts';
 import { takeGuardOff } from './endDuty';
 import { assertNotCancelled, assertNotOverridden } from './shiftChecks';
-
-/** Between its start and its end, or clocked in to. */
-const isUnderWay = (
-  { status, startAt, endAt, clockInAt }: ShiftRow,
-  now: number,
-) =>
-  status === 'active' ||
-  (now <= endAt && (now >= startAt || clockInAt !== null));
 
 /** A shift under way is taken over from now, for an hour at least; any other whole. */
 export function reliefTimes(
@@ -33,7 +25,7 @@ export function reliefTimes(
   const startAt = asked.startAt ? Date.parse(asked.startAt) : usualStart;
   const endAt = asked.endAt
     ? Date.parse(asked.endAt)
-    : Math.max(shift.endAt, startAt + SHIFT_MIN_LENGTH);
+    : reliefEndAt(shift, startAt);
   return { startAt, endAt };
 }
 

@@ -122,6 +122,9 @@ export function ClaimDialog({
           />
         )}
       />
+      {!values.several && (
+        <ClaimedTimes control={control} span={claimedSpan(values, setting)} />
+      )}
       <FormField
         control={control}
         name="reason"
@@ -129,9 +132,6 @@ export function ClaimDialog({
           <ReasonField {...field} label={t('reason')} usual={usual} />
         )}
       />
-      {!values.several && (
-        <ClaimedTimes control={control} span={claimedSpan(values, setting)} />
-      )}
       {others.length > 0 && (
         <FormField
           control={control}

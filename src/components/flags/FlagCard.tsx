@@ -49,6 +49,11 @@ export const FlagCard = memo(function ({ flag, onOpen, onMove }: Props) {
         <Txt variant="heading">{flag.memberName}</Txt>
         <Txt tone="muted">{flag.postName}</Txt>
         <FlagTiming flag={flag} />
+        {flag.withdrawn && (
+          <Txt variant="caption">
+            {t(`withdrawnFor.${flag.withdrawnReason ?? 'disproved'}`)}
+          </Txt>
+        )}
         <GpsErrorBadge flag={flag} />
         <SilenceCauseBadge flag={flag} />
         <FlagHandling flag={flag} brief={!!onOpen} />

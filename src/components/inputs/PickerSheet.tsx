@@ -11,11 +11,15 @@ import { PillButton } from '../buttons/PillButton';
 import { Tappable } from '../buttons/Tappable';
 import { DataList } from '../lists/DataList';
 import { Sheet } from '../sheets/Sheet';
+import { Badges, type BadgeProps } from '../text/Badge';
 import { Txt } from '../text/Txt';
 import type { Choice } from './Chips';
 import { SearchField } from './SearchField';
 
-type PickerChoice<Value> = Choice<Value> & { detail?: string };
+type PickerChoice<Value> = Choice<Value> & {
+  detail?: string;
+  badges?: BadgeProps[];
+};
 
 export interface PickerChoices<Value> {
   /** Undefined while they load. */
@@ -28,6 +32,8 @@ interface Props<Value> extends PickerChoices<Value> {
   title: string;
   /** Picking toggles a choice, and a button closes the sheet. */
   multiple?: boolean;
+  /** For choices that the server searches. */
+  onSearch?: (query: string) => void;
   isChosen: (value: Value) => boolean;
   onPick: (value: Value) => void;
   onClose: () => void;
@@ -42,6 +48,7 @@ export function PickerSheet<Value>({
   loadError,
   onRetry,
   multiple,
+  onSearch,
   isChosen,
   onPick,
   onClose,
@@ -52,7 +59,7 @@ export function PickerSheet<Value>({
   // On a phone the keyboard would cover the choices.
   const isWide = useIsWide();
   const [query, setQuery] = useState('');
-  const matches = useSearch(choices, wordsOf, query);
+  const matches = useSearch(choices, wordsOf, onSearch ? '' : query);
 
   return (
     <Sheet title={title} onClose={onClose} tall>
@@ -60,7 +67,10 @@ export function PickerSheet<Value>({
         <SearchField
           label={t('search')}
           value={query}
-          onChange={setQuery}
+          onChange={text => {
+            setQuery(text);
+            onSearch?.(text);
+          }}
           autoFocus={isWide}
         />
       </View>
@@ -74,7 +84,7 @@ export function PickerSheet<Value>({
           icon: Search,
           title: t(query ? 'noMatches' : 'nothingToChoose'),
         }}
-        renderItem={({ value, label, detail }) => (
+        renderItem={({ value, label, detail, badges }) => (
           <Tappable
             role={multiple ? 'checkbox' : 'radio'}
             aria-checked={isChosen(value)}
@@ -87,6 +97,11 @@ export function PickerSheet<Value>({
                 <Txt variant="caption" tone="muted">
                   {detail}
                 </Txt>
+              )}
+              {badges && (
+                <View style={styles.badges}>
+                  <Badges badges={badges} />
+                </View>
               )}
             </View>
             {isChosen(value) && (
@@ -118,4 +133,5 @@ const useStyles = themedStyles(colors => ({
   },
   done: { margin: space.lg },
   words: { flex: 1 },
+  badges: { paddingTop: space.xs },
 }));

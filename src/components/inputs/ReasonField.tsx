@@ -1,5 +1,7 @@
 import { NOTE_MAX_LENGTH } from '@guard/core/schemas/fields';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { ChoiceChips } from './Chips';
 import { FieldFrame } from './FieldFrame';
 import { TextField } from './TextField';
@@ -15,6 +17,13 @@ interface Props {
 /** A reason in one tap, or in one's own words. */
 export function ReasonField({ label, usual, value, onChange, error }: Props) {
   const { t } = useTranslation('common');
+  const input = useRef<TextInput>(null);
+  // On a small phone the error may lie below the fold.
+  useEffect(() => {
+    if (error) {
+      input.current?.focus();
+    }
+  }, [error]);
   return (
     <FieldFrame label={label}>
       <ChoiceChips
@@ -25,6 +34,7 @@ export function ReasonField({ label, usual, value, onChange, error }: Props) {
         onChange={onChange}
       />
       <TextField
+        ref={input}
         label={label}
         hideLabel
         placeholder={t('ownWords')}

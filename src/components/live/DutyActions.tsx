@@ -1,48 +1,46 @@
 import type { LiveGuard } from '@guard/core/schemas/live';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { PillButton } from '../buttons/PillButton';
-import { Row } from '../layout/Stack';
-import { EndDutyDialog } from './EndDutyDialog';
-import { ExtendDialog } from './ExtendDialog';
+import type { Post } from '@guard/core/schemas/post';
+import type { ActedShift } from '../shift-actions/actedShift';
+import { ShiftActions } from '../shift-actions/ShiftActions';
+import type { Unverified } from '../shift-actions/VouchDialog';
+import { isHeldOver, useLastTurningPoint } from './orders';
+import { beganAt } from './useGuardStatus';
 
-export function DutyActions({ guard }: { guard: LiveGuard }) {
-  const { t } = useTranslation('live');
-  const navigation = useNavigation();
-  const [dialog, setDialog] = useState<'extend' | 'end'>();
-  const close = () => setDialog(undefined);
+/** A shift on the map has been neither closed nor relieved. */
+export const shiftOf = (guard: LiveGuard, post: Post): ActedShift => ({
+  id: guard.shiftId,
+  memberId: guard.memberId,
+  memberName: guard.fullName,
+  postId: post.id,
+  postName: post.name,
+  startAt: guard.startAt,
+  endAt: guard.endAt,
+  clockInAt: guard.clockInAt,
+  status: guard.clockInAt ? 'active' : 'scheduled',
+  closedAt: null,
+  closedBy: null,
+  endedAt: null,
+  relieverName: null,
+  overridden: false,
+});
 
-  if (!guard.clockInAt) {
-    return (
-      <PillButton
-        variant="secondary"
-        label={t('reassign')}
-        onPress={() =>
-          navigation.navigate('ShiftForm', { shiftId: guard.shiftId })
-        }
-      />
-    );
-  }
+const unverifiedOf = (guard: LiveGuard): Unverified =>
+  guard.state === 'on_post'
+    ? { kind: 'on_orders' }
+    : {
+        kind: guard.state === 'outside' ? 'on_orders' : 'on_post',
+        since: beganAt(guard),
+      };
+
+export function DutyActions({ guard, post }: { guard: LiveGuard; post: Post }) {
+  const heldOver = isHeldOver(guard, useLastTurningPoint(guard));
   return (
-    <Row wrap>
-      <PillButton
-        variant="secondary"
-        label={t('extend.action')}
-        onPress={() => setDialog('extend')}
-        style={styles.action}
-      />
-      <PillButton
-        variant="danger"
-        label={t('end.action')}
-        onPress={() => setDialog('end')}
-        style={styles.action}
-      />
-      {dialog === 'extend' && <ExtendDialog guard={guard} onClose={close} />}
-      {dialog === 'end' && <EndDutyDialog guard={guard} onClose={close} />}
-    </Row>
+    <ShiftActions
+      shift={shiftOf(guard, post)}
+      unverified={
+        heldOver ? { kind: 'on_post', since: guard.endAt } : unverifiedOf(guard)
+      }
+      main={heldOver ? 'extend' : undefined}
+    />
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

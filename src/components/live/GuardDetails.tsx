@@ -9,6 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { radius, space } from '../../themes/metrics';
 import { themedStyles, useTheme } from '../../themes/theme';
 import { IconButton } from '../buttons/IconButton';
+import { ShiftClaims } from '../claims/ShiftClaims';
 import { FailureNotice } from '../feedback/FailureNotice';
 import { Avatar } from '../headers/Avatar';
 import { Row, Stack } from '../layout/Stack';
@@ -20,6 +21,12 @@ import { Txt, type TxtProps } from '../text/Txt';
 import { ValueRow } from '../text/ValueRow';
 import { BreachHistory } from './BreachHistory';
 import { DutyActions } from './DutyActions';
+import {
+  isOnTheWay,
+  isPastEnd,
+  useLastTurningPoint,
+  vouchingAt,
+} from './orders';
 import { useGuardStatus } from './useGuardStatus';
 import type { GuardTrail } from './useGuardTrail';
 import { mayBeAway, weakPingOf } from './weakPing';
@@ -65,7 +72,8 @@ export function GuardDetails({
       </Row>
       <Status guard={guard} post={post} />
       {guard.clockInAt && <Readings guard={guard} />}
-      {canCommand && <DutyActions guard={guard} />}
+      {canCommand && <DutyActions guard={guard} post={post} />}
+      <ShiftClaims shiftId={guard.shiftId} />
       <ValueRow
         label={t('shift')}
         value={format.timeRange(guard.startAt, guard.endAt)}
@@ -83,21 +91,34 @@ export function GuardDetails({
   );
 }
 
+/** What the guard's state means for their pay. */
+function remarksOn(guard: LiveGuard, now: number) {
+  if (vouchingAt(guard, now)) {
+    return ['vouchedMeans'] as const;
+  }
+  if (isPastEnd(guard, now)) {
+    return ['pastEndMeans'] as const;
+  }
+  const weak = weakPingOf(guard);
+  const isOutside = guard.state === 'outside';
+  return [
+    isOnTheWay(guard, now) && 'onTheWayMeans',
+    guard.inBreach ? 'inBreach' : isOutside && 'inGrace',
+    isOutside && weak?.proximity === 'near' && 'nearFix',
+    guard.state === 'on_post' &&
+      !!weak &&
+      (mayBeAway(guard) ? 'farFix' : 'weakFix'),
+  ] as const;
+}
+
 function Status({ guard, post }: Pick<GuardDetailsProps, 'guard' | 'post'>) {
   const { t } = useTranslation('live');
   const styles = useStyles();
-  const { text, tone } = useGuardStatus(guard, post);
+  const { text, tone, evidence } = useGuardStatus(guard, post);
+  const now = useLastTurningPoint(guard);
   const { tint } = useTheme().colors[tone];
-  const weak = weakPingOf(guard);
-  const isOutside = guard.state === 'outside';
-  const remark = [
-    guard.inBreach ? t('inBreach') : isOutside && t('inGrace'),
-    isOutside && weak?.proximity === 'near' && t('nearFix'),
-    guard.state === 'on_post' &&
-      weak &&
-      t(mayBeAway(guard) ? 'farFix' : 'weakFix'),
-  ]
-    .filter(Boolean)
+  const remark = remarksOn(guard, now)
+    .flatMap(key => (key ? t(key) : []))
     .join(' ');
   return (
     <Row gap="md" style={[styles.tile, { backgroundColor: tint }]}>
@@ -106,6 +127,7 @@ function Status({ guard, post }: Pick<GuardDetailsProps, 'guard' | 'post'>) {
         <Txt variant="label" tone={tone}>
           {text}
         </Txt>
+        {!!evidence && <Txt variant="caption">{evidence}</Txt>}
         {!!remark && <Txt variant="caption">{remark}</Txt>}
         {guard.state === 'stale' && <WhySilent shiftId={guard.shiftId} />}
       </View>

@@ -1,10 +1,12 @@
-import type { Live } from '@guard/core/schemas/live';
+import type { Live, LiveGuard } from '@guard/core/schemas/live';
+import type { Post } from '@guard/core/schemas/post';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import List from 'lucide-react-native/icons/list';
 import Maximize from 'lucide-react-native/icons/maximize-2';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCanCommand } from '../../hooks/useCanCommand';
 import { useIsWide } from '../../hooks/useIsWide';
 import { space } from '../../themes/metrics';
 import { IconButton } from '../buttons/IconButton';
@@ -12,6 +14,9 @@ import { SearchField } from '../inputs/SearchField';
 import { ScreenFrame } from '../layout/ScreenFrame';
 import { MapAndPanel } from '../maps/MapAndPanel';
 import { MapToolbar } from '../maps/MapToolbar';
+import type { ActedShift } from '../shift-actions/actedShift';
+import { ExtendDialog } from '../shift-actions/ExtendDialog';
+import { shiftOf } from './DutyActions';
 import { GuardDetails } from './GuardDetails';
 import { GuardSheet } from './GuardSheet';
 import { LiveHeader } from './LiveHeader';
@@ -46,6 +51,13 @@ const Board = memo(function ({ posts, guards }: Picture) {
   const { focus, focusOn, clearFocus } = useLiveFocus(all, filters.key);
   const trail = useGuardTrail(focus?.guard);
   const empty = useEmptyList(posts.length > 0, filters.clear);
+  const canCommand = useCanCommand();
+  // Held here, since a row is drawn anew whenever its post changes rank.
+  const [extended, setExtended] = useState<ActedShift>();
+  const extend = useCallback(
+    (guard: LiveGuard, post: Post) => setExtended(shiftOf(guard, post)),
+    [],
+  );
 
   const details = focus?.guard && {
     guard: focus.guard,
@@ -138,11 +150,15 @@ const Board = memo(function ({ posts, guards }: Picture) {
               empty={empty}
               onPostPress={focusOn}
               onGuardPress={focusOn}
+              onExtend={canCommand ? extend : undefined}
             />
           </View>
         )}
       </MapAndPanel>
       {!isWide && details && <GuardSheet {...details} />}
+      {extended && (
+        <ExtendDialog shift={extended} onClose={() => setExtended(undefined)} />
+      )}
     </ScreenFrame>
   );
 });

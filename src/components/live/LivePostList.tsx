@@ -24,6 +24,7 @@ interface Props {
   empty: EmptyStateProps;
   onPostPress: (postId: string) => void;
   onGuardPress: (shiftId: string) => void;
+  onExtend?: (guard: LiveGuard, post: Post) => void;
 }
 
 /** A card is cut into slices, so a post with a hundred guards is drawn only where it shows. */
@@ -75,8 +76,9 @@ const CardSlice = memo(function ({
   guard,
   isLast,
   onGuardPress,
+  onExtend,
   ...heading
-}: Slice & Pick<Props, 'onPostPress' | 'onGuardPress'>) {
+}: Slice & Omit<Props, 'posts' | 'empty'>) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { post, manning } = heading;
@@ -92,7 +94,7 @@ const CardSlice = memo(function ({
     >
       <View style={[styles.bar, { backgroundColor: fill }]} />
       {guard ? (
-        <GuardRow guard={guard} post={post} onPress={onGuardPress} />
+        <GuardRow {...{ guard, post, onExtend }} onPress={onGuardPress} />
       ) : (
         <PostHeading {...heading} />
       )}

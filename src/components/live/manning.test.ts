@@ -1,12 +1,35 @@
 import type { LiveGuard, LiveState } from '@guard/core/schemas/live';
 import type { Post } from '@guard/core/schemas/post';
-import { MINUTE, toIso } from '@guard/core/time/units';
+import { HOUR, MINUTE, toIso } from '@guard/core/time/units';
 import { livePostsOf, worstFirst } from './manning';
 import { toSites } from './sites';
 
 const NOW = Date.parse('2027-01-18T06:00:00+08:00');
 
-const ROSTERS: Record<string, (LiveState | 'early' | 'far')[]> = {
+const vouched = (kind: string, to = NOW + MINUTE) => ({
+  vouchedFor: [{ kind, from: toIso(NOW - HOUR), to: toIso(to) }],
+});
+
+const GUARDS = {
+  early: { state: 'not_clocked_in', startAt: toIso(NOW + MINUTE) },
+  far: {
+    state: 'on_post',
+    lastPing: { verdict: 'unknown', outsideM: 9000, accuracyM: 51 },
+  },
+  noPhone: { state: 'not_clocked_in', ...vouched('on_post') },
+  lapsed: { state: 'not_clocked_in', ...vouched('on_post', NOW) },
+  escorting: { state: 'stale', ...vouched('on_orders') },
+  backEarly: { state: 'on_post', ...vouched('on_orders') },
+  moved: { state: 'not_clocked_in', afterMove: true },
+  lost: {
+    state: 'not_clocked_in',
+    afterMove: true,
+    startAt: toIso(NOW - 2 * HOUR),
+  },
+  held: { state: 'on_post', endAt: toIso(NOW - MINUTE) },
+};
+
+const ROSTERS: Record<string, (LiveState | keyof typeof GUARDS)[]> = {
   'a full post whose reliever is due': ['on_post', 'early'],
   'before its shift': ['early'],
   'nobody rostered': [],
@@ -15,6 +38,14 @@ const ROSTERS: Record<string, (LiveState | 'early' | 'far')[]> = {
   'the only guard away': ['outside', 'early'],
   'the only guard far off on weak GPS': ['far'],
   'the only guard late': ['not_clocked_in'],
+  'vouched for': ['noPhone'],
+  'vouched for until now': ['lapsed'],
+  'the only guard away on orders': ['escorting'],
+  'back early from an escort': ['backEarly'],
+  'a moved guard on the way': ['moved', 'not_clocked_in'],
+  'two hours after a move': ['lost'],
+  'held past the end': ['held'],
+  'handing over': ['held', 'on_post'],
 };
 
 test('posts are ranked by whether anyone is known to be there', () => {
@@ -33,12 +64,11 @@ test('posts are ranked by whether anyone is known to be there', () => {
       state =>
         ({
           postId,
-          state: state === 'early' ? 'not_clocked_in' : state,
-          ...(state === 'far' && {
-            state: 'on_post',
-            lastPing: { verdict: 'unknown', outsideM: 9000, accuracyM: 51 },
-          }),
-          startAt: toIso(state === 'early' ? NOW + MINUTE : NOW),
+          state,
+          startAt: toIso(NOW),
+          endAt: toIso(NOW + HOUR),
+          vouchedFor: [],
+          ...GUARDS[state],
         }) as LiveGuard,
     ),
   );
@@ -48,12 +78,20 @@ test('posts are ranked by whether anyone is known to be there', () => {
     ),
   ).toEqual([
     ['the only guard away', 'unmanned'],
+    ['the only guard away on orders', 'unmanned'],
     ['the only guard late', 'unmanned'],
+    ['two hours after a move', 'unmanned'],
+    ['vouched for until now', 'unmanned'],
     ['one silent and one away', 'unconfirmed'],
     ['the only guard far off on weak GPS', 'unconfirmed'],
+    ['a moved guard on the way', 'onTheWay'],
     ['one of two away', 'short'],
+    ['held past the end', 'heldOver'],
+    ['vouched for', 'vouched'],
     ['nobody rostered', 'vacant'],
     ['before its shift', 'due'],
     ['a full post whose reliever is due', 'manned'],
+    ['back early from an escort', 'manned'],
+    ['handing over', 'manned'],
   ]);
 });

@@ -1,13 +1,16 @@
 import type { LiveGuard } from '@guard/core/schemas/live';
 import type { Tone } from '../../themes/colors';
 import { stateRank } from '../maps/scene/guardStates';
+import { isHeldOver, isOnTheWay, isSeenOnPost, vouchingAt } from './orders';
 import type { Site } from './sites';
-import { mayBeAway } from './weakPing';
 
 const WORST_FIRST = [
   'unmanned',
   'unconfirmed',
+  'onTheWay',
   'short',
+  'heldOver',
+  'vouched',
   'vacant',
   'due',
   'manned',
@@ -17,7 +20,10 @@ export type Manning = (typeof WORST_FIRST)[number];
 export const manningTones: Record<Manning, Tone> = {
   unmanned: 'bad',
   unconfirmed: 'warn',
+  onTheWay: 'warn',
   short: 'warn',
+  heldOver: 'warn',
+  vouched: 'neutral',
   vacant: 'neutral',
   due: 'neutral',
   manned: 'good',
@@ -26,6 +32,7 @@ export const manningTones: Record<Manning, Tone> = {
 export interface LivePost {
   site: Site;
   manning: Manning;
+  /** By their phone, or by a commander's word. */
   onPost: number;
   /** Those who should be there now. */
   expected: number;
@@ -37,22 +44,37 @@ export interface LivePost {
 const isEarly = (guard: LiveGuard, now: number) =>
   guard.state === 'not_clocked_in' && Date.parse(guard.startAt) > now;
 
-const isAway = ({ state }: LiveGuard) =>
-  state === 'outside' || state === 'not_clocked_in';
+const isAway = (guard: LiveGuard, now: number) =>
+  guard.state === 'outside' ||
+  guard.state === 'not_clocked_in' ||
+  vouchingAt(guard, now)?.kind === 'on_orders';
+
+function whyEmpty(expected: LiveGuard[], now: number): Manning {
+  // A guard who is silent, or far off on weak GPS, may well be standing there.
+  if (!expected.every(guard => isAway(guard, now))) {
+    return 'unconfirmed';
+  }
+  return expected.some(guard => isOnTheWay(guard, now))
+    ? 'onTheWay'
+    : 'unmanned';
+}
 
 function livePostOf(site: Site, guards: LiveGuard[], now: number): LivePost {
   const expected = guards.filter(guard => !isEarly(guard, now));
   const onPost = expected.filter(
-    guard => guard.state === 'on_post' && !mayBeAway(guard),
-  ).length;
+    guard => isSeenOnPost(guard) || vouchingAt(guard, now)?.kind === 'on_post',
+  );
   let manning: Manning;
   if (expected.length === 0) {
     manning = guards.length > 0 ? 'due' : 'vacant';
-  } else if (onPost > 0) {
-    manning = onPost < expected.length ? 'short' : 'manned';
+  } else if (onPost.length === 0) {
+    manning = whyEmpty(expected, now);
+  } else if (onPost.length < expected.length) {
+    manning = 'short';
+  } else if (onPost.every(guard => isHeldOver(guard, now))) {
+    manning = 'heldOver';
   } else {
-    // A guard who is silent, or far off on weak GPS, may well be standing there.
-    manning = expected.every(isAway) ? 'unmanned' : 'unconfirmed';
+    manning = onPost.some(isSeenOnPost) ? 'manned' : 'vouched';
   }
   guards.sort(
     (one, other) =>
@@ -60,7 +82,13 @@ function livePostOf(site: Site, guards: LiveGuard[], now: number): LivePost {
       Number(one.fullName > other.fullName) -
         Number(one.fullName < other.fullName),
   );
-  return { site, manning, onPost, expected: expected.length, guards };
+  return {
+    site,
+    manning,
+    onPost: onPost.length,
+    expected: expected.length,
+    guards,
+  };
 }
 
 /** Every post with its guards. A ping leaves their order alone, and with it the map's clusters. */

@@ -10,10 +10,16 @@ import { roundedDown, useClock } from '../../hooks/useNow';
 import { i18n, plainWords } from '../../i18n/i18n';
 import type { Tone } from '../../themes/colors';
 import { distanceText } from '../maps/scene/distanceText';
+import {
+  isHeldOver,
+  isOnTheWay,
+  useLastTurningPoint,
+  vouchingAt,
+} from './orders';
 import { weakPingOf } from './weakPing';
 
 /** When the guard's present state began, for the states that are timed. */
-const beganAt = (guard: LiveGuard) =>
+export const beganAt = (guard: LiveGuard) =>
   ({
     on_post: guard.weakSince,
     outside: guard.outsideSince ?? guard.position?.at,
@@ -38,14 +44,50 @@ const placeOf = (ping: LocationPing) =>
       })
     : i18n.t('live:place.none');
 
-/** A guard's state as one line: how far out, how long silent, how late. */
-export function useGuardStatus(
-  guard: LiveGuard,
-  post: Post,
-): { text: string; tone: Tone } {
+interface Status {
+  text: string;
+  tone: Tone;
+  /** What the phone says, where a commander's word has taken its place. */
+  evidence?: string;
+}
+
+/** A guard's state as one line. */
+export function useGuardStatus(guard: LiveGuard, post: Post): Status {
+  const format = useFormat();
+  const now = useLastTurningPoint(guard);
+  const status = useRecordedStatus(guard, post, now);
+  const vouching = vouchingAt(guard, now);
+  return vouching
+    ? {
+        tone: 'neutral',
+        text: i18n.t(`live:vouched.${vouching.kind}`, {
+          time: format.time(vouching.to),
+          reason: vouching.reason,
+        }),
+        evidence: guard.clockInAt ? status.text : undefined,
+      }
+    : status;
+}
+
+/** How far out, how long silent, how late. */
+function useRecordedStatus(guard: LiveGuard, post: Post, now: number): Status {
   const { t } = useTranslation('live');
   const format = useFormat();
-  const span = useTimeSince(beganAt(guard));
+  const heldOver = isHeldOver(guard, now);
+  const span = useTimeSince(heldOver ? guard.endAt : beganAt(guard));
+
+  if (heldOver) {
+    return {
+      tone: 'warn',
+      text: t('status.heldOver', { length: format.duration(span) }),
+    };
+  }
+  if (isOnTheWay(guard, now)) {
+    return {
+      tone: 'neutral',
+      text: t('status.onTheWay', { time: format.time(guard.startAt) }),
+    };
+  }
 
   const weak = weakPingOf(guard);
   if (weak && (guard.state === 'on_post' || guard.state === 'outside')) {

@@ -1,9 +1,9 @@
 import type { LiveGuard, LiveState } from '@guard/core/schemas/live';
 import type { Post } from '@guard/core/schemas/post';
 import { useMemo } from 'react';
-import { useClock } from '../../hooks/useNow';
 import { useSearch } from '../../hooks/useSearch';
 import { livePostsOf, type LivePost } from './manning';
+import { useLastTurningPoint } from './orders';
 import { toSites } from './sites';
 
 interface Entry {
@@ -31,15 +31,6 @@ const narrowed = (
       ({ guards, site }) => guards.length > 0 || keepsEmptyPost(site.post),
     );
 
-/** The time, moving on only when a guard who has not clocked in falls due. */
-function useLastDueAt(guards: readonly LiveGuard[]) {
-  const dueTimes = useMemo(() => {
-    const awaited = guards.filter(guard => guard.state === 'not_clocked_in');
-    return [...new Set(awaited.map(guard => guard.startAt))].map(Date.parse);
-  }, [guards]);
-  return useClock(now => Math.max(0, ...dueTimes.filter(at => at <= now)));
-}
-
 /** The posts by name: `all` of them, and those `shown` under the search and the state filter. */
 export function useLivePosts(
   posts: readonly Post[],
@@ -47,7 +38,7 @@ export function useLivePosts(
   search: string,
   state: LiveState | undefined,
 ) {
-  const now = useLastDueAt(guards);
+  const now = useLastTurningPoint(guards);
   const sites = useMemo(() => toSites(posts), [posts]);
   const all = useMemo(
     () => livePostsOf(sites, guards, now),

@@ -1,17 +1,16 @@
-import type { Shift, ShiftStatus } from '@guard/core/schemas/shift';
+import type { Shift } from '@guard/core/schemas/shift';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import type { Tone } from '../../themes/colors';
 import { radius, space } from '../../themes/metrics';
 import { themedStyles } from '../../themes/theme';
 import { IconButton } from '../buttons/IconButton';
 import { Tappable } from '../buttons/Tappable';
 import { DayCard } from '../cards/DayCard';
 import { Row, Stack } from '../layout/Stack';
-import { Badge } from '../text/Badge';
 import { Txt } from '../text/Txt';
+import { RosterEntry } from './RosterEntry';
 
 export interface RosterDayProps {
   date: string;
@@ -21,14 +20,6 @@ export interface RosterDayProps {
   /** Left out for a post that takes no new shifts. */
   onAssign?: (date: string) => void;
 }
-
-const STATUS_TONES: Record<ShiftStatus, Tone> = {
-  scheduled: 'neutral',
-  active: 'good',
-  completed: 'neutral',
-  missed: 'bad',
-  cancelled: 'neutral',
-};
 
 /** A day of the week on a phone. */
 export function RosterDayCard(day: RosterDayProps) {
@@ -74,7 +65,6 @@ function Shifts({
   boxed,
 }: RosterDayProps & { boxed?: boolean }) {
   const { t } = useTranslation('roster');
-  const format = useFormat();
   const styles = useStyles();
   if (shifts.length === 0) {
     return (
@@ -83,38 +73,15 @@ function Shifts({
       </Txt>
     );
   }
-  return shifts.map(shift => {
-    const isCancelled = shift.status === 'cancelled';
-    const times = format.timeRange(shift.startAt, shift.endAt);
-    return (
-      <Tappable
-        key={shift.id}
-        onPress={() => onOpen(shift)}
-        style={[styles.shift, boxed && styles.boxed]}
-      >
-        <Txt
-          variant="label"
-          tone={isCancelled ? 'muted' : 'plain'}
-          style={isCancelled && styles.struck}
-        >
-          {shift.memberName}
-        </Txt>
-        <Row wrap gap="xs" style={styles.apart}>
-          <Txt variant="caption" tone="muted">
-            {format.dateOf(shift.endAt) === format.dateOf(shift.startAt)
-              ? times
-              : t('intoNextDay', { times })}
-          </Txt>
-          {shift.status !== 'scheduled' && (
-            <Badge
-              tone={STATUS_TONES[shift.status]}
-              label={t(`status.${shift.status}`)}
-            />
-          )}
-        </Row>
-      </Tappable>
-    );
-  });
+  return shifts.map(shift => (
+    <Tappable
+      key={shift.id}
+      onPress={() => onOpen(shift)}
+      style={[styles.shift, boxed && styles.boxed]}
+    >
+      <RosterEntry shift={shift} />
+    </Tappable>
+  ));
 }
 
 function AssignButton({ date, onAssign }: RosterDayProps) {
@@ -151,6 +118,4 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.small,
     backgroundColor: colors.field,
   },
-  apart: { justifyContent: 'space-between' },
-  struck: { textDecorationLine: 'line-through' },
 }));

@@ -1,5 +1,7 @@
+import { isUnderWay } from '@guard/core/roster/relief';
 import { repeatedTimes } from '@guard/core/roster/repeat';
 import type { Shift } from '@guard/core/schemas/shift';
+import { MINUTE } from '@guard/core/time/units';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 import { useEffect, useState } from 'react';
@@ -7,9 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
 import { usePostChoices } from '../../hooks/usePostChoices';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { trustedNow } from '../../services/clock/trustedTime';
 import { PillButton } from '../buttons/PillButton';
+import { ShiftClaims } from '../claims/ShiftClaims';
 import { FailureNotice } from '../feedback/FailureNotice';
 import { Notice } from '../feedback/Notice';
 import { toast } from '../feedback/toast';
@@ -19,6 +24,12 @@ import { PickerField } from '../inputs/PickerField';
 import { WallClockField } from '../inputs/WallClockField';
 import { ScreenFrame } from '../layout/ScreenFrame';
 import { Row, Stack } from '../layout/Stack';
+import { AskedDialog } from '../sheets/ConfirmHost';
+import { instantsOf } from '../shift-actions/actedShift';
+import { reliefEffect } from '../shift-actions/ReliefDialog';
+import { ShiftActions } from '../shift-actions/ShiftActions';
+import { badgesOf } from '../shift-actions/shiftBadges';
+import { ShiftNotices, UntrackedNotice } from '../shift-actions/ShiftNotices';
 import { Txt } from '../text/Txt';
 import { CancelShift } from './CancelShift';
 import { ClashNotice } from './ClashNotice';
@@ -45,7 +56,17 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
   const form = useApiForm({
     schema,
     defaultValues: initial,
-    save: useSaveShift(opened),
+    question: (_, { memberId }) => {
+      const name = guards.choices?.find(each => each.value === memberId)?.label;
+      return shift && memberId && memberId !== shift.memberId
+        ? {
+            title: t('give.title', { name }),
+            message: `${t('give.ownShift', { name })} ${reliefEffect(shift, trustedNow())}`,
+            confirmLabel: t('give.confirm'),
+          }
+        : undefined;
+    },
+    save: useSaveShift(shift?.id),
     onSaved(count) {
       toast.success(t('saved', { count }));
       onDone();
@@ -64,10 +85,14 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
   const { control } = form;
   const values = form.watch();
   const times = timesOf(values, format.zone, opened);
-  const isCancelled = shift?.status === 'cancelled';
-  const plan = isCancelled ? undefined : schema.safeParse(values).data;
+  const isFinal =
+    !!shift &&
+    (shift.status === 'cancelled' || shift.overridden || !!shift.endedAt);
+  const plan = isFinal ? undefined : schema.safeParse(values).data;
   const clashes = useClashes(plan, shift);
-  const isFixed = isCancelled || !!shift?.clockInAt;
+  const isFixed = isFinal || !!shift?.clockInAt;
+  const now = useNow(MINUTE);
+  const needsRelief = !!shift && !isFixed && isUnderWay(instantsOf(shift), now);
 
   const clockField = (
     name: 'date' | 'startTime' | 'endTime',
@@ -87,7 +112,7 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
     />
   );
 
-  const footer = !isCancelled && (
+  const footer = !isFinal && (
     <>
       {clashes.length > 0 ? (
         <ClashNotice clashes={clashes} />
@@ -108,19 +133,27 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
       header={
         <ScreenHeader
           back
-          title={t(shift ? 'edit' : 'assign')}
-          subtitle={shift && t(`status.${shift.status}`)}
+          title={t(isFinal ? 'shift' : shift ? 'edit' : 'assign')}
+          subtitle={
+            shift &&
+            `${shift.memberName} · ${badgesOf(shift)[0]?.label ?? t('status.scheduled')}`
+          }
         />
       }
       footer={footer}
     >
-      {isCancelled && (
-        <Notice
-          title={t('wasCancelled')}
-          message={shift.cancelReason ?? t('noReason')}
-        />
+      {shift && (
+        <>
+          <ShiftNotices shift={shift} />
+          <ShiftActions
+            shift={shift}
+            disabled={form.formState.isDirty}
+            onChanged={onDone}
+          />
+          <ShiftClaims shiftId={shift.id} />
+        </>
       )}
-      {!!shift?.clockInAt && <Notice message={t('onlyEndMoves')} />}
+      {isFixed && !isFinal && <Notice message={t('onlyEndMoves')} />}
       <FormField
         control={control}
         name="postId"
@@ -143,8 +176,14 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
             {...guards}
             label={t('guard')}
             icon={User}
-            hint={guards.choices?.length === 0 ? t('noGuards') : undefined}
-            disabled={isFixed}
+            hint={
+              needsRelief
+                ? t('keepsGuard')
+                : guards.choices?.length === 0
+                  ? t('noGuards')
+                  : undefined
+            }
+            disabled={isFixed || needsRelief}
           />
         )}
       />
@@ -152,7 +191,7 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
       <Stack gap="sm">
         <Row gap="md" style={styles.times}>
           <Stack grow>{clockField('startTime', isFixed)}</Stack>
-          <Stack grow>{clockField('endTime', isCancelled)}</Stack>
+          <Stack grow>{clockField('endTime', isFinal)}</Stack>
         </Row>
         {times && (
           <Txt variant="caption" tone="muted">
@@ -168,6 +207,7 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
           </Txt>
         )}
       </Stack>
+      {shift && <UntrackedNotice shift={shift} endAt={times?.endAt} />}
       {!shift && (
         <RepeatFields
           control={control}
@@ -187,6 +227,7 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
           }}
         />
       )}
+      <AskedDialog asked={form.asked} />
     </ScreenFrame>
   );
 }

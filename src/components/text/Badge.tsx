@@ -23,6 +23,18 @@ export function Badge({ label, tone = 'neutral', icon: Icon }: BadgeProps) {
   );
 }
 
+export function Badges({ badges }: { badges: readonly BadgeProps[] }) {
+  return (
+    badges.length > 0 && (
+      <View style={styles.row}>
+        {badges.map((badge, index) => (
+          <Badge key={index} {...badge} />
+        ))}
+      </View>
+    )
+  );
+}
+
 const styles = StyleSheet.create({
   badge: {
     flexDirection: 'row',
@@ -35,4 +47,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.small,
   },
   label: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: space.xs },
 });

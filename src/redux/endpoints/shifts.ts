@@ -11,6 +11,7 @@ export const shiftsApi = api.injectEndpoints({
     shift: query(build, shiftCalls.get, ['Shifts']),
     // Not tagged: a shift that has just been saved would clash with itself.
     shiftClashes: query(build, shiftCalls.clashes),
+    relievers: query(build, shiftCalls.relievers),
     assignableMembers: allPagesQuery(build, memberCalls.list, ['Members']),
     createShift: mutation(build, shiftCalls.create, FOLLOWING_SHIFTS),
     createRepeatedShifts: mutation(
@@ -19,6 +20,7 @@ export const shiftsApi = api.injectEndpoints({
       FOLLOWING_SHIFTS,
     ),
     updateShift: mutation(build, shiftCalls.update, FOLLOWING_SHIFTS),
+    relieve: mutation(build, shiftCalls.relieve, FOLLOWING_SHIFTS),
     cancelShift: mutation(build, shiftCalls.cancel, FOLLOWING_SHIFTS),
     endDuty: mutation(build, dutyCalls.end, FOLLOWING_SHIFTS),
   }),

@@ -11,6 +11,7 @@ import {
 } from '../../components/flags/FlagActions';
 import { FlagCard } from '../../components/flags/FlagCard';
 import { FlagPlace, FlagSelfies } from '../../components/flags/FlagEvidence';
+import { FlagShift } from '../../components/flags/FlagShift';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Txt } from '../../components/text/Txt';
@@ -42,14 +43,15 @@ export function FlagDetailScreen({
       {flag ? (
         <>
           <FlagCard flag={flag} />
-          <Txt tone="muted">
-            {flag.withdrawn
-              ? t('withdrawnMeans')
-              : t(`means.${flag.kind}`, t('app:unknownMeaning'))}
-          </Txt>
+          {!flag.withdrawn && (
+            <Txt tone="muted">
+              {t(`means.${flag.kind}`, t('app:unknownMeaning'))}
+            </Txt>
+          )}
           {flag.possiblyGpsError && !flag.withdrawn && (
             <Notice tone="warn" message={t('gpsErrorMeans')} />
           )}
+          <FlagShift flag={flag} />
           <FlagSelfies flag={flag} />
           <FlagPlace key={flag.id} flag={flag} />
           {canCommand && (

@@ -1,6 +1,5 @@
 import { nextInstantAt } from '@guard/core/roster/nextInstantAt';
 import { SHIFT_MIN_LENGTH } from '@guard/core/schemas/shiftLength';
-import type { LiveGuard } from '@guard/core/schemas/live';
 import { HOUR, MINUTE, toIso } from '@guard/core/time/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,51 +12,52 @@ import { toast } from '../feedback/toast';
 import { NoteDialog } from '../inputs/NoteDialog';
 import { PickerField } from '../inputs/PickerField';
 import { SwitchRow } from '../inputs/ToggleRows';
+import type { ActedShift, ActionDialogProps } from './actedShift';
 import { EndTimeField } from './EndTimeField';
 
 /** The old shift's end, or the first full hour that makes the new shift long enough. */
-const usualEnd = (guard: LiveGuard, handover: number) =>
+const usualEnd = (shift: ActedShift, now: number) =>
   Math.max(
-    Date.parse(guard.endAt),
-    Math.ceil((handover + SHIFT_MIN_LENGTH + MINUTE) / HOUR) * HOUR,
+    Date.parse(shift.endAt),
+    Math.ceil((now + SHIFT_MIN_LENGTH + MINUTE) / HOUR) * HOUR,
   );
 
 export function EndDutyDialog({
-  guard,
+  shift,
+  onChanged,
   onClose,
-}: {
-  guard: LiveGuard;
-  onClose: () => void;
-}) {
+}: ActionDialogProps) {
   const { t } = useTranslation('live');
   const format = useFormat();
   const posts = usePostChoices();
   const [endDuty] = shiftsApi.useEndDutyMutation();
   const now = useNow(MINUTE);
-  const handover = Math.max(now, Date.parse(guard.startAt) + SHIFT_MIN_LENGTH);
 
   const [moves, setMoves] = useState(false);
   const [postId, setPostId] = useState<string>();
-  const [until, setUntil] = useState(format.time(usualEnd(guard, handover)));
-  const endAt = until ? nextInstantAt(until, handover, format.zone) : undefined;
+  const [until, setUntil] = useState(format.time(usualEnd(shift, now)));
+  const endAt = until ? nextInstantAt(until, now, format.zone) : undefined;
   const moveTo =
     moves && postId && endAt ? { postId, endAt: toIso(endAt) } : undefined;
 
   async function end(note: string) {
     await endDuty({
-      params: { id: guard.shiftId },
+      params: { id: shift.id },
       body: { note, moveTo },
     }).unwrap();
     toast.success(
-      t(moveTo ? 'end.moved' : 'end.done', { name: guard.fullName }),
+      t(moveTo ? 'end.moved' : 'end.done', { name: shift.memberName }),
     );
+    onChanged?.();
   }
 
   return (
     <NoteDialog
-      danger
+      danger={!moves}
       title={t('end.action')}
-      message={t('end.message', { name: guard.fullName })}
+      message={t(moves ? 'end.moveMessage' : 'end.message', {
+        name: shift.memberName,
+      })}
       fieldLabel={t('end.reason')}
       confirmLabel={t(moves ? 'end.confirmMove' : 'end.action')}
       disabled={moves && !moveTo}
@@ -71,7 +71,7 @@ export function EndDutyDialog({
             {...posts}
             label={t('end.newPost')}
             choices={posts.choices?.filter(
-              choice => choice.value !== guard.postId,
+              choice => choice.value !== shift.postId,
             )}
             value={postId}
             onChange={setPostId}
@@ -80,15 +80,10 @@ export function EndDutyDialog({
             label={t('end.until')}
             value={until}
             onChange={setUntil}
-            startAt={handover}
+            startAt={now}
             endAt={endAt}
           />
-          {handover > now && (
-            <Notice
-              tone="warn"
-              message={t('end.startsLater', { time: format.time(handover) })}
-            />
-          )}
+          <Notice message={t('end.wayThere')} />
         </>
       )}
     </NoteDialog>

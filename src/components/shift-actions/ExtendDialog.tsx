@@ -1,5 +1,4 @@
 import { nextInstantAt } from '@guard/core/roster/nextInstantAt';
-import type { LiveGuard } from '@guard/core/schemas/live';
 import { HOUR, toIso } from '@guard/core/time/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,37 +7,34 @@ import { shiftsApi } from '../../redux/endpoints/shifts';
 import { toast } from '../feedback/toast';
 import { ChoiceChips } from '../inputs/Chips';
 import { ConfirmDialog } from '../sheets/ConfirmDialog';
+import type { ActionDialogProps } from './actedShift';
 import { EndTimeField } from './EndTimeField';
+import { UntrackedNotice } from './ShiftNotices';
 
 const USUAL_HOURS = [1, 2, 4];
 
-export function ExtendDialog({
-  guard,
-  onClose,
-}: {
-  guard: LiveGuard;
-  onClose: () => void;
-}) {
+export function ExtendDialog({ shift, onChanged, onClose }: ActionDialogProps) {
   const { t } = useTranslation('live');
   const format = useFormat();
   const [update] = shiftsApi.useUpdateShiftMutation();
-  const oldEnd = Date.parse(guard.endAt);
+  const oldEnd = Date.parse(shift.endAt);
   const [time, setTime] = useState(format.time(oldEnd + HOUR));
   const endAt = time ? nextInstantAt(time, oldEnd, format.zone) : undefined;
 
   async function extendTo(end: number) {
     await update({
-      params: { id: guard.shiftId },
+      params: { id: shift.id },
       body: { endAt: toIso(end) },
     }).unwrap();
     toast.success(t('extend.done', { time }));
+    onChanged?.();
   }
 
   return (
     <ConfirmDialog
       title={t('extend.action')}
-      message={t('extend.message', {
-        name: guard.fullName,
+      message={t(shift.closedAt ? 'extend.wasRostered' : 'extend.message', {
+        name: shift.memberName,
         time: format.time(oldEnd),
       })}
       confirmLabel={t('extend.confirm')}
@@ -60,9 +56,10 @@ export function ExtendDialog({
         label={t('extend.newEnd')}
         value={time}
         onChange={setTime}
-        startAt={Date.parse(guard.startAt)}
+        startAt={Date.parse(shift.startAt)}
         endAt={endAt}
       />
+      <UntrackedNotice shift={shift} endAt={endAt} />
     </ConfirmDialog>
   );
 }
