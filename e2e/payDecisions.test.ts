@@ -1,9 +1,10 @@
+import { dutyCalls } from '@guard/core/api/duty';
 import { flagCalls } from '@guard/core/api/flags';
 import { holidayCalls } from '@guard/core/api/holidays';
 import { periodCalls } from '@guard/core/api/periods';
 import { shiftCalls } from '@guard/core/api/shifts';
 import { timesheetCalls } from '@guard/core/api/timesheets';
-import { MINUTE } from '@guard/core/time/units';
+import { HOUR, MINUTE } from '@guard/core/time/units';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { testPhone } from '../server/testing/testPhone';
@@ -100,6 +101,67 @@ test('a guard claims time, HR decides it, and the guard sees what became of it',
   await press(guard, /4 h · ₱347.52/);
   await see(guard, 'Paid time went from 0 min to 4 h.');
   await see(guard, 'The commander saw him');
+});
+
+test('the sum adds up with time paid on another shift, and with the way to a new post', async () => {
+  const day = await cutOffDay();
+  const { site, agency, steady, silent, absent } = day;
+  const { server } = site;
+  const place = { guard: steady.guard, post: { id: steady.shift.postId } };
+  const second = await agency.addShift({
+    ...place,
+    startAt: at('14:00'),
+    endAt: at('17:00'),
+  });
+  await agency.hr.call(timesheetCalls.override, {
+    params: { lineId: (await lineOf(steady)).id },
+    body: { overrideMin: 540, overrideReason: 'Stayed an hour' },
+  });
+  const phone = testPhone(server, steady.guard, second);
+  await phone.clockIn({ at: at('14:00') });
+  await phone.send(phone.pings(at('14:01'), at('16:59')));
+  await phone.clockOut({ at: at('17:00') });
+
+  const startAt = at('08:00') + 24 * HOUR;
+  const left = await agency.addShift({
+    ...place,
+    startAt,
+    endAt: startAt + 2 * HOUR,
+  });
+  await testPhone(server, steady.guard, left).clockIn({ at: startAt });
+  await server.advanceTo(startAt + 5 * MINUTE);
+  await agency.commander.call(dutyCalls.end, {
+    params: { id: left.id },
+    body: {
+      note: 'The bank needs a guard',
+      moveTo: { postId: absent.shift.postId, endAt: left.endAt },
+    },
+  });
+  await server.advanceTo(startAt + 3 * HOUR);
+  await claim(silent.guard, silent.shift, '10:00–10:25', 'I had no signal');
+  await day.uploadLate();
+
+  const guard = await site.open({
+    as: steady.guard,
+    path: 'my-timesheet',
+    size: 'phone',
+  });
+  await see(guard, /Scheduled2 hOn orders, not tracked− 1 h 55 min/);
+  await see(guard, 'In 08:00 · Moved to another post');
+  await press(guard, /^Previous period/);
+  await see(
+    guard,
+    /Scheduled11 hChanges by HR\+ 1 hPaid on another shift− 1 h/,
+  );
+  await press(guard, /In 14:00 · Out 17:00/);
+  await see(guard, /Verified3 hPaid on another shift− 1 hPaid2 h/);
+  await see(guard, 'Those minutes are paid once.');
+
+  const hr = await day.openAsHr(`statements/${left.id}`);
+  await see(hr, 'A move to another post took the rest of this shift');
+  await hr.goto(`${site.url}/app/statements/${silent.shift.id}`);
+  await see(hr, 'Nothing to add');
+  await seeNo(hr, 'Decline');
 });
 
 test('a decision on figures that have changed shows the change, and can be made again', async () => {
@@ -244,10 +306,8 @@ test('what comes after the lock stays on Timesheets until it is decided and sett
   await seeNo(guard, 'This shift is not over');
 
   const page = await day.openAsHr('timesheets');
-  await see(
-    page,
-    '1 line with claims to decide · +₱36.20 to settle with 1 guard',
-  );
+  await see(page, '1 line with claims to decide');
+  await see(page, '+₱36.20 to settle with 1 guard');
   await press(page, 'Decide claims: Jan 1–15');
   await see(page, 'it would have paid 8 h, not 7 h 35 min');
   await press(page, /^Accept: Ana/);

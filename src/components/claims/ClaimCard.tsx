@@ -14,8 +14,12 @@ import { Txt } from '../text/Txt';
 import { BackClaim, WithdrawClaim } from './ClaimActions';
 import { useClaimant } from './useClaimant';
 
-const stateTone = withFallback<Claim['state'], Tone>(
-  { undecided: 'warn', accepted: 'good', declined: 'bad' },
+/** HR is not asked about a claim whose time has since been verified or paid. */
+const stateOf = ({ state, claimedMin }: Claim) =>
+  state === 'undecided' && claimedMin === 0 ? 'moot' : state;
+
+const stateTone = withFallback<ReturnType<typeof stateOf>, Tone>(
+  { undecided: 'warn', accepted: 'good', declined: 'bad', moot: 'neutral' },
   'neutral',
 );
 
@@ -32,7 +36,7 @@ export function ClaimCard({ claim, actions }: Props) {
   const needsBacking = isOpen && claimant === 'commander' && !claim.backed;
   return (
     <Card
-      bar={stateTone(claim.state)}
+      bar={stateTone(stateOf(claim))}
       footer={
         (isOwn || needsBacking || actions) && (
           <>
@@ -52,7 +56,8 @@ export function ClaimCard({ claim, actions }: Props) {
 export function ClaimStory({ claim }: { claim: Claim }) {
   const { t } = useTranslation('claims');
   const format = useFormat();
-  const { source, basis, state, decidedAt } = claim;
+  const { source, basis, decidedAt } = claim;
+  const state = stateOf(claim);
   const by = t(`source.${source}`, { name: claim.byName ?? t('someone') });
   return (
     <Stack gap="sm">
@@ -85,9 +90,9 @@ export function ClaimStory({ claim }: { claim: Claim }) {
         <Badge tone="good" icon={BadgeCheck} label={t('backed')} />
       )}
       {source === 'guard' && !claim.backed && <Badge label={t('unbacked')} />}
-      {state !== 'undecided' && decidedAt && (
+      {claim.state !== 'undecided' && decidedAt && (
         <Quote
-          by={t(`decision.${state}`, {
+          by={t(`decision.${claim.state}`, {
             name: claim.decidedByName,
             when: format.dateTime(decidedAt),
           })}

@@ -1,4 +1,6 @@
+import { roundToMinutes } from '@guard/core/judge/minutes';
 import type { Deduction, TimesheetLine } from '@guard/core/schemas/line';
+import type { Statement } from '@guard/core/schemas/statement';
 
 export const sumOf = <Item>(
   items: readonly Item[],
@@ -12,6 +14,12 @@ export const openClaimsOf = ({ claims }: Pick<TimesheetLine, 'claims'>) =>
 /** With no override to take up a minute of rounding, this does, so that the sum adds up. */
 export const paidElsewhereOf = (line: TimesheetLine) =>
   line.overrideKind ? line.paidElsewhereMin : line.verifiedMin - line.paidMin;
+
+/** Only a move takes part of a shift off the schedule. */
+export const wasMoved = (shift: TimesheetLine | Statement) =>
+  shift.status !== 'cancelled' &&
+  shift.scheduledMin <
+    roundToMinutes(Date.parse(shift.endAt) - Date.parse(shift.startAt));
 
 /** The deductions that HR can still give back. */
 export const returnableOf = ({ overrideKind, deductions }: TimesheetLine) =>

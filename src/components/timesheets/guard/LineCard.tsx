@@ -13,7 +13,7 @@ import { Stack } from '../../layout/Stack';
 import { Badge } from '../../text/Badge';
 import { Txt } from '../../text/Txt';
 import { LineBadges, lineTone } from '../LineBadges';
-import { untoldReasonOf } from '../lineFacts';
+import { untoldReasonOf, wasMoved } from '../lineFacts';
 import { joined, useWording } from '../useWording';
 import type { ListedShift } from './shiftsOf';
 
@@ -52,7 +52,8 @@ export function LineCard({ line, paid, forReview, onShowMap }: Props) {
                 t('in', { time: format.time(clockInAt) }),
                 clockOutAt
                   ? t('out', { time: format.time(clockOutAt) })
-                  : t('noClockOut'),
+                  : line.marks.includes('auto_closed') && t('noClockOut'),
+                wasMoved(line) && t('moved'),
               )
             : t(
                 line.status === 'cancelled'

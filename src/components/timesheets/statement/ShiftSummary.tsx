@@ -1,4 +1,3 @@
-import { roundToMinutes } from '@guard/core/judge/minutes';
 import type { Statement } from '@guard/core/schemas/statement';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
@@ -7,7 +6,7 @@ import { Divider } from '../../layout/Divider';
 import { Txt } from '../../text/Txt';
 import { ValueRow } from '../../text/ValueRow';
 import { PaidHeadline } from '../Figures';
-import { paidElsewhereOf } from '../lineFacts';
+import { paidElsewhereOf, wasMoved } from '../lineFacts';
 import { joined, useWording } from '../useWording';
 import { Timeline } from './Timeline';
 
@@ -27,12 +26,6 @@ export function ShiftSummary({ statement }: { statement: Statement }) {
   const { line, status, clockInAt, clockOutAt, verifiedMin } = statement;
   const elsewhereMin = line ? paidElsewhereOf(line) : 0;
   const claimedMin = (statement.lateLine ?? line)?.claimedMin ?? 0;
-  const wasMoved =
-    status !== 'cancelled' &&
-    statement.scheduledMin <
-      roundToMinutes(
-        Date.parse(statement.endAt) - Date.parse(statement.startAt),
-      );
   const { signedTime } = useWording();
 
   return (
@@ -91,7 +84,7 @@ export function ShiftSummary({ statement }: { statement: Statement }) {
           {t('claim.waiting', { time: format.minutes(claimedMin) })}
         </Txt>
       )}
-      {wasMoved && (
+      {wasMoved(statement) && (
         <Txt variant="caption" tone="muted">
           {t('movedNote')}
         </Txt>
