@@ -65,12 +65,15 @@ export async function buildApp(options: AppOptions) {
   ticker.add(createPhotoSweep({ database, photos }, clock));
   ticker.add(createKeyPurge(database));
   http.addHook('onClose', ticker.stop);
+  const closing = new AbortController();
+  http.addHook('preClose', async () => closing.abort());
 
   const api: Api = {
     route,
     act: createAct(route, database, clock),
     database,
     clock,
+    closing: closing.signal,
     photos,
     fontsDir: options.fontsDir,
     originOf: request => publicUrl ?? `${request.protocol}://${request.host}`,

@@ -1,12 +1,14 @@
 import { idParams, pageOf } from '../schemas/fields';
 import {
+  bulkFlagChangeSchema,
   explanationSchema,
   flagChangeSchema,
   flagListQuery,
   flagSchema,
+  flagSummaryQuery,
   flagSummarySchema,
+  myPostsSchema,
 } from '../schemas/flag';
-import { sinceQuery } from '../schemas/live';
 import { OPERATIONS, ROLES, STAFF } from '../schemas/role';
 import type { Call } from './call';
 
@@ -22,9 +24,10 @@ export const flagCalls = {
   summary: {
     method: 'GET',
     path: '/flags/summary',
-    summary: 'The open count and newly raised flags; cheap enough to poll',
+    summary:
+      'The open count, and the flags that are new or ring; cheap to poll',
     access: STAFF,
-    query: sinceQuery,
+    query: flagSummaryQuery,
     reply: flagSummarySchema,
   },
   get: {
@@ -43,6 +46,29 @@ export const flagCalls = {
     params: idParams,
     body: flagChangeSchema,
     reply: flagSchema,
+  },
+  updateMany: {
+    method: 'PATCH',
+    path: '/flags',
+    summary: 'The same for several flags; a withdrawn one is left as it is',
+    access: OPERATIONS,
+    body: bulkFlagChangeSchema,
+    reply: pageOf(flagSchema),
+  },
+  myPosts: {
+    method: 'GET',
+    path: '/me/posts',
+    summary: 'The posts whose flags ring for the caller first',
+    access: OPERATIONS,
+    reply: myPostsSchema,
+  },
+  chooseMyPosts: {
+    method: 'PUT',
+    path: '/me/posts',
+    summary: 'Choose those posts',
+    access: OPERATIONS,
+    body: myPostsSchema,
+    reply: myPostsSchema,
   },
   explain: {
     method: 'POST',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { FLAG_KINDS } from './flagKinds';
+import { CLAIM_KINDS } from './claim';
+import { deducts, FLAG_KINDS, type FlagKind } from './flagKinds';
 import {
   idSchema,
   instantSchema,
@@ -8,6 +9,8 @@ import {
   pageQuery,
   requiredText,
 } from './fields';
+import { sinceQuery } from './live';
+import { bulkOf } from './override';
 import { silenceReasonSchema } from './phoneNote';
 
 export const FLAG_STATES = ['open', 'acknowledged', 'resolved'] as const;
@@ -18,6 +21,19 @@ const flagStateSchema = z.enum(
   'The state is open, acknowledged or resolved.',
 );
 export const flagKindSchema = z.enum(FLAG_KINDS, 'Choose a kind of flag.');
+
+/** The commander's answer on resolving. Any but `stands` comes with their claim. */
+export const FLAG_OUTCOMES = ['stands', ...CLAIM_KINDS] as const;
+export type FlagOutcome = (typeof FLAG_OUTCOMES)[number];
+
+const flagOutcomeSchema = z.enum(
+  FLAG_OUTCOMES,
+  'The outcome is stands, on_post or on_orders.',
+);
+
+/** Whether the flag's time goes unpaid, which is what an outcome is about. */
+export const takesOutcome = (kind: FlagKind) =>
+  deducts(kind) || kind === 'missed_clock_in';
 
 const WITHDRAWAL_REASONS = [
   'disproved',
@@ -48,6 +64,7 @@ export const flagSchema = z.object({
   ...silenceReasonSchema.shape,
 
   state: flagStateSchema,
+  outcome: flagOutcomeSchema.nullable(),
   /** The latest of `notes`. */
   note: z.string().nullable(),
   /** Oldest first. Missing only from a copy that an earlier app stored. */
@@ -71,6 +88,10 @@ export const flagListQuery = pageQuery.extend({
   shiftId: idSchema.optional(),
   memberId: idSchema.optional(),
   postId: idSchema.optional(),
+  /** Only the posts that the caller has chosen. */
+  myPosts: z
+    .union([z.boolean(), z.stringbool()], 'Filter by true or false.')
+    .optional(),
   kind: flagKindSchema.optional(),
   /** `unresolved` is open or acknowledged. */
   state: z
@@ -85,11 +106,22 @@ export type FlagListQuery = z.output<typeof flagListQuery>;
 export const FLAG_MAX_NOTES = 100;
 
 /** A note is added to the earlier ones. Only `open` takes a resolved flag back. */
-export const flagChangeSchema = z.object({
-  state: flagStateSchema,
-  note: optionalText(NOTE_MAX_LENGTH).nullish(),
-});
+export const flagChangeSchema = z
+  .object({
+    state: flagStateSchema,
+    note: optionalText(NOTE_MAX_LENGTH).nullish(),
+    /** The first stands until a reopening. A flag that costs no pay takes none. */
+    outcome: flagOutcomeSchema.nullish(),
+  })
+  .refine(change => !change.outcome || change.state === 'resolved', {
+    path: ['outcome'],
+    message: 'Only a resolved flag has an outcome.',
+  });
 export type FlagChange = z.output<typeof flagChangeSchema>;
+
+export const bulkFlagChangeSchema = flagChangeSchema.safeExtend({
+  ids: bulkOf(idSchema),
+});
 
 export const explanationSchema = z.object({
   explanation: requiredText('Say what happened.', NOTE_MAX_LENGTH),
@@ -99,11 +131,43 @@ export const explanationSchema = z.object({
 export const OPEN_COUNT_MAX = 1000;
 export const RAISED_MAX_ITEMS = 5;
 
+export const SUMMARY_MAX_WAIT_SEC = 50;
+const WAIT_RANGE = `Wait for 0 to ${SUMMARY_MAX_WAIT_SEC} seconds.`;
+
+export const flagSummaryQuery = sinceQuery.extend({
+  /** Holds the reply back this long, unless `ringing` has changed since `since`. */
+  waitSec: z.coerce
+    .number<number>(WAIT_RANGE)
+    .min(0, WAIT_RANGE)
+    .max(SUMMARY_MAX_WAIT_SEC, WAIT_RANGE)
+    .default(0),
+});
+
+/** A flag that has rung this long unacknowledged rings for everybody. */
+export const ESCALATE_AFTER_MIN = 10;
+
+const ringingFlagSchema = flagSchema
+  .pick({ id: true, kind: true, memberName: true, postName: true })
+  .extend({ why: z.enum(['my_post', 'unchosen_post', 'unanswered']) });
+export type RingingFlag = z.infer<typeof ringingFlagSchema>;
+
 export const flagSummarySchema = z.object({
   openCount: z.int(),
-  /** Changes whenever any of the agency's flags does. Send it back as `since`. */
+  /** Of those, on the posts that the caller has chosen. */
+  myOpenCount: z.int(),
+  /** Changes with any of the agency's flags, and with `ringing`. Send it back as `since`. */
   cursor: z.string(),
-  /** The newest open flags raised after `since`; none without it. */
+  /** The newest open flags raised after `since`, unless on posts that only others have chosen. */
   raised: z.array(flagSchema),
+  /** The newest flags that are going on and wait for the caller to acknowledge them. */
+  ringing: z.array(ringingFlagSchema),
 });
 export type FlagSummary = z.infer<typeof flagSummarySchema>;
+
+const MY_POSTS_MAX = 1000;
+
+export const myPostsSchema = z.object({
+  postIds: z
+    .array(idSchema, 'Give the posts as a list.')
+    .max(MY_POSTS_MAX, `Choose at most ${MY_POSTS_MAX} posts.`),
+});

@@ -162,17 +162,25 @@ export async function notesArrived(tx: Tx, shifts: JudgedShift[], now: number) {
   }
 }
 
-/** Its state, its note or the guard's explanation. */
-export async function flagChanged(tx: Tx, flag: FlagRow, now: number) {
-  await incrementCounters(tx, 'flagsVersion', [flag.agencyId]);
-  if (hasLine(flag.shiftStatus)) {
-    await updateLines(tx, flag.agencyId, [flag.shiftId], now);
+/** The state, outcome, notes or explanation of some of one agency's flags. */
+export async function flagsChanged(
+  tx: Tx,
+  agencyId: string,
+  flags: Pick<FlagRow, 'shiftId' | 'shiftStatus'>[],
+  now: number,
+) {
+  await incrementCounters(tx, 'flagsVersion', [agencyId]);
+  const shiftIds = flags
+    .filter(flag => hasLine(flag.shiftStatus))
+    .map(flag => flag.shiftId);
+  if (shiftIds.length > 0) {
+    await updateLines(tx, agencyId, [...new Set(shiftIds)], now);
   }
 }
 
-/** A commander or the guard made or withdrew a claim. */
-export async function claimsChanged(tx: Tx, shiftId: string, now: number) {
-  const shifts = await loadJudgedShifts(tx, [shiftId]);
+/** A commander or the guard made or withdrew claims of these shifts. */
+export async function claimsChanged(tx: Tx, shiftIds: string[], now: number) {
+  const shifts = await loadJudgedShifts(tx, shiftIds);
   await judgeAndSave(tx, await foldsOf(tx, shifts), now, 'time');
 }
 

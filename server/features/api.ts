@@ -11,6 +11,8 @@ export interface Api {
   act: Act;
   database: Database;
   clock: Clock;
+  /** Tells a reply that is being held back that the server is shutting down. */
+  closing: AbortSignal;
   photos: PhotoStore;
   /** The folder with the Noto Sans files that PDFs embed. */
   fontsDir: string;

@@ -12,14 +12,35 @@ import { groupBy } from '../platform/db/groupBy';
 import { selectIn } from '../platform/db/selectIn';
 import type { Db } from '../platform/db/types';
 
+// A flag's claim that was made ahead of time stops where the flag does.
 const statedClaims = (db: Db) =>
-  db.selectFrom('claims').where('claims.active', '=', 1);
+  db
+    .selectFrom('claims')
+    .leftJoin('flags as answered', 'answered.key', 'claims.flagKey')
+    .where('claims.active', '=', 1);
+
+/** Commanders' claims that cover the present. */
+export const claimsVouchingAt = (db: Db, now: number) =>
+  statedClaims(db)
+    .select('claims.key')
+    .where('claims.source', '=', 'commander')
+    .where('claims.from', '<=', now)
+    .where('claims.to', '>', now)
+    .where('answered.closedAt', 'is', null);
 
 /** What commanders and guards have claimed for each shift, oldest first. */
 export async function loadStatedClaims(db: Db, shiftKeys: number[]) {
-  const claims = await selectIn(shiftKeys, keys =>
-    statedClaims(db).selectAll().where('shiftKey', 'in', keys).orderBy('key'),
+  const rows = await selectIn(shiftKeys, keys =>
+    statedClaims(db)
+      .selectAll('claims')
+      .select('answered.closedAt')
+      .where('claims.shiftKey', 'in', keys)
+      .orderBy('claims.key'),
   );
+  const claims = rows.map(({ closedAt, ...claim }) => {
+    const limit = Math.max(claim.from, claim.createdAt, closedAt ?? Infinity);
+    return { ...claim, to: Math.min(claim.to, limit) };
+  });
   return groupBy(claims, claim => claim.shiftKey);
 }
 

@@ -1,11 +1,17 @@
 import type { Flag, FlagListQuery } from '@guard/core/schemas/flag';
 import { columnFormat } from '@guard/core/storage/storedFormat';
 import { SECOND, toIso, toIsoOrNull } from '@guard/core/time/units';
-import { sql, type InferResult, type Selectable, type SqlBool } from 'kysely';
+import {
+  sql,
+  type InferResult,
+  type Selectable,
+  type SqlBool,
+  type Updateable,
+} from 'kysely';
 import { z } from 'zod';
 import { groupBy } from '../platform/db/groupBy';
 import { selectIn } from '../platform/db/selectIn';
-import type { Db } from '../platform/db/types';
+import type { Db, Tx } from '../platform/db/types';
 import type { Caller } from '../platform/http/caller';
 import { found } from '../platform/http/errors';
 import type { FlagsTable } from './schema/evidenceTables';
@@ -62,6 +68,18 @@ export const findFlag = async (db: Db, caller: Caller, id: string) =>
     'flag',
   );
 
+export async function findFlags(db: Db, caller: Caller, ids: string[]) {
+  const flags: FlagRow[] = [];
+  // One by one: given a list, SQLite walks all of the agency's flags instead.
+  for (const id of new Set(ids)) {
+    flags.push(await findFlag(db, caller, id));
+  }
+  return flags;
+}
+
+export const editFlag = (tx: Tx, key: number, edit: Updateable<FlagsTable>) =>
+  tx.updateTable('flags').set(edit).where('key', '=', key).execute();
+
 export const notesJson = columnFormat(
   z.array(z.object({ at: z.number(), byName: z.string(), text: z.string() })),
 );
@@ -89,6 +107,7 @@ export const toFlag = (row: FlagRow): Flag => ({
   cause: row.withdrawn ? null : row.cause,
   batteryPct: row.withdrawn ? null : row.batteryPct,
   state: row.state,
+  outcome: row.outcome,
   note: row.note,
   notes: notesOf(row).map(note => ({ ...note, at: toIso(note.at) })),
   acknowledgedAt: toIsoOrNull(row.acknowledgedAt),

@@ -1,4 +1,4 @@
-import type { Tx } from '../platform/db/types';
+import type { Db, Tx } from '../platform/db/types';
 import type { Caller } from '../platform/http/caller';
 import { notAllowed, notSignedIn } from '../platform/http/errors';
 
@@ -18,8 +18,8 @@ export const redateSessions = (tx: Tx, now: number) =>
     .execute();
 
 /** A request is let in before its body arrives, which its sender can put off for minutes. */
-export async function assertStillCaller(tx: Tx, caller: Caller) {
-  const current = await tx
+export async function assertStillCaller(db: Db, caller: Caller) {
+  const current = await db
     .selectFrom('sessions')
     .innerJoin('members', 'members.id', 'sessions.memberId')
     .select('role')

@@ -2,10 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { PROMPT_UPLOAD_MS } from '@guard/core/judge/limits';
 import { hasBreachShrunk, matchFlags } from '@guard/core/judge/matchFlags';
 import { isSilent, type JudgedFlag } from '@guard/core/judge/trail';
+import { MINUTE } from '@guard/core/time/units';
 import type { Updateable } from 'kysely';
 import { chunksOf } from '../../platform/db/chunks';
 import { toBit, type Tx } from '../../platform/db/types';
-import { loadStandingFlags, type StandingFlag } from '../../records/flags';
+import {
+  editFlag,
+  loadStandingFlags,
+  type StandingFlag,
+} from '../../records/flags';
 import type { JudgedShift } from '../../records/judgedShifts';
 import type { FlagsTable } from '../../records/schema/evidenceTables';
 import { incrementCounters } from '../counters/changeCounters';
@@ -29,8 +34,11 @@ const WITHDRAWN_BY = {
   upgrade: 'rejudged',
 } as const;
 
+/** A backlog comes in parts, and a flag that lasts after one may end in the next. */
+const REST_OF_BACKLOG_MS = 2 * MINUTE;
+
 function planFlags(
-  { shift, judgement }: Ruling,
+  { shift, state, judgement }: Ruling,
   standing: StandingFlag[],
   cause: Cause,
 ) {
@@ -53,7 +61,10 @@ function planFlags(
       closedAt: openedAt,
     });
   }
-  return { shift, edits, raised };
+  const { trail, judgedAt } = state;
+  const isBacklog = cause === 'evidence' && isSilent(trail, judgedAt);
+  const ringsFrom = judgedAt + (isBacklog ? REST_OF_BACKLOG_MS : 0);
+  return { shift, edits, raised, ringsFrom };
 }
 
 function shrankBreach(
@@ -91,9 +102,9 @@ export async function saveFlags(tx: Tx, rulings: Ruling[], cause: Cause) {
   );
 
   for (const [key, edit] of plans.flatMap(plan => [...plan.edits])) {
-    await tx.updateTable('flags').set(edit).where('key', '=', key).execute();
+    await editFlag(tx, key, edit);
   }
-  const raisedRows = plans.flatMap(({ shift, raised }) =>
+  const raisedRows = plans.flatMap(({ shift, raised, ringsFrom }) =>
     raised.map(flag => ({
       ...judgedColumns(shift, flag),
       id: randomUUID(),
@@ -102,6 +113,7 @@ export async function saveFlags(tx: Tx, rulings: Ruling[], cause: Cause) {
       kind: flag.kind,
       withdrawn: toBit(false),
       raisedVersion: flagsVersions.get(shift.agencyId)!,
+      ringsFrom,
       state: 'open' as const,
     })),
   );

@@ -1,28 +1,26 @@
-import { randomUUID } from 'node:crypto';
 import { clockInOpensAt } from '@guard/core/judge/facts';
 import { overlapOf } from '@guard/core/pay/otherShifts';
-import type { AuditAction } from '@guard/core/schemas/audit';
-import { CLAIM_REACH_MS, type ClaimKind } from '@guard/core/schemas/claim';
+import { CLAIM_REACH_MS } from '@guard/core/schemas/claim';
 import type { Span } from '@guard/core/time/spans';
-import { MINUTE, toIso } from '@guard/core/time/units';
-import { claimsChanged } from '../../derived/changes';
+import { MINUTE } from '@guard/core/time/units';
+import { claimsChanged, flagsChanged } from '../../derived/changes';
 import type { Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { found, refusal } from '../../platform/http/errors';
-import { detailsOf, recordAudit } from '../../records/audit';
-import { loadLinesOfShifts } from '../../records/currentLines';
-import { decidedOn } from '../../records/lines';
-import { nameOf } from '../../records/members';
+import { detailsOf } from '../../records/audit';
+import { editFlag } from '../../records/flags';
 import { loadTakenTime } from '../../records/nearbyShifts';
-import { findShift, nameShift, type ShiftRow } from '../../records/shifts';
+import { findShift, type ShiftRow } from '../../records/shifts';
+import {
+  isDecided,
+  markWithdrawn,
+  type NewClaim,
+  recordClaim,
+  sourceOf,
+} from '../../records/statedClaims';
 
 /** From the guard, and from commanders. */
 const MAX_PER_SHIFT = 20;
-
-type NewClaim = Span & { kind: ClaimKind; reason: string };
-
-const sourceOf = ({ role }: Caller) =>
-  role === 'guard' ? 'guard' : 'commander';
 
 async function assertFits(tx: Tx, shift: ShiftRow, claim: Span, now: number) {
   const badTimes = (message: string, field: string) =>
@@ -50,26 +48,6 @@ async function assertFits(tx: Tx, shift: ShiftRow, claim: Span, now: number) {
   }
 }
 
-const auditClaim = (
-  tx: Tx,
-  caller: Caller,
-  action: AuditAction,
-  shift: ShiftRow,
-  claim: NewClaim,
-  at: number,
-) =>
-  recordAudit(tx, caller, {
-    at,
-    action,
-    subjectId: shift.id,
-    subject: nameShift(shift),
-    details: detailsOf({
-      startAt: toIso(claim.from),
-      endAt: toIso(claim.to),
-      reason: claim.reason,
-    }),
-  });
-
 /** Returns the claim's id. The same claim made again is the same claim. */
 export async function makeClaim(
   tx: Tx,
@@ -78,12 +56,12 @@ export async function makeClaim(
   claim: NewClaim,
   now: number,
 ) {
-  const source = sourceOf(caller);
   const earlier = await tx
     .selectFrom('claims')
     .selectAll()
     .where('shiftKey', '=', shift.key)
-    .where('source', '=', source)
+    .where('source', '=', sourceOf(caller))
+    .where('flagKey', 'is', null)
     .execute();
   const same = earlier.find(
     each => each.active && detailsOf({ ...claim }, each).length === 0,
@@ -95,21 +73,8 @@ export async function makeClaim(
   if (earlier.length >= MAX_PER_SHIFT) {
     throw refusal('too_many', `A shift takes at most ${MAX_PER_SHIFT} claims.`);
   }
-  const id = randomUUID();
-  await tx
-    .insertInto('claims')
-    .values({
-      ...claim,
-      id,
-      shiftKey: shift.key,
-      source,
-      byName: await nameOf(tx, caller.memberId),
-      createdAt: now,
-      active: 1,
-    })
-    .execute();
-  await auditClaim(tx, caller, 'claim.made', shift, claim, now);
-  await claimsChanged(tx, shift.id, now);
+  const id = await recordClaim(tx, caller, shift, claim, now);
+  await claimsChanged(tx, [shift.id], now);
   return id;
 }
 
@@ -138,23 +103,20 @@ export async function withdrawClaim(
       "A guard's claim is the guard's to withdraw, and a commander's a commander's.",
     );
   }
-  const { decisions } = decidedOn(
-    (await loadLinesOfShifts(tx, [shift.id])).get(shift.id),
-  );
-  if (decisions.some(decision => decision.claimId === id)) {
+  if (await isDecided(tx, shift.id, id)) {
     throw refusal(
       'claim_decided',
       'HR has decided this claim, so it cannot be withdrawn.',
     );
   }
   if (claim.active) {
-    await tx
-      .updateTable('claims')
-      .set({ active: 0 })
-      .where('key', '=', claim.key)
-      .execute();
-    await auditClaim(tx, caller, 'claim.withdrawn', shift, claim, now);
-    await claimsChanged(tx, shift.id, now);
+    await markWithdrawn(tx, caller, shift, claim, now);
+    await claimsChanged(tx, [shift.id], now);
+    if (claim.flagKey !== null) {
+      await editFlag(tx, claim.flagKey, { outcome: null });
+      const flag = { shiftId: shift.id, shiftStatus: shift.status };
+      await flagsChanged(tx, caller.agencyId, [flag], now);
+    }
   }
   return shift.id;
 }

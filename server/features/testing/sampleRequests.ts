@@ -181,8 +181,14 @@ function dutyRequests({
     'PATCH /flags/:id': {
       who: operations,
       ...about(flag),
-      body: { state: 'resolved', note: 'Sample' },
+      body: { state: 'resolved', note: 'Sample', outcome: 'stands' },
     },
+    'PATCH /flags': {
+      who: operations,
+      body: { ids: [flag.id], state: 'acknowledged', note: 'Sample' },
+    },
+    'GET /me/posts': { who: operations },
+    'PUT /me/posts': { who: operations, body: { postIds: [flag.postId] } },
     'POST /flags/:id/explanation': {
       who: guards,
       ...about(flag),

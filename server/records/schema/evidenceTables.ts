@@ -1,5 +1,9 @@
 import type { EventKind } from '@guard/core/schemas/attendanceEvent';
-import type { FlagState, WithdrawalReason } from '@guard/core/schemas/flag';
+import type {
+  FlagOutcome,
+  FlagState,
+  WithdrawalReason,
+} from '@guard/core/schemas/flag';
 import type { FlagKind } from '@guard/core/schemas/flagKinds';
 import type { SilenceReason } from '@guard/core/schemas/phoneNote';
 import type { Generated } from 'kysely';
@@ -80,7 +84,10 @@ export interface FlagsTable extends SilenceReason {
   possiblyGpsError: Bit;
   /** The agency's `flagsVersion` when the flag was raised. */
   raisedVersion: number;
+  /** When it was raised, or a little later if a backlog may yet end it. */
+  ringsFrom: number | null;
   state: FlagState;
+  outcome: FlagOutcome | null;
   /** The latest of `notes`, which is JSON. */
   note: string | null;
   notes: string | null;

@@ -80,6 +80,8 @@ export interface PayrollTables {
     shiftKey: number;
     source: Exclude<ClaimSource, 'phone'>;
     kind: ClaimKind;
+    /** The flag whose outcome it is. */
+    flagKey: number | null;
     from: number;
     to: number;
     reason: string;

@@ -124,6 +124,7 @@ interface RosterTables {
   };
   posts: PostsTable;
   postAors: { postId: string; effectiveAt: number; aor: string };
+  chosenPosts: { memberId: string; postId: string };
   shifts: ShiftsTable;
   auditEntries: {
     key: Generated<number>;

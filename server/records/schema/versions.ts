@@ -15,6 +15,7 @@ import { keepPingIntervals } from './migrations/pingIntervals';
 import { createRosterTables } from './migrations/roster';
 import { indexRowSums } from './migrations/rowSums';
 import { addSettingsVersion } from './migrations/settingsVersion';
+import { addWatch } from './migrations/watch';
 
 /** The steps of each version, oldest first. A released version is never edited. */
 export const SCHEMA_VERSIONS: SchemaVersions = [
@@ -37,5 +38,6 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
     addFlagNotes,
     refineRates,
     addClaimsAndDifferences,
+    addWatch,
   ],
 ];

@@ -36,7 +36,7 @@ const shiftRecord1 = z.object({
       claimedMin: 0,
     },
   })),
-  flags: z.array(filledIn({ withdrawnReason: null }, {})),
+  flags: z.array(filledIn({ withdrawnReason: null, outcome: null }, {})),
 });
 
 function copyFormat<Data>(version1: z.ZodType, current: z.ZodType<Data>) {
