@@ -125,7 +125,7 @@ export function FlagStories({
               <Txt tone="muted">
                 {t(
                   flag.withdrawn
-                    ? `withdrawn.${flag.withdrawnReason ?? 'disproved'}`
+                    ? `flags:withdrawnFor.${flag.withdrawnReason ?? 'disproved'}`
                     : 'flagCostsNothing',
                 )}
               </Txt>
