@@ -67,6 +67,15 @@ module.exports = {
       'error',
       { basePath: __dirname, zones: importZones },
     ],
+    'no-restricted-imports': [
+      'error',
+      {
+        name: '@shopify/flash-list',
+        importNames: ['FlashList'],
+        message:
+          'Use DataList or RecycledList, which a dropped render cannot crash.',
+      },
+    ],
     // `void` marks a promise that is deliberately not awaited.
     'no-void': 'off',
   },
@@ -104,6 +113,10 @@ module.exports = {
       excludedFiles: tests,
       // Tracking runs with no screen.
       rules: { 'no-restricted-imports': ['error', 'react', 'react-redux'] },
+    },
+    {
+      files: ['src/components/lists/RecycledList.tsx'],
+      rules: { 'no-restricted-imports': 'off' },
     },
     {
       files: ['core/**'],

@@ -5,6 +5,7 @@ import {
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CrashBoundary } from '../components/feedback/CrashBoundary';
 import type { TabParams } from '../constants/routes';
 import { barOf, tabsOf, type StaffRole } from '../constants/staffTabs';
 import { useSession } from '../hooks/useSession';
@@ -35,7 +36,9 @@ function OnceSeen({ children }: PropsWithChildren) {
 }
 
 const screenLayout = ({ children }: PropsWithChildren) => (
-  <OnceSeen>{children}</OnceSeen>
+  <OnceSeen>
+    <CrashBoundary scope="screen">{children}</CrashBoundary>
+  </OnceSeen>
 );
 
 function StaffTabs({ role }: { role: StaffRole }) {

@@ -1,7 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CrashBoundary } from '../components/feedback/CrashBoundary';
 import type { StackParams } from '../constants/routes';
 import { useObservable } from '../hooks/useObservable';
 import { SessionContext } from '../hooks/useSession';
@@ -21,6 +22,10 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 const layout = ({ state, children }: StackLayoutProps) => (
   <StackLayout state={state}>{children}</StackLayout>
+);
+
+const screenLayout = ({ children }: PropsWithChildren) => (
+  <CrashBoundary scope="screen">{children}</CrashBoundary>
 );
 
 export function RootStack() {
@@ -45,6 +50,7 @@ export function RootStack() {
       >
         <Stack.Navigator
           layout={layout}
+          screenLayout={screenLayout}
           screenOptions={{ headerShown: false }}
           // A link opened while signed out is followed after sign-in.
           UNSTABLE_routeNamesChangeBehavior="lastUnhandled"

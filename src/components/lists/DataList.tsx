@@ -1,10 +1,11 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, TOUCH_TARGET } from '../../themes/metrics';
 import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
 import { FailureNotice } from '../feedback/FailureNotice';
 import { Pending } from '../feedback/Pending';
+import { RecycledList } from './RecycledList';
 
 type Passed<Item> = Pick<
   FlashListProps<Item>,
@@ -31,16 +32,6 @@ interface Props<Item> extends Passed<Item> {
 
 const Gap = () => <View style={styles.gap} />;
 
-/** How every list of the app draws its items. */
-export const LIST_DRAWING = {
-  // New items at the top must push the list down, not hide above its edge.
-  maintainVisibleContentPosition: { disabled: true },
-  // The first screenful comes in batches, and each batch lays the page out.
-  overrideProps: { initialDrawBatchSize: 20 },
-  // As on a phone. A browser's default draws twice as many items out of sight.
-  drawDistance: 250,
-};
-
 export function DataList<Item>({
   items,
   keyOf,
@@ -56,8 +47,7 @@ export function DataList<Item>({
 }: Props<Item>) {
   const placeholder = items ? <EmptyState {...empty} /> : <Pending />;
   return (
-    <FlashList
-      {...LIST_DRAWING}
+    <RecycledList
       {...passed}
       data={items}
       keyExtractor={keyOf}

@@ -2,7 +2,6 @@ import type {
   TimesheetRow,
   TimesheetSort,
 } from '@guard/core/schemas/timesheet';
-import { FlashList } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { memo, useState } from 'react';
@@ -13,7 +12,7 @@ import { useSteady } from '../../../hooks/useSteady';
 import { radius, space } from '../../../themes/metrics';
 import { themedStyles, useTheme } from '../../../themes/theme';
 import { Tappable } from '../../buttons/Tappable';
-import { LIST_DRAWING } from '../../lists/DataList';
+import { RecycledList } from '../../lists/RecycledList';
 import { Txt } from '../../text/Txt';
 import { joined } from '../useWording';
 import { columnsFor, type Column, type Sums } from './columns';
@@ -45,7 +44,7 @@ export function DeskTable({ table, onOpen }: Props) {
           <Heading key={column.figure} {...column} table={table} />
         ))}
       </View>
-      <FlashList
+      <RecycledList
         // A new order starts from the top.
         key={`${sorting.sort} ${sorting.order} ${place?.label}`}
         role="rowgroup"
@@ -57,7 +56,6 @@ export function DeskTable({ table, onOpen }: Props) {
         )}
         onEndReached={table.loadMore}
         onEndReachedThreshold={3}
-        {...LIST_DRAWING}
       />
       {totals && (
         <View role="row" style={[styles.row, styles.band, styles.totals]}>
