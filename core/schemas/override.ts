@@ -34,7 +34,14 @@ export const bulkOf = <Item extends z.ZodType>(item: Item) =>
 /** The one that HR saw. A line that has changed since is left undecided. */
 const revision = z.int('Give the revision as a whole number.').optional();
 
-export const seenLinesSchema = bulkOf(z.object({ id: idSchema, revision }));
+export const seenLinesSchema = bulkOf(
+  z.object({
+    id: idSchema,
+    revision,
+    /** A locked line's revision stands still, though claims come after the lock. */
+    claimedMin: z.int(MINUTES_RANGE).optional(),
+  }),
+);
 
 export const minutesOverrideSchema = z
   .object({

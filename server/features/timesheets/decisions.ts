@@ -3,7 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { paidMinutes } from '@guard/core/pay/paidTime';
 import type { Period } from '@guard/core/periods/periodBook';
 import type { AuditAction, AuditDetail } from '@guard/core/schemas/audit';
+import { seenLinesSchema } from '@guard/core/schemas/override';
 import { wallClockAt } from '@guard/core/time/calendar';
+import { z } from 'zod';
 import { linesDecided } from '../../derived/changes';
 import { priceNow } from '../../derived/current';
 import { groupBy } from '../../platform/db/groupBy';
@@ -225,23 +227,22 @@ export type Deciding = Awaited<ReturnType<typeof decideOn>>;
 export async function asSeen(
   tx: Tx,
   lines: OpenLine[],
-  seen: readonly { id: string; revision?: number }[] = [],
+  seen: z.output<typeof seenLinesSchema> = [],
 ) {
   const changed: OpenLine[] = [];
   for (const line of lines) {
-    const { id, revision } = line.record;
-    const saw = seen.find(each => each.id === id)?.revision ?? revision;
-    // A locked line itself is still as it was, whatever its copy says.
-    const isOriginal = () =>
-      linesIn(tx, 'timesheetLines')
+    const { id, revision, claimedMin } = line.record;
+    const saw = { revision, ...seen.find(each => each.id === id) };
+    const locked =
+      line.period.lock &&
+      (await linesIn(tx, 'timesheetLines')
         .where('id', '=', id)
-        .where('revision', '=', saw)
         .where('standing', '=', 1)
-        .executeTakeFirst();
-    if (
-      saw !== revision &&
-      !(line.period.lock && saw > 0 && saw < revision && (await isOriginal()))
-    ) {
+        .executeTakeFirst());
+    const sawLocked =
+      saw.revision === locked?.revision &&
+      (saw.claimedMin ?? claimedMin) === claimedMin;
+    if (saw.revision !== revision && !sawLocked) {
       changed.push(line);
     }
   }

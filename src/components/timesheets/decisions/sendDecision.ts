@@ -47,8 +47,8 @@ export async function sendDecision<Line extends SeenLine>(
   for (let first = 0; first < lines.length; first += BULK_MAX_ITEMS) {
     const batch = lines.slice(first, first + BULK_MAX_ITEMS);
     const seen = distinct(batch).map(line => {
-      const { id, revision } = saved.get(line.id) ?? line;
-      return { id, revision };
+      const { id, revision, claimedMin } = saved.get(line.id) ?? line;
+      return { id, revision, claimedMin };
     });
     const done = await send(seen, batch).then(
       ({ items, changedIds }) =>
