@@ -20,8 +20,10 @@ export function ClockButton({ size }: { size: number }) {
   const distance =
     action?.readiness.kind === 'outside' &&
     distanceWords(action.readiness.distanceM);
-  const name = t(`event.${kind}`);
   const word = t(`button.${kind}`);
+  const act = t(`event.${kind}`);
+  // Voice control finds a button by the word that it shows.
+  const name = act.includes(word) ? act : `${word}: ${act}`;
 
   // Not the kit's button, which fades when disabled: the distance must stay readable.
   return (
