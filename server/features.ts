@@ -10,6 +10,7 @@ import { registerLiveRoutes } from './features/live/routes';
 import { registerMemberRoutes } from './features/members/routes';
 import { registerPeriodRoutes } from './features/periods/routes';
 import { registerPostRoutes } from './features/posts/routes';
+import { registerPresenceRoutes } from './features/presence/routes';
 import { registerShiftRoutes } from './features/shifts/routes';
 import { registerTimesheetRoutes } from './features/timesheets/routes';
 
@@ -22,6 +23,7 @@ export const FEATURES = [
   registerDutyRoutes,
   registerClaimRoutes,
   registerEvidenceRoutes,
+  registerPresenceRoutes,
   registerFlagRoutes,
   registerLiveRoutes,
   registerPeriodRoutes,

@@ -19,7 +19,8 @@ export const evidenceCalls = {
   sendEvent: {
     method: 'POST',
     path: '/attendance-events',
-    summary: 'Clock in or out; sending the same id again changes nothing',
+    summary:
+      'Clock in or out, or answer a presence check; a repeat changes nothing',
     access: ['guard'],
     body: eventUploadSchema,
     reply: eventReceiptSchema,
@@ -44,7 +45,8 @@ export const evidenceCalls = {
   events: {
     method: 'GET',
     path: '/shifts/:id/events',
-    summary: "A shift's clock events in time order, mocked ones included",
+    summary:
+      "A shift's clock and presence events in time order, mocked ones included",
     access: ROLES,
     params: idParams,
     query: pageQuery,

@@ -46,7 +46,7 @@ export interface ClockEvent {
   mocked: boolean;
 }
 
-function ageRefusal(at: number, now: number): Refusal | null {
+export function eventAgeRefusal(at: number, now: number): Refusal | null {
   if (now - at > EVENT_MAX_AGE_MS) {
     return 'too_old';
   }
@@ -84,6 +84,12 @@ export function timingRefusal(
   if (facts.clockInAt === null) {
     return 'not_clocked_in';
   }
+  if (kind === 'presence') {
+    if (at < facts.clockInAt) {
+      return 'not_clocked_in';
+    }
+    return at > closeOf(facts).at ? 'shift_over' : null;
+  }
   if (facts.clockOutAt !== null) {
     return 'already_clocked_out';
   }
@@ -97,7 +103,7 @@ function proofRefusal(event: ClockEvent): Refusal | null {
   if (!event.biometricOk) {
     return 'no_biometric';
   }
-  if (event.mocked || event.verdict === 'inside') {
+  if (event.kind === 'presence' || event.mocked || event.verdict === 'inside') {
     return null;
   }
   return event.verdict === 'unknown' ? 'weak_gps' : 'outside_aor';
@@ -109,7 +115,7 @@ export const eventRefusal = (
   event: ClockEvent,
   now: number,
 ) =>
-  ageRefusal(event.at, now) ??
+  eventAgeRefusal(event.at, now) ??
   timingRefusal(facts, event.kind, event.at) ??
   proofRefusal(event);
 

@@ -15,6 +15,10 @@ export interface ShiftFacts {
   /** The clock-in came from another phone than the guard's previous one. */
   newDevice: boolean;
   cancelled: boolean;
+  /** The clock-in came from a phone on which another guard was on duty. */
+  sharedDevice?: boolean;
+  /** When the phone showed presence checks, and when the guard answered. Earliest first. */
+  checks?: { shownAt: readonly number[]; answeredAt: readonly number[] };
   /** When the commander gave that order, which may be after `endedAt`. */
   orderedAt?: number;
   /** When the guard clocked in to their next shift. */

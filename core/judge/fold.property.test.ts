@@ -16,6 +16,10 @@ const minuteMark = (from: number, to: number) =>
     .tuple(fc.integer({ min: from, max: to }), fc.constantFrom(0, 0, 0, 1, -1))
     .map(([minute, nudge]) => startAt + minute * MINUTE + nudge);
 
+const someMoments = fc
+  .uniqueArray(minuteMark(21, 70), { maxLength: 3 })
+  .map(moments => moments.sort((a, b) => a - b));
+
 const arbitraryShift = fc
   .record({
     graceSec: fc.constantFrom(0, 30, 60, 120, 120, 600),
@@ -29,6 +33,8 @@ const arbitraryShift = fc
       { weight: 4, arbitrary: fc.constant(undefined) },
       minuteMark(90, 200),
     ),
+    sharedDevice: fc.boolean(),
+    checks: fc.record({ shownAt: someMoments, answeredAt: someMoments }),
     mockedEventsAt: fc.array(minuteMark(-29, 120), { maxLength: 2 }),
     newDevice: fc.boolean(),
     pings: arbitraryPings(startAt - 30 * MINUTE),
@@ -39,7 +45,11 @@ const arbitraryShift = fc
       startAt,
       endAt,
       ...known,
-      ...(known.clockInAt === null && { clockOutAt: null, endedAt: null }),
+      ...(known.clockInAt === null && {
+        clockOutAt: null,
+        endedAt: null,
+        checks: undefined,
+      }),
     }),
     pings,
     now: (pings.at(-1)?.at ?? startAt) + later,

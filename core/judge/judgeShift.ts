@@ -11,6 +11,7 @@ import {
   type ShiftFacts,
 } from './facts';
 import { LONE_PING_MS, SILENCE_MS } from './limits';
+import { missedCheckFlags } from './presence';
 import {
   awayFlags,
   continuesRun,
@@ -104,6 +105,9 @@ function clockInFlags(facts: ShiftFacts, clockInAt: number) {
   if (clockInAt > dueAt) {
     flags.push(flagOf('missed_clock_in', dueAt, clockInAt));
   }
+  if (facts.sharedDevice) {
+    flags.push(flagOf('shared_device', clockInAt, clockInAt));
+  }
   if (facts.newDevice) {
     flags.push(flagOf('new_device', clockInAt, clockInAt));
   }
@@ -118,7 +122,11 @@ function lastingFlags(
   until: number,
   closedAt: number | null,
 ) {
-  const flags = [...mockFlags(trail, closedAt), ...awayFlags(trail, closedAt)];
+  const flags = [
+    ...mockFlags(trail, closedAt),
+    ...awayFlags(trail, closedAt),
+    ...missedCheckFlags(facts, until, closedAt),
+  ];
   const run = runUntil(trail, until);
   if (run && trail.run && isBreach(run, facts)) {
     flags.push({
@@ -177,6 +185,9 @@ export function judgeShift(
       liveState: liveStateOf(trail, now),
       nextDeadline: firstAfter(now, [
         ...breachDeadlines(facts, trail),
+        ...missedCheckFlags(facts, close.at, null).map(flag =>
+          justAfter(flag.openedAt),
+        ),
         justAfter(lastAt + SILENCE_MS),
         close.at,
       ]),

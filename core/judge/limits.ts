@@ -19,6 +19,11 @@ export const JUMP = { baseM: 1000, perSecondM: 50 };
 /** Gaps of more than so many ping intervals are doubted once they pass the total. */
 export const SPARSE = { intervals: 3, totalMs: 60 * MINUTE };
 
+/** How long a guard has to answer a presence check. */
+export const ANSWER_WITHIN_MS = 10 * MINUTE;
+/** With no more than this of a shift to go, its phone may pass to the next guard. */
+export const PHONE_HANDOVER_MS = 30 * MINUTE;
+
 export const EVENT_MAX_AGE_MS = DAY;
 export const PING_MAX_AGE_MS = 7 * DAY;
 export const CLOCK_AHEAD_MS = MINUTE;

@@ -14,7 +14,9 @@ const isSameIncident = (a: FlagEdges, b: FlagEdges) =>
   a.kind === b.kind &&
   (ONCE_PER_SHIFT.includes(a.kind) ||
     a.openedAt === b.openedAt ||
-    (a.openedAt < (b.closedAt ?? Infinity) &&
+    // Each missed check is its own, though one answer ends several.
+    (a.kind !== 'missed_check' &&
+      a.openedAt < (b.closedAt ?? Infinity) &&
       b.openedAt < (a.closedAt ?? Infinity)));
 
 /**

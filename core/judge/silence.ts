@@ -18,7 +18,7 @@ const CAUSES = new Map<string, SilenceCause>(
     battery_saver: 'battery_saver',
     app_restarted: 'app_stopped',
     clock_changed: 'clock_changed',
-  } satisfies Record<NoteKind, SilenceCause>),
+  } satisfies Record<Exclude<NoteKind, 'check_shown'>, SilenceCause>),
 );
 
 interface Silence {

@@ -9,13 +9,13 @@ const LONG_UNCONFIRMED_MIN = 30;
 /** A clock-out this long after the end is more than a handover. */
 export const STAYED_PAST_END_MIN = 15;
 
-/** Verified time in which the guard was probably away, or the pings too sparse. */
+/** Verified time in which the guard was probably away or owed an answer, or the pings too sparse. */
 export function doubtedMinutes(
   { flags, verified }: Assessment,
   sparseGaps: readonly Span[],
 ) {
   const away = flags
-    .filter(flag => flag.kind === 'probably_away')
+    .filter(({ kind }) => kind === 'probably_away' || kind === 'missed_check')
     .map(flag => ({ from: flag.openedAt, to: flag.closedAt ?? Infinity }));
   const undoubted = subtractSpans(verified, [...away, ...sparseGaps]);
   return roundToMinutes(totalMs(verified) - totalMs(undoubted));

@@ -10,6 +10,8 @@ export type PayPeriodType = (typeof PAY_PERIOD_TYPES)[number];
 export const CUT_OFFS = ['15_end', '10_25', '5_20'] as const;
 export type CutOff = (typeof CUT_OFFS)[number];
 
+export const PRESENCE_CHECKS_MAX = 4;
+
 const payPeriodSchema = z.enum(PAY_PERIOD_TYPES, 'Choose a pay period.');
 const cutOffSchema = z.enum(CUT_OFFS, 'Choose the cut-off days.');
 
@@ -20,6 +22,8 @@ export const agencySchema = z.object({
   pingIntervalSec: z.int(),
   breachGraceSec: z.int(),
   accuracyLimitM: z.int(),
+  /** How many a phone shows in a shift of over 4 h. An earlier app stored none. */
+  presenceChecks: z.int().default(0),
   payPeriod: payPeriodSchema,
   cutOff: cutOffSchema,
 });
@@ -30,6 +34,7 @@ export const AGENCY_DEFAULTS = {
   pingIntervalSec: 60,
   breachGraceSec: 120,
   accuracyLimitM: 50,
+  presenceChecks: 1,
   payPeriod: 'semi_monthly',
   cutOff: '15_end',
 } as const satisfies Partial<Agency>;
@@ -64,6 +69,11 @@ export const agencyChangeSchema = z
       5,
       500,
       'The accuracy limit runs from 5 to 500 metres.',
+    ),
+    presenceChecks: typedWholeNumber(
+      0,
+      PRESENCE_CHECKS_MAX,
+      `A shift has 0 to ${PRESENCE_CHECKS_MAX} presence checks.`,
     ),
     payPeriod: payPeriodSchema,
     cutOff: cutOffSchema,

@@ -4,10 +4,17 @@ import { photoBase64Schema } from './photo';
 import { judgedReportSchema, reportSchema } from './ping';
 
 const eventKindSchema = z.enum(
-  ['clock_in', 'clock_out'],
-  'The kind is clock_in or clock_out.',
+  ['clock_in', 'clock_out', 'presence'],
+  'The kind is clock_in, clock_out or presence.',
 );
 export type EventKind = z.infer<typeof eventKindSchema>;
+
+/** A `presence` event only answers a presence check. */
+export type ClockKind = Exclude<EventKind, 'presence'>;
+
+export const isClockEvent = <Event extends { kind: EventKind }>(
+  event: Event,
+): event is Event & { kind: ClockKind } => event.kind !== 'presence';
 
 export const eventUploadSchema = reportSchema.extend({
   kind: eventKindSchema,

@@ -21,6 +21,7 @@ const AUDIT_ACTIONS = [
   'shift.cancelled',
   'shift.ended',
   'shift.relieved',
+  'shift.check_asked',
   'claim.made',
   'claim.withdrawn',
   'claim.accepted',

@@ -14,6 +14,8 @@ export const UPCOMING_DAYS = 7;
 const ownShiftSchema = shiftSchema.extend({
   /** The grace time in force at the clock-in; null before it. */
   breachGraceSec: z.int().nullable(),
+  /** When a commander asked for a presence check that the phone has yet to show. */
+  checkAskedAt: instantSchema.nullable(),
 });
 
 /** All that a phone needs to work offline. No shift is listed twice. */

@@ -6,6 +6,8 @@ export const FLAG_KINDS = [
   'mock_location',
   'weak_location',
   'probably_away',
+  'missed_check',
+  'shared_device',
   'new_device',
 ] as const;
 export type FlagKind = (typeof FLAG_KINDS)[number];

@@ -10,6 +10,8 @@ export const MARKS = [
   'offline',
   'mock',
   'new_phone',
+  'shared_phone',
+  'missed_check',
   'doubtful_clock',
   'probably_away',
   'sparse_pings',
@@ -21,9 +23,15 @@ export const MARKS = [
 ] as const;
 export type Mark = (typeof MARKS)[number];
 
+const DOUBTING_MARKS: readonly Mark[] = [
+  'shared_phone',
+  'missed_check',
+  'probably_away',
+  'sparse_pings',
+];
+
 /** Such a mark says that some of the verified time may not have been worked. */
-export const castsDoubt = (mark: Mark) =>
-  mark === 'probably_away' || mark === 'sparse_pings';
+export const castsDoubt = (mark: Mark) => DOUBTING_MARKS.includes(mark);
 
 const REVIEW_REASONS = [
   'claimed',

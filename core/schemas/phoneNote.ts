@@ -12,6 +12,7 @@ const NOTE_KINDS = [
   'battery_saver',
   'app_restarted',
   'clock_changed',
+  'check_shown',
 ] as const;
 export type NoteKind = (typeof NOTE_KINDS)[number];
 

@@ -16,6 +16,7 @@ import type { LineRecord } from '../records/lines';
 import { type Book, loadBook } from '../records/periods';
 import type { StoredPing } from '../records/pings';
 import type { EventColumns } from '../records/schema/evidenceTables';
+import { misjudgedSharerKeys } from '../records/sharedPhones';
 import { incrementCounters } from './counters/changeCounters';
 import {
   touchAgencyRosters,
@@ -102,6 +103,15 @@ export async function holidayChanged(
   }
 }
 
+/** Whether a phone was shared at a clock-in depends on the other guard's shift. */
+async function judgePhoneSharers(tx: Tx, shiftKey: number, now: number) {
+  const keys = await misjudgedSharerKeys(tx, shiftKey);
+  if (keys.length > 0) {
+    const shifts = await loadJudgedShiftsByKey(tx, keys);
+    await judgeAfresh(tx, shifts, now, 'evidence');
+  }
+}
+
 /** They were added, edited, ended or cancelled. */
 export async function shiftsChanged(
   tx: Tx,
@@ -110,7 +120,11 @@ export async function shiftsChanged(
 ) {
   if (shifts.length > 0) {
     const ids = shifts.map(shift => shift.id);
-    await judgeAfresh(tx, await loadJudgedShifts(tx, ids), now, 'roster');
+    const changed = await loadJudgedShifts(tx, ids);
+    await judgeAfresh(tx, changed, now, 'roster');
+    for (const { key } of changed.filter(shift => shift.clockInAt !== null)) {
+      await judgePhoneSharers(tx, key, now);
+    }
     await touchRosters(
       tx,
       shifts.map(shift => shift.memberId),
@@ -118,7 +132,11 @@ export async function shiftsChanged(
   }
 }
 
-/** A clock event or an attempt was stored. */
+/** A commander asked for a presence check. The guard's phone hears with its next upload. */
+export const checkAsked = (tx: Tx, shift: { memberId: string }) =>
+  touchRosters(tx, [shift.memberId]);
+
+/** An event or an attempt was stored. */
 export async function eventArrived(tx: Tx, event: EventColumns) {
   // A clock-in closes the shift before it, and is what the next one's phone is compared with.
   const next =
@@ -130,6 +148,7 @@ export async function eventArrived(tx: Tx, event: EventColumns) {
       : [];
   const shifts = await loadJudgedShiftsByKey(tx, [event.shiftKey, ...next]);
   await judgeAfresh(tx, shifts, event.receivedAt, 'evidence');
+  await judgePhoneSharers(tx, event.shiftKey, event.receivedAt);
 }
 
 /** Takes each shift as `foldsOf` gave it, with the pings stored since. */
@@ -153,7 +172,18 @@ export async function pingsArrived(
 }
 
 /** One guard's phone notes were stored for these shifts. */
-export async function notesArrived(tx: Tx, shifts: JudgedShift[], now: number) {
+export async function notesArrived(
+  tx: Tx,
+  shifts: JudgedShift[],
+  notes: { shiftKey: number; kind: string }[],
+  now: number,
+) {
+  const checked = shifts.filter(({ key }) =>
+    notes.some(note => note.shiftKey === key && note.kind === 'check_shown'),
+  );
+  if (checked.length > 0) {
+    await judgeAfresh(tx, checked, now, 'evidence');
+  }
   for (const { key, id, agencyId, status } of shifts) {
     const changed = await saveSilenceReasons(tx, [key]);
     if (changed.length > 0 && hasLine(status)) {

@@ -11,6 +11,7 @@ export const loadAgency = (db: Db, agencyId: string): Promise<Agency> =>
       'pingIntervalSec',
       'breachGraceSec',
       'accuracyLimitM',
+      'presenceChecks',
       'payPeriod',
       'cutOff',
     ])

@@ -19,6 +19,13 @@ const factsSchema = z.object({
   mockedEventsAt: z.array(z.number()).readonly(),
   newDevice: z.boolean(),
   cancelled: z.boolean(),
+  sharedDevice: z.boolean().optional(),
+  checks: z
+    .object({
+      shownAt: z.array(z.number()).readonly(),
+      answeredAt: z.array(z.number()).readonly(),
+    })
+    .optional(),
   orderedAt: z.number().optional(),
   nextClockInAt: z.number().optional(),
   afterMove: z.boolean().optional(),

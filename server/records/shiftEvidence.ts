@@ -1,6 +1,7 @@
 import { ROSTER_REFUSALS } from '@guard/core/judge/admission';
 import type { ShiftFacts } from '@guard/core/judge/facts';
 import { AUTO_CLOSE_MS, EARLY_CLOCK_IN_MS } from '@guard/core/judge/limits';
+import { isClockEvent } from '@guard/core/schemas/attendanceEvent';
 import { sql } from 'kysely';
 import { groupBy } from '../platform/db/groupBy';
 import { selectIn } from '../platform/db/selectIn';
@@ -9,6 +10,7 @@ import { clockInsOf, standingEvents } from './events';
 import { factsOfChanges } from './formerTerms';
 import type { JudgedShift } from './judgedShifts';
 import { loadPingMarks } from './pings';
+import { othersOnPhone } from './sharedPhones';
 
 type RosteredShift = Pick<
   JudgedShift,
@@ -62,6 +64,7 @@ const loadEvents = (db: Db, shiftKeys: number[]) =>
       .select([
         nextClockInIn(db, 'attendanceEvents').as('nextClockInAt'),
         nextClockInIn(db, 'attempts').as('nextAttemptAt'),
+        othersOnPhone(db).limit(1).as('sharedWithEventId'),
       ])
       .where('events.shiftKey', 'in', keys)
       .orderBy('events.at'),
@@ -69,9 +72,37 @@ const loadEvents = (db: Db, shiftKeys: number[]) =>
 
 type LoadedEvent = Awaited<ReturnType<typeof loadEvents>>[number];
 
+const loadShownChecks = (db: Db, shiftKeys: number[]) =>
+  selectIn(shiftKeys, keys =>
+    db
+      .selectFrom('phoneNotes')
+      .select(['shiftKey', 'at'])
+      .where('shiftKey', 'in', keys)
+      .where('kind', '=', 'check_shown')
+      .orderBy('at'),
+  );
+
+function factsOfChecks(
+  clockInAt: number,
+  events: LoadedEvent[],
+  shown: { at: number }[],
+) {
+  // Before the clock-in, no answer would be taken.
+  const shownAt = shown.map(({ at }) => at).filter(at => at >= clockInAt);
+  const answeredAt = events
+    .filter(event => event.kind === 'presence')
+    .map(({ at }) => at);
+  return (
+    shownAt.length + answeredAt.length > 0 && {
+      checks: { shownAt, answeredAt },
+    }
+  );
+}
+
 function withFacts<Shift extends RosteredShift>(
   shift: Shift,
   events: LoadedEvent[],
+  shownChecks: { at: number }[] = [],
 ) {
   const effective = events.filter(event => !event.mocked);
   const clockIn = effective.find(event => event.kind === 'clock_in');
@@ -92,9 +123,11 @@ function withFacts<Shift extends RosteredShift>(
     ...(shift.orderedAt !== null && { orderedAt: shift.orderedAt }),
     ...(nextClockInAt && { nextClockInAt }),
     ...(shift.movedByName !== null && { afterMove: true }),
+    ...(clockIn?.sharedWithEventId && { sharedDevice: true }),
+    ...(clockIn && factsOfChecks(clockIn.at, events, shownChecks)),
     ...factsOfChanges(shift, clockIn, clockOut),
   };
-  return { shift, facts, events, clockIn };
+  return { shift, facts, events: events.filter(isClockEvent), clockIn };
 }
 
 /** Each shift with its clock events, and the facts that follow from them. */
@@ -104,7 +137,13 @@ export async function loadFacts<Shift extends RosteredShift>(
 ) {
   const keys = shifts.map(shift => shift.key);
   const events = groupBy(await loadEvents(db, keys), row => row.shiftKey);
-  return shifts.map(shift => withFacts(shift, events.get(shift.key) ?? []));
+  const shown = groupBy(
+    await loadShownChecks(db, [...events.keys()]),
+    row => row.shiftKey,
+  );
+  return shifts.map(shift =>
+    withFacts(shift, events.get(shift.key) ?? [], shown.get(shift.key)),
+  );
 }
 
 /** The same, with every stored ping. */

@@ -3,7 +3,7 @@ import { claimCalls } from '@guard/core/api/claims';
 import { evidenceCalls } from '@guard/core/api/evidence';
 import { shiftCalls } from '@guard/core/api/shifts';
 import { timesheetCalls } from '@guard/core/api/timesheets';
-import type { EventKind } from '@guard/core/schemas/attendanceEvent';
+import type { ClockKind } from '@guard/core/schemas/attendanceEvent';
 import { toIso } from '@guard/core/time/units';
 import { payrollForTest } from './payrollForTest';
 import { at, watchShift } from './shiftForTest';
@@ -52,7 +52,7 @@ export async function badDay() {
     /** Uploads the whole shift at `now`, as worked with no signal. */
     async uploadOffline(now = at('16:00')) {
       await server.advanceTo(now);
-      const send = (kind: EventKind, time: string) =>
+      const send = (kind: ClockKind, time: string) =>
         guard.send(evidenceCalls.sendEvent, {
           body: phone.event(kind, { at: at(time), queuedOffline: true }),
         });

@@ -43,6 +43,14 @@ export async function createTestAgency(app: App, settings?: AgencyChange) {
   const { agencyId, adminId } = await database.write(tx =>
     createAgency(tx, founding, clock.now()),
   );
+  // A phone rings at random, so only the tests that ask for checks get any.
+  await database.write(tx =>
+    tx
+      .updateTable('agencies')
+      .set({ presenceChecks: 0 })
+      .where('id', '=', agencyId)
+      .execute(),
+  );
   const admin = await signInAs(app, adminId);
   if (settings) {
     await admin.call(agencyCalls.update, { body: settings });

@@ -28,7 +28,7 @@ export function testPhone(
     kind,
     ...INSIDE,
     biometricOk: true,
-    deviceId: 'sample-phone',
+    deviceId: `phone-of-${guard.id}`,
     queuedOffline: false,
     selfieBase64: sampleSelfie(),
     ...fields,
@@ -64,6 +64,11 @@ export function testPhone(
     sendEvent,
     clockIn: (fields?: EventFields) => sendEvent(event('clock_in', fields)),
     clockOut: (fields?: EventFields) => sendEvent(event('clock_out', fields)),
+    showCheck: (at = server.clock.now()) =>
+      guard.call(evidenceCalls.sendNotes, {
+        body: { notes: [{ ...ping(at), kind: 'check_shown' }] },
+      }),
+    answerCheck: (fields?: EventFields) => sendEvent(event('presence', fields)),
     /**
      * Moves the clock to `to`, with a ping for each minute from `from`. They
      * arrive before the timer looks, so no stale flag comes and goes.

@@ -160,6 +160,17 @@ export function naiveReading(
   if (close !== null && !closedByHand && wantsClockOut) {
     raise('missed_clock_out', close, close);
   }
+  if (clockInAt !== null && facts.sharedDevice) {
+    raise('shared_device', clockInAt, clockInAt);
+  }
+  for (const shownAt of facts.checks?.shownAt ?? []) {
+    const dueAt = shownAt + 10 * MIN;
+    const answers = facts.checks!.answeredAt.filter(at => at >= shownAt);
+    if (present > dueAt && !answers.some(at => at <= dueAt)) {
+      const next = answers.find(at => close === null || at <= close);
+      raise('missed_check', dueAt, next ?? close);
+    }
+  }
   if (clockInAt !== null && facts.newDevice) {
     raise('new_device', clockInAt, clockInAt);
   }

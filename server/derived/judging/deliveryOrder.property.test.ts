@@ -16,6 +16,11 @@ const LENGTH = 2 * HOUR;
 const delay = fc.oneof(fc.constant(0), fc.nat(20 * MINUTE), fc.nat(6 * HOUR));
 const deliveries = fc.array(delay, { minLength: 1, maxLength: 2 });
 
+const lateMoments = fc.uniqueArray(
+  fc.record({ minute: fc.integer({ min: 20, max: 60 }), late: delay }),
+  { maxLength: 3, selector: ({ minute }) => minute },
+);
+
 // Times here are from the start of the shift.
 const arbitraryDay = fc.record({
   pings: arbitraryPings(-10 * MINUTE),
@@ -23,6 +28,8 @@ const arbitraryDay = fc.record({
   clockOut: fc.option(fc.integer({ min: HOUR, max: LENGTH + HOUR })),
   pingDelays: fc.infiniteStream(deliveries),
   eventDelays: fc.tuple(delay, delay),
+  shown: lateMoments,
+  answers: lateMoments,
   /** Pings that arrive within one such slot travel in one batch. */
   slotMs: fc.constantFrom(1, 5 * MINUTE, 2 * HOUR),
 });
@@ -72,6 +79,27 @@ test('no order, batching, repetition or delay changes flags or minutes', async (
           send: () => phone.clockOut({ at: clockOutAt }),
         });
       }
+      const deliver = (
+        moments: typeof day.shown,
+        notBefore: number,
+        send: (instant: number) => Promise<unknown>,
+      ) =>
+        moments
+          .map(({ minute, late }) => {
+            const instant = startAt + minute * MINUTE;
+            arrivals.push({
+              at: Math.max(notBefore, instant + late),
+              send: () => send(instant),
+            });
+            return instant;
+          })
+          .sort((a, b) => a - b);
+      const checks = {
+        shownAt: deliver(day.shown, 0, phone.showCheck),
+        answeredAt: deliver(day.answers, inArrivesAt, instant =>
+          phone.answerCheck({ at: instant }),
+        ),
+      };
       for (const arrival of arrivals.sort((a, b) => a.at - b.at)) {
         await server.advanceTo(arrival.at);
         await arrival.send();
@@ -84,6 +112,7 @@ test('no order, batching, repetition or delay changes flags or minutes', async (
         graceSec: 120,
         clockInAt,
         clockOutAt,
+        checks,
       });
       const expected = assessShift(facts, pings, server.clock.now());
       const standing = (await flags())

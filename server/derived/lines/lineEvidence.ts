@@ -23,6 +23,8 @@ export function evidenceOf(findings: Findings, now: number): Evidence {
     offline: findings.offline,
     mock: flags.some(flag => flag.kind === 'mock_location'),
     new_phone: flags.some(flag => flag.kind === 'new_device'),
+    shared_phone: flags.some(flag => flag.kind === 'shared_device'),
+    missed_check: flags.some(flag => flag.kind === 'missed_check'),
     doubtful_clock: findings.doubtfulClock,
     probably_away: flags.some(flag => flag.kind === 'probably_away'),
     sparse_pings: findings.sparseGaps.length > 0,

@@ -7,6 +7,7 @@ import { PING_MAX_AGE_MS } from '@guard/core/judge/limits';
 import { minutesIn } from '@guard/core/judge/minutes';
 import type { LineClaim } from '@guard/core/pay/claims';
 import { recordedSpans } from '@guard/core/pay/recordedTime';
+import { isClockEvent } from '@guard/core/schemas/attendanceEvent';
 import type { Span } from '@guard/core/time/spans';
 import type { Selectable } from 'kysely';
 import type { Db, Tables } from '../../platform/db/types';
@@ -68,13 +69,15 @@ export async function loadPhoneClaim(
   rulesAt: RulesAt,
   verified: readonly Span[],
 ): Promise<LineClaim[]> {
-  const sound = attempts.filter(
-    ({ code, biometricOk, mocked, at }) =>
-      EXCUSED_REFUSALS.includes(code) &&
-      biometricOk &&
-      !mocked &&
-      at >= clockInOpensAt(facts),
-  );
+  const sound = attempts
+    .filter(isClockEvent)
+    .filter(
+      ({ code, biometricOk, mocked, at }) =>
+        EXCUSED_REFUSALS.includes(code) &&
+        biometricOk &&
+        !mocked &&
+        at >= clockInOpensAt(facts),
+    );
   let fixes = pings;
   let onPost = sound.filter(attempt => attempt.insideAor);
   let { graceSec } = facts;

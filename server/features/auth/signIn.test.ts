@@ -26,6 +26,7 @@ describe('a set-up link', () => {
       timezone: 'Asia/Manila',
       pingIntervalSec: 60,
       breachGraceSec: 120,
+      presenceChecks: 1,
       accuracyLimitM: 50,
       payPeriod: 'semi_monthly',
     });

@@ -6,6 +6,7 @@ import type { Db } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { loadAgency } from '../../records/agencies';
 import { postsOf, toPost } from '../../records/posts';
+import { loadChecks } from '../../records/presenceChecks';
 import { loadFacts } from '../../records/shiftEvidence';
 import { endingAfter, shiftsOf, toShift } from '../../records/shifts';
 
@@ -24,12 +25,19 @@ async function loadOwnShifts(db: Db, caller: Caller, now: number) {
     ? []
     : await own.where('shifts.startAt', '>', horizon).limit(1).execute();
 
-  return (await loadFacts(db, [...near, ...beyond])).map(
-    ({ shift, clockIn }) => ({
+  const shifts = [];
+  for (const loaded of await loadFacts(db, [...near, ...beyond])) {
+    const { shift, clockIn } = loaded;
+    const checks =
+      shift.status === 'active' ? await loadChecks(db, loaded, now) : [];
+    shifts.push({
       ...toShift(shift),
       breachGraceSec: clockIn?.graceSec ?? null,
-    }),
-  );
+      checkAskedAt:
+        checks.find(({ state }) => state === 'asked')?.askedAt ?? null,
+    });
+  }
+  return shifts;
 }
 
 export async function loadMyShift(

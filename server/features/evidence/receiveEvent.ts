@@ -13,6 +13,7 @@ import { isJpeg } from '../../platform/storage/jpeg';
 import { toAttendanceEvent } from '../../records/events';
 import { type JudgedShift, loadJudgedShifts } from '../../records/judgedShifts';
 import { writeWithPhoto } from '../../records/keptPhotos';
+import { MAX_CHECKS, TOO_MANY_CHECKS } from '../../records/presenceChecks';
 import { loadRules } from '../../records/rulesInForce';
 import type { EventColumns } from '../../records/schema/evidenceTables';
 import { loadFacts } from '../../records/shiftEvidence';
@@ -86,6 +87,11 @@ async function review(
     fault = refusal(code, REFUSALS[code]);
   } else if (mocked && facts.mockedEventsAt.length >= MAX_KEPT) {
     fault = tooManyMocked();
+  } else if (
+    upload.kind === 'presence' &&
+    (facts.checks?.answeredAt.length ?? 0) >= MAX_CHECKS
+  ) {
+    fault = refusal('too_many_checks', TOO_MANY_CHECKS);
   }
 
   const row = {

@@ -1,4 +1,8 @@
-import { pingRefusal, REFUSALS } from '@guard/core/judge/admission';
+import {
+  eventAgeRefusal,
+  pingRefusal,
+  REFUSALS,
+} from '@guard/core/judge/admission';
 import type { ShiftFacts } from '@guard/core/judge/facts';
 import type { NoteUpload } from '@guard/core/schemas/phoneNote';
 import type { RejectedPing } from '@guard/core/schemas/ping';
@@ -7,6 +11,7 @@ import { groupBy } from '../../platform/db/groupBy';
 import type { Tx } from '../../platform/db/types';
 import { loadJudgedShifts } from '../../records/judgedShifts';
 import { loadPhoneNotes } from '../../records/phoneNotes';
+import { MAX_CHECKS, TOO_MANY_CHECKS } from '../../records/presenceChecks';
 import { loadFacts } from '../../records/shiftEvidence';
 
 /** Three times what the longest shift yields when it is silent throughout. */
@@ -19,6 +24,7 @@ const MESSAGES = {
   after_close: OFF_DUTY,
   not_found: 'This shift is not assigned to you.',
   too_many: `A shift holds at most ${MAX_NOTES_PER_SHIFT} notes.`,
+  too_many_checks: TOO_MANY_CHECKS,
 };
 
 const rejection = ({ id }: NoteUpload, code: keyof typeof MESSAGES) => ({
@@ -33,6 +39,10 @@ const identityOf = ({ at, kind }: { at: number; kind: string }) =>
 
 function refusalOf(facts: ShiftFacts, at: number, kind: string, now: number) {
   const code = pingRefusal(facts, at, now);
+  if (kind === 'check_shown') {
+    // Its answer would be refused as too old, and the check then taken for missed.
+    return code ?? eventAgeRefusal(at, now);
+  }
   // A phone that stayed off past the close can say so only afterwards.
   return code === 'after_close' && kind === 'app_restarted' ? null : code;
 }
@@ -59,7 +69,10 @@ export async function storeNotes(
 
   const rows = [];
   for (const { shift, facts } of await loadFacts(tx, shifts)) {
-    const known = new Set(stored.get(shift.key)?.map(identityOf));
+    const earlier = stored.get(shift.key) ?? [];
+    const known = new Set(earlier.map(identityOf));
+    let checksLeft =
+      MAX_CHECKS - earlier.filter(({ kind }) => kind === 'check_shown').length;
     for (const note of unplaced.get(shift.id)!) {
       const { id, kind, batteryPct = null } = note;
       const at = Date.parse(note.at);
@@ -70,6 +83,8 @@ export async function storeNotes(
       const code = isFull ? 'too_many' : refusalOf(facts, at, kind, now);
       if (code) {
         rejected.push(rejection(note, code));
+      } else if (kind === 'check_shown' && checksLeft-- <= 0) {
+        rejected.push(rejection(note, 'too_many_checks'));
       } else {
         known.add(identityOf({ at, kind }));
         const level = batteryPct && Math.round(batteryPct);
@@ -84,7 +99,7 @@ export async function storeNotes(
 
   if (rows.length > 0) {
     await tx.insertInto('phoneNotes').values(rows).execute();
-    await notesArrived(tx, shifts, now);
+    await notesArrived(tx, shifts, rows, now);
   }
   return { accepted: sent.length - rejected.length, rejected };
 }

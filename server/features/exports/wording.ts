@@ -26,6 +26,8 @@ export const MARK_NAMES: Record<Mark, string> = {
   offline: 'Recorded offline',
   mock: 'Mock location',
   new_phone: 'New phone',
+  shared_phone: 'Shared phone',
+  missed_check: 'Missed check',
   doubtful_clock: 'Phone clock unverified',
   probably_away: 'Probably away',
   sparse_pings: 'Few pings',

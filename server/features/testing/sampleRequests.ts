@@ -169,6 +169,9 @@ function dutyRequests({
     'GET /shifts/:id/events': { who: members, ...about(finished) },
     'GET /shifts/:id/attempts': { who: members, ...about(finished) },
     'GET /shifts/:id/trail': { who: members, ...about(finished) },
+    'GET /shifts/:id/checks': { who: members, ...about(active) },
+    'POST /shifts/:id/checks': { who: operations, ...about(active) },
+    'GET /shifts/:id/phone-sharers': { who: staff, ...about(active) },
     'POST /shifts/:id/end': {
       who: operations,
       ...about(active),

@@ -111,6 +111,8 @@ export interface EvidenceTables {
     batteryPct: number | null;
     id: string;
   };
+  /** Presence checks that a commander asked for. */
+  checkRequests: { shiftKey: number; at: number; byName: string };
   judgings: JudgingsTable;
   flags: FlagsTable;
   /** Each rises in commit order, so a poll can ask for what came after it. */

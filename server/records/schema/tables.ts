@@ -21,6 +21,7 @@ interface AgenciesTable {
   pingIntervalSec: number;
   breachGraceSec: number;
   accuracyLimitM: number;
+  presenceChecks: number;
   /** Rises with every change to a post, a setting or a member's name. */
   setupVersion: Generated<number>;
   /** Rises with every change of settings. It counts towards each member's roster version. */

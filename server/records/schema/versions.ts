@@ -12,6 +12,7 @@ import { keepFirstRules } from './migrations/firstRules';
 import { createPayrollTables } from './migrations/payroll';
 import { addPhoneNotes } from './migrations/phoneNotes';
 import { keepPingIntervals } from './migrations/pingIntervals';
+import { addPresenceChecks } from './migrations/presenceChecks';
 import { createRosterTables } from './migrations/roster';
 import { indexRowSums } from './migrations/rowSums';
 import { addSettingsVersion } from './migrations/settingsVersion';
@@ -39,5 +40,6 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
     refineRates,
     addClaimsAndDifferences,
     addWatch,
+    addPresenceChecks,
   ],
 ];

@@ -3,7 +3,7 @@ import { evidenceCalls } from '@guard/core/api/evidence';
 import type { LatLng } from '@guard/core/geofence/aor';
 import { offsetBy } from '@guard/core/geofence/distance';
 import type {
-  EventKind,
+  ClockKind,
   EventUpload,
 } from '@guard/core/schemas/attendanceEvent';
 import type { MyShift } from '@guard/core/schemas/duty';
@@ -50,7 +50,7 @@ export function simulateGuard(
   const queue: (EventUpload | PingUpload[])[] = [];
   let isOnline = true;
 
-  function report(duty: Duty, at: number, kind?: EventKind) {
+  function report(duty: Duty, at: number, kind?: ClockKind) {
     const phone = testPhone(server, member, duty);
     const isAmiss = !kind && Math.floor((at - duty.clockInAt!) / HOUR) === 1;
     if (isAmiss && duty.fault === 'silent') {

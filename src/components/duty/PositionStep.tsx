@@ -1,4 +1,4 @@
-import type { EventKind } from '@guard/core/schemas/attendanceEvent';
+import type { ClockKind } from '@guard/core/schemas/attendanceEvent';
 import { MINUTE, SECOND } from '@guard/core/time/units';
 import Clock from 'lucide-react-native/icons/clock';
 import LocateOff from 'lucide-react-native/icons/locate-off';
@@ -21,7 +21,7 @@ import { positionGuidance } from './positionWords';
 
 interface Props {
   shift: DutyShift;
-  kind: EventKind;
+  kind: ClockKind;
   /** Until the selfie must be taken again. */
   msLeft: number;
   saving: boolean;

@@ -1,4 +1,4 @@
-import type { EventKind } from '@guard/core/schemas/attendanceEvent';
+import type { ClockKind } from '@guard/core/schemas/attendanceEvent';
 import { i18n } from '../../i18n/i18n';
 import { translateMessage } from '../../i18n/translateMessage';
 import { toast } from '../feedback/toast';
@@ -6,7 +6,7 @@ import type { CheckResult } from './useBiometricCheck';
 
 const t = i18n.getFixedT(null, 'duty', 'check');
 
-export function announceResult(result: CheckResult, kind: EventKind) {
+export function announceResult(result: CheckResult, kind: ClockKind) {
   switch (result.outcome) {
     case 'confirmed':
       return toast.success(t(`saved.${kind}`));

@@ -1,4 +1,4 @@
-import type { EventKind } from '@guard/core/schemas/attendanceEvent';
+import type { ClockKind } from '@guard/core/schemas/attendanceEvent';
 import { MINUTE } from '@guard/core/time/units';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,7 @@ export type CheckResult =
 
 interface Options {
   shiftId: string;
-  kind: EventKind;
+  kind: ClockKind;
   /** Every result but `no_fix` ends the check. One result ends it, however it is left. */
   onResult: (result: CheckResult) => void;
 }

@@ -1,4 +1,4 @@
-import type { EventKind } from '@guard/core/schemas/attendanceEvent';
+import type { ClockKind } from '@guard/core/schemas/attendanceEvent';
 import { useNavigation } from '@react-navigation/native';
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import TimerOff from 'lucide-react-native/icons/timer-off';
@@ -23,7 +23,7 @@ import { privacyStore } from '../../services/permissions/privacy';
 import { space } from '../../themes/metrics';
 
 /** A link or a reloaded page can name any shift, so the request is checked first. */
-function dueShift(shiftId: string, kind: EventKind) {
+function dueShift(shiftId: string, kind: ClockKind) {
   const shift = dutyStore.get().shifts.find(({ id }) => id === shiftId);
   const allowed = handset.canClockIn() && privacyStore.get().acknowledged;
   return allowed && shift && eventDue(shift, trustedNow()) === kind
@@ -47,7 +47,7 @@ export function BiometricCheckScreen({
   return opened && <Check shift={latest ?? opened} kind={params.kind} />;
 }
 
-function Check({ shift, kind }: { shift: DutyShift; kind: EventKind }) {
+function Check({ shift, kind }: { shift: DutyShift; kind: ClockKind }) {
   const { t } = useTranslation('duty');
   const navigation = useNavigation();
   const check = useBiometricCheck({

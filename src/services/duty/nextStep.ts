@@ -1,6 +1,6 @@
 import { timingRefusal } from '@guard/core/judge/admission';
 import { clockInOpensAt, closeOf } from '@guard/core/judge/facts';
-import type { EventKind } from '@guard/core/schemas/attendanceEvent';
+import type { ClockKind } from '@guard/core/schemas/attendanceEvent';
 import { DAY, HOUR } from '@guard/core/time/units';
 import type { Position } from '../position/position';
 import { awaitsHandover, factsOf, isOpen, type DutyShift } from './dutyShift';
@@ -14,7 +14,7 @@ const SOON = 2 * HOUR;
 
 export interface ClockAction {
   shift: DutyShift;
-  event: EventKind;
+  event: ClockKind;
   readiness: Readiness;
 }
 
@@ -35,7 +35,7 @@ export type NextStep =
   | ClockStep;
 
 /** The event that the shift takes at `now`, if any. */
-export function eventDue(shift: DutyShift, now: number): EventKind | null {
+export function eventDue(shift: DutyShift, now: number): ClockKind | null {
   if (isOpen(shift, now)) {
     return 'clock_out';
   }

@@ -1,4 +1,4 @@
-import type { EventKind } from '@guard/core/schemas/attendanceEvent';
+import type { ClockKind } from '@guard/core/schemas/attendanceEvent';
 import { SECOND } from '@guard/core/time/units';
 import { v4 as uuid } from 'uuid';
 import { checkClock } from '../api/checkClock';
@@ -16,7 +16,7 @@ const ANSWER_WAIT = 3 * SECOND;
 
 interface ClockRequest {
   shiftId: string;
-  kind: EventKind;
+  kind: ClockKind;
   selfieBase64: string;
 }
 

@@ -2,6 +2,7 @@ import { castsDoubt, type Mark } from '@guard/core/schemas/line';
 import type { Statement } from '@guard/core/schemas/statement';
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -10,6 +11,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../feedback/Notice';
 import { Section } from '../../layout/Section';
@@ -20,6 +22,8 @@ const ICONS: Record<Mark, LucideIcon> = {
   offline: CloudOff,
   mock: MapPinOff,
   new_phone: Smartphone,
+  shared_phone: Users,
+  missed_check: BellOff,
   doubtful_clock: ClockAlert,
   probably_away: MapPinOff,
   sparse_pings: Ellipsis,

@@ -5,7 +5,7 @@ import { timesheetCalls } from '@guard/core/api/timesheets';
 import type { Aor } from '@guard/core/geofence/aor';
 import { offsetBy } from '@guard/core/geofence/distance';
 import type { AgencyChange } from '@guard/core/schemas/agency';
-import type { EventKind } from '@guard/core/schemas/attendanceEvent';
+import type { ClockKind } from '@guard/core/schemas/attendanceEvent';
 import { HOUR, SECOND } from '@guard/core/time/units';
 import { sampleSelfie } from '../../../../server/demo/sampleSelfie';
 import type { TestMember } from '../../../../server/testing/testAgency';
@@ -112,7 +112,7 @@ export async function guardAtPost(options: Options = {}) {
       ),
     /** The last step of Biometric Check, after `warmUpMs` with the screen open. */
     async clock(
-      kind: EventKind,
+      kind: ClockKind,
       { shiftId = shift.id, warmUpMs = 0, selfieBase64 = sampleSelfie() } = {},
     ) {
       const release = duty.app.holdPosition();
