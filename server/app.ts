@@ -1,4 +1,5 @@
 import { createClockRecovery } from './derived/clockRecovery';
+import { createFaceComparer } from './derived/faces/comparer';
 import { queueRejudging, rejudgeAhead } from './derived/judging/rejudge';
 import { createJudgingTimer } from './derived/judging/timer';
 import { priceAhead } from './derived/pricing/priceAhead';
@@ -31,6 +32,8 @@ export interface AppOptions extends HttpOptions {
   database: Database;
   photos: PhotoStore;
   fontsDir: string;
+  /** The built thread that reads faces, with its models. */
+  facesDir: string;
   /** The built browser app. Without it only the API is served. */
   appDir?: string;
   /** The address in invite links; by default, the one the request came to. */
@@ -67,6 +70,8 @@ export async function buildApp(options: AppOptions) {
   http.addHook('onClose', ticker.stop);
   const closing = new AbortController();
   http.addHook('preClose', async () => closing.abort());
+  const faces = createFaceComparer({ ...options, clock });
+  http.addHook('onClose', faces.stop);
 
   const api: Api = {
     route,
@@ -95,12 +100,17 @@ export async function buildApp(options: AppOptions) {
     calls,
     /** Does now whatever the clock's time has made due. */
     runDue: ticker.runDue,
-    /** Keeps doing so until `http` is closed. */
-    startTimer: () =>
-      ticker.start(TICK_MS, error => {
-        noteFailure(error);
-        http.log.error({ error: loggable(error) }, 'Timed work failed');
-      }),
+    /** Compares the selfies that are waiting. */
+    compareFaces: faces.runDue,
+    /** Keeps doing both until `http` is closed. */
+    startTimer() {
+      for (const timed of [ticker, faces]) {
+        timed.start(TICK_MS, error => {
+          noteFailure(error);
+          http.log.error({ error: loggable(error) }, 'Timed work failed');
+        });
+      }
+    },
     /** Signs a member in without a password, for the demo and for tests. */
     openSession: (memberId: string) =>
       database.write(tx => sessions.open(tx, memberId)),

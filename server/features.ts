@@ -4,6 +4,7 @@ import { registerClaimRoutes } from './features/claims/routes';
 import { registerDutyRoutes } from './features/duty/routes';
 import { registerEvidenceRoutes } from './features/evidence/routes';
 import { registerExportRoutes } from './features/exports/routes';
+import { registerFaceRoutes } from './features/faces/routes';
 import { registerFlagRoutes } from './features/flags/routes';
 import { registerHolidayRoutes } from './features/holidays/routes';
 import { registerLiveRoutes } from './features/live/routes';
@@ -24,6 +25,7 @@ export const FEATURES = [
   registerClaimRoutes,
   registerEvidenceRoutes,
   registerPresenceRoutes,
+  registerFaceRoutes,
   registerFlagRoutes,
   registerLiveRoutes,
   registerPeriodRoutes,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { memberSchema } from '../schemas/member';
+import { memberSchema, privacyNoticeQuery } from '../schemas/member';
 import { ROLES } from '../schemas/role';
 import {
   acceptInviteSchema,
@@ -74,6 +74,7 @@ export const authCalls = {
     path: '/me/privacy-acknowledgement',
     summary: 'Record that you have read the privacy notice',
     access: ROLES,
+    query: privacyNoticeQuery,
     reply: memberSchema,
   },
 } as const satisfies Record<string, Call>;

@@ -25,6 +25,8 @@ export interface ShiftFacts {
   nextClockInAt?: number;
   /** It began with a move from another post. */
   afterMove?: boolean;
+  /** When each selfie was taken that could not be matched to the guard. */
+  faceMismatchesAt?: readonly number[];
   /** Until then, the guard went by the shift's former times or post. */
   unawareUntil?: number;
   /** The times that it had before they were cut. */

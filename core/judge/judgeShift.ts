@@ -58,6 +58,9 @@ function mockFlags({ mockedSince }: Trail, closedAt: number | null) {
   return [flagOf('mock_location', mockedSince, to)];
 }
 
+const faceFlags = ({ faceMismatchesAt = [] }: ShiftFacts) =>
+  faceMismatchesAt.map(at => flagOf('face_mismatch', at, at));
+
 function judgeUnstarted(
   facts: ShiftFacts,
   trail: Trail,
@@ -66,13 +69,13 @@ function judgeUnstarted(
   const dueAt = clockInDueAt(facts);
   const isOver = now > facts.endAt;
   const closedAt = isOver ? facts.endAt : null;
-  const flags = mockFlags(trail, closedAt);
+  const flags = [...mockFlags(trail, closedAt), ...faceFlags(facts)];
   if (facts.cancelled) {
-    const waiting = flags.length > 0 && !isOver;
+    const waiting = trail.mockedSince !== null && !isOver;
     return {
       status: 'cancelled',
       close: null,
-      flags,
+      flags: byOpening(flags),
       untracked: [],
       liveState: null,
       nextDeadline: waiting ? justAfter(facts.endAt) : null,
@@ -174,7 +177,11 @@ export function judgeShift(
   }
   const lastAt = trail.last?.at ?? facts.clockInAt;
   const close = closeOf(facts);
-  const flags = [...clockInFlags(facts, facts.clockInAt), ...trail.closed];
+  const flags = [
+    ...clockInFlags(facts, facts.clockInAt),
+    ...faceFlags(facts),
+    ...trail.closed,
+  ];
 
   if (isStillToCome(close, now)) {
     flags.push(...lastingFlags(facts, trail, lastAt, now, null));

@@ -9,15 +9,18 @@ const LONG_UNCONFIRMED_MIN = 30;
 /** A clock-out this long after the end is more than a handover. */
 export const STAYED_PAST_END_MIN = 15;
 
-/** Verified time in which the guard was probably away or owed an answer, or the pings too sparse. */
+/** Verified time in which the guard was probably away or owed an answer, or the pings too sparse. A stand-in puts all of it in doubt. */
 export function doubtedMinutes(
   { flags, verified }: Assessment,
   sparseGaps: readonly Span[],
+  showsSomeoneElse: boolean,
 ) {
   const away = flags
     .filter(({ kind }) => kind === 'probably_away' || kind === 'missed_check')
     .map(flag => ({ from: flag.openedAt, to: flag.closedAt ?? Infinity }));
-  const undoubted = subtractSpans(verified, [...away, ...sparseGaps]);
+  const undoubted = showsSomeoneElse
+    ? []
+    : subtractSpans(verified, [...away, ...sparseGaps]);
   return roundToMinutes(totalMs(verified) - totalMs(undoubted));
 }
 

@@ -26,6 +26,8 @@ export const agencySchema = z.object({
   presenceChecks: z.int().default(0),
   payPeriod: payPeriodSchema,
   cutOff: cutOffSchema,
+  /** Missing only from a copy that an earlier app stored. */
+  compareFaces: z.boolean().optional(),
 });
 export type Agency = z.infer<typeof agencySchema>;
 
@@ -77,6 +79,7 @@ export const agencyChangeSchema = z
     ),
     payPeriod: payPeriodSchema,
     cutOff: cutOffSchema,
+    compareFaces: z.boolean('Say whether faces are compared.'),
   })
   .partial();
 export type AgencyChange = z.output<typeof agencyChangeSchema>;

@@ -9,6 +9,8 @@ const AUDIT_ACTIONS = [
   'member.rate_changed',
   'member.rate_removed',
   'member.photo_changed',
+  'member.face_confirmed',
+  'member.face_rejected',
   'member.invited',
   'member.deactivated',
   'member.reactivated',

@@ -8,6 +8,7 @@ export const FLAG_KINDS = [
   'probably_away',
   'missed_check',
   'shared_device',
+  'face_mismatch',
   'new_device',
 ] as const;
 export type FlagKind = (typeof FLAG_KINDS)[number];

@@ -15,6 +15,7 @@ export const MARKS = [
   'doubtful_clock',
   'probably_away',
   'sparse_pings',
+  'face_mismatch',
   'auto_closed',
   'ended_by_commander',
   'stayed_past_end',
@@ -24,6 +25,7 @@ export const MARKS = [
 export type Mark = (typeof MARKS)[number];
 
 const DOUBTING_MARKS: readonly Mark[] = [
+  'face_mismatch',
   'shared_phone',
   'missed_check',
   'probably_away',

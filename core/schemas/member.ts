@@ -47,8 +47,24 @@ export const memberSchema = z.object({
   /** False until an invite has been accepted. */
   hasPassword: z.boolean(),
   privacyAcknowledgedAt: instantSchema.nullable(),
+  /** Of the notice that was acknowledged then. An earlier app's copy lacks it, and means 1. */
+  privacyNoticeVersion: z.int().optional(),
 });
 export type Member = z.infer<typeof memberSchema>;
+
+/** Raise it when the notice tells of something new, and every guard is shown it again. */
+export const PRIVACY_NOTICE_VERSION = 2;
+
+const NO_SUCH_NOTICE = 'There is no such version of the privacy notice.';
+
+export const privacyNoticeQuery = z.object({
+  version: z.coerce
+    .number<number>(NO_SUCH_NOTICE)
+    .int(NO_SUCH_NOTICE)
+    .min(1, NO_SUCH_NOTICE)
+    .max(PRIVACY_NOTICE_VERSION, NO_SUCH_NOTICE)
+    .default(PRIVACY_NOTICE_VERSION),
+});
 
 const memberFields = z.object({
   role: roleSchema,

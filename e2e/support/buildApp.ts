@@ -1,3 +1,9 @@
-import { buildBrowserAppIfNeeded } from '../../scripts/setup/build.mjs';
+import {
+  buildBrowserAppIfNeeded,
+  buildFacesIfNeeded,
+} from '../../scripts/setup/build.mjs';
 
-export const setup = buildBrowserAppIfNeeded;
+export async function setup() {
+  await buildFacesIfNeeded();
+  buildBrowserAppIfNeeded();
+}

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { bundleServer } from './bundle.mjs';
+import { writeFaceModels } from './faceModels.mjs';
 import { INSTALL_INPUTS, runSetupCommand } from './install.mjs';
 import { ROOT, stampOf } from './stamps.mjs';
 
@@ -12,7 +13,25 @@ const SHARED_INPUTS = [
   'scripts/setup',
 ];
 
+/** The thread that reads faces, and its models. */
+export async function buildFacesIfNeeded() {
+  const stamp = stampOf('dist/.faces-built', [
+    ...INSTALL_INPUTS,
+    'scripts/setup',
+    'server/platform/faces',
+  ]);
+  if (!stamp.isCurrent) {
+    await bundleServer(
+      'server/platform/faces/worker.ts',
+      'dist/faces/worker.mjs',
+    );
+    writeFaceModels(path.join(ROOT, 'dist/faces'));
+    stamp.save();
+  }
+}
+
 export async function buildServerIfNeeded() {
+  await buildFacesIfNeeded();
   const stamp = stampOf('dist/.server-built', [
     ...SHARED_INPUTS,
     'server',

@@ -89,6 +89,7 @@ export async function startServer(
     tls,
     photos: createPhotoStore(photosIn(settings.dataDir)),
     fontsDir: join(settings.distDir, 'fonts'),
+    facesDir: join(settings.distDir, 'faces'),
     appDir: join(settings.distDir, 'app'),
     log: process.stderr,
   });

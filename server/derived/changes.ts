@@ -6,6 +6,7 @@ import type { Holiday } from '@guard/core/schemas/holiday';
 import type { Tx } from '../platform/db/types';
 import { linesIn, saveLine } from '../records/currentLines';
 import { handedOverShiftKeys, nextClockInShiftKeys } from '../records/events';
+import { queueSelfies } from '../records/faceQueue';
 import type { FlagRow } from '../records/flags';
 import {
   type JudgedShift,
@@ -17,6 +18,7 @@ import { type Book, loadBook } from '../records/periods';
 import type { StoredPing } from '../records/pings';
 import type { EventColumns } from '../records/schema/evidenceTables';
 import { misjudgedSharerKeys } from '../records/sharedPhones';
+import type { Selfie } from '../records/schema/faceTables';
 import { incrementCounters } from './counters/changeCounters';
 import {
   touchAgencyRosters,
@@ -24,6 +26,7 @@ import {
   touchRosters,
   touchSetup,
 } from './counters/versions';
+import { compareAgain } from './faces/compareAgain';
 import {
   foldAfresh,
   type FoldedShift,
@@ -149,6 +152,39 @@ export async function eventArrived(tx: Tx, event: EventColumns) {
   const shifts = await loadJudgedShiftsByKey(tx, [event.shiftKey, ...next]);
   await judgeAfresh(tx, shifts, event.receivedAt, 'evidence');
   await judgePhoneSharers(tx, event.shiftKey, event.receivedAt);
+  await queueSelfies(tx, [event.id]);
+}
+
+/** Staff added to a guard's references, or dropped some. The `distrusted` may not have shown the guard. */
+export const referencesChanged = (
+  tx: Tx,
+  memberId: string,
+  distrusted: { id: string }[],
+  now: number,
+) =>
+  compareAgain(
+    tx,
+    memberId,
+    distrusted.map(({ id }) => id),
+    now,
+  );
+
+/** Staff said whether a selfie that has a flag, or now needs one, shows the guard. */
+export async function faceDecided(
+  tx: Tx,
+  { agencyId, shiftKey }: Selfie,
+  isGuard: boolean,
+  now: number,
+) {
+  const shifts = await loadJudgedShiftsByKey(tx, [shiftKey]);
+  await incrementCounters(tx, 'flagsVersion', [agencyId]);
+  if (isGuard) {
+    // One doubt fewer is no reason for HR to look at the line again.
+    const keepsReview = true;
+    await updateLines(tx, agencyId, [shifts[0]!.id], now, keepsReview);
+  } else {
+    await judgeAfresh(tx, shifts, now, 'evidence');
+  }
 }
 
 /** Takes each shift as `foldsOf` gave it, with the pings stored since. */

@@ -1,8 +1,8 @@
 import type { Agency } from '@guard/core/schemas/agency';
 import type { Db, Tx } from '../platform/db/types';
 
-export const loadAgency = (db: Db, agencyId: string): Promise<Agency> =>
-  db
+export async function loadAgency(db: Db, agencyId: string): Promise<Agency> {
+  const row = await db
     .selectFrom('agencies')
     .select([
       'id',
@@ -14,9 +14,12 @@ export const loadAgency = (db: Db, agencyId: string): Promise<Agency> =>
       'presenceChecks',
       'payPeriod',
       'cutOff',
+      'compareFaces',
     ])
     .where('id', '=', agencyId)
     .executeTakeFirstOrThrow();
+  return { ...row, compareFaces: row.compareFaces === 1 };
+}
 
 /** Keeps the limits that evidence is judged by, so no edit rewrites the past. */
 export async function recordLimits(

@@ -29,6 +29,7 @@ const factsSchema = z.object({
   orderedAt: z.number().optional(),
   nextClockInAt: z.number().optional(),
   afterMove: z.boolean().optional(),
+  faceMismatchesAt: z.array(z.number()).readonly().optional(),
   unawareUntil: z.number().optional(),
   formerly: z.object({ startAt: z.number(), endAt: z.number() }).optional(),
   extensions: z

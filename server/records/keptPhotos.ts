@@ -16,6 +16,7 @@ export const PHOTO_COLUMNS = [
   ['attendanceEvents', 'selfiePath'],
   ['attempts', 'selfiePath'],
   ['members', 'referencePhotoPath'],
+  ['faceReferences', 'photoPath'],
 ] as const;
 
 async function isNamed(db: Db, path: string) {

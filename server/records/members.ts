@@ -31,6 +31,7 @@ export const withoutPay = (row: MemberRow): Member => ({
   active: row.active === 1,
   hasPassword: row.passwordHash !== null,
   privacyAcknowledgedAt: toIsoOrNull(row.privacyAcknowledgedAt),
+  privacyNoticeVersion: row.privacyNoticeVersion,
 });
 
 export const todayAt = async (db: Db, agencyId: string, now: number) =>

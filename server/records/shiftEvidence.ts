@@ -7,6 +7,7 @@ import { groupBy } from '../platform/db/groupBy';
 import { selectIn } from '../platform/db/selectIn';
 import type { Db } from '../platform/db/types';
 import { clockInsOf, standingEvents } from './events';
+import { loadFaceMismatches } from './faceComparisons';
 import { factsOfChanges } from './formerTerms';
 import type { JudgedShift } from './judgedShifts';
 import { loadPingMarks } from './pings';
@@ -146,17 +147,20 @@ export async function loadFacts<Shift extends RosteredShift>(
   );
 }
 
-/** The same, with every stored ping. */
+/** The same, with every stored ping and the selfies that did not pass. */
 export async function loadEvidence<Shift extends RosteredShift>(
   db: Db,
   shifts: readonly Shift[],
 ) {
-  const pings = await loadPingMarks(
-    db,
-    shifts.map(shift => shift.key),
-  );
-  return (await loadFacts(db, shifts)).map(loaded => ({
-    ...loaded,
-    pings: pings.get(loaded.shift.key) ?? [],
-  }));
+  const keys = shifts.map(shift => shift.key);
+  const pings = await loadPingMarks(db, keys);
+  const mismatches = await loadFaceMismatches(db, keys);
+  return (await loadFacts(db, shifts)).map(loaded => {
+    const { shift, facts } = loaded;
+    const faceMismatches = mismatches.get(shift.key) ?? [];
+    if (faceMismatches.length > 0) {
+      facts.faceMismatchesAt = [...new Set(faceMismatches.map(({ at }) => at))];
+    }
+    return { ...loaded, faceMismatches, pings: pings.get(shift.key) ?? [] };
+  });
 }

@@ -41,7 +41,8 @@ export async function createTestAgency(app: App, settings?: AgencyChange) {
     email: `admin${sequence}@example.com`,
   };
   const { agencyId, adminId } = await database.write(tx =>
-    createAgency(tx, founding, clock.now()),
+    // A sample selfie shows no face.
+    createAgency(tx, founding, clock.now(), { compareFaces: false }),
   );
   // A phone rings at random, so only the tests that ask for checks get any.
   await database.write(tx =>

@@ -37,6 +37,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const app = await buildApp({
     photos: createPhotoStore(photosDir),
     fontsDir: fileURLToPath(new URL('../../src/assets/fonts', import.meta.url)),
+    facesDir: fileURLToPath(new URL('../../dist/faces', import.meta.url)),
     rateLimitPerMin: Infinity,
     log: { write: line => console.error(line) },
     ...options,

@@ -28,7 +28,7 @@ export function evidenceOf(findings: Findings, now: number): Evidence {
     doubtful_clock: findings.doubtfulClock,
     probably_away: flags.some(flag => flag.kind === 'probably_away'),
     sparse_pings: findings.sparseGaps.length > 0,
-
+    face_mismatch: findings.doubtedFaces.length > 0,
     auto_closed: flags.some(flag => flag.kind === 'missed_clock_out'),
     ended_by_commander: closedBy === 'commander' && !wasMoved,
     relieved: shift.endedHow === 'relieved',
@@ -46,7 +46,13 @@ export function evidenceOf(findings: Findings, now: number): Evidence {
     clockInAt: facts.clockInAt,
     clockOutAt,
     marks: MARKS.filter(mark => marked[mark]),
-    doubtedMin: doubtedMinutes(assessment, findings.sparseGaps),
+    doubtedMin: doubtedMinutes(
+      assessment,
+      findings.sparseGaps,
+      findings.doubtedFaces.some(
+        face => face.result === 'someone_else' || face.isGuard === 0,
+      ),
+    ),
     refusedAttempts,
     strayPings: facts.clockInAt === null ? findings.storedPings : 0,
     explanations: flags.flatMap(flag => flag.explanation ?? []).sort(),

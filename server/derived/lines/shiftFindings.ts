@@ -9,6 +9,7 @@ import { selectIn } from '../../platform/db/selectIn';
 import type { Db, Tables } from '../../platform/db/types';
 import { loadStatedClaims } from '../../records/claims';
 import { unansweredAttempts } from '../../records/events';
+import type { FaceMismatch } from '../../records/faceComparisons';
 import { loadStandingFlags, type StandingFlag } from '../../records/flags';
 import { loadRules } from '../../records/rulesInForce';
 import { loadEvidence } from '../../records/shiftEvidence';
@@ -25,6 +26,8 @@ export interface Findings {
   offline: boolean;
   doubtfulClock: boolean;
   sparseGaps: Span[];
+  /** Selfies that did not pass, and that staff have not found to be the guard. */
+  doubtedFaces: FaceMismatch[];
   refusedAttempts: number;
   phoneClaims: LineClaim[];
   statedClaims: Selectable<Tables['claims']>[];
@@ -80,7 +83,7 @@ export async function loadFindings(db: Db, shiftIds: string[], now: number) {
             assessment.close?.at ?? null,
             at => rulesAt(shift, at).pingIntervalSec,
           ),
-
+      doubtedFaces: loaded.faceMismatches.filter(face => !face.isGuard),
       refusedAttempts: ownAttempts.length,
       phoneClaims: await loadPhoneClaim(
         db,

@@ -55,7 +55,7 @@ function changesTo(
   line: LineRecord,
   draft: Draft,
   period: Period,
-  byUpgrade: boolean,
+  keepsReview: boolean,
 ): Partial<LineRecord> | null {
   const { evidence } = draft;
   if (!evidence) {
@@ -76,7 +76,7 @@ function changesTo(
   }
   const content = { ...evidence, ...decidedOn(line) };
   if (
-    byUpgrade &&
+    keepsReview &&
     claimedMinutes(content) === 0 &&
     isDeepStrictEqual(
       [figuresOf(before.time), before.overlaps],
@@ -107,7 +107,7 @@ async function saveDrafts(
   tx: Tx,
   book: Book,
   drafts: Draft[],
-  byUpgrade = false,
+  keepsReview = false,
 ) {
   const added: LineRecord[] = [];
   const touched: { memberId: string; startAt: number }[] = [];
@@ -117,7 +117,7 @@ async function saveDrafts(
     if (evidence) {
       await storePeriod(tx, book, period);
     }
-    const changes = line && changesTo(line, draft, period, byUpgrade);
+    const changes = line && changesTo(line, draft, period, keepsReview);
     if (changes) {
       await saveLine(tx, period, line, changes);
       touched.push(draft, line);
@@ -144,7 +144,7 @@ export async function updateLines(
   agencyId: string,
   shiftIds: readonly string[],
   now: number,
-  byUpgrade = false,
+  keepsReview = false,
 ) {
   const book = await loadBook(tx, agencyId);
   for (const ids of chunksOf(shiftIds)) {
@@ -164,7 +164,7 @@ export async function updateLines(
       const counts = hasLine(shift.status) || isPaid || evidence?.claims.length;
       return { ...shift, evidence: counts ? evidence : null };
     });
-    await saveDrafts(tx, book, drafts, byUpgrade);
+    await saveDrafts(tx, book, drafts, keepsReview);
   }
 }
 

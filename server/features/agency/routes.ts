@@ -1,7 +1,9 @@
 import { agencyCalls } from '@guard/core/api/agency';
 import { agencyChanged } from '../../derived/changes';
+import { toBit } from '../../platform/db/types';
 import { loadAgency, recordLimits } from '../../records/agencies';
 import { detailsOf, recordAudit } from '../../records/audit';
+import { forgetFaces } from '../../records/faceReferences';
 import type { Api } from '../api';
 
 export function registerAgencyRoutes({ route, act, database }: Api) {
@@ -16,11 +18,15 @@ export function registerAgencyRoutes({ route, act, database }: Api) {
     if (details.length === 0) {
       return before;
     }
+    const compareFaces = toBit((body.compareFaces ?? before.compareFaces)!);
     await tx
       .updateTable('agencies')
-      .set(body)
+      .set({ ...body, compareFaces })
       .where('id', '=', agencyId)
       .execute();
+    if (!compareFaces) {
+      await forgetFaces(tx, agencyId);
+    }
     const agency = await loadAgency(tx, agencyId);
     await recordLimits(tx, agency, now);
     await agencyChanged(tx, agencyId);

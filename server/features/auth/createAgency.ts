@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { AGENCY_DEFAULTS } from '@guard/core/schemas/agency';
 import { agencyChanged } from '../../derived/changes';
-import type { Tx } from '../../platform/db/types';
+import { toBit, type Tx } from '../../platform/db/types';
 import { recordLimits } from '../../records/agencies';
 import { recordAudit } from '../../records/audit';
 import { createMember } from '../../records/createMember';
@@ -12,13 +12,14 @@ export async function createAgency(
   tx: Tx,
   founding: { agencyName: string; fullName: string; email: string },
   now: number,
+  { compareFaces = true } = {},
 ) {
   const { agencyName, fullName, email } = founding;
   const agencyId = randomUUID();
   const agency = { id: agencyId, name: agencyName, ...AGENCY_DEFAULTS };
   await tx
     .insertInto('agencies')
-    .values({ ...agency, createdAt: now })
+    .values({ ...agency, compareFaces: toBit(compareFaces), createdAt: now })
     .execute();
   // The first settings also cover all earlier time.
   await recordLimits(tx, agency, 0);

@@ -128,12 +128,18 @@ export function registerAuthRoutes(
     hashNewPassword,
   );
 
-  act(authCalls.acknowledgePrivacy, async (tx, { caller, now }) => {
+  act(authCalls.acknowledgePrivacy, async (tx, { query, caller, now }) => {
     await tx
       .updateTable('members')
-      .set({ privacyAcknowledgedAt: now })
+      .set({ privacyAcknowledgedAt: now, privacyNoticeVersion: query.version })
       .where('id', '=', caller.memberId)
-      .where('privacyAcknowledgedAt', 'is', null)
+      .where(eb =>
+        eb('privacyAcknowledgedAt', 'is', null).or(
+          'privacyNoticeVersion',
+          '<',
+          query.version,
+        ),
+      )
       .execute();
     return loadFullMember(tx, caller.memberId, now);
   });

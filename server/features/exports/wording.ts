@@ -31,6 +31,7 @@ export const MARK_NAMES: Record<Mark, string> = {
   doubtful_clock: 'Phone clock unverified',
   probably_away: 'Probably away',
   sparse_pings: 'Few pings',
+  face_mismatch: 'Face not matched',
   auto_closed: 'No clock-out',
   ended_by_commander: 'Ended by commander',
   stayed_past_end: 'Stayed past the end',

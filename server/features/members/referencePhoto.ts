@@ -1,11 +1,21 @@
 import { memberCalls } from '@guard/core/api/members';
+import { referencesChanged } from '../../derived/changes';
 import type { Db, Tx } from '../../platform/db/types';
 import { found, notFound, refusal } from '../../platform/http/errors';
 import { PHOTO_BODY_LIMIT } from '../../platform/http/route';
 import { isJpeg } from '../../platform/storage/jpeg';
 import { detailsOf, recordAudit } from '../../records/audit';
+import {
+  addReference,
+  dropReferences,
+  loadReferences,
+} from '../../records/faceReferences';
 import { releasePhoto, writeWithPhoto } from '../../records/keptPhotos';
-import { findMember, loadFullMember } from '../../records/members';
+import {
+  findMember,
+  loadFullMember,
+  type MemberRow,
+} from '../../records/members';
 import type { Api } from '../api';
 import { findManagedMember } from './access';
 
@@ -31,6 +41,27 @@ async function selfieOf(db: Db, memberId: string, eventId: string) {
   return found(event, 'clock-in', 'eventId').selfiePath;
 }
 
+/** Makes the photo the member's only reference. */
+async function enrol(
+  tx: Tx,
+  { id: memberId, agencyId }: MemberRow,
+  photoPath: string,
+  eventId: string | undefined,
+  now: number,
+) {
+  const earlier = await loadReferences(tx, memberId);
+  await dropReferences(tx, memberId, earlier);
+  await addReference(tx, {
+    agencyId,
+    memberId,
+    photoPath,
+    eventId,
+    provisional: 0,
+  });
+  const unconfirmed = earlier.filter(each => each.provisional);
+  await referencesChanged(tx, memberId, unconfirmed, now);
+}
+
 export function registerReferencePhotoRoutes(api: Api) {
   const { route, act, database, clock, photos } = api;
 
@@ -41,15 +72,11 @@ export function registerReferencePhotoRoutes(api: Api) {
       once,
     ) => {
       let replacedPath: string | null = null;
-      const replace = (tx: Tx, referencePhotoPath: string) =>
+      const replace = (tx: Tx, photoPath: string) =>
         once(tx, async () => {
           const before = await findManagedMember(tx, caller, id);
           replacedPath = before.referencePhotoPath;
-          await tx
-            .updateTable('members')
-            .set({ referencePhotoPath })
-            .where('id', '=', id)
-            .execute();
+          await enrol(tx, before, photoPath, eventId, clock.now());
           await recordAudit(tx, caller, {
             at: clock.now(),
             action: 'member.photo_changed',

@@ -89,6 +89,8 @@ function accountRequests({
       body: { photoBase64: sampleSelfie() },
     },
     'GET /members/:id/reference-photo': { who: members, ...about(guard) },
+    'GET /members/:id/faces': { who: staff, ...about(guard) },
+    'GET /faces/provisional': { who: payroll },
   };
 }
 
@@ -166,6 +168,11 @@ function dutyRequests({
       },
     },
     'GET /attendance-events/:id/selfie': { who: members, ...about(event) },
+    'GET /shifts/:id/faces': { who: members, ...about(finished) },
+    'POST /faces/decisions': {
+      who: staff,
+      body: { eventIds: [event.id], isGuard: false, overrule: true },
+    },
     'GET /shifts/:id/events': { who: members, ...about(finished) },
     'GET /shifts/:id/attempts': { who: members, ...about(finished) },
     'GET /shifts/:id/trail': { who: members, ...about(finished) },

@@ -10,6 +10,7 @@ import type {
 import type { Generated } from 'kysely';
 import type { Bit } from '../../platform/db/types';
 import type { EvidenceTables, JudgedShiftColumns } from './evidenceTables';
+import type { FaceTables } from './faceTables';
 import type { PayrollTables } from './payrollTables';
 
 // Instants are epoch milliseconds, dates `YYYY-MM-DD` and money centavos.
@@ -28,6 +29,7 @@ interface AgenciesTable {
   settingsVersion: Generated<number>;
   payPeriod: PayPeriodType;
   cutOff: CutOff;
+  compareFaces: Generated<Bit>;
   createdAt: number;
 }
 
@@ -46,6 +48,7 @@ export interface MembersTable {
   active: Bit;
   passwordHash: string | null;
   privacyAcknowledgedAt: number | null;
+  privacyNoticeVersion: Generated<number>;
   /** Rises whenever what `GET /me/shift` tells this guard is edited. */
   rosterVersion: Generated<number>;
   createdAt: number;
@@ -141,5 +144,6 @@ interface RosterTables {
 }
 
 declare module '../../platform/db/types' {
-  interface Tables extends RosterTables, EvidenceTables, PayrollTables {}
+  interface Tables
+    extends RosterTables, EvidenceTables, FaceTables, PayrollTables {}
 }

@@ -5,6 +5,7 @@ import { addClockReadings } from './migrations/clockReadings';
 import { addBacklog } from './migrations/backlog';
 import { renameCounters } from './migrations/counterNames';
 import { createEvidenceTables } from './migrations/evidence';
+import { addFaces } from './migrations/faces';
 import { refineRates } from './migrations/finerRates';
 import { addFlagNotes } from './migrations/flagNotes';
 import { createIdempotencyKeys } from './migrations/idempotencyKeys';
@@ -41,5 +42,6 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
     addClaimsAndDifferences,
     addWatch,
     addPresenceChecks,
+    addFaces,
   ],
 ];

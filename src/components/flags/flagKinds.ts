@@ -7,6 +7,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import MapPinX from 'lucide-react-native/icons/map-pin-x';
+import ScanFace from 'lucide-react-native/icons/scan-face';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -24,6 +25,7 @@ const LOOKS: Record<FlagKind, { icon: LucideIcon; tone: Tone }> = {
   probably_away: { icon: MapPinOff, tone: 'warn' },
   missed_check: { icon: BellOff, tone: 'warn' },
   shared_device: { icon: Users, tone: 'warn' },
+  face_mismatch: { icon: ScanFace, tone: 'warn' },
   missed_clock_out: { icon: AlarmClockOff, tone: 'warn' },
   new_device: { icon: Smartphone, tone: 'warn' },
 };

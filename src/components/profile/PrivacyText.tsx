@@ -3,7 +3,14 @@ import { useSession } from '../../hooks/useSession';
 import { Stack } from '../layout/Stack';
 import { Txt } from '../text/Txt';
 
-const TOPICS = ['location', 'identity', 'pay', 'access', 'rights'] as const;
+const TOPICS = [
+  'location',
+  'identity',
+  'faces',
+  'pay',
+  'access',
+  'rights',
+] as const;
 
 export function PrivacyText() {
   const { t } = useTranslation('privacy');

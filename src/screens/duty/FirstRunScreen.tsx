@@ -8,6 +8,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { CheckboxRow } from '../../components/inputs/ToggleRows';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { useSession } from '../../hooks/useSession';
 import {
   PERMISSION_ORDER,
   askForEachPermission,
@@ -18,6 +19,7 @@ import { acknowledgePrivacy } from '../../services/permissions/privacy';
 export function FirstRunScreen() {
   const { t } = useTranslation('permissions', { keyPrefix: 'firstRun' });
   const navigation = useNavigation();
+  const { privacyAcknowledgedAt } = useSession().member;
   const [agreed, setAgreed] = useState(false);
   const [asking, setAsking] = useState(false);
 
@@ -29,7 +31,11 @@ export function FirstRunScreen() {
 
   return (
     <ScreenFrame
-      header={<ScreenHeader title={t('title')} />}
+      header={
+        <ScreenHeader
+          title={t(privacyAcknowledgedAt ? 'changedTitle' : 'title')}
+        />
+      }
       footer={
         <>
           <CheckboxRow label={t('agree')} value={agreed} onChange={setAgreed} />

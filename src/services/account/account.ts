@@ -53,5 +53,7 @@ export function followRole() {
   });
 }
 
-export const recordPrivacyAcknowledged = () =>
-  callApi(authCalls.acknowledgePrivacy, {}).then(updateMember);
+export const recordPrivacyAcknowledged = (version: number) =>
+  callApi(authCalls.acknowledgePrivacy, { query: { version } }).then(
+    updateMember,
+  );

@@ -1,3 +1,4 @@
+import { PRIVACY_NOTICE_VERSION } from '@guard/core/schemas/member';
 import { phoneFormat } from '@guard/core/storage/storedFormat';
 import { z } from 'zod';
 import { createObservable, type Observable } from '../observable';
@@ -8,17 +9,22 @@ import { storedValue } from '../storage/storedValue';
 
 const state = createObservable({ acknowledged: false });
 
-/** Whether the signed-in member has acknowledged the privacy notice. */
+/** Whether the signed-in member has acknowledged the privacy notice as it now reads. */
 export const privacyStore: Observable<{ acknowledged: boolean }> = state;
 
-const unsentFormat = phoneFormat(z.literal(true));
+/** The version of the notice that was acknowledged. */
+const unsentFormat = phoneFormat(z.literal(true)).upgradedTo(z.int(), () => 1);
 const unsentFor = (memberId: string) =>
   storedValue(persistentStore, `privacy/${memberId}`, unsentFormat);
 
 function publish() {
   const member = session.get()?.member;
-  const acknowledged = Boolean(
-    member && (member.privacyAcknowledgedAt ?? unsentFor(member.id).read()),
+  const versions = [
+    member?.privacyNoticeVersion,
+    member && unsentFor(member.id).read(),
+  ];
+  const acknowledged = versions.some(
+    (version = 0) => version >= PRIVACY_NOTICE_VERSION,
   );
   if (acknowledged !== state.get().acknowledged) {
     state.set({ acknowledged });
@@ -29,8 +35,12 @@ function publish() {
 export async function sendAcknowledgement() {
   const member = session.get()?.member;
   const unsent = member && unsentFor(member.id);
-  if (unsent?.read()) {
-    await recordPrivacyAcknowledged().then(unsent.remove, () => {});
+  const version = unsent?.read();
+  if (unsent && version) {
+    await recordPrivacyAcknowledged(version).then(
+      () => unsent.read() === version && unsent.remove(),
+      () => {},
+    );
   }
 }
 
@@ -38,7 +48,7 @@ export async function sendAcknowledgement() {
 export function acknowledgePrivacy() {
   const member = session.get()?.member;
   if (member) {
-    unsentFor(member.id).write(true);
+    unsentFor(member.id).write(PRIVACY_NOTICE_VERSION);
     publish();
     void sendAcknowledgement();
   }

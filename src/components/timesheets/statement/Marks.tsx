@@ -8,6 +8,7 @@ import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import ScanFace from 'lucide-react-native/icons/scan-face';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -27,6 +28,7 @@ const ICONS: Record<Mark, LucideIcon> = {
   doubtful_clock: ClockAlert,
   probably_away: MapPinOff,
   sparse_pings: Ellipsis,
+  face_mismatch: ScanFace,
   auto_closed: TimerOff,
   ended_by_commander: UserCheck,
   stayed_past_end: ClockPlus,
