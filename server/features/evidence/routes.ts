@@ -14,7 +14,7 @@ import { findShift } from '../../records/shifts';
 import type { Api } from '../api';
 import { createPingIntake } from './pingIntake';
 import { receiveEvent } from './receiveEvent';
-import { loadShiftTrail, wasAnotherGuards } from './shiftTrail';
+import { loadShiftTrail, wasAnotherGuards } from '../../records/shiftTrail';
 import { storeNotes } from './storeNotes';
 
 /** Fits the most pings that an upload may hold, with room to spare. */

@@ -10,8 +10,8 @@ import {
   selectLateLines,
   selectPricedLines,
 } from '../../records/pricedLines';
-import { afterLockOf } from './afterLock';
-import { loadFlagNotes } from './flagNotes';
+import { afterLockOf } from '../../records/afterLock';
+import { loadFlagNotes } from '../../records/flagNotes';
 
 export async function reviewList(
   db: Db,

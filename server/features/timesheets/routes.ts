@@ -1,5 +1,5 @@
 import { timesheetCalls } from '@guard/core/api/timesheets';
-import { pricedPeriod } from '../../derived/current';
+import { pricedPeriod, statementOf } from '../../derived/current';
 import type { Caller } from '../../platform/http/caller';
 import { fetchPage, mapPage } from '../../platform/http/paging';
 import {
@@ -13,7 +13,6 @@ import { memberInView } from './access';
 import { registerAdjustmentRoutes } from './adjustmentRoutes';
 import { registerDecisionRoutes } from './decisionRoutes';
 import { reviewList } from './reviewList';
-import { statementOf } from './statement';
 
 export function registerTimesheetRoutes(api: Api) {
   const { route, database, clock } = api;

@@ -1,10 +1,10 @@
 import { paidMinutes } from '@guard/core/pay/paidTime';
 import type { Period } from '@guard/core/periods/periodBook';
 import type { AfterLock } from '@guard/core/schemas/statement';
-import type { Db } from '../../platform/db/types';
-import { linesIn } from '../../records/currentLines';
-import { differenceOf, presentDifference } from '../../records/differences';
-import { contentOf, type LineRecord, overrideOf } from '../../records/lines';
+import type { Db } from '../platform/db/types';
+import { linesIn } from './currentLines';
+import { differenceOf, presentDifference } from './differences';
+import { contentOf, type LineRecord, overrideOf } from './lines';
 
 /** How a locked line's copy differs from it. The guard's pricing must be up to date. */
 export async function afterLockOf(

@@ -1,7 +1,7 @@
 import type { FlagNote } from '@guard/core/schemas/statement';
 import { toIso } from '@guard/core/time/units';
-import { groupBy } from '../../platform/db/groupBy';
-import type { Db } from '../../platform/db/types';
+import { groupBy } from '../platform/db/groupBy';
+import type { Db } from '../platform/db/types';
 
 /** What commanders and guards have written about these shifts' flags. */
 export async function loadFlagNotes(db: Db, shiftIds: string[]) {

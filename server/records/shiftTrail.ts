@@ -1,16 +1,12 @@
 import { closeOf, isOnTrail } from '@guard/core/judge/facts';
 import { measureOutside } from '@guard/core/judge/judgedPing';
 import type { ShiftTrail, TrailPoint } from '@guard/core/schemas/ping';
-import type { Db } from '../../platform/db/types';
-import {
-  fromPingRow,
-  toLocationPing,
-  type UnmeasuredPing,
-} from '../../records/pings';
-import { loadRules } from '../../records/rulesInForce';
-import type { EventColumns } from '../../records/schema/evidenceTables';
-import { loadFacts } from '../../records/shiftEvidence';
-import type { ShiftRow } from '../../records/shifts';
+import type { Db } from '../platform/db/types';
+import { fromPingRow, toLocationPing, type UnmeasuredPing } from './pings';
+import { loadRules } from './rulesInForce';
+import type { EventColumns } from './schema/evidenceTables';
+import { loadFacts } from './shiftEvidence';
+import type { ShiftRow } from './shifts';
 
 const asPing = (event: EventColumns): UnmeasuredPing => ({
   ...event,

@@ -4,11 +4,6 @@ import type { Period } from '@guard/core/periods/periodBook';
 import type { OverrideStep } from '@guard/core/schemas/override';
 import type { Statement } from '@guard/core/schemas/statement';
 import { toIso, toIsoOrNull } from '@guard/core/time/units';
-import {
-  currentClaims,
-  pricedPeriod,
-  runningEvidence,
-} from '../../derived/current';
 import type { Database } from '../../platform/db/database';
 import type { Db } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
@@ -26,8 +21,10 @@ import {
   selectPricedLines,
 } from '../../records/pricedLines';
 import { findShift } from '../../records/shifts';
-import { afterLockOf } from './afterLock';
-import { loadFlagNotes } from './flagNotes';
+import { afterLockOf } from '../../records/afterLock';
+import { loadFlagNotes } from '../../records/flagNotes';
+import { currentClaims, runningEvidence } from '../lines/lineEvidence';
+import { pricedPeriod } from '../pricing/pricePeriod';
 
 async function loadOverrideSteps(
   db: Db,
