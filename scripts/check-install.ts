@@ -3,14 +3,22 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import { ROOT } from './setup/stamps.mjs';
 
 const scratch = mkdtempSync(join(tmpdir(), 'guard-install-'));
+
+/** Loaded into the server and its threads, which can then open no connection. */
+const NO_NETWORK = join(scratch, 'no-network.cjs');
+writeFileSync(
+  NO_NETWORK,
+  "require('node:net').Socket.prototype.connect = () => { throw new Error('No network.'); };",
+);
 
 const npm = (cwd: string, ...args: string[]) =>
   execFileSync('npm', [...args, '--loglevel=error'], {
@@ -32,14 +40,28 @@ async function checkBrowserApp(origin: string) {
   assert.match(await get(origin + script[1]), /Clock In/);
 }
 
-/** The DTR needs the packaged fonts. */
-async function checkDemoExport(origin: string) {
+async function signInAsHr(origin: string) {
   const session = await fetch(`${origin}/demo/sign-in`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify({ role: 'hr' }),
   });
-  const { accessToken } = (await session.json()) as { accessToken: string };
+  return ((await session.json()) as { accessToken: string }).accessToken;
+}
+
+/** A first selfie becomes a reference only once the packaged models have found its face. */
+async function checkDemoFaces(origin: string, accessToken: string) {
+  const list = async (path: string) =>
+    JSON.parse(await get(origin + path, accessToken)).items;
+  for (let waited = 0; (await list('/faces/provisional')).length === 0;) {
+    assert.ok(waited++ < 60, 'Faces are compared.');
+    await sleep(1000);
+  }
+  assert.deepEqual(await list('/flags?kind=face_mismatch'), []);
+}
+
+/** The DTR needs the packaged fonts. */
+async function checkDemoExport(origin: string, accessToken: string) {
   const [{ previousId }] = JSON.parse(
     await get(`${origin}/periods`, accessToken),
   ).items;
@@ -56,7 +78,11 @@ async function checkCommand(folder: string, command: 'serve' | 'demo') {
     [command],
     {
       cwd: folder,
-      env: { PATH: process.env.PATH, PORT: '0' },
+      env: {
+        PATH: process.env.PATH,
+        PORT: '0',
+        NODE_OPTIONS: `--require ${JSON.stringify(NO_NETWORK)}`,
+      },
       stdio: ['ignore', 'pipe', 'inherit'],
       timeout: 180_000,
     },
@@ -76,7 +102,9 @@ async function checkCommand(folder: string, command: 'serve' | 'demo') {
     );
     await checkBrowserApp(origin);
     if (command === 'demo') {
-      await checkDemoExport(origin);
+      const accessToken = await signInAsHr(origin);
+      await checkDemoExport(origin, accessToken);
+      await checkDemoFaces(origin, accessToken);
     }
   } finally {
     server.kill();
@@ -90,7 +118,7 @@ async function checkInstall(name: string, source: string) {
   await checkCommand(folder, 'serve');
   await checkCommand(folder, 'demo');
   console.log(
-    `Installed from ${name}: serve and demo run, with the browser app.`,
+    `Installed from ${name}: serve and demo run, with the browser app and face comparison.`,
   );
 }
 
@@ -98,7 +126,10 @@ try {
   npm(ROOT, 'pack', '--pack-destination', scratch);
   await checkInstall(
     'the tarball',
-    join(scratch, readdirSync(scratch)[0] ?? ''),
+    join(
+      scratch,
+      readdirSync(scratch).find(name => name.endsWith('.tgz'))!,
+    ),
   );
   await checkInstall('a git URL', `git+${pathToFileURL(ROOT).href}`);
 } finally {

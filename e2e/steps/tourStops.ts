@@ -91,6 +91,7 @@ export async function tourStops(
       ['statement', `statements/${flag.shiftId}`, '₱'],
       ['holidays', 'holidays', '2027'],
       ['guards', 'guards', /SAMPLE-0|G-\d/],
+      ['confirm-faces', 'faces'],
       ['member', member, flag.memberName],
       ['member-form', `member-form?memberId=${flag.memberId}`],
       ['reference-selfie', `${member}/selfie`],

@@ -38,6 +38,7 @@ export type StackParams = {
   MemberForm: { memberId?: string; kind?: 'staff' } | undefined;
   ReferenceSelfie: { memberId: string };
   AdoptSelfie: { memberId: string };
+  ConfirmFaces: undefined;
 
   GuardLines: { periodId: string; memberId: string };
   ShiftStatement: { shiftId: string };

@@ -3,6 +3,7 @@ import audit from './en/audit.json';
 import claims from './en/claims.json';
 import common from './en/common.json';
 import duty from './en/duty.json';
+import faces from './en/faces.json';
 import flags from './en/flags.json';
 import guards from './en/guards.json';
 import live from './en/live.json';
@@ -24,6 +25,7 @@ export const english = {
   claims,
   common,
   duty,
+  faces,
   flags,
   guards,
   live,

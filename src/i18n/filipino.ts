@@ -3,6 +3,7 @@ import audit from './fil/audit.json';
 import claims from './fil/claims.json';
 import common from './fil/common.json';
 import duty from './fil/duty.json';
+import faces from './fil/faces.json';
 import flags from './fil/flags.json';
 import guards from './fil/guards.json';
 import live from './fil/live.json';
@@ -24,6 +25,7 @@ export const filipino = {
   claims,
   common,
   duty,
+  faces,
   flags,
   guards,
   live,

@@ -1,7 +1,11 @@
 import { useEffect, useRef, useState, type CSSProperties } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useObservable } from '../../hooks/useObservable';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { isSimulated } from '../../services/device/simulatedPhone';
+import {
+  isSimulated,
+  simulatedPhone,
+} from '../../services/device/simulatedPhone';
 import { drawSamplePortrait } from '../simulator/samplePortrait';
 import { fitJpeg, selfieSize, type SelfieCameraProps } from './selfie';
 import { Viewfinder } from './Viewfinder';
@@ -24,7 +28,12 @@ const stop = (stream: MediaStream) =>
   stream.getTracks().forEach(track => track.stop());
 
 export function SelfieCamera(props: SelfieCameraProps) {
-  return isSimulated() ? <SampleCamera {...props} /> : <Webcam {...props} />;
+  const { webcam } = useObservable(simulatedPhone);
+  return isSimulated() && !webcam ? (
+    <SampleCamera {...props} />
+  ) : (
+    <Webcam {...props} />
+  );
 }
 
 function Webcam({ onCaptured, onError }: SelfieCameraProps) {

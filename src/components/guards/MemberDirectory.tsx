@@ -6,6 +6,7 @@ import { useDebounced } from '../../hooks/useDebounced';
 import { usePagedItems } from '../../hooks/usePagedItems';
 import { membersApi } from '../../redux/endpoints/members';
 import { PillButton } from '../buttons/PillButton';
+import { ProvisionalNotice } from '../faces/ProvisionalNotice';
 import { ScreenHeader } from '../headers/ScreenHeader';
 import { ChoiceChips } from '../inputs/Chips';
 import { SearchField } from '../inputs/SearchField';
@@ -62,6 +63,7 @@ export function MemberDirectory({ kind }: { kind: 'guard' | 'staff' }) {
         renderItem={member => <MemberCard member={member} />}
         header={
           <>
+            {kind === 'guard' && <ProvisionalNotice />}
             <SearchField
               label={t(`${kind}.search`)}
               value={typed}

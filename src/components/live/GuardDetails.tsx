@@ -10,6 +10,7 @@ import { radius, space } from '../../themes/metrics';
 import { themedStyles, useTheme } from '../../themes/theme';
 import { IconButton } from '../buttons/IconButton';
 import { ShiftClaims } from '../claims/ShiftClaims';
+import { LatestFace } from '../faces/ShiftFaces';
 import { FailureNotice } from '../feedback/FailureNotice';
 import { Avatar } from '../headers/Avatar';
 import { Row, Stack } from '../layout/Stack';
@@ -81,6 +82,7 @@ export function GuardDetails({
       {guard.clockInAt && (
         <ValueRow label={t('clockedIn')} value={format.time(guard.clockInAt)} />
       )}
+      <LatestFace key={guard.clockInAt} shift={guard} />
       {trail.points && <TrailLegend trail={trail.points} />}
       <FailureNotice
         error={!trail.points && trail.error}

@@ -19,7 +19,7 @@ import { Txt } from '../text/Txt';
 import { useSimulatedWalk } from './useSimulatedWalk';
 
 const ACCURACIES_M = [8, 35, 120];
-const SWITCHES = ['airplaneMode', 'mocked', 'locationOn'] as const;
+const SWITCHES = ['airplaneMode', 'mocked', 'locationOn', 'webcam'] as const;
 const RESULTS = [
   'passed',
   'cancelled',

@@ -1,5 +1,6 @@
 import { PAYROLL } from '@guard/core/schemas/role';
 import { AdoptSelfieScreen } from '../../screens/guards/AdoptSelfieScreen';
+import { ConfirmFacesScreen } from '../../screens/guards/ConfirmFacesScreen';
 import { GuardsScreen } from '../../screens/guards/GuardsScreen';
 import { MemberDetailScreen } from '../../screens/guards/MemberDetailScreen';
 import { MemberFormScreen } from '../../screens/guards/MemberFormScreen';
@@ -40,6 +41,12 @@ export const adminRoutes = {
   AdoptSelfie: {
     component: AdoptSelfieScreen,
     path: 'members/:memberId/clock-in-selfies',
+    roles: PAYROLL,
+    tab: 'Guards',
+  },
+  ConfirmFaces: {
+    component: ConfirmFacesScreen,
+    path: 'faces',
     roles: PAYROLL,
     tab: 'Guards',
   },

@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components/buttons/MenuRow';
+import { FlaggedFace } from '../../components/faces/ShiftFaces';
 import { Notice } from '../../components/feedback/Notice';
 import { Pending } from '../../components/feedback/Pending';
 import {
@@ -51,6 +52,7 @@ export function FlagDetailScreen({
           {flag.possiblyGpsError && !flag.withdrawn && (
             <Notice tone="warn" message={t('gpsErrorMeans')} />
           )}
+          <FlaggedFace flag={flag} />
           <FlagShift flag={flag} />
           <FlagSelfies flag={flag} />
           <FlagPlace key={flag.id} flag={flag} />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MemberFaces } from '../../components/faces/MemberFaces';
 import { Pending } from '../../components/feedback/Pending';
 import { MemberActions } from '../../components/guards/MemberActions';
 import { MemberBadges } from '../../components/guards/MemberBadges';
@@ -25,6 +26,7 @@ export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
           <MemberPortrait member={member} />
           <MemberBadges member={member} style={styles.centred} />
           {member.role === 'guard' && <PayTermsCard memberId={member.id} />}
+          <MemberFaces member={member} />
           <MemberActions member={member} />
         </>
       ) : (

@@ -20,6 +20,7 @@ import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ChoiceChips } from '../../components/inputs/Chips';
 import { FormField } from '../../components/inputs/FormField';
 import { FormTextField } from '../../components/inputs/FormTextField';
+import { SwitchRow } from '../../components/inputs/ToggleRows';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Txt } from '../../components/text/Txt';
 import { useApiForm } from '../../hooks/useApiForm';
@@ -94,6 +95,18 @@ function AgencyForm({ agency }: { agency: Agency }) {
           inputMode="numeric"
         />
       ))}
+      <FormField
+        control={control}
+        name="compareFaces"
+        render={({ value = true, onChange }) => (
+          <SwitchRow
+            label={t('field.compareFaces')}
+            detail={t('hint.compareFaces')}
+            value={value}
+            onChange={onChange}
+          />
+        )}
+      />
       <FormField
         control={control}
         name="payPeriod"

@@ -6,6 +6,7 @@ import { translateMessage } from '../../../i18n/translateMessage';
 import { evidenceApi } from '../../../redux/endpoints/evidence';
 import { timesheetsApi } from '../../../redux/endpoints/timesheets';
 import { Card } from '../../cards/Card';
+import { UnmatchedFaces } from '../../faces/ShiftFaces';
 import { FailureNotice } from '../../feedback/FailureNotice';
 import { Notice } from '../../feedback/Notice';
 import { SelfieComparison } from '../../flags/SelfieComparison';
@@ -45,6 +46,7 @@ export function Evidence({ statement }: { statement: Statement }) {
           <SelfieComparison memberId={memberId} events={events.currentData} />
         </Section>
       )}
+      {events.currentData && <UnmatchedFaces shift={statement} />}
       <FailureNotice error={attempts.error} onRetry={attempts.refetch} />
       {!!attempts.currentData?.length && (
         <Section title={t('mark.refused_attempts')}>
