@@ -307,7 +307,7 @@ test('a local holiday raises the pay at its posts only', async () => {
   await page.getByRole('checkbox', { name: /Sample Mall/ }).click();
   await press(page, 'Done');
   await press(page, 'Save');
-  await see(page, 'Fri · Special day · 1 post only');
+  await see(page, 'Only at Sample Mall');
   expect((await alsoSilent.statement()).line?.premiumPay).toBe('0.00');
   await press(page, 'Back');
   await see(page, '₱903.55');
@@ -317,7 +317,7 @@ test('a local holiday raises the pay at its posts only', async () => {
   await press(page, 'Remove holiday');
   await see(page, 'Remove Sample City Day?');
   await press(page, 'Remove holiday');
-  await seeNo(page, '1 post only');
+  await seeNo(page, 'Only at Sample Mall');
   const { items } = await agency.hr.call(holidayCalls.list, { query: {} });
   expect(items.map(({ name }) => name)).not.toContain('Sample City Day');
   expect((await steady.statement()).line?.premiumPay).toBe('0.00');

@@ -14,6 +14,7 @@ import { registerPostRoutes } from './features/posts/routes';
 import { registerPresenceRoutes } from './features/presence/routes';
 import { registerShiftRoutes } from './features/shifts/routes';
 import { registerTimesheetRoutes } from './features/timesheets/routes';
+import { registerWageAreaRoutes } from './features/wage-areas/routes';
 
 export const FEATURES = [
   registerAgencyRoutes,
@@ -31,6 +32,7 @@ export const FEATURES = [
   registerPeriodRoutes,
   registerTimesheetRoutes,
   registerHolidayRoutes,
+  registerWageAreaRoutes,
   registerExportRoutes,
 
   registerAuditRoutes,

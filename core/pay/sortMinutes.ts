@@ -1,4 +1,5 @@
 import { roundToMinutes } from '../judge/minutes';
+import type { RestDayRule } from '../schemas/agency';
 import type { Span } from '../time/spans';
 import { DAY } from '../time/units';
 import { type BucketMinutes, bucketNumber } from './buckets';
@@ -18,6 +19,7 @@ export interface PaidShift {
   endAt: number;
   paid: readonly Span[];
   restDay: number | null;
+  restDayRule: RestDayRule;
   dayTypeOn: (date: string) => DayType;
 }
 
@@ -45,10 +47,14 @@ export function sortMinutes(
     paidMin: 0,
   };
 
+  const isRestDay = (instant: number) =>
+    dayPartAt(shift.restDayRule === 'shift_start' ? shift.startAt : instant)
+      .weekday === shift.restDay;
+
   let elapsed = 0;
   for (const span of shift.paid) {
     for (let from = span.from; from < span.to;) {
-      const { date, weekday, night, until } = dayPartAt(from);
+      const { date, night, until } = dayPartAt(from);
       const workDay = from < second.startAt ? first : second;
       const to = Math.min(
         span.to,
@@ -66,7 +72,7 @@ export function sortMinutes(
         if (count > 0) {
           const number = bucketNumber({
             dayType: shift.dayTypeOn(date),
-            restDay: weekday === shift.restDay,
+            restDay: isRestDay(from),
             overtime,
             night,
           });

@@ -1,3 +1,4 @@
+import type { RestDayRule } from '../schemas/agency';
 import { addDays, dateAt, instantAt } from '../time/calendar';
 import { type DateRange, type PayCalendar, periodHolding } from './payCalendar';
 
@@ -7,6 +8,7 @@ export interface Lock {
   byName: string;
   agencyName: string;
   timezone: string;
+  restDayRule: RestDayRule;
   startAt: number;
   endAt: number;
 }
@@ -15,6 +17,7 @@ export interface Period extends DateRange {
   id: string;
   agencyId: string;
   timezone: string;
+  restDayRule: RestDayRule;
   /** It holds the shifts that start from `startAt` until before `endAt`. */
   startAt: number;
   endAt: number;
@@ -28,7 +31,7 @@ const ID_DATE = /^((?:19|2\d)\d\d)(0[1-9]|1[0-2])([0-2]\d|3[01])/;
  * followed by the rest of the agency's id, so it exists without being stored.
  */
 export function openPeriodBook(
-  agency: { id: string; timezone: string },
+  agency: { id: string; timezone: string; restDayRule: RestDayRule },
   calendar: PayCalendar,
   locksByStartDate: ReadonlyMap<string, Lock>,
 ) {
@@ -48,6 +51,7 @@ export function openPeriodBook(
       startDate,
       endDate,
       timezone: lock?.timezone ?? agency.timezone,
+      restDayRule: lock?.restDayRule ?? agency.restDayRule,
       startAt:
         lock?.startAt ??
         lockOn(addDays(startDate, -1))?.endAt ??

@@ -10,6 +10,17 @@ export type PayPeriodType = (typeof PAY_PERIOD_TYPES)[number];
 export const CUT_OFFS = ['15_end', '10_25', '5_20'] as const;
 export type CutOff = (typeof CUT_OFFS)[number];
 
+/** A rest day runs from midnight to midnight, or holds the whole of each shift that starts on it. */
+export const REST_DAY_RULES = ['calendar_day', 'shift_start'] as const;
+export type RestDayRule = (typeof REST_DAY_RULES)[number];
+
+const restDayRuleSchema = z.enum(
+  REST_DAY_RULES,
+  'Choose how a rest day is counted.',
+);
+/** Whatever was stored before there was a choice went by the calendar. */
+export const storedRestDayRule = restDayRuleSchema.default('calendar_day');
+
 export const PRESENCE_CHECKS_MAX = 4;
 
 const payPeriodSchema = z.enum(PAY_PERIOD_TYPES, 'Choose a pay period.');
@@ -26,6 +37,7 @@ export const agencySchema = z.object({
   presenceChecks: z.int().default(0),
   payPeriod: payPeriodSchema,
   cutOff: cutOffSchema,
+  restDayRule: storedRestDayRule,
   /** Missing only from a copy that an earlier app stored. */
   compareFaces: z.boolean().optional(),
 });
@@ -39,6 +51,7 @@ export const AGENCY_DEFAULTS = {
   presenceChecks: 1,
   payPeriod: 'semi_monthly',
   cutOff: '15_end',
+  restDayRule: 'calendar_day',
 } as const satisfies Partial<Agency>;
 
 export const agencyNameSchema = requiredText("Enter the agency's name.");
@@ -79,6 +92,7 @@ export const agencyChangeSchema = z
     ),
     payPeriod: payPeriodSchema,
     cutOff: cutOffSchema,
+    restDayRule: restDayRuleSchema,
     compareFaces: z.boolean('Say whether faces are compared.'),
   })
   .partial();

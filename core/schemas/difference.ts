@@ -24,7 +24,7 @@ export const differenceSchema = differenceSumsSchema.extend({
   memberId: idSchema,
   fullName: z.string(),
   employeeNo: z.string().nullable(),
-  /** Late evidence or claims; a rate or rest day; a holiday; a work day across the cut-off. */
+  /** Late evidence or claims; a rate, minimum wage or rest day; a holiday; a work day across the cut-off. */
   causes: z.array(z.enum(DIFFERENCE_CAUSES)),
 });
 export type Difference = z.infer<typeof differenceSchema>;

@@ -135,7 +135,10 @@ export const lineSchema = figuresSchema.extend({
   claims: z.array(claimSchema),
   /** What its undecided claims would add, each minute once. */
   claimedMin: z.int(),
+  /** The rate that is paid. */
   hourlyRate: rateSchema,
+  /** The name of the post's wage area, where its minimum is above the guard's own rate. */
+  wageArea: z.string().nullable(),
   buckets: z.array(bucketSchema),
   /** Its share of the guard's pay for the period, which is rounded once. */
   grossPay: pesosSchema,

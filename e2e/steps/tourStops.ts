@@ -90,6 +90,7 @@ export async function tourStops(
       ['guard-lines', `periods/${period}/guards/${flag.memberId}`, '₱'],
       ['statement', `statements/${flag.shiftId}`, '₱'],
       ['holidays', 'holidays', '2027'],
+      ['wage-areas', 'wage-areas', /minimum/, { 'wage-area': /wage area$/ }],
       ['guards', 'guards', /SAMPLE-0|G-\d/],
       ['confirm-faces', 'faces'],
       ['member', member, flag.memberName],

@@ -10,6 +10,8 @@ import { periodCalls } from '@guard/core/api/periods';
 import { postCalls } from '@guard/core/api/posts';
 import { shiftCalls } from '@guard/core/api/shifts';
 import { timesheetCalls } from '@guard/core/api/timesheets';
+import { wageAreaCalls } from '@guard/core/api/wageAreas';
+import { REST_DAY_RULES } from '@guard/core/schemas/agency';
 import { HOUR, MINUTE, toIso } from '@guard/core/time/units';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -22,7 +24,7 @@ import { expectSameFromScratch } from './testing/fromScratch';
 /** The afternoon before a cut-off, so that work days run into the next period. */
 const START = manila('2027-01-15 16:00');
 const DATES = ['2027-01-14', '2027-01-15', '2027-01-16', '2027-01-17'];
-const STEPS = 90;
+const STEPS = 120;
 
 async function randomAgency(seed: number) {
   const draws = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 20 * STEPS });
@@ -32,7 +34,7 @@ async function randomAgency(seed: number) {
   const { server, agency, admin, ...first } = await agencyForTest({
     now: START,
   });
-  const guards = [first.guard, await agency.addGuard()];
+  const guards = [first.guard, await agency.addGuard({ restDay: 5 })];
   const posts = [first.post, await agency.addPost()];
   const now = () => server.clock.now();
   const hoursAway = (from: number, to: number) =>
@@ -93,7 +95,32 @@ async function randomAgency(seed: number) {
     }
   }
 
+  async function editWageArea() {
+    const area = await any(wageAreaCalls.list);
+    const fields = {
+      name: `Sample ${below(9)}`,
+      postIds: posts.filter(() => below(3) > 0).map(({ id }) => id),
+      rates: DATES.filter(() => below(2) > 0).map(effectiveFrom => ({
+        effectiveFrom,
+        dailyRate: 650 + below(150),
+      })),
+    };
+    const one = Object.fromEntries([pick(Object.entries(fields))]);
+    await (!area
+      ? attempt(wageAreaCalls.create, { body: fields })
+      : below(6) > 0
+        ? edit(wageAreaCalls.update, area, one)
+        : edit(wageAreaCalls.remove, area, undefined));
+  }
+
   const steps = [
+    editWageArea,
+    editWageArea,
+    () =>
+      attempt(agencyCalls.update, {
+        body: { restDayRule: pick(REST_DAY_RULES) },
+      }),
+    async () => edit(periodCalls.lock, await anyPeriod(), {}),
     addShift,
     addShift,
     upload,

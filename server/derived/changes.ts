@@ -1,7 +1,9 @@
 // A feature writes a record, then calls one of these in the same transaction.
 // Each works out all that follows from its fact. A locked period only gains differences.
 import { hasLine } from '@guard/core/pay/hasLine';
+import { type AreaTerms, changedMinimums } from '@guard/core/pay/minimumWage';
 import type { Period } from '@guard/core/periods/periodBook';
+import type { Agency } from '@guard/core/schemas/agency';
 import type { Holiday } from '@guard/core/schemas/holiday';
 import type { Tx } from '../platform/db/types';
 import { linesIn, saveLine } from '../records/currentLines';
@@ -51,12 +53,22 @@ interface AgencyRecord {
   agencyId: string;
 }
 
-/** It was created, or any of its settings changed. */
-export async function agencyChanged(tx: Tx, agencyId: string) {
+/** Settings on which the lines of open periods depend. */
+const PRICING_SETTINGS: (keyof Agency)[] = ['restDayRule'];
+
+/** It was created, or these of its settings changed. */
+export async function agencyChanged(
+  tx: Tx,
+  agencyId: string,
+  settings: string[] = [],
+) {
   await touchSetup(tx, agencyId);
   await touchAgencyRosters(tx, agencyId);
   await recutPeriods(tx, agencyId);
   await markLateStale(tx, agencyId);
+  if (PRICING_SETTINGS.some(setting => settings.includes(setting))) {
+    await markAllStale(tx, (await loadBook(tx, agencyId)).storedOpen);
+  }
 }
 
 /** A name, an employee number, an address or a role. */
@@ -112,6 +124,25 @@ async function judgePhoneSharers(tx: Tx, shiftKey: number, now: number) {
   if (keys.length > 0) {
     const shifts = await loadJudgedShiftsByKey(tx, keys);
     await judgeAfresh(tx, shifts, now, 'evidence');
+  }
+}
+
+/** Its name, its posts or its rates. */
+export async function wageAreaChanged(
+  tx: Tx,
+  agencyId: string,
+  before: AreaTerms,
+  after: AreaTerms,
+) {
+  const { stored, storedOpen } = await loadBook(tx, agencyId);
+  await markLateStale(tx, agencyId);
+  // Open lines also carry its name.
+  await markStaleAtPosts(tx, storedOpen, after.postIds);
+  for (const { postIds, from, until } of changedMinimums(before, after)) {
+    const affected = stored.filter(
+      period => period.endDate >= from && !(until && period.startDate >= until),
+    );
+    await markStaleAtPosts(tx, affected, postIds);
   }
 }
 

@@ -42,6 +42,7 @@ const UNKEYED = [
   'POST /attendance-events',
   'POST /pings',
   'POST /phone-notes',
+  'POST /wage-areas/effect',
   'POST /shifts/clashes',
 ];
 

@@ -14,6 +14,7 @@ export async function loadAgency(db: Db, agencyId: string): Promise<Agency> {
       'presenceChecks',
       'payPeriod',
       'cutOff',
+      'restDayRule',
       'compareFaces',
     ])
     .where('id', '=', agencyId)

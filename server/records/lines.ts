@@ -1,6 +1,7 @@
 import { RATE_UNITS_PER_CENTAVO } from '@guard/core/money/rates';
 import { claimDecisionSchema, lineClaimSchema } from '@guard/core/pay/claims';
 import { judgedTimeSchema, spanSchema } from '@guard/core/pay/judgedTime';
+import { storedRestDayRule } from '@guard/core/schemas/agency';
 import { DAY_TYPES } from '@guard/core/schemas/holiday';
 import { MARKS } from '@guard/core/schemas/line';
 import { columnFormat } from '@guard/core/storage/storedFormat';
@@ -43,8 +44,11 @@ export type StoredOverride = z.infer<typeof overrideSchema>;
 
 /** What a line is priced by, kept so that a locked one can be priced again as it was. */
 const termsSchema = z.object({
+  /** The guard's own, or the higher minimum of the `wageArea` that is then named. */
   hourlyRate: z.number(),
+  wageArea: z.string().nullable().default(null),
   restDay: z.number().nullable(),
+  restDayRule: storedRestDayRule,
   /** By date; any other is ordinary. */
   dayTypes: z.record(z.string(), z.enum(DAY_TYPES)),
 });

@@ -1,6 +1,6 @@
 import { cycleOf } from '@guard/core/periods/payCalendar';
 import { openPeriodBook, type Period } from '@guard/core/periods/periodBook';
-import { CUT_OFFS } from '@guard/core/schemas/agency';
+import { CUT_OFFS, storedRestDayRule } from '@guard/core/schemas/agency';
 import type { PayPeriod } from '@guard/core/schemas/period';
 import { toIsoOrNull } from '@guard/core/time/units';
 import { columnFormat } from '@guard/core/storage/storedFormat';
@@ -23,6 +23,7 @@ export const lockJson = columnFormat(
     byName: z.string(),
     agencyName: z.string(),
     timezone: z.string(),
+    restDayRule: storedRestDayRule,
     startAt: z.number(),
     endAt: z.number(),
   }),
@@ -39,6 +40,7 @@ export async function loadBook(db: Db, agencyId: string) {
       'agencies.timezone',
       'payPeriod',
       'cutOff',
+      'restDayRule',
       'calendar',
     ])
     .where('id', '=', agencyId)

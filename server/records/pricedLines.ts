@@ -133,6 +133,7 @@ export function presentLine(line: PricedLine): TimesheetLine {
     claims: presentClaims(line.shiftId, evidence),
     claimedMin: line.claimedMin ?? 0,
     hourlyRate: toRate(terms.hourlyRate),
+    wageArea: terms.wageArea,
     buckets: presentBuckets(buckets),
     ...presentPay(pay),
     reviewReasons: reviewOf(reviewFactsOf(evidence, line.changedSinceDecision))

@@ -4,6 +4,7 @@ import { holidayCalls } from '@guard/core/api/holidays';
 import { memberCalls } from '@guard/core/api/members';
 import { periodCalls } from '@guard/core/api/periods';
 import { timesheetCalls } from '@guard/core/api/timesheets';
+import { wageAreaCalls } from '@guard/core/api/wageAreas';
 import { DAY, HOUR, MINUTE } from '@guard/core/time/units';
 import type { TestMember } from './testAgency';
 import { testPhone } from './testPhone';
@@ -98,6 +99,9 @@ export async function createWorkingAgency(server: TestServer) {
         amount: '50',
         reason: 'Sample',
       },
+    }),
+    wageArea: await hr.call(wageAreaCalls.create, {
+      body: { name: 'Sample Region' },
     }),
     holiday: await hr.call(holidayCalls.create, {
       body: { date: '2027-01-20', name: 'Sample Day', kind: 'special' },

@@ -45,6 +45,7 @@ export type StackParams = {
   NeedsReview: { periodId: string };
   Differences: { periodId: string };
   Holidays: { year?: string } | undefined;
+  WageAreas: undefined;
 
   AgencySettings: undefined;
   Staff: undefined;

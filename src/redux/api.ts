@@ -22,6 +22,7 @@ const TAGS = [
   'Review',
   'Shifts',
   'Timesheets',
+  'WageAreas',
 ] as const;
 export type Tag = (typeof TAGS)[number];
 

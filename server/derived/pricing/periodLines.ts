@@ -1,4 +1,5 @@
 import { dayPartsIn } from '@guard/core/pay/dayParts';
+import { minimumOn } from '@guard/core/pay/minimumWage';
 import type { WorkDay } from '@guard/core/pay/sortMinutes';
 import type { Period } from '@guard/core/periods/periodBook';
 import { DAY } from '@guard/core/time/units';
@@ -14,6 +15,7 @@ import {
 } from '../../records/lines';
 import { loadPayTerms, termsOn } from '../../records/payTerms';
 import type { Book } from '../../records/periods';
+import { loadAreasOfPosts } from '../../records/wageAreas';
 import { loadDayTypes } from './dayTypes';
 import { priceLines } from './priceLines';
 
@@ -88,7 +90,7 @@ export async function savePricing(
   }
 }
 
-/** Loads the rates and holidays that are now known for these lines of one period. */
+/** Loads the rates, minimum wages and holidays that are now known for these lines of one period. */
 export async function preparePricing(
   tx: Tx,
   period: Period,
@@ -97,6 +99,7 @@ export async function preparePricing(
   const standing = records.filter(record => record.standing).sort(byStart);
   const postIds = [...new Set(standing.map(record => record.postId))];
   const posts = await loadPosts(tx, postIds);
+  const areaOf = await loadAreasOfPosts(tx, postIds);
   const dayTypesAround = await loadDayTypes(
     tx,
     period.agencyId,
@@ -111,17 +114,19 @@ export async function preparePricing(
   const linesOf = groupBy(
     standing.map(record => {
       const { date } = dayParts(record.startAt);
-      const { hourlyRate, restDay } = termsOn(
-        payTerms.get(record.memberId),
-        date,
-      );
+      const own = termsOn(payTerms.get(record.memberId), date);
+      const ownRate = own.hourlyRate ?? 0;
+      const area = areaOf.get(record.postId);
+      const minimum = minimumOn(area?.rates ?? [], date);
       return {
         record,
         time: evidenceJson.read(record.evidence).time,
         override: overrideOf(record),
         terms: {
-          hourlyRate: hourlyRate ?? 0,
-          restDay,
+          hourlyRate: Math.max(ownRate, minimum),
+          wageArea: area && minimum > ownRate ? area.name : null,
+          restDay: own.restDay,
+          restDayRule: period.restDayRule,
           dayTypes: dayTypesAround(record.postId, date),
         },
       };

@@ -33,6 +33,7 @@ export function priceLines<Line extends LineToPrice>(
         endAt: Math.min(time.endAt, nextAt),
         paid,
         restDay: terms.restDay,
+        restDayRule: terms.restDayRule,
         dayTypeOn: date => terms.dayTypes[date] ?? 'ordinary',
       },
       workDayBefore,

@@ -91,7 +91,7 @@ export async function markStaleAtPosts(
   periods: readonly { id: string }[],
   postIds: readonly string[],
 ) {
-  for (const { id } of periods) {
+  for (const { id } of postIds.length > 0 ? periods : []) {
     await tx
       .insertInto('staleTimesheets')
       .columns(['periodId', 'memberId'])

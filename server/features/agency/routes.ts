@@ -29,7 +29,11 @@ export function registerAgencyRoutes({ route, act, database }: Api) {
     }
     const agency = await loadAgency(tx, agencyId);
     await recordLimits(tx, agency, now);
-    await agencyChanged(tx, agencyId);
+    await agencyChanged(
+      tx,
+      agencyId,
+      details.map(({ field }) => field),
+    );
     await recordAudit(tx, caller, {
       at: now,
       action: 'agency.changed',

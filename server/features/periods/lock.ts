@@ -185,6 +185,7 @@ export async function lockPeriod(
     byName: await nameOf(tx, caller.memberId),
     agencyName: book.agency.name,
     timezone: period.timezone,
+    restDayRule: period.restDayRule,
     startAt: period.startAt,
     endAt: period.endAt,
   };

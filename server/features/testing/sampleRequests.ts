@@ -276,6 +276,26 @@ function payRequests(agency: WorkingAgency): Record<string, SampleRequest> {
   };
 }
 
+function wageRequests({
+  post,
+  wageArea,
+}: WorkingAgency): Record<string, SampleRequest> {
+  const terms = {
+    postIds: [post.id],
+    rates: [{ effectiveFrom: '2027-01-01', dailyRate: '800' }],
+  };
+  return {
+    'GET /wage-areas': { who: payroll },
+    'POST /wage-areas/effect': {
+      who: payroll,
+      body: { id: wageArea.id, ...terms },
+    },
+    'POST /wage-areas': { who: payroll, body: { name: 'Sample', ...terms } },
+    'PATCH /wage-areas/:id': { who: payroll, ...about(wageArea), body: terms },
+    'DELETE /wage-areas/:id': { who: payroll, ...about(wageArea) },
+  };
+}
+
 function badDayRequests({
   active,
   finished,
@@ -342,5 +362,6 @@ export const sampleRequests = (agency: WorkingAgency) => ({
   ...rosterRequests(agency),
   ...dutyRequests(agency),
   ...payRequests(agency),
+  ...wageRequests(agency),
   ...badDayRequests(agency),
 });

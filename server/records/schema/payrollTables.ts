@@ -144,4 +144,15 @@ export interface PayrollTables {
   };
   /** A holiday with none of these holds at every post. */
   holidayPosts: { holidayId: string; postId: string };
+  wageAreas: {
+    id: string;
+    agencyId: string;
+    name: string;
+    sortName: string;
+    /** JSON. */
+    rates: string;
+    active: 0 | 1;
+    revision: number;
+  };
+  wageAreaPosts: { postId: string; wageAreaId: string };
 }

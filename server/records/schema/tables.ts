@@ -1,4 +1,8 @@
-import type { CutOff, PayPeriodType } from '@guard/core/schemas/agency';
+import type {
+  CutOff,
+  PayPeriodType,
+  RestDayRule,
+} from '@guard/core/schemas/agency';
 import type { AuditAction } from '@guard/core/schemas/audit';
 import type { PostType } from '@guard/core/schemas/post';
 import type { Role } from '@guard/core/schemas/role';
@@ -29,6 +33,7 @@ interface AgenciesTable {
   settingsVersion: Generated<number>;
   payPeriod: PayPeriodType;
   cutOff: CutOff;
+  restDayRule: RestDayRule;
   compareFaces: Generated<Bit>;
   createdAt: number;
 }

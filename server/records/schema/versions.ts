@@ -17,6 +17,7 @@ import { addPresenceChecks } from './migrations/presenceChecks';
 import { createRosterTables } from './migrations/roster';
 import { indexRowSums } from './migrations/rowSums';
 import { addSettingsVersion } from './migrations/settingsVersion';
+import { addWageAreas } from './migrations/wageAreas';
 import { addWatch } from './migrations/watch';
 
 /** The steps of each version, oldest first. A released version is never edited. */
@@ -43,5 +44,6 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
     addWatch,
     addPresenceChecks,
     addFaces,
+    addWageAreas,
   ],
 ];

@@ -15,6 +15,7 @@ import { Badges, type BadgeProps } from '../text/Badge';
 import { Txt } from '../text/Txt';
 import type { Choice } from './Chips';
 import { SearchField } from './SearchField';
+import { CheckboxRow } from './ToggleRows';
 
 type PickerChoice<Value> = Choice<Value> & {
   detail?: string;
@@ -36,6 +37,8 @@ interface Props<Value> extends PickerChoices<Value> {
   onSearch?: (query: string) => void;
   isChosen: (value: Value) => boolean;
   onPick: (value: Value) => void;
+  /** Offers to tick or untick all that the search finds. */
+  onPickAll?: (values: Value[], isOn: boolean) => void;
   onClose: () => void;
 }
 
@@ -51,6 +54,7 @@ export function PickerSheet<Value>({
   onSearch,
   isChosen,
   onPick,
+  onPickAll,
   onClose,
 }: Props<Value>) {
   const { t } = useTranslation('common');
@@ -73,6 +77,18 @@ export function PickerSheet<Value>({
           }}
           autoFocus={isWide}
         />
+        {onPickAll && !!matches?.length && (
+          <CheckboxRow
+            label={t('selectAll', { number: matches.length })}
+            value={matches.every(({ value }) => isChosen(value))}
+            onChange={isOn =>
+              onPickAll(
+                matches.map(({ value }) => value),
+                isOn,
+              )
+            }
+          />
+        )}
       </View>
       <DataList
         dense

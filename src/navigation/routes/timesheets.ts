@@ -5,6 +5,7 @@ import { HolidaysScreen } from '../../screens/timesheets/HolidaysScreen';
 import { NeedsReviewScreen } from '../../screens/timesheets/NeedsReviewScreen';
 import { ShiftStatementScreen } from '../../screens/timesheets/ShiftStatementScreen';
 import { TimesheetsScreen } from '../../screens/timesheets/TimesheetsScreen';
+import { WageAreasScreen } from '../../screens/timesheets/WageAreasScreen';
 import type { StackRoutes, TabScreens } from './types';
 
 export const timesheetTabs = {
@@ -39,6 +40,12 @@ export const timesheetRoutes = {
   Holidays: {
     component: HolidaysScreen,
     path: 'holidays',
+    roles: PAYROLL,
+    tab: 'Timesheets',
+  },
+  WageAreas: {
+    component: WageAreasScreen,
+    path: 'wage-areas',
     roles: PAYROLL,
     tab: 'Timesheets',
   },

@@ -2,6 +2,7 @@ import {
   agencyChangeSchema,
   CUT_OFFS,
   PAY_PERIOD_TYPES,
+  REST_DAY_RULES,
   type Agency,
 } from '@guard/core/schemas/agency';
 import { useNavigation } from '@react-navigation/native';
@@ -138,6 +139,21 @@ function AgencyForm({ agency }: { agency: Agency }) {
           )}
         />
       )}
+      <FormField
+        control={control}
+        name="restDayRule"
+        render={field => (
+          <ChoiceChips
+            {...field}
+            label={t('field.restDayRule')}
+            hint={t('hint.restDayRule')}
+            choices={REST_DAY_RULES.map(value => ({
+              value,
+              label: t(`restDayRule.${value}`),
+            }))}
+          />
+        )}
+      />
       <FormTextField
         control={control}
         name="name"

@@ -12,6 +12,7 @@ import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { DataList } from '../../components/lists/DataList';
 import { Txt } from '../../components/text/Txt';
 import { HolidayDialog } from '../../components/timesheets/holidays/HolidayDialog';
+import { usePostNames } from '../../components/timesheets/usePostNames';
 import { joined } from '../../components/timesheets/useWording';
 import type { ScreenProps } from '../../constants/routes';
 import { useFormat } from '../../hooks/useFormat';
@@ -21,6 +22,7 @@ import { trustedNow } from '../../services/clock/trustedTime';
 export function HolidaysScreen({ route, navigation }: ScreenProps<'Holidays'>) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
+  const namesOf = usePostNames();
   const yearOf = (when: string | number) => format.dateOf(when).slice(0, 4);
   const year = Number(route.params?.year) || Number(yearOf(trustedNow()));
   const holidays = holidaysApi.useHolidaysQuery({ query: { year } });
@@ -90,10 +92,13 @@ export function HolidaysScreen({ route, navigation }: ScreenProps<'Holidays'>) {
               {joined(
                 format.weekday(holiday.date),
                 t(`holiday.${holiday.kind}`),
-                holiday.postIds.length > 0 &&
-                  t('holiday.posts', { count: holiday.postIds.length }),
               )}
             </Txt>
+            {holiday.postIds.length > 0 && (
+              <Txt variant="caption">
+                {t('holiday.onlyAt', { names: namesOf(holiday.postIds) })}
+              </Txt>
+            )}
           </DayCard>
         )}
       />

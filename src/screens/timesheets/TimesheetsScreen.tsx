@@ -5,15 +5,14 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PillButton } from '../../components/buttons/PillButton';
 import { FailureNotice } from '../../components/feedback/FailureNotice';
 import { Pending } from '../../components/feedback/Pending';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { PayRuleLinks } from '../../components/timesheets/PayRuleLinks';
 import { PeriodSwitcher } from '../../components/timesheets/PeriodSwitcher';
 import { PeriodTable } from '../../components/timesheets/table/PeriodTable';
 import type { TabParams } from '../../constants/routes';
@@ -47,7 +46,6 @@ function useChosenPeriod() {
 
 export function TimesheetsScreen() {
   const { t } = useTranslation('timesheets');
-  const navigation = useNavigation();
   const isWide = useIsWide();
   const { view, error, refetch, choose } = useChosenPeriod();
   const switcher = view && <PeriodSwitcher view={view} onChange={choose} />;
@@ -62,12 +60,7 @@ export function TimesheetsScreen() {
           actions={
             <>
               {isWide && <View style={styles.switcher}>{switcher}</View>}
-              <PillButton
-                variant="quiet"
-                icon={isWide ? CalendarDays : undefined}
-                label={t('holiday.title')}
-                onPress={() => navigation.navigate('Holidays')}
-              />
+              <PayRuleLinks />
             </>
           }
         />

@@ -8,7 +8,13 @@ const filledIn = <Shape extends z.ZodRawShape>(lacking: object, shape: Shape) =>
   z.looseObject(shape).transform(stored => ({ ...lacking, ...stored }));
 
 const line1 = filledIn(
-  { excusedMin: 0, paidElsewhereMin: 0, claims: [], claimedMin: 0 },
+  {
+    excusedMin: 0,
+    paidElsewhereMin: 0,
+    claims: [],
+    claimedMin: 0,
+    wageArea: null,
+  },
   { id: z.string(), revision: z.number() },
 );
 

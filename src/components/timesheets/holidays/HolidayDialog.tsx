@@ -17,7 +17,7 @@ import { FormTextField } from '../../inputs/FormTextField';
 import { WallClockField } from '../../inputs/WallClockField';
 import { ConfirmDialog } from '../../sheets/ConfirmDialog';
 import { FormDialog } from '../../sheets/FormDialog';
-import { HolidayPosts } from './HolidayPosts';
+import { PostsField } from '../PostsField';
 
 interface Props {
   /** With an id it is edited; without, it fills in a new one. */
@@ -107,8 +107,23 @@ export function HolidayDialog({ holiday, onSaved, onClose }: Props) {
       <FormField
         control={control}
         name="postIds"
-        render={field => <HolidayPosts {...field} value={field.value ?? []} />}
+        render={field => (
+          <PostsField
+            {...field}
+            value={field.value ?? []}
+            label={t('holiday.where')}
+            hint={t('holiday.whereHint')}
+            none={t('filter.everywhere')}
+          />
+        )}
       />
+      {!!form.watch('postIds')?.length && (
+        <PillButton
+          variant="quiet"
+          label={t('holiday.applyEverywhere')}
+          onPress={() => form.setValue('postIds', [], { shouldDirty: true })}
+        />
+      )}
       {id && (
         <PillButton
           variant="danger"

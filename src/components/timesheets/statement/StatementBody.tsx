@@ -91,6 +91,11 @@ export function StatementBody({ record, isOffline, ...actions }: Props) {
                   label={t('figure.hourlyRate')}
                   value={displayPesos(line.hourlyRate)}
                 />
+                {!!line.wageArea && (
+                  <Txt variant="caption" tone="muted">
+                    {t('wageArea.paidMinimum', { name: line.wageArea })}
+                  </Txt>
+                )}
                 <PayBreakdown pay={line} />
                 <Txt variant="caption" tone="muted">
                   {t('roundedOnce')}

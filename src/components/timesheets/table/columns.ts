@@ -32,7 +32,7 @@ const pesos = (figure: Column['figure'] & `${string}Pay`): Column => ({
 });
 
 const COLUMNS: Column[] = [
-  time('scheduledMin'),
+  { ...time('scheduledMin'), dispensable: 1 },
   time('verifiedMin'),
   {
     ...time('deductedMin'),
@@ -41,13 +41,12 @@ const COLUMNS: Column[] = [
       sums.deductedMin ? hoursAndMinutes(sums.deductedMin) : null,
   },
   { ...time('paidMin'), strong: true },
-  { ...pesos('grossPay'), dispensable: 2 },
+  { ...pesos('grossPay'), dispensable: 3 },
   { ...pesos('premiumPay'), dispensable: 4 },
   { ...pesos('totalPay'), strong: true },
   {
     figure: 'adjustments',
     width: 112,
-    dispensable: 3,
     textOf: sums =>
       isZeroPesos(sums.adjustments) ? null : signedPesos(sums.adjustments),
   },
@@ -55,14 +54,14 @@ const COLUMNS: Column[] = [
     figure: 'unreviewedLines',
     width: 92,
     tone: 'warn',
-    dispensable: 1,
+    dispensable: 2,
     textOf: sums => (sums.unreviewedLines ? `${sums.unreviewedLines}` : null),
   },
 ];
 
-const NAME_MIN_WIDTH = 170;
+const NAME_MIN_WIDTH = 140;
 
-/** The columns that fit. Adjustments take room only when there are some. */
+/** The columns that fit. Adjustments take room only when there are some, and then never give it up. */
 export function columnsFor(tableWidth: number, totals: Sums | undefined) {
   const wanted = COLUMNS.filter(
     column =>
