@@ -45,17 +45,21 @@ export function excuseFlags(facts: ShiftFacts, found: JudgedFlag[]) {
       ? { from: Math.max(clockOutAt, formerEndAt), to: endAt }
       : [],
   );
+  let untrackedUntil: number | null = null;
   for (const flag of found) {
     const from =
       flag.kind === 'stale_location' ? stoppedAt(facts, flag) : Infinity;
     const isOnWayToNext =
       isHandedOver && deducts(flag.kind) && flag.openedAt >= endAt;
+    const neverResumed =
+      flag.kind === 'missed_clock_out' && flag.openedAt === untrackedUntil;
     if (from < Infinity) {
+      untrackedUntil = flag.closedAt;
       untracked.push({ from, to: flag.closedAt ?? endAt });
       if (from - flag.openedAt > SILENCE_MS) {
         flags.push({ ...flag, closedAt: from });
       }
-    } else if (!isOnWayToNext) {
+    } else if (!isOnWayToNext && !neverResumed) {
       flags.push(flag);
     }
   }
