@@ -63,3 +63,10 @@ export async function clockOut(page: Page) {
   await passBiometricCheck(page, 'Out');
   await see(page, 'You are clocked out.');
 }
+
+export async function answerCheck(page: Page) {
+  await press(page, 'Answer now');
+  await press(page, 'Take selfie');
+  await press(page, 'Confirm I am here');
+  await see(page, 'Check answered');
+}

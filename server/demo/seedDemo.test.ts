@@ -1,8 +1,10 @@
 import { claimCalls } from '@guard/core/api/claims';
 import { demoCalls } from '@guard/core/api/demo';
 import { dutyCalls } from '@guard/core/api/duty';
+import { flagCalls } from '@guard/core/api/flags';
 import { liveCalls } from '@guard/core/api/live';
 import { periodCalls } from '@guard/core/api/periods';
+import { presenceCalls } from '@guard/core/api/presence';
 import { shiftCalls } from '@guard/core/api/shifts';
 import { timesheetCalls } from '@guard/core/api/timesheets';
 import type { Role } from '@guard/core/schemas/role';
@@ -79,6 +81,12 @@ test.each(['2027-01-16 00:00', '2027-03-02 14:37'])(
     const locked = await hr.call(periodCalls.lock, { params: { id: period } });
     expect(locked.state).toBe('locked');
 
+    const live = await hr.call(liveCalls.get);
+    const params = {
+      id: live.guards.findLast(({ state }) => state === 'on_post')!.shiftId,
+    };
+    await server.client().call(demoCalls.askForCheck, { params });
+
     for (let minutes = 0; minutes < 45; minutes += 3) {
       const { guards } = await (await as('commander')).call(liveCalls.get);
       expect(new Set(guards.map(({ state }) => state))).toEqual(
@@ -86,6 +94,14 @@ test.each(['2027-01-16 00:00', '2027-03-02 14:37'])(
       );
       await server.advance(3 * MINUTE);
       await Promise.all(turns.map(turn => turn()));
+    }
+    expect(
+      (await hr.call(presenceCalls.checks, { params })).items,
+    ).toMatchObject([{ state: 'answered' }]);
+    for (const kind of ['missed_check', 'shared_device'] as const) {
+      expect(
+        (await hr.call(flagCalls.list, { query: { kind } })).items,
+      ).toEqual([]);
     }
   },
   180_000,

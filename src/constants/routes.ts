@@ -1,3 +1,4 @@
+import type { EventKind } from '@guard/core/schemas/attendanceEvent';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -23,7 +24,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   Permissions: undefined;
-  BiometricCheck: { shiftId: string; kind: 'clock_in' | 'clock_out' };
+  BiometricCheck: { shiftId: string; kind: EventKind };
   Outbox: undefined;
 
   FlagDetail: { flagId: string };

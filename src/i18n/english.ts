@@ -11,6 +11,7 @@ import maps from './en/maps.json';
 import outbox from './en/outbox.json';
 import permissions from './en/permissions.json';
 import posts from './en/posts.json';
+import presence from './en/presence.json';
 import privacy from './en/privacy.json';
 import profile from './en/profile.json';
 import roster from './en/roster.json';
@@ -33,6 +34,7 @@ export const english = {
   outbox,
   permissions,
   posts,
+  presence,
   privacy,
   profile,
   roster,

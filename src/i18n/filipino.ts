@@ -11,6 +11,7 @@ import maps from './fil/maps.json';
 import outbox from './fil/outbox.json';
 import permissions from './fil/permissions.json';
 import posts from './fil/posts.json';
+import presence from './fil/presence.json';
 import privacy from './fil/privacy.json';
 import profile from './fil/profile.json';
 import roster from './fil/roster.json';
@@ -33,6 +34,7 @@ export const filipino = {
   outbox,
   permissions,
   posts,
+  presence,
   privacy,
   profile,
   roster,

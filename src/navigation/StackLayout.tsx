@@ -5,6 +5,7 @@ import { FlagAlerts } from '../components/flags/FlagAlerts';
 import { tabsOf } from '../constants/staffTabs';
 import { useIsWide } from '../hooks/useIsWide';
 import { SessionContext } from '../hooks/useSession';
+import { CheckReminder } from './CheckReminder';
 import { SideRail } from './SideRail';
 
 export interface StackLayoutProps {
@@ -23,6 +24,7 @@ export function StackLayout({ state, children }: StackLayoutProps) {
       {isStaff && isWide && <SideRail role={role} stack={state} />}
       <View role="main" style={styles.screens}>
         {children}
+        {role === 'guard' && <CheckReminder stack={state} />}
         {isStaff && tabsOf(role).includes('Flags') && (
           <FlagAlerts
             onOpen={flagId => navigation.navigate('FlagDetail', { flagId })}

@@ -13,6 +13,7 @@ import type { Reply } from '../services/api/send';
 const TAGS = [
   'Agency',
   'Audit',
+  'Checks',
   'Flags',
   'Holidays',
   'Live',

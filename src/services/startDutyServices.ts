@@ -10,6 +10,8 @@ import { onAnswer, openOutbox, sendNow } from './outbox/outbox';
 import { startOutboxAlerts } from './outbox/outboxAlerts';
 import { startPermissions } from './permissions/permissions';
 import { sendAcknowledgement, startPrivacy } from './permissions/privacy';
+import { CHECK_ALARM, startCheckAlerts } from './presence/checkAlerts';
+import { showDueChecks, startPresenceChecks } from './presence/presenceChecks';
 import { session } from './session/session';
 import { startPosition } from './position/position';
 import {
@@ -70,7 +72,9 @@ function followSession() {
 export function registerBackgroundWork() {
   notifications.register(async id => {
     await started;
-    if (id === STOPPED_ALARM) {
+    // Either alarm goes off only if the app had stopped running.
+    if (id === STOPPED_ALARM || id === CHECK_ALARM) {
+      showDueChecks();
       await answerStoppedAlarm();
     }
   });
@@ -87,6 +91,7 @@ export function startDutyServices() {
   startTracker();
   startTrackingAlerts();
   startPhoneNotes();
+  startPresenceChecks();
   startShiftAlerts();
   startOutboxAlerts();
   onAnswer(followAnswer);
@@ -95,6 +100,7 @@ export function startDutyServices() {
   session.subscribe(followSession);
   followSession();
   startStoppedAlarm();
+  startCheckAlerts();
   network.link.subscribe(() => network.link.get().connected && catchUp());
   inForeground.subscribe(() => {
     if (inForeground.get()) {

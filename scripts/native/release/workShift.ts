@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { Script } from 'node:vm';
 import { evidenceCalls } from '@guard/core/api/evidence';
 import { memberCalls } from '@guard/core/api/members';
+import { presenceCalls } from '@guard/core/api/presence';
 import { timesheetCalls } from '@guard/core/api/timesheets';
 import { MINUTE, SECOND } from '@guard/core/time/units';
 import { POST_CENTER } from '../../../server/testing/testAgency';
@@ -17,9 +18,10 @@ import { find, press, type } from './screen';
 import { createDevice, type Platform } from './system/device';
 
 // Controls are found by the app's own words, so rewording them breaks nothing here.
-const { duty, permissions, signIn } = english;
+const { duty, permissions, presence, signIn } = english;
 
 const STOPPED_ALARM = 'stopped';
+const CHECK = 'check';
 
 async function rosterGuard(server: TestServer) {
   const agency = await server.createAgency();
@@ -38,6 +40,7 @@ async function rosterGuard(server: TestServer) {
       (await admin.call(evidenceCalls.trail, shift)).points.filter(
         ({ source }) => source === 'ping',
       ).length,
+    askForCheck: () => admin.call(presenceCalls.ask, shift),
     statement: () => admin.call(timesheetCalls.statement, shift),
   };
 }
@@ -62,6 +65,15 @@ async function clock(phone: Phone, kind: 'clock_in' | 'clock_out') {
   await phone.pass(5 * SECOND);
 }
 
+async function answerCheck(phone: Phone) {
+  await press(phone, presence.answer);
+  await press(phone, duty.camera.shutter);
+  await press(phone, duty.camera.retake);
+  await press(phone, duty.camera.shutter);
+  await press(phone, duty.check.confirm.presence);
+  await phone.pass(5 * SECOND);
+}
+
 async function workShift(
   platform: Platform,
   bundle: Script,
@@ -82,7 +94,9 @@ async function workShift(
   await firstRun(phone, office);
   await clock(phone, 'clock_in');
   phone.lock();
+  await office.askForCheck();
   await assertPingsEachMinute('with the phone locked');
+  assert.ok(device.tray.has(CHECK), 'No presence check rang');
 
   phone.kill();
   await phone.pass(4.5 * MINUTE);
@@ -97,13 +111,15 @@ async function workShift(
   await assertPingsEachMinute('after the kill');
 
   phone.open();
+  await answerCheck(phone);
   await clock(phone, 'clock_out');
   phone.lock();
   await phone.pass(5 * SECOND);
   assert.ok(!phone.current().app.watching, 'Location is watched off duty');
   assert.deepEqual([...device.tray.keys(), ...device.alarms.keys()], []);
 
-  const [clockIn, clockOut] = await office.events();
+  const [clockIn, answer, clockOut] = await office.events();
+  assert.equal(answer?.kind, 'presence');
   assert.ok(clockIn && clockOut, 'A clock event did not reach the server');
   const onDutyMs = Date.parse(clockOut.at) - Date.parse(clockIn.at);
   const { verifiedMin } = await office.statement();

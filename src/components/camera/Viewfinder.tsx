@@ -18,9 +18,10 @@ interface Props extends SelfieCameraProps {
   children: ReactNode;
 }
 
-const FACE_OVAL = 'M150 45a115 155 0 1 0 0 310a115 155 0 1 0 0-310Z';
+const FACE_OUTLINE =
+  'M150 45C80 45 38 98 38 178C38 272 92 355 150 355S262 272 262 178C262 98 220 45 150 45Z';
 /** Reaches far past the view box, so that it fills a frame of any shape. */
-const SURROUND = `M-900-900H1200V1300H-900Z${FACE_OVAL}`;
+const SURROUND = `M-900-900H1200V1300H-900Z${FACE_OUTLINE}`;
 
 /** The picture and its shutter. The white surround lights a face at night. */
 export function Viewfinder({
@@ -59,16 +60,21 @@ export function Viewfinder({
         >
           <Path d={SURROUND} fillRule="evenodd" fill={lightColors.ground} />
           <Path
-            d={FACE_OVAL}
+            d={FACE_OUTLINE}
             fill="none"
             stroke={lightColors.good.fill}
             strokeWidth={4}
           />
         </Svg>
       </View>
-      <Txt variant="heading" align="center">
-        {t('camera.hint')}
-      </Txt>
+      <Stack gap="xs">
+        <Txt variant="title" align="center">
+          {t('camera.hint')}
+        </Txt>
+        <Txt tone="muted" align="center">
+          {t('camera.light')}
+        </Txt>
+      </Stack>
       <PillButton
         icon={Camera}
         label={t('camera.shutter')}

@@ -6,7 +6,7 @@ import { Row, Stack } from '../layout/Stack';
 import { Txt } from '../text/Txt';
 import type { CheckStep } from './useBiometricCheck';
 
-const STEPS: CheckStep[] = ['biometric', 'selfie', 'position'];
+const STEPS: CheckStep[] = ['biometric', 'selfie', 'confirm'];
 
 export function CheckProgress({ step }: { step: CheckStep }) {
   const { t } = useTranslation('duty');

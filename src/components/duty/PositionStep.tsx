@@ -3,6 +3,7 @@ import { MINUTE, SECOND } from '@guard/core/time/units';
 import Clock from 'lucide-react-native/icons/clock';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
@@ -26,15 +27,17 @@ interface Props {
   msLeft: number;
   saving: boolean;
   onConfirm: () => void;
+  selfie: ReactNode;
 }
 
-/** The last step: the map, the fix as it improves, and one wide button. */
+/** The last step: the map, the fix as it improves, the selfie and one wide button. */
 export function PositionStep({
   shift,
   kind,
   msLeft,
   saving,
   onConfirm,
+  selfie,
 }: Props) {
   const { t } = useTranslation('duty', { keyPrefix: 'check' });
   const format = useFormat();
@@ -83,6 +86,7 @@ export function PositionStep({
             {t('timeLeft', { seconds: Math.floor(msLeft / SECOND) })}
           </Txt>
         )}
+        {selfie}
       </ScrollView>
       <PillButton
         label={t(`confirm.${kind}`)}
@@ -98,7 +102,7 @@ export function PositionStep({
 const styles = StyleSheet.create({
   map: { flex: 1, minHeight: 120 },
   words: { flexGrow: 0 },
-  padded: { gap: space.sm, padding: space.lg },
+  padded: { gap: space.md, padding: space.lg },
   confirm: {
     minHeight: 56,
     marginHorizontal: space.lg,

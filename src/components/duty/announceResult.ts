@@ -1,4 +1,4 @@
-import type { ClockKind } from '@guard/core/schemas/attendanceEvent';
+import type { EventKind } from '@guard/core/schemas/attendanceEvent';
 import { i18n } from '../../i18n/i18n';
 import { translateMessage } from '../../i18n/translateMessage';
 import { toast } from '../feedback/toast';
@@ -6,12 +6,14 @@ import type { CheckResult } from './useBiometricCheck';
 
 const t = i18n.getFixedT(null, 'duty', 'check');
 
-export function announceResult(result: CheckResult, kind: ClockKind) {
+export function announceResult(result: CheckResult, kind: EventKind) {
   switch (result.outcome) {
+    case 'answered':
+      return toast.success(t('answered'));
     case 'confirmed':
-      return toast.success(t(`saved.${kind}`));
+      return kind !== 'presence' && toast.success(t(`saved.${kind}`));
     case 'queued':
-      return toast.success(t(`queued.${kind}`));
+      return kind !== 'presence' && toast.success(t(`queued.${kind}`));
     case 'already_recorded':
       return toast.info(t('alreadyRecorded'));
     case 'rejected':

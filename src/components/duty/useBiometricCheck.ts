@@ -1,4 +1,4 @@
-import type { ClockKind } from '@guard/core/schemas/attendanceEvent';
+import type { EventKind } from '@guard/core/schemas/attendanceEvent';
 import { MINUTE } from '@guard/core/time/units';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,14 +13,21 @@ import {
   recordClockEvent,
   type ClockOutcome,
 } from '../../services/duty/recordClockEvent';
+import { answerCheck } from '../../services/presence/presenceChecks';
 
 /** How long a passed step stays good, so that nobody else can finish the check. */
 const STEP_GOOD_FOR = 2 * MINUTE;
+const TIME_FOR_A_SELFIE = MINUTE / 4;
 
 type Progress =
   | { step: 'biometric' }
   | { step: 'selfie'; goodUntil: number }
-  | { step: 'position'; goodUntil: number; selfieBase64: string };
+  | {
+      step: 'confirm';
+      goodUntil: number;
+      retakeUntil: number;
+      selfieBase64: string;
+    };
 
 export type CheckStep = Progress['step'];
 
@@ -31,17 +38,18 @@ export type CheckResult =
         | Exclude<BiometricResult, 'passed'>
         | 'camera_denied'
         | 'camera_unavailable'
+        | 'answered'
         | 'left';
     };
 
 interface Options {
   shiftId: string;
-  kind: ClockKind;
+  kind: EventKind;
   /** Every result but `no_fix` ends the check. One result ends it, however it is left. */
   onResult: (result: CheckResult) => void;
 }
 
-/** Device prompt, selfie, then position. Nothing is saved before `confirm`. */
+/** Device prompt, selfie, then a last look. Nothing is saved before `confirm`. */
 export function useBiometricCheck({ shiftId, kind, onResult }: Options) {
   const { t } = useTranslation(['duty', 'common']);
   const now = useNow();
@@ -84,30 +92,52 @@ export function useBiometricCheck({ shiftId, kind, onResult }: Options) {
     'goodUntil' in progress && at < progress.goodUntil;
 
   function takeSelfie(selfieBase64: string) {
-    if (isGood(trustedNow())) {
+    if (progress.step === 'selfie' && isGood(trustedNow())) {
       const goodUntil = trustedNow() + STEP_GOOD_FOR;
-      setProgress({ step: 'position', goodUntil, selfieBase64 });
+      const retakeUntil = progress.goodUntil;
+      setProgress({ step: 'confirm', goodUntil, retakeUntil, selfieBase64 });
+    }
+  }
+
+  /** Retaking does not make one fingerprint last any longer. */
+  function retake() {
+    if (phase.current !== 'open' || progress.step !== 'confirm') {
+      return;
+    }
+    if (trustedNow() < progress.retakeUntil - TIME_FOR_A_SELFIE) {
+      setProgress({ step: 'selfie', goodUntil: progress.retakeUntil });
+    } else {
+      void prompt();
     }
   }
 
   async function confirm() {
     const open = phase.current === 'open' && isGood(trustedNow());
-    if (!open || progress.step !== 'position') {
+    if (!open || progress.step !== 'confirm') {
       return;
     }
     phase.current = 'saving';
     setSaving(true);
     const { selfieBase64 } = progress;
-    report(await recordClockEvent({ shiftId, kind, selfieBase64 }));
+    report(
+      kind === 'presence'
+        ? {
+            outcome: answerCheck(shiftId, selfieBase64)
+              ? 'answered'
+              : 'not_open',
+          }
+        : await recordClockEvent({ shiftId, kind, selfieBase64 }),
+    );
     setSaving(false);
   }
 
   return {
-    step: progress.step,
+    ...progress,
     expired: progress.step !== 'biometric' && !saving && !isGood(now),
     msLeft: 'goodUntil' in progress ? progress.goodUntil - now : 0,
     saving,
     takeSelfie,
+    retake,
     confirm,
     giveUp: report,
     startAgain: prompt,

@@ -24,6 +24,10 @@ export function eventsBehind(flag: Flag, events: readonly AttendanceEvent[]) {
   switch (flag.kind) {
     case 'mock_location':
       return events.filter(event => event.mocked && isDuring(flag, event));
+    case 'missed_check':
+      return events.filter(event => event.at === flag.closedAt);
+    case 'shared_device':
+      return events.filter(event => event.at === flag.openedAt);
     case 'new_device':
     case 'missed_clock_in':
     case 'missed_clock_out':

@@ -18,6 +18,7 @@ import { distanceText } from '../maps/scene/distanceText';
 import { stateTone } from '../maps/scene/guardStates';
 import { StateGlyph } from '../maps/scene/StateGlyph';
 import { TrailLegend } from '../maps/TrailLegend';
+import { GuardPresence } from '../presence/GuardPresence';
 import { Txt, type TxtProps } from '../text/Txt';
 import { ValueRow } from '../text/ValueRow';
 import { BreachHistory } from './BreachHistory';
@@ -88,6 +89,7 @@ export function GuardDetails({
         error={!trail.points && trail.error}
         onRetry={trail.refetch}
       />
+      {guard.clockInAt && <GuardPresence key={guard.shiftId} guard={guard} />}
       <BreachHistory memberId={guard.memberId} />
     </Stack>
   );

@@ -16,6 +16,7 @@ import { Section } from '../layout/Section';
 import { Row, Stack } from '../layout/Stack';
 import { AorMap } from '../maps/AorMap';
 import { Txt } from '../text/Txt';
+import { RingCheckButton } from './RingCheckButton';
 import { useSimulatedWalk } from './useSimulatedWalk';
 
 const ACCURACIES_M = [8, 35, 120];
@@ -64,6 +65,7 @@ export function PhoneControls() {
             />
           ))}
         </Row>
+        <RingCheckButton />
       </Stack>
       {phone.notices.length > 0 && (
         <Section title={t('notices')}>

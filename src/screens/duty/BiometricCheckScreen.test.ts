@@ -171,6 +171,37 @@ test('after two minutes at any step the check starts again', async () => {
   expect(await storedEvents()).toHaveLength(1);
 });
 
+test('the screen is the light for the selfie, which can be retaken before it is sent', async () => {
+  const { app } = await openGuardApp();
+  const picture = () =>
+    app.screen.getByLabelText('Your selfie').props.source.uri;
+  await app.press('Clock In');
+  expect(app.screen.getByText(/Cap off/)).toBeVisible();
+  expect(fakePhone.brightness).toBe(1);
+  await app.press('Take selfie');
+  expect(fakePhone.brightness).toBe(0.2);
+  const first = picture();
+
+  await app.pass(MINUTE);
+  await app.press('Retake');
+  await app.press('Take selfie');
+  expect(fakePhone.biometricPrompts).toBe(1);
+  await app.pass(MINUTE);
+  await app.press('Retake');
+  await app.press('Take selfie');
+  expect(fakePhone.biometricPrompts).toBe(2);
+  const last = picture();
+  await app.press('Confirm Clock In');
+
+  const sent = fakePhone.requests.filter(
+    ({ path }) => path === '/attendance-events',
+  );
+  expect(last).not.toBe(first);
+  expect(
+    sent.map(({ body }) => `data:image/jpeg;base64,${body.selfieBase64}`),
+  ).toEqual([last]);
+});
+
 test('walking out before the last step blocks it until the guard is back', async () => {
   const { app } = await openGuardApp();
   const confirm = () =>

@@ -1,11 +1,14 @@
-import type { ClockKind } from '@guard/core/schemas/attendanceEvent';
+import type { EventKind } from '@guard/core/schemas/attendanceEvent';
 import { useNavigation } from '@react-navigation/native';
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PillButton } from '../../components/buttons/PillButton';
+import { FaceLight } from '../../components/camera/FaceLight';
 import { SelfieCamera } from '../../components/camera/SelfieCamera';
+import { SelfieReview } from '../../components/camera/SelfieReview';
 import { announceResult } from '../../components/duty/announceResult';
 import { CheckProgress } from '../../components/duty/CheckProgress';
 import { PositionStep } from '../../components/duty/PositionStep';
@@ -20,15 +23,18 @@ import { handset } from '../../services/device/handset';
 import { dutyStore, type DutyShift } from '../../services/duty/dutyStore';
 import { eventDue } from '../../services/duty/nextStep';
 import { privacyStore } from '../../services/permissions/privacy';
+import { presenceStore } from '../../services/presence/presenceChecks';
 import { space } from '../../themes/metrics';
 
 /** A link or a reloaded page can name any shift, so the request is checked first. */
-function dueShift(shiftId: string, kind: ClockKind) {
+function dueShift(shiftId: string, kind: EventKind) {
   const shift = dutyStore.get().shifts.find(({ id }) => id === shiftId);
   const allowed = handset.canClockIn() && privacyStore.get().acknowledged;
-  return allowed && shift && eventDue(shift, trustedNow()) === kind
-    ? shift
-    : null;
+  const isDue =
+    kind === 'presence'
+      ? presenceStore.get().unanswered?.shiftId === shiftId
+      : shift && eventDue(shift, trustedNow()) === kind;
+  return allowed && isDue ? shift : null;
 }
 
 export function BiometricCheckScreen({
@@ -47,7 +53,7 @@ export function BiometricCheckScreen({
   return opened && <Check shift={latest ?? opened} kind={params.kind} />;
 }
 
-function Check({ shift, kind }: { shift: DutyShift; kind: ClockKind }) {
+function Check({ shift, kind }: { shift: DutyShift; kind: EventKind }) {
   const { t } = useTranslation('duty');
   const navigation = useNavigation();
   const check = useBiometricCheck({
@@ -55,7 +61,13 @@ function Check({ shift, kind }: { shift: DutyShift; kind: ClockKind }) {
     kind,
     onResult(result) {
       announceResult(result, kind);
-      if (result.outcome !== 'no_fix' && navigation.isFocused()) {
+      if (result.outcome === 'no_fix' || !navigation.isFocused()) {
+        return;
+      }
+      // A presence check may have interrupted something.
+      if (kind === 'presence' && navigation.canGoBack()) {
+        navigation.goBack();
+      } else {
         navigation.navigate('Tabs', { screen: 'GuardHome' }, { pop: true });
       }
     },
@@ -86,37 +98,55 @@ function Check({ shift, kind }: { shift: DutyShift; kind: ClockKind }) {
             />
           </View>
         );
-      case 'position':
-        return (
-          <PositionStep
-            shift={shift}
-            kind={kind}
-            msLeft={check.msLeft}
-            saving={check.saving}
-            onConfirm={check.confirm}
-          />
-        );
+      case 'confirm':
+        return lastStep(check.selfieBase64);
     }
   }
 
-  return (
-    <ScreenFrame
-      scroll={false}
-      header={
-        <ScreenHeader
-          back
-          title={t('check.title')}
-          subtitle={`${t(`event.${kind}`)} · ${shift.post.name}`}
+  function lastStep(selfieBase64: string) {
+    const selfie = { selfieBase64, onRetake: check.retake };
+    return kind === 'presence' ? (
+      <View style={styles.camera}>
+        <SelfieReview large {...selfie} />
+        <PillButton
+          label={t('check.confirm.presence')}
+          onPress={check.confirm}
+          style={styles.confirm}
         />
-      }
-    >
-      <CheckProgress step={check.step} />
-      {body()}
-    </ScreenFrame>
+      </View>
+    ) : (
+      <PositionStep
+        shift={shift}
+        kind={kind}
+        msLeft={check.msLeft}
+        saving={check.saving}
+        onConfirm={check.confirm}
+        selfie={<SelfieReview {...selfie} />}
+      />
+    );
+  }
+
+  return (
+    <FaceLight on={check.step === 'selfie' && !check.expired}>
+      <ScreenFrame
+        scroll={false}
+        header={
+          <ScreenHeader
+            back
+            title={t('check.title')}
+            subtitle={`${t(`event.${kind}`)} · ${shift.post.name}`}
+          />
+        }
+      >
+        <CheckProgress step={check.step} />
+        {body()}
+      </ScreenFrame>
+    </FaceLight>
   );
 }
 
 const styles = StyleSheet.create({
   middle: { flex: 1, justifyContent: 'center' },
-  camera: { flex: 1, padding: space.lg, paddingTop: 0 },
+  camera: { flex: 1, gap: space.lg, padding: space.lg, paddingTop: 0 },
+  confirm: { minHeight: 56 },
 });

@@ -18,6 +18,7 @@ import { LostTimeNotices } from '../../components/duty/LostTimeNotices';
 import { PhoneWarnings } from '../../components/duty/PhoneWarnings';
 import { UnsentWarnings } from '../../components/duty/UnsentWarnings';
 import { usePhoneFaults } from '../../components/duty/usePhoneFaults';
+import { CheckCard } from '../../components/presence/CheckCall';
 import { useNextStep } from '../../hooks/useNextStep';
 import { useNow } from '../../hooks/useNow';
 import { useObservable } from '../../hooks/useObservable';
@@ -26,6 +27,7 @@ import { dutyStore } from '../../services/duty/dutyStore';
 import { upcomingShifts } from '../../services/duty/nextStep';
 import { refreshRoster } from '../../services/duty/roster';
 import { permissionsStore } from '../../services/permissions/permissions';
+import { presenceStore } from '../../services/presence/presenceChecks';
 import { trackingStore } from '../../services/tracking/tracker';
 import { space } from '../../themes/metrics';
 import { themedStyles } from '../../themes/theme';
@@ -47,6 +49,7 @@ function Home() {
   const now = useNow();
   const step = useNextStep();
   const tracking = useObservable(trackingStore);
+  const check = useObservable(presenceStore).unanswered;
   const faults = usePhoneFaults();
   const duty = useObservable(dutyStore);
   const upcoming = upcomingShifts(duty, now);
@@ -60,7 +63,7 @@ function Home() {
   // News is at the top, wherever the list was left.
   useEffect(() => {
     list.current?.scrollTo({ y: 0 });
-  }, [step.kind, isOutside]);
+  }, [step.kind, isOutside, check?.shownAt]);
 
   async function refresh() {
     setRefreshing(true);
@@ -87,6 +90,7 @@ function Home() {
           <RefreshControl refreshing={refreshing} onRefresh={refresh} />
         }
       >
+        {check && <CheckCard check={check} />}
         <DutyStatus
           step={step}
           next={upcoming[0]}

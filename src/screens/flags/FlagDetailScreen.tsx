@@ -15,6 +15,8 @@ import { FlagPlace, FlagSelfies } from '../../components/flags/FlagEvidence';
 import { FlagShift } from '../../components/flags/FlagShift';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { PhoneSharers } from '../../components/presence/PhoneSharers';
+import { ShiftChecks } from '../../components/presence/ShiftChecks';
 import { Txt } from '../../components/text/Txt';
 import type { ScreenProps } from '../../constants/routes';
 import { useCanCommand } from '../../hooks/useCanCommand';
@@ -54,7 +56,13 @@ export function FlagDetailScreen({
           )}
           <FlaggedFace flag={flag} />
           <FlagShift flag={flag} />
+          {flag.kind === 'missed_check' && (
+            <ShiftChecks shiftId={flag.shiftId} />
+          )}
           <FlagSelfies flag={flag} />
+          {flag.kind === 'shared_device' && (
+            <PhoneSharers shiftId={flag.shiftId} withSelfies />
+          )}
           <FlagPlace key={flag.id} flag={flag} />
           {canCommand && (
             <MenuRow

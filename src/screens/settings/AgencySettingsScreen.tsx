@@ -3,6 +3,7 @@ import {
   CUT_OFFS,
   PAY_PERIOD_TYPES,
   REST_DAY_RULES,
+  PRESENCE_CHECKS_MAX,
   type Agency,
 } from '@guard/core/schemas/agency';
 import { useNavigation } from '@react-navigation/native';
@@ -34,6 +35,11 @@ const NUMBER_FIELDS = [
   { name: 'breachGraceSec', icon: Hourglass },
   { name: 'accuracyLimitM', icon: Crosshair },
 ] as const;
+
+const CHECK_COUNTS = Array.from(
+  { length: PRESENCE_CHECKS_MAX + 1 },
+  (_, value) => ({ value, label: String(value) }),
+);
 
 export function AgencySettingsScreen() {
   const { t } = useTranslation('settings');
@@ -96,6 +102,19 @@ function AgencyForm({ agency }: { agency: Agency }) {
           inputMode="numeric"
         />
       ))}
+      <FormField
+        control={control}
+        name="presenceChecks"
+        render={field => (
+          <ChoiceChips
+            {...field}
+            value={Number(field.value)}
+            label={t('field.presenceChecks')}
+            hint={t('hint.presenceChecks')}
+            choices={CHECK_COUNTS}
+          />
+        )}
+      />
       <FormField
         control={control}
         name="compareFaces"

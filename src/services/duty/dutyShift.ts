@@ -6,6 +6,7 @@ import {
   type ShiftFacts,
 } from '@guard/core/judge/facts';
 import { savedAorSchema } from '@guard/core/schemas/aor';
+import { isClockEvent } from '@guard/core/schemas/attendanceEvent';
 import type { MyShift } from '@guard/core/schemas/duty';
 import { CLOSE_CAUSES } from '@guard/core/schemas/shift';
 import { tolerant } from '@guard/core/schemas/tolerant';
@@ -24,6 +25,7 @@ export const dutyShiftSchema = z.object({
   endedAt: z.number().nullish(),
   endedHow: z.string().nullish(),
   afterMove: z.boolean().optional(),
+  checkAskedAt: z.number().nullish(),
   post: z.object({
     id: z.string(),
     name: z.string(),
@@ -61,6 +63,7 @@ export function shiftsIn(reply: MyShift): DutyShift[] {
         endedAt: parseOrNull(shift.endedAt),
         endedHow: shift.endedHow,
         afterMove: shift.afterMove,
+        checkAskedAt: parseOrNull(shift.checkAskedAt),
         post: { id, name, client, aor: savedAorSchema.parse(post) },
       };
     })
@@ -96,7 +99,7 @@ export function withEvent(
   shift: DutyShift,
   event: Omit<UnsentEvent, 'place'>,
 ): DutyShift {
-  if (event.shiftId !== shift.id || event.mocked) {
+  if (event.shiftId !== shift.id || event.mocked || !isClockEvent(event)) {
     return shift;
   }
   if (event.kind === 'clock_in') {

@@ -24,6 +24,7 @@ const rosterSchema = z.object({
     pingIntervalSec: z.number(),
     breachGraceSec: z.number(),
     accuracyLimitM: z.number(),
+    presenceChecks: z.number().default(0),
   }),
   shifts: z.array(dutyShiftSchema),
   /** The latest change to each shift, until it is over or the guard dismisses it. */

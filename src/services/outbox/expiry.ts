@@ -1,4 +1,5 @@
 import { EVENT_MAX_AGE_MS, PING_MAX_AGE_MS } from '@guard/core/judge/limits';
+import { isClockEvent } from '@guard/core/schemas/attendanceEvent';
 import { DAY, HOUR } from '@guard/core/time/units';
 import type { UnsentEvent } from './formats';
 
@@ -14,7 +15,8 @@ export function expiriesOf(unsent: {
   oldestAt: number | null;
 }) {
   const oldest = {
-    event: unsent.events.find(event => !event.mocked)?.at,
+    event: unsent.events.find(event => isClockEvent(event) && !event.mocked)
+      ?.at,
     ping: unsent.oldestAt,
   };
   return (['event', 'ping'] as const).flatMap(kind => {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 // Version 1 of what the queue stores. These are not the API's schemas, which a
 // later release may tighten: what one release queued, every later one must read.
 
-const eventKind = z.enum(['clock_in', 'clock_out']);
+const eventKind = z.enum(['clock_in', 'clock_out', 'presence']);
 
 const report = z.object({
   id: z.string(),

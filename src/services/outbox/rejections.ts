@@ -12,6 +12,15 @@ const BLAMELESS: string[] = [
   'weak_gps',
 ];
 
+/** An answer that meets one of these was to a check that does not count either. */
+const NOT_CHECKED = [
+  'shift_over',
+  'shift_cancelled',
+  'shift_changed',
+  'not_clocked_in',
+  'too_old',
+];
+
 interface Circumstances {
   /** The phone went on recording after this item. */
   hasMoreQueued: boolean;
@@ -27,6 +36,9 @@ export function rejectionOf(
 ): Rejection | null {
   // A phone pings on until it hears of the close, and the guard loses nothing by it.
   if (code === 'after_close') {
+    return null;
+  }
+  if (kind === 'presence' && NOT_CHECKED.includes(code)) {
     return null;
   }
   if (kind === 'clock_out' && earlier.some(r => r.claimedShiftId === shiftId)) {

@@ -32,6 +32,8 @@ const factorySettings = () => ({
   /** A fraction, or -1 for unknown. */
   battery: 0.8,
   batterySaver: false,
+  /** A fraction. Android's -1 follows the system. */
+  brightness: 0.2,
   /** Added to `performance.now()` to give the time since the phone was switched on. */
   uptimeOffset: 3 * DAY,
   appState: 'active' as 'active' | 'inactive' | 'background',

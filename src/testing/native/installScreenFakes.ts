@@ -45,5 +45,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@adrianso/react-native-device-brightness', () =>
+  require('./brightness'),
+);
 jest.mock('react-native-maps', () => require('./googleMaps'));
 jest.mock('react-native-vision-camera', () => require('./visionCamera'));

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { AppProcess } from '../system/appProcess';
 import type { Device } from '../system/device';
-import { answer, EMITTER, withConstants } from './stubs';
+import { answer, EMITTER, ignore, withConstants } from './stubs';
 
 interface Entry {
   service: string;
@@ -53,6 +53,10 @@ export const handsetModules = (app: AppProcess) => ({
     getBatteryLevelSync: () => 0.5,
     getPowerStateSync: () => ({ lowPowerMode: false }),
     isLocationEnabledSync: () => true,
+  },
+  RNDeviceBrightness: {
+    getBrightnessLevel: answer(0.2),
+    setBrightnessLevel: ignore,
   },
   ReactNativeBiometrics: {
     isSensorAvailable: answer({ available: true }),

@@ -12,6 +12,8 @@ import { Notice } from '../../feedback/Notice';
 import { SelfieComparison } from '../../flags/SelfieComparison';
 import { Section } from '../../layout/Section';
 import { ShiftTrailMap } from '../../maps/ShiftTrailMap';
+import { PhoneSharers } from '../../presence/PhoneSharers';
+import { ShiftChecks } from '../../presence/ShiftChecks';
 import { Txt } from '../../text/Txt';
 import { joined } from '../useWording';
 
@@ -47,6 +49,10 @@ export function Evidence({ statement }: { statement: Statement }) {
         </Section>
       )}
       {events.currentData && <UnmatchedFaces shift={statement} />}
+      {statement.marks.includes('shared_phone') && (
+        <PhoneSharers shiftId={shiftId} withSelfies />
+      )}
+      {clockInAt && <ShiftChecks shiftId={shiftId} />}
       <FailureNotice error={attempts.error} onRetry={attempts.refetch} />
       {!!attempts.currentData?.length && (
         <Section title={t('mark.refused_attempts')}>

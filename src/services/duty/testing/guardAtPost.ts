@@ -32,6 +32,7 @@ function loadServices() {
     ...(require('../../outbox/outbox') as typeof import('../../outbox/outbox')),
     ...(require('../../permissions/permissions') as typeof import('../../permissions/permissions')),
     ...(require('../../permissions/privacy') as typeof import('../../permissions/privacy')),
+    ...(require('../../presence/presenceChecks') as typeof import('../../presence/presenceChecks')),
     ...(require('../../session/session') as typeof import('../../session/session')),
     ...(require('../../position/position') as typeof import('../../position/position')),
     ...(require('../../tracking/tracker') as typeof import('../../tracking/tracker')),

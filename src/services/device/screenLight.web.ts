@@ -1,0 +1,4 @@
+import type { BrightenScreen } from './screenLight';
+
+/** A page has no say over the screen's brightness. */
+export const brightenScreen = (() => () => {}) satisfies BrightenScreen;
