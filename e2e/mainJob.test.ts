@@ -67,6 +67,7 @@ test('a walk outside turns the guard red, opens a flag and is deducted in the ex
     { Name: NAME, 'Verified Hours': '0.75', 'Gross Pay': '65.16' },
   ]);
   await press(payroll, 'Review');
+  await payroll.getByRole('link', { name: /Outside AOR/ }).click();
   await see(payroll, /Outside the AOR from .*: 15 min deducted/);
 });
 

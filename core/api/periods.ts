@@ -29,6 +29,14 @@ export const periodCalls = {
     query: pageQuery.extend(periodFilter.shape),
     reply: pageOf(periodSchema),
   },
+  due: {
+    method: 'GET',
+    path: '/periods/due',
+    summary:
+      'The oldest period that waits for its lock, else the oldest unsettled one, else the current one',
+    access: PAYROLL,
+    reply: periodSchema,
+  },
   get: {
     method: 'GET',
     path: '/periods/:id',

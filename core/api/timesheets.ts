@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { adjustmentSchema, newAdjustmentSchema } from '../schemas/adjustment';
+import { causeAnswerSchema, causeGroupsSchema } from '../schemas/cause';
 import { idParams, idSchema, pageOf, pageQuery } from '../schemas/fields';
 import { decidedLinesSchema, lineSchema } from '../schemas/line';
 import {
@@ -11,6 +12,8 @@ import {
 import { PAYROLL } from '../schemas/role';
 import { reviewItemSchema, statementSchema } from '../schemas/statement';
 import {
+  reviewFilter,
+  reviewQuery,
   timesheetFilter,
   timesheetPlacesSchema,
   timesheetQuery,
@@ -83,16 +86,25 @@ export const timesheetCalls = {
     path: '/timesheets/review',
     summary: 'Lines that need a decision, largest first',
     access: PAYROLL,
-    query: pageQuery.extend({
-      period: idSchema,
-      show: z
-        .enum(
-          ['unreviewed', 'reviewed', 'after_lock'],
-          'Show unreviewed, reviewed or after_lock.',
-        )
-        .default('unreviewed'),
-    }),
+    query: reviewQuery,
     reply: pageOf(reviewItemSchema),
+  },
+  causes: {
+    method: 'GET',
+    path: '/timesheets/causes',
+    summary: 'Those lines in groups by cause, with their time and pesos',
+    access: PAYROLL,
+    query: reviewFilter,
+    reply: causeGroupsSchema,
+  },
+  answerCause: {
+    method: 'POST',
+    path: '/timesheets/causes',
+    summary:
+      'Answer one cause on these lines, and tick off those with no other',
+    access: PAYROLL,
+    body: causeAnswerSchema,
+    reply: decidedLinesSchema,
   },
   setReviewed: {
     method: 'POST',

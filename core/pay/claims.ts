@@ -56,12 +56,16 @@ export const undecidedSpans = (
     ...line.heldElsewhere,
   ]);
 
-/** What accepting these claims would add to the line, each minute once. */
-export function claimedMinutes(line: ClaimedLine, claims = line.claims) {
-  const { time, override } = line;
-  const spans = claims.flatMap(claim => undecidedSpans(claim, line));
-  return spans.length === 0
+/** What paying this time would add to the line. */
+export const addedMinutes = ({ time, override }: ClaimedLine, spans: Span[]) =>
+  spans.length === 0
     ? 0
     : paidMinutes(time, withGrant(time, override, 'claims', spans)) -
-        paidMinutes(time, override);
-}
+      paidMinutes(time, override);
+
+/** What accepting these claims would add to the line, each minute once. */
+export const claimedMinutes = (line: ClaimedLine, claims = line.claims) =>
+  addedMinutes(
+    line,
+    claims.flatMap(claim => undecidedSpans(claim, line)),
+  );

@@ -1,11 +1,11 @@
 import type { Assessment } from '../judge/assessShift';
-import { minutesIn, roundToMinutes } from '../judge/minutes';
+import { roundToMinutes } from '../judge/minutes';
 import type { Mark, ReviewReason } from '../schemas/line';
 import { type Span, subtractSpans, totalMs } from '../time/spans';
-import { figuresOf, shortfallsOf } from './account';
+import { figuresOf } from './account';
 import type { JudgedTime } from './judgedTime';
 
-const LONG_UNCONFIRMED_MIN = 30;
+export const LONG_UNCONFIRMED_MIN = 30;
 /** A clock-out this long after the end is more than a handover. */
 export const STAYED_PAST_END_MIN = 15;
 
@@ -40,7 +40,7 @@ interface ReviewFacts {
   overlaps: boolean;
 }
 
-/** Why a line needs a decision, and how many minutes hang on it. */
+/** All that is out of the ordinary on a line, answered or not, and how many minutes hang on it. */
 export function reviewOf(facts: ReviewFacts) {
   const figures = figuresOf(facts.time);
   const longUnconfirmed = figures.unconfirmedMin >= LONG_UNCONFIRMED_MIN;
@@ -71,29 +71,3 @@ export function reviewOf(facts: ReviewFacts) {
     ),
   };
 }
-
-/** Marks that only say why time had to be claimed. */
-const TOLD_BY_A_CLAIM: readonly Mark[] = [
-  'offline',
-  'auto_closed',
-  'ended_by_commander',
-  'relieved',
-  'stayed_past_end',
-  'refused_attempts',
-];
-const ANSWERED_BY_A_CLAIM: readonly ReviewReason[] = [
-  'claimed',
-  'missed',
-  'late',
-  'cut_short',
-  'deducted',
-  'marked',
-  'explained',
-  'evidence_changed',
-];
-
-/** Whether deciding on this time left nothing else on the line to look at. */
-export const isAnsweredBy = (decided: readonly Span[], facts: ReviewFacts) =>
-  minutesIn(subtractSpans(shortfallsOf(facts.time), decided)) === 0 &&
-  facts.marks.every(mark => TOLD_BY_A_CLAIM.includes(mark)) &&
-  reviewOf(facts).reasons.every(reason => ANSWERED_BY_A_CLAIM.includes(reason));

@@ -38,6 +38,8 @@ export const agencySchema = z.object({
   payPeriod: payPeriodSchema,
   cutOff: cutOffSchema,
   restDayRule: storedRestDayRule,
+  /** Lateness and leaving early of up to this much in all are deducted, but not listed for review. */
+  lateToleranceMin: z.int().default(0),
   /** Missing only from a copy that an earlier app stored. */
   compareFaces: z.boolean().optional(),
 });
@@ -52,6 +54,7 @@ export const AGENCY_DEFAULTS = {
   payPeriod: 'semi_monthly',
   cutOff: '15_end',
   restDayRule: 'calendar_day',
+  lateToleranceMin: 10,
 } as const satisfies Partial<Agency>;
 
 export const agencyNameSchema = requiredText("Enter the agency's name.");
@@ -93,6 +96,11 @@ export const agencyChangeSchema = z
     payPeriod: payPeriodSchema,
     cutOff: cutOffSchema,
     restDayRule: restDayRuleSchema,
+    lateToleranceMin: typedWholeNumber(
+      0,
+      60,
+      'Lateness without review runs from 0 to 60 minutes.',
+    ),
     compareFaces: z.boolean('Say whether faces are compared.'),
   })
   .partial();

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { lineCauseSchema } from './cause';
 import { claimSchema } from './claim';
 import { idSchema, instantSchema, pageOf, pesosSchema } from './fields';
 import { DAY_TYPES } from './holiday';
@@ -144,12 +145,15 @@ export const lineSchema = figuresSchema.extend({
   grossPay: pesosSchema,
   premiumPay: pesosSchema,
   totalPay: pesosSchema,
+  /** All that is out of the ordinary, whether or not it needs a decision. */
   reviewReasons: z.array(z.enum(REVIEW_REASONS)),
-  /** It has reasons and is not ticked off. */
+  /** What nobody has answered yet, or had not at the lock. */
+  causes: z.array(lineCauseSchema),
+  /** It is on the review list. */
   needsReview: z.boolean(),
   reviewedAt: instantSchema.nullable(),
   reviewedByName: z.string().nullable(),
-  /** Rises when its evidence, its claims or its override change. */
+  /** Rises when its evidence, its claims, or a commander's or HR's answers change. */
   revision: z.int(),
 });
 export type TimesheetLine = z.infer<typeof lineSchema>;

@@ -22,7 +22,7 @@ const overrideMinSchema = z
   .min(0, MINUTES_RANGE)
   .max(OVERRIDE_MAX_MIN, MINUTES_RANGE);
 
-/** Also ticks the line off the review list. */
+/** Whether to tick the line off the review list. Left out: if no other cause is open. */
 const markReviewed = z.boolean('Give true or false.').optional();
 
 export const bulkOf = <Item extends z.ZodType>(item: Item) =>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { undecidedSchema } from './cause';
 import { dateSchema, idSchema, instantSchema, pesosSchema } from './fields';
 import { typedPesosSchema } from './typedPesos';
 
@@ -43,6 +44,7 @@ export const lockCheckSchema = z.object({
   totalPay: pesosSchema,
   /** These warn, and do not block. */
   unreviewedLines: z.int(),
+  ...undecidedSchema.shape,
   claimedLines: z.int(),
   claimedMin: z.int(),
   incompleteHolidayYears: z.array(z.int()),

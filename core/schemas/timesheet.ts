@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { causeSchema } from './cause';
 import {
   idSchema,
   NAME_MAX_LENGTH,
@@ -18,6 +19,25 @@ export const timesheetFilter = z.object({
   search: optionalText(NAME_MAX_LENGTH).optional(),
 });
 export type TimesheetFilter = z.infer<typeof timesheetFilter>;
+
+export const reviewFilter = timesheetFilter.pick({
+  period: true,
+  postId: true,
+  client: true,
+});
+export type ReviewFilter = z.infer<typeof reviewFilter>;
+
+export const reviewQuery = reviewFilter.extend(pageQuery.shape).extend({
+  show: z
+    .enum(
+      ['unreviewed', 'reviewed', 'after_lock'],
+      'Show unreviewed, reviewed or after_lock.',
+    )
+    .default('unreviewed'),
+  /** Only the lines of that group. */
+  cause: causeSchema.optional(),
+});
+export type ReviewQuery = z.output<typeof reviewQuery>;
 
 export const TIMESHEET_SORTS = [
   'fullName',

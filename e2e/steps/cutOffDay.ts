@@ -18,7 +18,8 @@ export async function cutOffDay() {
     site,
     agency,
     openAsHr: (path: string) => site.open({ as: agency.hr, path }),
-    reviewPath: `periods/${day.period.id}/review`,
+    groupsPath: `periods/${day.period.id}/review`,
+    reviewPath: `periods/${day.period.id}/review?show=unreviewed`,
   };
 }
 

@@ -86,7 +86,14 @@ export async function tourStops(
     ],
     hr: [
       ['timesheets', `timesheets?periodId=${period}`, '₱'],
-      ['review', `periods/${period}/review`, /\d\d:\d\d/],
+      [
+        'groups',
+        `periods/${period}/review`,
+        '₱',
+        { answer: /^(Accept|Tanggapin):/ },
+      ],
+      ['group', `periods/${period}/review?cause=breach`, /\d\d:\d\d/],
+      ['review', `periods/${period}/review?show=unreviewed`, /\d\d:\d\d/],
       ['guard-lines', `periods/${period}/guards/${flag.memberId}`, '₱'],
       ['statement', `statements/${flag.shiftId}`, '₱'],
       ['holidays', 'holidays', '2027'],

@@ -12,6 +12,7 @@ import { shiftCalls } from '@guard/core/api/shifts';
 import { timesheetCalls } from '@guard/core/api/timesheets';
 import { wageAreaCalls } from '@guard/core/api/wageAreas';
 import { REST_DAY_RULES } from '@guard/core/schemas/agency';
+import { FLAG_OUTCOMES } from '@guard/core/schemas/flag';
 import { HOUR, MINUTE, toIso } from '@guard/core/time/units';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -120,6 +121,14 @@ async function randomAgency(seed: number) {
       attempt(agencyCalls.update, {
         body: { restDayRule: pick(REST_DAY_RULES) },
       }),
+    async () => {
+      const line = await anyLine();
+      const { cause } = pick<any>(line?.causes ?? []) ?? {};
+      const answer = pick(['pay', 'leave']);
+      await attempt(timesheetCalls.answerCause, {
+        body: { cause, answer, lines: [line], reason: 'Sample' },
+      });
+    },
     async () => edit(periodCalls.lock, await anyPeriod(), {}),
     addShift,
     addShift,
@@ -146,8 +155,11 @@ async function randomAgency(seed: number) {
       }),
     async () =>
       edit(flagCalls.update, await any(flagCalls.list), {
-        state: 'resolved',
         note: 'Sample',
+        ...pick([
+          { state: 'open' },
+          { state: 'resolved', outcome: pick(FLAG_OUTCOMES) },
+        ]),
       }),
     async () =>
       edit(
@@ -176,6 +188,7 @@ async function randomAgency(seed: number) {
         body: pick([
           { timezone: pick(['Asia/Manila', 'Asia/Dubai']) },
           { breachGraceSec: below(600) },
+          { lateToleranceMin: below(30) },
         ]),
       }),
     () =>

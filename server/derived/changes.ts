@@ -54,7 +54,7 @@ interface AgencyRecord {
 }
 
 /** Settings on which the lines of open periods depend. */
-const PRICING_SETTINGS: (keyof Agency)[] = ['restDayRule'];
+const PRICING_SETTINGS: (keyof Agency)[] = ['restDayRule', 'lateToleranceMin'];
 
 /** It was created, or these of its settings changed. */
 export async function agencyChanged(

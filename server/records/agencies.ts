@@ -15,6 +15,7 @@ export async function loadAgency(db: Db, agencyId: string): Promise<Agency> {
       'payPeriod',
       'cutOff',
       'restDayRule',
+      'lateToleranceMin',
       'compareFaces',
     ])
     .where('id', '=', agencyId)

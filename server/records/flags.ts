@@ -120,6 +120,15 @@ export const toFlag = (row: FlagRow): Flag => ({
 
 export type StandingFlag = Selectable<FlagsTable>;
 
+/** The time that a flag's outcome is about. A clock-in is late from the start, though it is flagged only later. */
+export const timeOfFlag = (
+  { kind, openedAt, closedAt }: StandingFlag,
+  shift: { startAt: number; endAt: number },
+) => ({
+  from: kind === 'missed_clock_in' ? shift.startAt : openedAt,
+  to: closedAt ?? shift.endAt,
+});
+
 /** Each shift's flags that are not withdrawn, oldest first. */
 export async function loadStandingFlags(db: Db, shiftKeys: number[]) {
   const flags = await selectIn(shiftKeys, keys =>

@@ -1,14 +1,16 @@
 import { RATE_UNITS_PER_CENTAVO } from '@guard/core/money/rates';
+import { triageSchema } from '@guard/core/pay/causes';
 import { claimDecisionSchema, lineClaimSchema } from '@guard/core/pay/claims';
 import { judgedTimeSchema, spanSchema } from '@guard/core/pay/judgedTime';
 import { storedRestDayRule } from '@guard/core/schemas/agency';
+import { causeSchema } from '@guard/core/schemas/cause';
 import { DAY_TYPES } from '@guard/core/schemas/holiday';
 import { MARKS } from '@guard/core/schemas/line';
 import { columnFormat } from '@guard/core/storage/storedFormat';
 import { z } from 'zod';
 import type { TimesheetLinesTable } from './schema/payrollTables';
 
-/** All that a line takes from its shift. When any of it changes, the line is reviewed again. */
+/** All that a line takes from its shift. When any of it but the triage changes, the line is reviewed again. */
 const evidenceSchema = z.object({
   time: judgedTimeSchema,
   clockInAt: z.number().nullable(),
@@ -26,6 +28,7 @@ const evidenceSchema = z.object({
   heldElsewhere: z.array(spanSchema).default([]),
   /** It and another line would pay the same time. */
   overlaps: z.boolean().default(false),
+  triage: triageSchema.default(() => triageSchema.parse({})),
 });
 export type Evidence = z.infer<typeof evidenceSchema>;
 
@@ -71,6 +74,11 @@ const pricingSchema = z.object({
     premiumPay: z.number(),
     totalPay: z.number(),
   }),
+  causes: z
+    .array(
+      z.object({ cause: causeSchema, minutes: z.number(), pay: z.number() }),
+    )
+    .default([]),
 });
 export type Pricing = z.infer<typeof pricingSchema>;
 

@@ -41,6 +41,7 @@ export async function loadBook(db: Db, agencyId: string) {
       'payPeriod',
       'cutOff',
       'restDayRule',
+      'lateToleranceMin',
       'calendar',
     ])
     .where('id', '=', agencyId)
@@ -90,6 +91,24 @@ export async function assertPeriodsOpen(
 ) {
   const book = await loadBook(db, agencyId);
   startAts.map(book.at).forEach(assertOpen);
+}
+
+/** It has a line or an adjustment. */
+export async function isInUse(db: Db, periodId: string) {
+  const line = await db
+    .selectFrom('timesheetLines')
+    .select('id')
+    .where('periodId', '=', periodId)
+    .where('standing', '=', 1)
+    .limit(1)
+    .executeTakeFirst();
+  const adjustment = await db
+    .selectFrom('adjustments')
+    .select('id')
+    .where('periodId', '=', periodId)
+    .limit(1)
+    .executeTakeFirst();
+  return Boolean(line ?? adjustment);
 }
 
 /** Stores a period that is about to hold something, and notes that in `book`. */

@@ -99,7 +99,7 @@ export const presentDeductions = (
 export function presentLine(line: PricedLine): TimesheetLine {
   const evidence = contentOf(line);
   const { time, override } = evidence;
-  const { postName, client, terms, buckets, pay } = pricingJson.read(
+  const { postName, client, terms, buckets, pay, causes } = pricingJson.read(
     line.pricing,
   );
 
@@ -138,6 +138,7 @@ export function presentLine(line: PricedLine): TimesheetLine {
     ...presentPay(pay),
     reviewReasons: reviewOf(reviewFactsOf(evidence, line.changedSinceDecision))
       .reasons,
+    causes: causes.map(each => ({ ...each, pay: toPesos(each.pay) })),
     needsReview: line.review === 'unreviewed',
     reviewedAt: toIsoOrNull(line.reviewedAt),
     reviewedByName: line.reviewedByName,

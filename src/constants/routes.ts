@@ -1,4 +1,5 @@
 import type { EventKind } from '@guard/core/schemas/attendanceEvent';
+import type { Cause } from '@guard/core/schemas/cause';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -43,7 +44,13 @@ export type StackParams = {
 
   GuardLines: { periodId: string; memberId: string };
   ShiftStatement: { shiftId: string };
-  NeedsReview: { periodId: string };
+  NeedsReview: {
+    periodId: string;
+    show?: 'unreviewed' | 'reviewed';
+    cause?: Cause;
+    client?: string;
+    postId?: string;
+  };
   Differences: { periodId: string };
   Holidays: { year?: string } | undefined;
   WageAreas: undefined;

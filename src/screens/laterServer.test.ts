@@ -60,11 +60,21 @@ test('review names unknown deductions and reasons', async () => {
   const { world, period } = await cutOffDay();
   const app = await launchApp(world, {
     as: world.agency.hr,
-    link: `guardattendance://periods/${period.id}/review`,
+    link: `guardattendance://periods/${period.id}/review?show=unreviewed`,
   });
   expectShown(app, DEDUCTION);
   // A mark and a reason on each of four lines.
   expect(app.screen.getAllByText('Brand new')).toHaveLength(8);
+});
+
+test('review names an unknown cause, and offers no answer for its whole group', async () => {
+  const { world, period } = await cutOffDay();
+  fakePhone.set({ rewriteReply: unknownIn('cause') });
+  const app = await launchApp(world, {
+    as: world.agency.hr,
+    link: `guardattendance://periods/${period.id}/review`,
+  });
+  expectShown(app, 'Brand new', NO_MEANING, 'Read each');
 });
 
 test("a commander's screens name unknown states, kinds and statuses", async () => {

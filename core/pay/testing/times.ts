@@ -56,7 +56,7 @@ const spanWithin = ({ from, to }: Span) =>
       to: from + Math.max(a, b) * SECOND,
     }));
 
-const spansWithin = (window: Span) =>
+export const spansWithin = (window: Span) =>
   fc.array(spanWithin(window), { maxLength: 2 }).map(mergeSpans);
 
 export const anyJudgedTime = (schedule: Span) =>

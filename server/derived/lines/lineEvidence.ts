@@ -1,14 +1,29 @@
 import { judgedTimeOf } from '@guard/core/pay/judgedTime';
 import { doubtedMinutes, STAYED_PAST_END_MIN } from '@guard/core/pay/review';
+import { takesOutcome } from '@guard/core/schemas/flag';
 import { type Mark, MARKS } from '@guard/core/schemas/line';
 import type { Db } from '../../platform/db/types';
 import { found } from '../../platform/http/errors';
 import { presentClaims } from '../../records/claims';
 import { loadLinesOfShifts } from '../../records/currentLines';
+import { type StandingFlag, timeOfFlag } from '../../records/flags';
 import { minutesPastEnd } from '../../records/lineReview';
 import { contentOf, decidedOn, type Evidence } from '../../records/lines';
 import { claimsOf } from './lineClaims';
 import { type Findings, loadFindings } from './shiftFindings';
+
+function triageOf({ flags, facts, clockBorneOut }: Findings) {
+  const timeUnder = (holds: (flag: StandingFlag) => unknown) =>
+    flags
+      .filter(flag => takesOutcome(flag.kind) && holds(flag))
+      .map(flag => timeOfFlag(flag, facts));
+  return {
+    upheld: timeUnder(flag => flag.outcome === 'stands'),
+    disputed: timeUnder(flag => flag.explanation),
+    gpsErrors: timeUnder(flag => flag.possiblyGpsError),
+    clockBorneOut,
+  };
+}
 
 export function evidenceOf(findings: Findings, now: number): Evidence {
   const { shift, facts, assessment, flags, refusedAttempts } = findings;
@@ -58,6 +73,7 @@ export function evidenceOf(findings: Findings, now: number): Evidence {
     explanations: flags.flatMap(flag => flag.explanation ?? []).sort(),
     endNote: shift.endNote,
     breachShrank: findings.breachShrank,
+    triage: triageOf(findings),
   };
 }
 

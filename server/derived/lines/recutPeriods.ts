@@ -2,28 +2,12 @@ import { changeCycle, cycleOf } from '@guard/core/periods/payCalendar';
 import type { Tx } from '../../platform/db/types';
 import {
   calendarJson,
+  isInUse,
   loadBook,
   storePeriod,
   type Book,
 } from '../../records/periods';
 import { markAllStale } from '../pricing/staleness';
-
-async function isInUse(tx: Tx, periodId: string) {
-  const line = await tx
-    .selectFrom('timesheetLines')
-    .select('id')
-    .where('periodId', '=', periodId)
-    .where('standing', '=', 1)
-    .limit(1)
-    .executeTakeFirst();
-  const adjustment = await tx
-    .selectFrom('adjustments')
-    .select('id')
-    .where('periodId', '=', periodId)
-    .limit(1)
-    .executeTakeFirst();
-  return Boolean(line ?? adjustment);
-}
 
 /** The last day of the latest period in use. Later ones are forgotten, to be cut anew. */
 async function keepPeriodsInUse(tx: Tx, book: Book) {
@@ -31,8 +15,13 @@ async function keepPeriodsInUse(tx: Tx, book: Book) {
     if (lock || (await isInUse(tx, id))) {
       return endDate;
     }
-    await tx.deleteFrom('timesheetRows').where('periodId', '=', id).execute();
-    await tx.deleteFrom('staleTimesheets').where('periodId', '=', id).execute();
+    for (const table of [
+      'timesheetRows',
+      'lineCauses',
+      'staleTimesheets',
+    ] as const) {
+      await tx.deleteFrom(table).where('periodId', '=', id).execute();
+    }
     await tx.deleteFrom('payPeriods').where('id', '=', id).execute();
   }
   return null;

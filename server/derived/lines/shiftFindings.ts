@@ -1,4 +1,5 @@
 import { type Assessment, assessShift } from '@guard/core/judge/assessShift';
+import { isClockBorneOut } from '@guard/core/judge/clockDoubt';
 import type { ShiftFacts } from '@guard/core/judge/facts';
 import { sparseGaps } from '@guard/core/judge/sparseGaps';
 import type { Span } from '@guard/core/time/spans';
@@ -25,6 +26,7 @@ export interface Findings {
   /** A clock event came from the offline queue. */
   offline: boolean;
   doubtfulClock: boolean;
+  clockBorneOut: boolean;
   sparseGaps: Span[];
   /** Selfies that did not pass, and that staff have not found to be the guard. */
   doubtedFaces: FaceMismatch[];
@@ -68,13 +70,16 @@ export async function loadFindings(db: Db, shiftIds: string[], now: number) {
     const ownAttempts = (attempts.get(shift.key) ?? []).filter(
       attempt => attempt.memberId === shift.memberId,
     );
+    const stamps = [...events, ...pings];
+    const doubtfulClock = stamps.some(stamp => stamp.clockUnverified);
     findings.set(shift.id, {
       shift,
       facts,
       assessment,
       flags: flags.get(shift.key) ?? [],
       offline: events.some(event => event.queuedOffline),
-      doubtfulClock: [...events, ...pings].some(fix => fix.clockUnverified),
+      doubtfulClock,
+      clockBorneOut: doubtfulClock && isClockBorneOut(stamps),
       sparseGaps: shift.keepsFirstRules
         ? []
         : sparseGaps(

@@ -4,12 +4,13 @@ import { figuresOf } from '@guard/core/pay/account';
 import { claimedMinutes } from '@guard/core/pay/claims';
 import { hasLine } from '@guard/core/pay/hasLine';
 import type { Period } from '@guard/core/periods/periodBook';
+import { subtractSpans } from '@guard/core/time/spans';
 import { chunksOf } from '../../platform/db/chunks';
 import { toBit, type Tx } from '../../platform/db/types';
 import { saveLine } from '../../records/currentLines';
 import { untickedReview } from '../../records/lineReview';
 import {
-  decidedOn,
+  contentOf,
   type Evidence,
   evidenceJson,
   type LineRecord,
@@ -33,74 +34,98 @@ const placeOf = (
   periodId: period.id,
 });
 
-const newLine = (
+function newLine(
+  book: Book,
   draft: Draft,
   period: Period,
   evidence: Evidence,
-): LineRecord => ({
-  ...placeOf(draft, period),
-  ...untickedReview({ ...evidence, ...decidedOn() }, 0),
-  id: randomUUID(),
-  standing: 1,
-  evidence: evidenceJson.write(evidence),
-  override: null,
-  decisions: null,
-  pricing: null,
-  revision: 1,
-  changedSinceDecision: 0,
-});
+): LineRecord {
+  const line = {
+    ...placeOf(draft, period),
+    id: randomUUID(),
+    standing: 1,
+    evidence: evidenceJson.write(evidence),
+    override: null,
+    decisions: null,
+    answered: null,
+    pricing: null,
+    revision: 1,
+    changedSinceDecision: 0,
+  } as const;
+  return { ...line, ...untickedReview(line, book.agency) };
+}
+
+/** What people say of a shift, as against what was measured. */
+const WORDS = ['triage', 'claims', 'heldElsewhere'];
 
 /** What must change for the line to match its draft, if anything. */
 function changesTo(
+  book: Book,
   line: LineRecord,
   draft: Draft,
   period: Period,
   keepsReview: boolean,
 ): Partial<LineRecord> | null {
-  const { evidence } = draft;
-  if (!evidence) {
+  if (!draft.evidence) {
     // A locked line that a late clock-in has reopened waits for the close.
     const waits = period.lock && draft.status !== 'cancelled';
     return line.standing && !waits
       ? { standing: 0, review: 'clear', claimedMin: null }
       : null;
   }
-  const text = evidenceJson.write(evidence);
-  const before = evidenceJson.read(line.evidence);
+  const evidence = evidenceJson.write(draft.evidence);
   const isSamePlace = line.standing && line.postId === draft.postId;
-  if (
-    isSamePlace &&
-    (line.evidence === text || isDeepStrictEqual(before, evidence))
-  ) {
+  if (isSamePlace && line.evidence === evidence) {
     return null;
   }
-  const content = { ...evidence, ...decidedOn(line) };
+  const [before, after] = [contentOf(line), contentOf({ ...line, evidence })];
+  const differsOnlyIn = (parts: string[]) =>
+    isSamePlace &&
+    (Object.keys(after) as (keyof Evidence)[]).every(
+      part =>
+        parts.includes(part) || isDeepStrictEqual(before[part], after[part]),
+    );
+  if (differsOnlyIn(period.lock ? ['triage'] : [])) {
+    return null;
+  }
+
+  const revision = line.revision + 1;
+  const listedAgain = (values: Partial<LineRecord>) => ({
+    ...values,
+    ...untickedReview({ ...line, ...values }, book.agency),
+  });
+  const withTickKept = (values: Partial<LineRecord>) =>
+    line.reviewedAt ? values : listedAgain(values);
   if (
     keepsReview &&
-    claimedMinutes(content) === 0 &&
+    claimedMinutes(after) === 0 &&
     isDeepStrictEqual(
       [figuresOf(before.time), before.overlaps],
-      [figuresOf(evidence.time), evidence.overlaps],
+      [figuresOf(after.time), after.overlaps],
     )
   ) {
     // What HR decided on these figures stands.
-    return {
-      ...(!line.reviewedAt &&
-        untickedReview(content, line.changedSinceDecision)),
-      evidence: text,
-    };
+    return withTickKept({ evidence });
   }
-  const changedSinceDecision = toBit(
-    Boolean(line.changedSinceDecision || line.reviewedAt || line.override),
-  );
-  return {
+  if (differsOnlyIn(WORDS)) {
+    const asksNothingNew =
+      differsOnlyIn(['triage']) &&
+      subtractSpans(before.triage.upheld, after.triage.upheld).length === 0;
+    return (asksNothingNew ? withTickKept : listedAgain)({
+      evidence,
+      revision,
+    });
+  }
+  return listedAgain({
     ...placeOf(draft, period),
-    ...untickedReview(content, changedSinceDecision),
     standing: 1,
-    evidence: text,
-    revision: line.revision + 1,
-    changedSinceDecision,
-  };
+    evidence,
+    revision,
+    answered: null,
+    changedSinceDecision: toBit(
+      Boolean(line.changedSinceDecision || line.reviewedAt || line.override),
+    ),
+  });
 }
 
 async function saveDrafts(
@@ -117,12 +142,12 @@ async function saveDrafts(
     if (evidence) {
       await storePeriod(tx, book, period);
     }
-    const changes = line && changesTo(line, draft, period, keepsReview);
+    const changes = line && changesTo(book, line, draft, period, keepsReview);
     if (changes) {
       await saveLine(tx, period, line, changes);
       touched.push(draft, line);
     } else if (evidence && !line) {
-      const made = newLine(draft, period, evidence);
+      const made = newLine(book, draft, period, evidence);
       // After the lock only its copy counts.
       added.push(
         period.lock

@@ -8,9 +8,9 @@ import { chunksOf } from '../../platform/db/chunks';
 import { groupBy } from '../../platform/db/groupBy';
 import type { Tx } from '../../platform/db/types';
 import {
-  evidenceJson,
+  contentOf,
   type LineRecord,
-  overrideOf,
+  type Pricing,
   pricingJson,
 } from '../../records/lines';
 import { loadPayTerms, termsOn } from '../../records/payTerms';
@@ -118,10 +118,12 @@ export async function preparePricing(
       const ownRate = own.hourlyRate ?? 0;
       const area = areaOf.get(record.postId);
       const minimum = minimumOn(area?.rates ?? [], date);
+      const content = contentOf(record);
       return {
         record,
-        time: evidenceJson.read(record.evidence).time,
-        override: overrideOf(record),
+        content,
+        time: content.time,
+        override: content.override,
         terms: {
           hourlyRate: Math.max(ownRate, minimum),
           wageArea: area && minimum > ownRate ? area.name : null,
@@ -138,7 +140,7 @@ export async function preparePricing(
   return (memberId: string, carried: WorkDay | null = null) =>
     priceLines(linesOf.get(memberId) ?? [], carried, dayParts).map(
       ({
-        line: { record, time, terms },
+        line: { record, content, terms },
         workDayBefore,
         workDayAfter,
         buckets,
@@ -147,7 +149,7 @@ export async function preparePricing(
         const { name: postName, client } = posts.get(record.postId)!;
         return {
           record,
-          time,
+          content,
           pricing: {
             postName,
             client,
@@ -156,6 +158,7 @@ export async function preparePricing(
             workDayAfter,
             buckets,
             pay,
+            causes: [] as Pricing['causes'],
           },
         };
       },

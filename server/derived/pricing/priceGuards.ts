@@ -1,3 +1,4 @@
+import { dayPartsIn } from '@guard/core/pay/dayParts';
 import type { Period } from '@guard/core/periods/periodBook';
 import { chunksOf } from '../../platform/db/chunks';
 import type { Tx } from '../../platform/db/types';
@@ -8,6 +9,7 @@ import {
   savePricing,
   selectLines,
 } from './periodLines';
+import { saveCauses, withCauses } from './priceCauses';
 import { sumRows } from './sumRows';
 
 async function loadAdjustments(tx: Tx, periodId: string, memberIds: string[]) {
@@ -22,7 +24,7 @@ async function loadAdjustments(tx: Tx, periodId: string, memberIds: string[]) {
   return new Map(sums.map(sum => [sum.memberId, sum.amount]));
 }
 
-/** Prices these guards' lines in an open period afresh, and rebuilds their rows. */
+/** Prices these guards' lines in an open period afresh, and rebuilds their causes and rows. */
 export async function priceGuards(
   tx: Tx,
   book: Book,
@@ -41,11 +43,15 @@ export async function priceGuards(
   );
   const carried = await loadCarriedWorkDays(tx, book, period, memberIds);
   const adjustments = await loadAdjustments(tx, period.id, memberIds);
-  const linesOf = guards.map(({ id }) => price(id, carried.get(id)));
+  const dayParts = dayPartsIn(period.timezone);
+  const linesOf = guards.map(({ id }) =>
+    withCauses(price(id, carried.get(id)), book.agency, dayParts),
+  );
   const rows = guards.flatMap((guard, index) =>
     sumRows(period.id, guard, linesOf[index]!, adjustments.get(guard.id)),
   );
   await savePricing(tx, 'timesheetLines', linesOf.flat());
+  await saveCauses(tx, period.id, memberIds, linesOf.flat());
   await tx
     .deleteFrom('timesheetRows')
     .where('periodId', '=', period.id)

@@ -17,7 +17,7 @@ export type Guard = Pick<MembersTable, 'id' | 'fullName' | 'employeeNo'>;
 
 export interface SummedLine {
   record: Pick<LineRecord, 'postId' | 'review' | 'override'>;
-  time: JudgedTime;
+  content: { time: JudgedTime };
   pricing: Pricing;
 }
 
@@ -35,9 +35,9 @@ function sumsOf(lines: SummedLine[]) {
     lines: lines.length,
     unreviewedLines: sum(line => Number(line.record.review === 'unreviewed')),
     overriddenLines: sum(line => Number(line.record.override !== null)),
-    scheduledMin: sum(line => scheduledMinutes(line.time)),
-    verifiedMin: sum(line => line.time.verifiedMin),
-    deductedMin: sum(line => line.time.deductedMin),
+    scheduledMin: sum(line => scheduledMinutes(line.content.time)),
+    verifiedMin: sum(line => line.content.time.verifiedMin),
+    deductedMin: sum(line => line.content.time.deductedMin),
     paidMin: totalMinutes(buckets),
     grossPay: sum(line => line.pricing.pay.grossPay),
     premiumPay: sum(line => line.pricing.pay.premiumPay),

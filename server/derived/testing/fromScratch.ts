@@ -25,7 +25,7 @@ async function derivedData(
       .selectAll()
       .where('agencyId', '=', agencyId)
       .orderBy('id');
-  const ofPeriods = (table: 'timesheetRows' | 'differences') =>
+  const ofPeriods = (table: 'timesheetRows' | 'differences' | 'lineCauses') =>
     read
       .selectFrom(table)
       .selectAll()
@@ -40,6 +40,10 @@ async function derivedData(
     totals: await ofPeriods('timesheetRows')
       .orderBy('scope')
       .orderBy('scopeKey')
+      .execute(),
+    causes: await ofPeriods('lineCauses')
+      .orderBy('lineId')
+      .orderBy('cause')
       .execute(),
     differences: await ofPeriods('differences').execute(),
   };
@@ -66,10 +70,9 @@ export const forgetDerivedData = (
       .set({ pricing: null })
       .where('periodId', 'in', open)
       .execute();
-    await tx
-      .deleteFrom('timesheetRows')
-      .where('periodId', 'in', open)
-      .execute();
+    for (const table of ['timesheetRows', 'lineCauses'] as const) {
+      await tx.deleteFrom(table).where('periodId', 'in', open).execute();
+    }
     await tx
       .deleteFrom('differences')
       .where('periodId', 'in', periods)

@@ -6,7 +6,7 @@ import type { Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { refusal } from '../../platform/http/errors';
 import { loadStatedClaims } from '../../records/claims';
-import type { FlagRow } from '../../records/flags';
+import { type FlagRow, timeOfFlag } from '../../records/flags';
 import { findShift } from '../../records/shifts';
 import {
   isDecided,
@@ -31,11 +31,7 @@ export async function claimFlagTime(
     throw refusal('invalid', 'Give a reason.', 'note');
   }
   const shift = await findShift(tx, caller, flag.shiftId);
-  // A clock-in is late from the start, though it is flagged only later.
-  const from = flag.kind === 'missed_clock_in' ? shift.startAt : flag.openedAt;
-  const spans = intersectSpans(heldSpans(shift), [
-    { from, to: flag.closedAt ?? shift.endAt },
-  ]);
+  const spans = intersectSpans(heldSpans(shift), [timeOfFlag(flag, shift)]);
   if (minutesIn(spans) > 0 && !(await claimOf(tx, flag))) {
     const claim = { ...spans[0]!, kind, reason, flagKey: flag.key };
     await recordClaim(tx, caller, shift, claim, now);

@@ -48,6 +48,7 @@ async function lockedPayroll() {
     weekly: settings({ payPeriod: 'weekly' }),
     cutOff: settings({ payPeriod: 'semi_monthly', cutOff: '5_20' }),
     limits: settings({ breachGraceSec: 0, accuracyLimitM: 5 }),
+    payRules: settings({ restDayRule: 'shift_start', lateToleranceMin: 60 }),
     newHoliday: () =>
       admin.call(holidayCalls.create, {
         body: { date: '2027-01-16', name: 'Late Day', kind: 'regular' },

@@ -19,6 +19,7 @@ import type { Caller } from '../../platform/http/caller';
 import { refusal } from '../../platform/http/errors';
 import { recordAudit } from '../../records/audit';
 import { checkYear } from '../../records/holidays';
+import { causesIn, undecidedOf } from '../../records/lineCauses';
 import { nameOf } from '../../records/members';
 import {
   type Book,
@@ -107,6 +108,10 @@ export async function checkLock(
     [...years].map(year => checkYear(db, period.agencyId, year)),
   );
   const totals = await totalsOf(db, { period: period.id });
+  const { undecidedPay, doubtedPay } = await undecidedOf(
+    db,
+    causesIn(db, period.id),
+  );
   return {
     ...blockers,
     period: presentPeriod(book, period),
@@ -114,6 +119,8 @@ export async function checkLock(
       !period.lock && blockers.ended && blockers.blockingShifts.length === 0,
     totalPay: totals.totalPay,
     unreviewedLines: totals.unreviewedLines,
+    undecidedPay,
+    doubtedPay,
     ...(await countUndecided(db, period)),
     incompleteHolidayYears: holidayYears
       .filter(each => !each.complete)

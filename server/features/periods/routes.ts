@@ -1,6 +1,7 @@
 import { periodCalls } from '@guard/core/api/periods';
 import type { Period } from '@guard/core/periods/periodBook';
 import { pricedPeriod } from '../../derived/current';
+import type { Database } from '../../platform/db/database';
 import type { Db } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { refusal } from '../../platform/http/errors';
@@ -8,6 +9,7 @@ import { type PageRequest, wholePage } from '../../platform/http/paging';
 import {
   type Book,
   findPeriod,
+  isInUse,
   loadBook,
   presentPeriod,
 } from '../../records/periods';
@@ -36,6 +38,18 @@ async function periodWithId(db: Db, agencyId: string, id: string) {
   return presentPeriod(book, period);
 }
 
+async function duePeriod(database: Database, agencyId: string, now: number) {
+  const book = await loadBook(database.read, agencyId);
+  for (const { id, startDate } of book.storedOpen) {
+    const period = book.on(startDate);
+    if (period.endAt <= now && (await isInUse(database.read, id))) {
+      return presentPeriod(book, period);
+    }
+  }
+  const [unsettled] = await unsettledPeriods(database, agencyId);
+  return unsettled?.period ?? presentPeriod(book, book.at(now));
+}
+
 export function registerPeriodRoutes({ route, act, database, clock }: Api) {
   const { read } = database;
   const priced = ({
@@ -52,6 +66,10 @@ export function registerPeriodRoutes({ route, act, database, clock }: Api) {
       ? wholePage([presentPeriod(book, book.on(query.date))])
       : listPeriods(book, query, clock.now());
   });
+
+  route(periodCalls.due, ({ caller }) =>
+    duePeriod(database, caller.agencyId, clock.now()),
+  );
 
   route(periodCalls.get, ({ caller, params }) =>
     periodWithId(read, caller.agencyId, params.id),

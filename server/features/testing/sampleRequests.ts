@@ -215,6 +215,7 @@ function payRequests(agency: WorkingAgency): Record<string, SampleRequest> {
   const overrideReason = 'Sample';
   return {
     'GET /periods': { who: members },
+    'GET /periods/due': { who: payroll },
     'GET /periods/:id': { who: members, ...about(period) },
     'GET /periods/:id/lock-check': { who: payroll, ...about(period) },
     'POST /periods/:id/lock': { who: payroll, ...about(period) },
@@ -224,6 +225,16 @@ function payRequests(agency: WorkingAgency): Record<string, SampleRequest> {
     'GET /timesheets/places': { who: payroll, query },
     'GET /shifts/:id/statement': { who: paid, ...about(finished) },
     'GET /timesheets/review': { who: payroll, query },
+    'GET /timesheets/causes': { who: payroll, query },
+    'POST /timesheets/causes': {
+      who: payroll,
+      body: {
+        cause: 'commander_claim',
+        answer: 'pay',
+        lines: [{ id: line.id }],
+        reason: 'Sample',
+      },
+    },
     'POST /timesheets/review': {
       who: payroll,
       body: { lines: [{ id: line.id }] },

@@ -1,14 +1,16 @@
 import { minutesIn } from '@guard/core/judge/minutes';
 import { spansOf, undecidedSpans } from '@guard/core/pay/claims';
 import { grantedSpans, withGrant } from '@guard/core/pay/paidTime';
-import { isAnsweredBy } from '@guard/core/pay/review';
 import type { ClaimDecisions } from '@guard/core/schemas/claim';
-import { subtractSpans } from '@guard/core/time/spans';
+import {
+  intersectSpans,
+  type Span,
+  subtractSpans,
+} from '@guard/core/time/spans';
 import type { Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { wholePage } from '../../platform/http/paging';
 import { detailsOf } from '../../records/audit';
-import { reviewFactsOf } from '../../records/lineReview';
 import { contentOf } from '../../records/lines';
 import { loadTakenTime } from '../../records/nearbyShifts';
 import { asSeen, decideOn, type Deciding, type OpenLine } from './decisions';
@@ -32,13 +34,18 @@ async function reopen(decide: Deciding, line: OpenLine, reason: string) {
   await decide.audit(line, 'claim.reopened', detailsOf({ reason }));
 }
 
-/** Returns whether that leaves nothing on the line to look at. */
-async function acceptOrDecline(
+interface Ruling extends Pick<ClaimDecisions, 'reason' | 'source'> {
+  accepted: boolean;
+  /** Only this part of the claims. */
+  within?: Span[];
+}
+
+/** Returns whether there was anything to decide. */
+export async function acceptOrDecline(
   tx: Tx,
   decide: Deciding,
   line: OpenLine,
-  accepted: boolean,
-  { reason, source }: ClaimDecisions,
+  { accepted, reason, source, within }: Ruling,
 ) {
   const content = contentOf(line.record);
   const { time, override } = content;
@@ -47,7 +54,8 @@ async function acceptOrDecline(
   const made = content.claims
     .filter(claim => claim.source === (source ?? claim.source))
     .map(claim => {
-      const spans = subtractSpans(undecidedSpans(claim, content), taken);
+      const open = subtractSpans(undecidedSpans(claim, content), taken);
+      const spans = intersectSpans(open, within ?? open);
       const granted = accepted
         ? subtractSpans(spans, grantedSpans(time, override))
         : [];
@@ -83,10 +91,7 @@ async function acceptOrDecline(
     accepted ? 'claim.accepted' : 'claim.declined',
     detailsOf({ reason }),
   );
-  return isAnsweredBy(
-    spansOf(decisions),
-    reviewFactsOf(contentOf(line.record), line.record.changedSinceDecision),
-  );
+  return true;
 }
 
 /** In a locked period too, where accepting makes a difference to settle. */
@@ -108,7 +113,12 @@ export async function decideClaims(
   for (const line of unchanged) {
     if (body.accept === null) {
       await reopen(decide, line, body.reason);
-    } else if (await acceptOrDecline(tx, decide, line, body.accept, body)) {
+    } else if (
+      await acceptOrDecline(tx, decide, line, {
+        ...body,
+        accepted: body.accept,
+      })
+    ) {
       done.push(line);
     }
   }

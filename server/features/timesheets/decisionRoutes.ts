@@ -3,6 +3,7 @@ import { timesheetCalls } from '@guard/core/api/timesheets';
 import { wholePage } from '../../platform/http/paging';
 import { assertOpen } from '../../records/periods';
 import type { Api } from '../api';
+import { answerCause } from './answerCause';
 import { decideClaims } from './decideClaims';
 import { asSeen, decideOn } from './decisions';
 import { giveBack } from './giveBack';
@@ -36,6 +37,10 @@ export function registerDecisionRoutes({ act }: Api) {
 
   act(claimCalls.decide, (tx, { caller, body, now }) =>
     decideClaims(tx, caller, body, now),
+  );
+
+  act(timesheetCalls.answerCause, (tx, { caller, body, now }) =>
+    answerCause(tx, caller, body, now),
   );
 
   act(timesheetCalls.setReviewed, async (tx, { caller, body, now }) => {

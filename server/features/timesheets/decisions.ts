@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { isAnswered } from '@guard/core/pay/causes';
 import { paidMinutes } from '@guard/core/pay/paidTime';
 import type { Period } from '@guard/core/periods/periodBook';
 import type { AuditAction, AuditDetail } from '@guard/core/schemas/audit';
+import type { Cause } from '@guard/core/schemas/cause';
 import { seenLinesSchema } from '@guard/core/schemas/override';
 import { wallClockAt } from '@guard/core/time/calendar';
 import { z } from 'zod';
@@ -19,7 +21,7 @@ import {
   loadLinesOfShifts,
   saveLine,
 } from '../../records/currentLines';
-import { untickedReview } from '../../records/lineReview';
+import { inReview, untickedReview } from '../../records/lineReview';
 import {
   contentOf,
   decisionsJson,
@@ -89,21 +91,35 @@ export async function decideOn(
     line.record = await saveLine(tx, line.period, line.record, values);
   }
 
-  /** A line with an undecided claim stays listed. */
+  /** A line with an undecided claim stays listed. Putting one back reopens the causes that HR had left. */
   async function setReviewed(line: OpenLine, reviewed: boolean) {
-    const { record } = line;
-    if (
-      record.review === (reviewed ? 'unreviewed' : 'reviewed') &&
-      !record.claimedMin
-    ) {
-      await save(
-        line,
-        reviewed
-          ? { review: 'reviewed', reviewedAt: now, reviewedByName: byName }
-          : untickedReview(contentOf(record), record.changedSinceDecision),
-      );
-      await audit(line, 'line.reviewed', detailsOf({ reviewed }));
+    const { review, claimedMin, answered } = line.record;
+    if (reviewed && review === 'unreviewed' && !claimedMin) {
+      await save(line, {
+        review: 'reviewed',
+        reviewedAt: now,
+        reviewedByName: byName,
+      });
+    } else if (!reviewed && (review === 'reviewed' || answered)) {
+      const reopened = { ...line.record, answered: null };
+      await save(line, {
+        answered: null,
+        ...untickedReview(reopened, book.agency),
+      });
+    } else {
+      return;
     }
+    await audit(line, 'line.reviewed', detailsOf({ reviewed }));
+  }
+
+  /** Answers one cause with no change of pay. */
+  async function leave(line: OpenLine, cause: Cause) {
+    const { answered, revision } = line.record;
+    await save(line, {
+      answered: answered ? `${answered},${cause}` : cause,
+      revision: revision + 1,
+    });
+    await audit(line, 'line.reviewed', detailsOf({ cause }));
   }
 
   async function recordStep(
@@ -148,15 +164,18 @@ export async function decideOn(
     const { record } = line;
     const before = contentOf(record);
     const after = { ...before, ...wanted };
-    const review = untickedReview(after, record.changedSinceDecision);
-    const staysTicked =
-      record.review === 'reviewed' && after.override && !review.claimedMin;
-    await save(line, {
+    const decided = {
       override: after.override && overrideJson.write(after.override),
       decisions:
         after.decisions.length > 0
           ? decisionsJson.write(after.decisions)
           : null,
+    };
+    const review = untickedReview({ ...record, ...decided }, book.agency);
+    const staysTicked =
+      record.review === 'reviewed' && after.override && !review.claimedMin;
+    await save(line, {
+      ...decided,
       revision: record.revision + 1,
       ...(staysTicked
         ? { claimedMin: review.claimedMin, stakeMin: review.stakeMin }
@@ -167,8 +186,11 @@ export async function decideOn(
     }
   }
 
-  /** Works out all that follows, ticks off the lines that are `done`, and returns every line, priced. */
-  async function conclude(done: OpenLine[] = []) {
+  /**
+   * Works out all that follows, and returns every line, priced. A `decided` one
+   * is ticked off if no cause on it is left open, unless `tick` says otherwise.
+   */
+  async function conclude(decided: OpenLine[] = [], tick?: boolean) {
     await linesDecided(tx, book, records);
     const reload = () =>
       loadLinesOfShifts(
@@ -176,9 +198,11 @@ export async function decideOn(
         records.map(record => record.shiftId),
       );
     const current = await reload();
-    for (const line of done) {
+    for (const line of decided) {
       line.record = current.get(line.record.shiftId)!;
-      await setReviewed(line, true);
+      if (tick ?? isAnswered(inReview(line.record, book.agency))) {
+        await setReviewed(line, true);
+      }
     }
     for (const [period, group] of groupBy(lines, line =>
       book.on(line.period.startDate),
@@ -215,8 +239,10 @@ export async function decideOn(
   return {
     lines,
     signature: { at: now, byName },
+    inReview: (line: OpenLine) => inReview(line.record, book.agency),
     audit,
     change,
+    leave,
     setReviewed,
     conclude,
   };

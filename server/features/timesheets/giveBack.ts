@@ -94,7 +94,7 @@ export async function giveBack(
     );
   }
   return {
-    ...wholePage(await decide.conclude(body.markReviewed ? unchanged : [])),
+    ...wholePage(await decide.conclude(unchanged, body.markReviewed)),
     changedIds,
   };
 }

@@ -126,6 +126,6 @@ export async function overrideLine(
   );
   await setOverride(tx, decide, line, wanted, body);
   return (
-    await decide.conclude(body.markReviewed && wanted ? unchanged : [])
+    await decide.conclude(wanted ? unchanged : [], body.markReviewed)
   )[0]!;
 }

@@ -12,7 +12,7 @@ import type { Api } from '../api';
 import { memberInView } from './access';
 import { registerAdjustmentRoutes } from './adjustmentRoutes';
 import { registerDecisionRoutes } from './decisionRoutes';
-import { reviewList } from './reviewList';
+import { reviewGroups, reviewList } from './reviewList';
 
 export function registerTimesheetRoutes(api: Api) {
   const { route, database, clock } = api;
@@ -61,14 +61,16 @@ export function registerTimesheetRoutes(api: Api) {
     });
   }
 
-  route(timesheetCalls.review, async ({ caller, query }) => {
-    const { period } = await pricedPeriod(
-      database,
-      caller.agencyId,
-      query.period,
-    );
-    return reviewList(db, period, query);
-  });
+  const priced = async ({ agencyId }: Caller, periodId: string) =>
+    (await pricedPeriod(database, agencyId, periodId)).period;
+
+  route(timesheetCalls.review, async ({ caller, query }) =>
+    reviewList(db, await priced(caller, query.period), query),
+  );
+
+  route(timesheetCalls.causes, async ({ caller, query }) =>
+    reviewGroups(db, await priced(caller, query.period), query),
+  );
 
   route(timesheetCalls.statement, ({ caller, params }) =>
     statementOf(database, caller, params.id, clock.now()),

@@ -59,7 +59,7 @@ test('the table is searched, filtered by post or client, and totalled', async ()
   expect(await totals()).toMatchObject({
     guards: 3,
     lines: 4,
-    unreviewedLines: 1,
+    unreviewedLines: 0,
     scheduledMin: 360,
     grossPay: '350.00',
   });

@@ -1,3 +1,4 @@
+import type { Cause } from '@guard/core/schemas/cause';
 import type { ClaimKind, ClaimSource } from '@guard/core/schemas/claim';
 import type { HolidayKind } from '@guard/core/schemas/holiday';
 import type { OverrideStep } from '@guard/core/schemas/override';
@@ -34,6 +35,8 @@ export interface TimesheetLinesTable {
   claimedMin: number | null;
   revision: number;
   changedSinceDecision: 0 | 1;
+  /** The causes that HR has left as they are, separated by commas. */
+  answered: string | null;
   review: 'clear' | 'unreviewed' | 'reviewed';
   stakeMin: number;
   reviewedAt: number | null;
@@ -101,6 +104,16 @@ export interface PayrollTables {
     runsOn: 0 | 1;
   };
   timesheetRows: TimesheetRowsTable;
+  /** The causes in each line's pricing, as rows that can be grouped. */
+  lineCauses: {
+    periodId: string;
+    memberId: string;
+    lineId: string;
+    cause: Cause;
+    postId: string;
+    minutes: number;
+    pay: number;
+  };
   /** Guards whose pricing and rows are out of date. */
   staleTimesheets: { periodId: string; memberId: string };
   overrideSteps: {

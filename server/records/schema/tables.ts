@@ -34,6 +34,7 @@ interface AgenciesTable {
   payPeriod: PayPeriodType;
   cutOff: CutOff;
   restDayRule: RestDayRule;
+  lateToleranceMin: number;
   compareFaces: Generated<Bit>;
   createdAt: number;
 }

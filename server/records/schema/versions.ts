@@ -1,5 +1,6 @@
 import type { SchemaVersions } from '../../platform/db/migrate';
 import { createAccountTables } from './migrations/accounts';
+import { addCauses } from './migrations/causes';
 import { addClaimsAndDifferences } from './migrations/claims';
 import { addClockReadings } from './migrations/clockReadings';
 import { addBacklog } from './migrations/backlog';
@@ -45,5 +46,6 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
     addPresenceChecks,
     addFaces,
     addWageAreas,
+    addCauses,
   ],
 ];

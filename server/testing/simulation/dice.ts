@@ -4,7 +4,7 @@ export function diceFor(seed: number) {
   const draws = fc.sample(fc.infiniteStream(fc.noBias(fc.nat())), {
     seed,
     numRuns: 1,
-  })[0];
+  })[0]!;
   const below = (limit: number): number => draws.next().value % limit;
   return {
     below,

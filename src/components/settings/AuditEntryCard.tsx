@@ -17,6 +17,7 @@ const WORDS_OF_FIELD: Record<string, string> = {
   kind: 'timesheets:holiday',
   payPeriod: 'settings:payPeriod',
   cutOff: 'settings:cutOff',
+  cause: 'timesheets:group',
   restDayRule: 'settings:restDayRule',
 };
 

@@ -9,7 +9,6 @@ import {
 } from '../../services/timesheets/offlineCopies';
 import {
   fetchPeriodView,
-  findPeriodToClose,
   type PeriodView,
 } from '../../services/timesheets/periodView';
 import {
@@ -33,9 +32,7 @@ const PAY: Tag[] = ['Timesheets', 'Periods', 'Holidays', 'Shifts', 'Members'];
 
 export const timesheetsApi = api.injectEndpoints({
   endpoints: build => ({
-    periodToClose: build.query<string, void>({
-      queryFn: () => toQueryResult(findPeriodToClose()),
-    }),
+    duePeriod: query(build, periodCalls.due),
     periodView: build.query<PeriodView, string>({
       queryFn: id => toQueryResult(fetchPeriodView(id)),
       providesTags: ['Periods', 'Agency'],
@@ -65,11 +62,14 @@ export const timesheetsApi = api.injectEndpoints({
       providesTags: PAY,
     }),
     shiftAttempts: allPagesQuery(build, evidenceCalls.attempts),
+    reviewGroups: query(build, timesheetCalls.causes, PAY),
+    groupLines: allPagesQuery(build, timesheetCalls.review),
     // Too long to fetch again after each decision, which amends it instead.
     reviewList: allPagesQuery(build, timesheetCalls.review, ['Review']),
     reviewStart: firstPageQuery(build, timesheetCalls.review),
 
     setReviewed: mutation(build, timesheetCalls.setReviewed, ['Timesheets']),
+    answerCause: mutation(build, timesheetCalls.answerCause),
     decideClaims: mutation(build, claimCalls.decide, ['Timesheets']),
     giveBack: mutation(build, timesheetCalls.giveBack, ['Timesheets']),
     overrideMinutes: mutation(build, timesheetCalls.override, ['Timesheets']),

@@ -12,6 +12,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Globe from 'lucide-react-native/icons/globe';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Radio from 'lucide-react-native/icons/radio';
+import Timer from 'lucide-react-native/icons/timer';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/buttons/PillButton';
@@ -34,6 +35,7 @@ const NUMBER_FIELDS = [
   { name: 'pingIntervalSec', icon: Radio },
   { name: 'breachGraceSec', icon: Hourglass },
   { name: 'accuracyLimitM', icon: Crosshair },
+  { name: 'lateToleranceMin', icon: Timer },
 ] as const;
 
 const CHECK_COUNTS = Array.from(
@@ -65,6 +67,7 @@ function AgencyForm({ agency }: { agency: Agency }) {
       pingIntervalSec: String(agency.pingIntervalSec),
       breachGraceSec: String(agency.breachGraceSec),
       accuracyLimitM: String(agency.accuracyLimitM),
+      lateToleranceMin: String(agency.lateToleranceMin),
     },
     save: (_, edited) => update({ body: edited }).unwrap(),
     onSaved(saved) {

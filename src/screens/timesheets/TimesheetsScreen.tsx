@@ -20,22 +20,20 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { timesheetsApi } from '../../redux/endpoints/timesheets';
 import { space } from '../../themes/metrics';
 
-/** The period in the address, which starts as the one that HR has to close. */
+/** The period in the address, which starts as the one that HR has to close or settle. */
 function useChosenPeriod() {
   const tab = useNavigation<NavigationProp<TabParams, 'Timesheets'>>();
   const periodId =
     useRoute<RouteProp<TabParams, 'Timesheets'>>().params?.periodId;
-  const toClose = timesheetsApi.usePeriodToCloseQuery(
-    periodId ? skipToken : undefined,
-  );
-  const found = toClose.isFetching ? undefined : toClose.currentData;
+  const due = timesheetsApi.useDuePeriodQuery(periodId ? skipToken : undefined);
+  const found = due.isFetching ? undefined : due.currentData?.id;
   useEffect(() => {
     if (found) {
       tab.setParams({ periodId: found });
     }
   }, [found, tab]);
   const view = timesheetsApi.usePeriodViewQuery(periodId ?? skipToken);
-  const { error, refetch } = periodId ? view : toClose;
+  const { error, refetch } = periodId ? view : due;
   return {
     view: view.data,
     error,

@@ -84,7 +84,7 @@ test('a double tap ticks one line, though the next has moved under the finger', 
   const { world, period } = await cutOffDay();
   const app = await launchApp(world, {
     as: world.agency.hr,
-    link: `guardattendance://periods/${period.id}/review`,
+    link: `guardattendance://periods/${period.id}/review?show=unreviewed`,
   });
   async function tap(name: RegExp, timestamp: number) {
     app.fireEvent.press(app.screen.getByRole('button', { name }), {

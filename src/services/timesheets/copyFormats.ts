@@ -14,6 +14,7 @@ const line1 = filledIn(
     claims: [],
     claimedMin: 0,
     wageArea: null,
+    causes: [],
   },
   { id: z.string(), revision: z.number() },
 );

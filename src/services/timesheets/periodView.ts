@@ -1,5 +1,4 @@
 import { periodCalls } from '@guard/core/api/periods';
-import { timesheetCalls } from '@guard/core/api/timesheets';
 import { periodSchema, type PayPeriod } from '@guard/core/schemas/period';
 import { tolerant } from '@guard/core/schemas/tolerant';
 import { dateAt } from '@guard/core/time/calendar';
@@ -34,16 +33,4 @@ export async function fetchPeriodView(id?: string): Promise<PeriodView> {
     hasEnded(period) ? fetchPeriod(period.nextId) : null,
   ]);
   return { period, previous, next };
-}
-
-/** The last period while it has lines and waits for its lock, else the current one. */
-export async function findPeriodToClose() {
-  const { id, previousId } = await fetchCurrentPeriod();
-  if ((await fetchPeriod(previousId)).state === 'locked') {
-    return id;
-  }
-  const { items } = await callApi(timesheetCalls.lines, {
-    query: { period: previousId, limit: 1 },
-  });
-  return items.length > 0 ? previousId : id;
 }

@@ -11,7 +11,7 @@ import { CheckboxRow } from '../../inputs/ToggleRows';
 import { Txt } from '../../text/Txt';
 import { returnableOf, sumOf } from '../lineFacts';
 import { joined, useWording } from '../useWording';
-import { canDecide, type DecisionProps } from './decision';
+import type { DecisionProps } from './decision';
 import { LineChanges } from './LineChanges';
 import { useSeenLines } from './useSeenLines';
 
@@ -47,9 +47,6 @@ export function GiveBackDialog(props: Props) {
   const chosen = returnable.filter(each =>
     flagId ? each.flagId === flagId : kinds.includes(each.kind),
   );
-  const [markReviewed, setMarkReviewed] = useState(
-    !flagId || returnable.length === 1,
-  );
   const sharedMin = sumOf(chosen, each => each.sharedMin);
 
   // A call takes so many flags, not lines, so a line goes in once for each.
@@ -58,7 +55,7 @@ export function GiveBackDialog(props: Props) {
       chosen.map(each => ({ ...each.line, flagId: each.flagId })),
       (seen, batch) => {
         const flagIds = batch.map(each => each.flagId);
-        const body = { flagIds, lines: seen, overrideReason, markReviewed };
+        const body = { flagIds, lines: seen, overrideReason };
         return giveBack({ body }).unwrap();
       },
       (_, addedMin) =>
@@ -108,13 +105,6 @@ export function GiveBackDialog(props: Props) {
               }
             />
           ))}
-        {lines.some(each => canDecide('tick', each)) && (
-          <CheckboxRow
-            label={t('review.alsoTick')}
-            value={markReviewed}
-            onChange={setMarkReviewed}
-          />
-        )}
       </View>
       {sharedMin > 0 && (
         <Notice

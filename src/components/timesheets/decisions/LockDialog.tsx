@@ -109,6 +109,17 @@ export function LockDialog({ period, onClose }: Props) {
               value={signedPesos(totals.adjustments)}
             />
           )}
+          {(['undecidedPay', 'doubtedPay'] as const).map(
+            sum =>
+              !isZeroPesos(check[sum]) && (
+                <ValueRow
+                  key={sum}
+                  tone="warn"
+                  label={t(`lock.${sum}`)}
+                  value={displayPesos(check[sum])}
+                />
+              ),
+          )}
           <ValueRow
             strong
             label={t('figure.totalPay')}

@@ -47,7 +47,7 @@ export function OverrideDialog(props: DecisionProps) {
   function send(values: z.output<typeof overrideFormSchema>) {
     const decision = {
       overrideReason: values.overrideReason,
-      markReviewed: values.markReviewed && canDecide('tick', line),
+      markReviewed: canDecide('tick', line) ? values.markReviewed : undefined,
       revision: line.revision,
     };
     if (values.by === 'minutes') {

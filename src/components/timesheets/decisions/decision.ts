@@ -31,7 +31,7 @@ const APPLIES = {
   override: () => true,
   clear: line => line.overrideKind !== null,
   tick: line => line.needsReview && line.claimedMin === 0,
-  untick: line => !line.needsReview && line.reviewReasons.length > 0,
+  untick: line => line.reviewedAt !== null,
 } satisfies Record<string, (line: TimesheetLine) => boolean>;
 
 export type Decision = keyof typeof APPLIES;

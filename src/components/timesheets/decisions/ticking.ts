@@ -38,8 +38,12 @@ async function undoTick(ticked: TimesheetLine[]) {
   refetchReviewLists();
 }
 
-export const announceTicked = (ticked: TimesheetLine[]) =>
-  toast.success(i18n.t('timesheets:review.ticked', { count: ticked.length }), {
-    label: i18n.t('timesheets:review.undo'),
-    onPress: () => undoTick(ticked),
-  });
+const announceWithUndo =
+  (words: 'review.ticked' | 'answer.done') => (lines: TimesheetLine[]) =>
+    toast.success(i18n.t(`timesheets:${words}`, { count: lines.length }), {
+      label: i18n.t('timesheets:review.undo'),
+      onPress: () => undoTick(lines),
+    });
+
+export const announceTicked = announceWithUndo('review.ticked');
+export const announceAnswered = announceWithUndo('answer.done');

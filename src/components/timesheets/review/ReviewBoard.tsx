@@ -1,41 +1,40 @@
-import type { PayPeriod } from '@guard/core/schemas/period';
 import type { ReviewItem } from '@guard/core/schemas/statement';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStableCallback } from '../../../hooks/useStableCallback';
+import type { EmptyStateProps } from '../../feedback/EmptyState';
 import { DataList } from '../../lists/DataList';
-import type { Decision } from '../decisions/decision';
+import { useAnswers } from '../decisions/useAnswers';
 import { useDecisions } from '../decisions/useDecisions';
+import type { Offer } from './offers';
 import { ReviewCard } from './ReviewCard';
 import { ReviewFilters } from './ReviewFilters';
 import { SelectionBar } from './SelectionBar';
-import { useReviewList } from './useReviewList';
+import { useReviewList, type Listing } from './useReviewList';
 
 interface Props {
-  period: PayPeriod;
-  onFinished: () => void;
+  listing: Listing;
+  controls: ReactNode;
+  empty: EmptyStateProps;
 }
 
-export function ReviewBoard({ period, onFinished }: Props) {
+export function ReviewBoard({ listing, controls, empty }: Props) {
   const { t } = useTranslation('timesheets');
-  const list = useReviewList(period);
-  const { show, picked, refetch } = list;
-  const isLocked = period.state === 'locked';
-  const { decide, isTicking, dialog } = useDecisions(isLocked);
+  const list = useReviewList(listing);
+  const context = {
+    cause: listing.cause,
+    isLocked: listing.show === 'after_lock',
+  };
+  const decisions = useDecisions(context.isLocked);
+  const answers = useAnswers();
 
-  const pickOne = useStableCallback(list.pick);
-  const decideOne = useStableCallback((item: ReviewItem, chosen: Decision) =>
-    decide(chosen, [item]),
+  const pick = useStableCallback(list.pick);
+  const take = useStableCallback((offer: Offer, lines: ReviewItem[]) =>
+    typeof offer === 'string'
+      ? decisions.decide(offer, lines)
+      : answers.answer(offer, lines),
   );
-
-  const empty = list.listed?.length
-    ? { icon: Search, title: t('noMatch.title') }
-    : {
-        icon: CircleCheck,
-        title: t(`review.empty.${show}`),
-        action: { label: t('review.backToTable'), onPress: onFinished },
-      };
 
   return (
     <>
@@ -43,30 +42,41 @@ export function ReviewBoard({ period, onFinished }: Props) {
         items={list.items}
         keyOf={item => item.id}
         extraData={list.pickedIds}
-        header={<ReviewFilters list={list} />}
-        empty={empty}
+        header={
+          <>
+            {controls}
+            <ReviewFilters list={list} />
+          </>
+        }
+        empty={
+          list.listed?.length
+            ? { icon: Search, title: t('noMatch.title') }
+            : empty
+        }
         loadingMore={!!list.items && !list.isWhole}
         error={list.error}
-        onRefresh={refetch}
+        onRefresh={list.refetch}
         renderItem={item => (
           <ReviewCard
+            {...context}
             item={item}
-            isLocked={isLocked}
             isPicked={list.pickedIds.has(item.id)}
-            onPick={pickOne}
-            onDecide={decideOne}
+            onPick={pick}
+            onTake={take}
           />
         )}
       />
-      {picked.length > 0 && (
+      {list.picked.length > 0 && (
         <SelectionBar
-          picked={picked}
-          isLocked={isLocked}
-          isTicking={isTicking}
-          onDecide={decide}
+          {...context}
+          picked={list.picked}
+          hidden={list.pickedHidden}
+          isTicking={decisions.isTicking}
+          onTake={take}
         />
       )}
-      {dialog}
+      {decisions.dialog}
+      {answers.dialog}
     </>
   );
 }

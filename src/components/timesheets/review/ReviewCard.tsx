@@ -1,3 +1,4 @@
+import type { Cause } from '@guard/core/schemas/cause';
 import type { AfterLock, ReviewItem } from '@guard/core/schemas/statement';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
@@ -18,29 +19,28 @@ import { Divider } from '../../layout/Divider';
 import { Row, Stack } from '../../layout/Stack';
 import { Quote } from '../../text/Quote';
 import { Txt } from '../../text/Txt';
-import { canDecide, type Decision } from '../decisions/decision';
 import { LineBadges, lineTone } from '../LineBadges';
 import { untoldReasonOf } from '../lineFacts';
 import { joined, useWording } from '../useWording';
-
-/** A card has room for two buttons, each the first of its list that applies. */
-const FIRST_BUTTON = ['decline', 'giveBack', 'takeBack', 'override'] as const;
-const SECOND_BUTTON = ['accept', 'tick', 'untick'] as const;
+import { isOffered, offerLabel, offersOnCard, type Offer } from './offers';
 
 interface Props {
   item: ReviewItem;
+  /** The group that it is shown in. */
+  cause: Cause | undefined;
   isLocked: boolean;
   isPicked: boolean;
-  onPick: (item: ReviewItem, isOn: boolean) => void;
-  onDecide: (item: ReviewItem, decision: Decision) => void;
+  onPick: (items: ReviewItem[], isOn: boolean) => void;
+  onTake: (offer: Offer, items: ReviewItem[]) => void;
 }
 
 export const ReviewCard = memo(function ({
   item,
+  cause,
   isLocked,
   isPicked,
   onPick,
-  onDecide,
+  onTake,
 }: Props) {
   const { t } = useTranslation('timesheets');
   const format = useFormat();
@@ -49,21 +49,20 @@ export const ReviewCard = memo(function ({
   const { colors } = useTheme();
   const { shiftId, fullName, startAt } = item;
   const name = `${fullName}, ${format.day(startAt)}`;
-  function button(
-    decisions: readonly Decision[],
-    variant: 'secondary' | 'quiet',
-  ) {
-    const decision = decisions.find(each => canDecide(each, item, isLocked));
+  const [first, second] = offersOnCard(cause);
+  const otherGroups = item.causes
+    .filter(each => cause && each.cause !== cause)
+    .map(each => t(`group.${each.cause}`));
+  function button(offers: Offer[], variant: 'secondary' | 'quiet') {
+    const offer = offers.find(each => isOffered(each, item, isLocked));
     return (
-      decision && (
+      offer && (
         <PillButton
           variant={variant}
-          icon={
-            decision === 'tick' || decision === 'accept' ? Check : undefined
-          }
-          label={t(`decision.${decision}`)}
-          spokenLabel={`${t(`decision.${decision}`)}: ${name}`}
-          onPress={() => onDecide(item, decision)}
+          icon={variant === 'quiet' && offer !== 'untick' ? Check : undefined}
+          label={offerLabel(offer)}
+          spokenLabel={`${offerLabel(offer)}: ${name}`}
+          onPress={() => onTake(offer, [item])}
         />
       )
     );
@@ -76,7 +75,7 @@ export const ReviewCard = memo(function ({
           hideLabel
           label={t('review.select', { name })}
           value={isPicked}
-          onChange={isOn => onPick(item, isOn)}
+          onChange={isOn => onPick([item], isOn)}
         />
         <Tappable
           role="link"
@@ -105,11 +104,16 @@ export const ReviewCard = memo(function ({
         <Stack gap="sm" style={styles.story}>
           {!isWide && <PaidOfScheduled item={item} />}
           <Story item={item} />
+          {otherGroups.length > 0 && (
+            <Txt variant="caption" tone="warn">
+              {t('review.alsoIn', { groups: otherGroups.join('; ') })}
+            </Txt>
+          )}
         </Stack>
         {/* The list reuses this card, and the keyboard's focus must not pass to another line with it. */}
         <Row key={item.id} wrap style={styles.buttons}>
-          {button(FIRST_BUTTON, 'secondary')}
-          {button(SECOND_BUTTON, 'quiet')}
+          {button(first, 'secondary')}
+          {button(second, 'quiet')}
         </Row>
       </Row>
     </Card>

@@ -1,3 +1,4 @@
+import type { Cause } from '@guard/core/schemas/cause';
 import type { ReviewItem } from '@guard/core/schemas/statement';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,49 +7,55 @@ import { themedStyles } from '../../../themes/theme';
 import { PillButton } from '../../buttons/PillButton';
 import { Row } from '../../layout/Stack';
 import { Txt } from '../../text/Txt';
-import { canDecide, type Decision } from '../decisions/decision';
+import { joined } from '../useWording';
+import { isOffered, offerLabel, offersInBulk, type Offer } from './offers';
 
 interface Props {
   picked: ReviewItem[];
+  /** How many of them a search hides. */
+  hidden: number;
+  cause: Cause | undefined;
   isLocked: boolean;
   isTicking: boolean;
-  onDecide: (decision: Decision, lines: ReviewItem[]) => void;
+  onTake: (offer: Offer, lines: ReviewItem[]) => void;
 }
 
-/** The last that applies is the main one. */
-const IN_BULK = [
-  'takeBack',
-  'giveBack',
-  'untick',
-  'tick',
-  'decline',
-  'accept',
-] as const;
-
-export function SelectionBar({ picked, isLocked, isTicking, onDecide }: Props) {
+export function SelectionBar({
+  picked,
+  hidden,
+  cause,
+  isLocked,
+  isTicking,
+  onTake,
+}: Props) {
   const { t } = useTranslation('timesheets');
   const styles = useStyles();
-  const summary = t('review.selected', { number: picked.length });
-  const offered = IN_BULK.map(decision => ({
-    decision,
-    lines: picked.filter(line => canDecide(decision, line, isLocked)),
-  })).filter(({ lines }) => lines.length > 0);
+  const summary = joined(
+    t('review.selected', { number: picked.length }),
+    hidden > 0 && t('review.hidden', { number: hidden }),
+  );
+  const offered = offersInBulk(cause)
+    .map(offer => ({
+      offer,
+      lines: picked.filter(line => isOffered(offer, line, isLocked)),
+    }))
+    .filter(({ lines }) => lines.length > 0);
   return (
     <View role="toolbar" aria-label={summary} style={styles.bar}>
       <Txt variant="label" aria-live="polite" style={styles.count}>
         {summary}
       </Txt>
       <Row wrap style={styles.buttons}>
-        {offered.map(({ decision, lines }, index) => (
+        {offered.map(({ offer, lines }, index) => (
           <PillButton
-            key={decision}
+            key={offerLabel(offer)}
             variant={index === offered.length - 1 ? 'primary' : 'secondary'}
             label={
-              t(`decision.${decision}`) +
+              offerLabel(offer) +
               (lines.length < picked.length ? ` (${lines.length})` : '')
             }
-            busy={isTicking && (decision === 'tick' || decision === 'untick')}
-            onPress={() => onDecide(decision, lines)}
+            busy={isTicking && (offer === 'tick' || offer === 'untick')}
+            onPress={() => onTake(offer, lines)}
           />
         ))}
       </Row>

@@ -15,8 +15,8 @@ import { Row, Stack } from '../../layout/Stack';
 import { Txt } from '../../text/Txt';
 import { LockDialog } from '../decisions/LockDialog';
 import { ExportSheet } from '../ExportSheet';
+import type { Place } from '../PlacePicker';
 import { useExport } from '../useExport';
-import type { Place } from './useTimesheetTable';
 
 const STAGE_TONES = {
   running: 'neutral',
@@ -83,7 +83,10 @@ export function PeriodActions({ check, place }: Props) {
               {...look(stage === 'review')}
               label={t(stage === 'locked' ? 'afterLock.open' : 'review.open')}
               onPress={() =>
-                navigation.navigate('NeedsReview', { periodId: period.id })
+                navigation.navigate('NeedsReview', {
+                  periodId: period.id,
+                  ...(stage !== 'locked' && place?.scope),
+                })
               }
             />
           )}

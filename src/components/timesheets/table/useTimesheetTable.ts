@@ -4,16 +4,11 @@ import { useDebounced } from '../../../hooks/useDebounced';
 import { usePagedItems } from '../../../hooks/usePagedItems';
 import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
 import { timesheetsApi } from '../../../redux/endpoints/timesheets';
-import type { ExportScope } from '../../../services/timesheets/shareExport';
+import type { Place } from '../PlacePicker';
 
 export interface Sorting {
   sort: TimesheetSort;
   order: 'asc' | 'desc';
-}
-
-export interface Place {
-  scope: ExportScope;
-  label: string;
 }
 
 /** Names start from A, and figures from the largest. */
