@@ -76,7 +76,7 @@ test('a locked line gains no difference, even when its shift is judged again', a
       .items;
   const before = await flags();
 
-  await forgetDerivedData(server);
+  await forgetDerivedData(server, admin.session.agency);
   await server.advance(0);
 
   expect(await flags()).toMatchObject(
