@@ -36,6 +36,8 @@ export interface AppOptions extends HttpOptions {
   facesDir: string;
   /** The built browser app. Without it only the API is served. */
   appDir?: string;
+  /** Shows Google's map in the browser app. */
+  mapsKey?: string;
   /** The address in invite links; by default, the one the request came to. */
   publicUrl?: string;
   /** Turns on the simulated phone. A database is for demos or for real use, for good. */
@@ -90,7 +92,7 @@ export async function buildApp(options: AppOptions) {
   registerAuthRoutes(api, sessions);
   FEATURES.forEach(register => register(api));
   if (options.appDir) {
-    await serveBrowserApp(http, options.appDir);
+    await serveBrowserApp(http, options.appDir, options.mapsKey);
   }
 
   return {

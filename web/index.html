@@ -6,8 +6,6 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
-    <!-- Invite links carry a secret in their address. -->
-    <meta name="referrer" content="no-referrer" />
     <title>Guard Attendance</title>
     <link rel="icon" href="../src/assets/logo.svg" />
     <link

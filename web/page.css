@@ -25,3 +25,19 @@ body {
 #splash img {
   width: 96px;
 }
+
+/* Google's map lies under the app's own, which takes every press but those on its links. */
+.map-backdrop {
+  position: absolute;
+  inset: 0;
+  isolation: isolate;
+  pointer-events: none;
+}
+
+.map-backdrop :is(a, button) {
+  pointer-events: auto;
+}
+
+.map-backdrop[inert] {
+  opacity: 0;
+}

@@ -23,6 +23,8 @@ export const launchBrowser = () =>
       '--disable-component-update',
       '--disable-sync',
       '--disable-quic',
+      // No test may reach beyond this machine, as a map with a key would try to.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
     ],

@@ -44,6 +44,7 @@ test.each([
   [{ PUBLIC_URL: `${PUBLIC_URL}/app` }, 'with no path'],
   [{ PUBLIC_URL: 'guards' }, 'PUBLIC_URL must be'],
   [{ PORT: '65536' }, 'PORT must be a number'],
+  [{ GOOGLE_MAPS_KEY: 'key="a"' }, 'GOOGLE_MAPS_KEY must be the key alone'],
   [{ RATE_LIMIT_PER_MIN: '0' }, 'RATE_LIMIT_PER_MIN must be a number'],
   [
     { DATABASE_URL: 'mysql://localhost' },
@@ -51,4 +52,10 @@ test.each([
   ],
 ])('%j is refused: %s', (environment, message) => {
   expect(() => readSettings(environment)).toThrow(message);
+});
+
+test('the Maps key is passed on without the spaces around it', () => {
+  expect(readSettings({ GOOGLE_MAPS_KEY: ' sample-key\n' }).mapsKey).toBe(
+    'sample-key',
+  );
 });

@@ -49,6 +49,11 @@ const environmentSchema = z
     )
       .default(DEFAULT_RATE_LIMIT_PER_MIN)
       .describe('Requests a minute for each signed-in member (600)'),
+    GOOGLE_MAPS_KEY: z
+      .string()
+      .regex(/^[\w-]+$/, 'must be the key alone: letters, digits, - and _')
+      .optional()
+      .describe("A Maps JavaScript API key, for Google's map in browsers"),
   })
   .refine(env => !env.TLS_CERT === !env.TLS_KEY, {
     path: ['TLS_CERT'],
@@ -93,6 +98,7 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
         : undefined,
     behindProxy: env.BEHIND_TLS_PROXY,
     rateLimitPerMin: env.RATE_LIMIT_PER_MIN,
+    mapsKey: env.GOOGLE_MAPS_KEY,
   };
 }
 export type Settings = ReturnType<typeof readSettings>;

@@ -150,14 +150,14 @@ test('health says whether this is the demo', async () => {
 describe('the browser app', () => {
   const script = 'console.log("sample");\n'.repeat(200);
 
-  async function served() {
+  async function served(mapsKey?: string, page = '<title>Sample</title>') {
     const folder = await folderForTest();
     const appDir = join(folder, 'app');
     await mkdir(join(appDir, 'assets'), { recursive: true });
-    await writeFile(join(appDir, 'index.html'), '<title>Sample</title>');
+    await writeFile(join(appDir, 'index.html'), page);
     await writeFile(join(appDir, 'assets/main-1a2b.js'), script);
     await writeFile(join(folder, 'private.txt'), 'private');
-    return (await serverForTest({ appDir })).app.http;
+    return (await serverForTest({ appDir, mapsKey })).app.http;
   }
 
   test('is reached from the root, and at any of its screens', async () => {
@@ -169,9 +169,34 @@ describe('the browser app', () => {
       expect(headers['content-security-policy']).toContain(
         "default-src 'self'",
       );
+      expect(headers['content-security-policy']).not.toMatch(
+        /google|eval|nonce/,
+      );
       expect(headers['referrer-policy']).toBe('no-referrer');
       expect(headers['cache-control']).toContain('max-age=0');
     }
+  });
+
+  test('with a Maps key, carries it and trusts scripts by a nonce that is never used twice', async () => {
+    const http = await served(
+      'sample-key',
+      '<head><script src="a.js"></script></head>',
+    );
+    const nonces = new Set();
+    for (const url of ['/app/', '/app/', '/app/index.html', '/app/posts']) {
+      const { body, headers } = await http.inject(url);
+      const [, nonce] = body.match(/<script nonce="(.{24})" src/)!;
+      nonces.add(nonce);
+      expect(body).toContain('name="google-maps-key" content="sample-key"');
+      expect(headers['content-security-policy']).toContain(
+        `script-src 'nonce-${nonce}' 'strict-dynamic' 'unsafe-eval' blob:;`,
+      );
+      expect(headers).toMatchObject({
+        'cache-control': 'no-store',
+        'referrer-policy': 'strict-origin',
+      });
+    }
+    expect(nonces.size).toBe(4);
   });
 
   test('has its files compressed and cached, and no others served', async () => {

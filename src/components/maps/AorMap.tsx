@@ -1,7 +1,10 @@
 import type { LatLng } from '@guard/core/geofence/aor';
 import { startTransition, useMemo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useObservable } from '../../hooks/useObservable';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { createObservable } from '../../services/observable';
+import { ThemeContext, themes, useTheme } from '../../themes/theme';
 import { MapControls } from './MapControls';
 import { MapSurface } from './MapSurface';
 import {
@@ -44,6 +47,9 @@ const contentPositions = (content: MapContent): LatLng[] => [
   ...(content.trail ?? []).filter(point => point.verdict !== 'unknown'),
   ...(content.ownFix ? [content.ownFix] : []),
 ];
+
+/** Chosen on one map, it holds for all. */
+const prefersSatellite = createObservable(false);
 
 /** The app's one map: Google's where it can load, otherwise a blank grid. */
 export function AorMap({ label, style, ...props }: Props) {
@@ -88,6 +94,9 @@ function MeasuredMap({
     insets,
   );
   const pins = usePins(markers, clustered, viewport);
+  const theme = useTheme();
+  const satellite = useObservable(prefersSatellite);
+  const [hasTiles, setHasTiles] = useState(false);
 
   const zoomBy = useStableCallback((steps: number) =>
     startTransition(() =>
@@ -118,26 +127,34 @@ function MeasuredMap({
 
   return (
     <>
-      <MapSurface
-        {...drawn}
-        onPress={position => {
-          holdView();
-          drawn.onPress?.(position);
-        }}
-        onHandleMove={(...move) => {
-          holdView();
-          drawn.onHandleMove?.(...move);
-        }}
-        viewport={viewport}
-        insets={insets}
-        pins={pins}
-        onPinPress={onMarkerPress && pressPin}
-        onCameraChange={moveTo}
-      />
+      {/* The light theme's dark outlines are lost on a photograph. */}
+      <ThemeContext value={hasTiles && satellite ? themes.dark : theme}>
+        <MapSurface
+          {...drawn}
+          onPress={position => {
+            holdView();
+            drawn.onPress?.(position);
+          }}
+          onHandleMove={(...move) => {
+            holdView();
+            drawn.onHandleMove?.(...move);
+          }}
+          viewport={viewport}
+          insets={insets}
+          pins={pins}
+          onPinPress={onMarkerPress && pressPin}
+          onCameraChange={moveTo}
+          satellite={satellite}
+          hasTiles={hasTiles}
+          onTiles={setHasTiles}
+        />
+      </ThemeContext>
       {controls !== 'none' && (
         <MapControls
           insets={insets}
           onRecentre={recentre}
+          satellite={satellite}
+          onSatellite={hasTiles ? prefersSatellite.set : undefined}
           onZoom={controls === 'all' ? zoomBy : undefined}
         />
       )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { themedStyles } from '../../themes/theme';
+import { Hideable } from '../layout/Hideable';
 
 const DESK_PANEL_WIDTH = 400;
 
@@ -19,6 +20,7 @@ interface Props {
 export function MapAndPanel({ map, only, children }: Props) {
   const styles = useStyles();
   const isWide = useIsWide();
+  const isMapOnly = !isWide && only === 'map';
   return (
     <View style={[styles.fill, isWide && styles.beside]}>
       <View
@@ -32,11 +34,15 @@ export function MapAndPanel({ map, only, children }: Props) {
       >
         {map}
       </View>
-      {(isWide || only !== 'map') && (
-        <View style={isWide ? styles.deskPanel : styles.phonePanel}>
-          {children}
-        </View>
-      )}
+      <Hideable
+        hidden={isMapOnly}
+        style={[
+          isWide ? styles.deskPanel : styles.phonePanel,
+          isMapOnly && styles.aside,
+        ]}
+      >
+        {children}
+      </Hideable>
     </View>
   );
 }
@@ -47,6 +53,7 @@ const useStyles = themedStyles(colors => ({
   hidden: { display: 'none' },
   phoneMap: { flex: 100 - PANEL_PERCENT },
   phonePanel: { flex: PANEL_PERCENT },
+  aside: { position: 'absolute', width: '100%', height: `${PANEL_PERCENT}%` },
   deskMap: { flex: 1, borderLeftWidth: 1, borderColor: colors.line },
   deskPanel: { width: DESK_PANEL_WIDTH },
 }));

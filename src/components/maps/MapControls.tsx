@@ -1,6 +1,8 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapIcon from 'lucide-react-native/icons/map';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import Satellite from 'lucide-react-native/icons/satellite';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -12,12 +14,17 @@ interface Props {
   insets: Insets;
   onRecentre: () => void;
   onZoom?: (steps: number) => void;
+  satellite: boolean;
+  /** Left out on the grid. */
+  onSatellite?: (isOn: boolean) => void;
 }
 
 export const MapControls = memo(function ({
   insets,
   onRecentre,
   onZoom,
+  satellite,
+  onSatellite,
 }: Props) {
   const { t } = useTranslation('maps');
   const styles = useStyles();
@@ -34,28 +41,42 @@ export const MapControls = memo(function ({
     </Pressable>
   );
 
+  // Google's map has its terms along the bottom edge.
+  const bottom = insets.bottom + (onSatellite ? space.xl : space.md);
   return (
-    <View
-      style={[
-        styles.column,
-        { right: insets.right + space.md, bottom: insets.bottom + space.md },
-      ]}
-    >
+    <View style={[styles.column, { right: insets.right + space.md, bottom }]}>
       {onZoom && (
         <View style={styles.group}>
           {control(Plus, t('zoomIn'), () => onZoom(1))}
           {control(Minus, t('zoomOut'), () => onZoom(-1))}
         </View>
       )}
-      <View style={styles.group}>
-        {control(LocateFixed, t('recentre'), onRecentre)}
+      <View style={styles.row}>
+        {onSatellite && (
+          <View style={styles.group}>
+            {control(
+              satellite ? MapIcon : Satellite,
+              t(satellite ? 'streetMap' : 'satellite'),
+              () => onSatellite(!satellite),
+            )}
+          </View>
+        )}
+        <View style={styles.group}>
+          {control(LocateFixed, t('recentre'), onRecentre)}
+        </View>
       </View>
     </View>
   );
 });
 
 const useStyles = themedStyles(colors => ({
-  column: { position: 'absolute', gap: space.sm },
+  column: {
+    position: 'absolute',
+    alignItems: 'flex-end',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  row: { flexDirection: 'row', gap: space.sm },
   group: {
     borderRadius: radius.pill,
     borderWidth: 1,

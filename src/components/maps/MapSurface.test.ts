@@ -147,6 +147,21 @@ test('Google’s camera keeps a gesture, and follows the zoom and re-centre butt
   expect(fakeMap().camera).toEqual(fitted);
 });
 
+test('the satellite view is offered once Google’s map shows, and holds for the next map', async () => {
+  const { app, screen, layOut, googleMap, fromGoogle } =
+    await liveMap('sample-key');
+  expect(screen.queryByLabelText('Show the satellite view')).toBeNull();
+  await fromGoogle('mapLoaded');
+  expect(googleMap()).toHaveProp('mapType', 'standard');
+  await app.press('Show the satellite view');
+  expect(googleMap()).toHaveProp('mapType', 'hybrid');
+
+  await app.press(/^Posts/, 'tab');
+  await app.press('Add a post');
+  await layOut('Map for drawing the AOR');
+  expect(googleMap()).toHaveProp('mapType', 'hybrid');
+});
+
 test('an AOR is drawn on Google’s map by taps and a drag', async () => {
   const { world, app, screen, layOut, fromGoogle } =
     await liveMap('sample-key');

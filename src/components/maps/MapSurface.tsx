@@ -19,21 +19,16 @@ export function MapSurface(props: SurfaceProps) {
 
 /** Google's map stays mounted under the grid, and takes over when its tiles arrive. */
 function GoogleOrGrid(props: SurfaceProps) {
-  const [tilesLoaded, setTilesLoaded] = useState(false);
   const [waitIsOver, setWaitIsOver] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setWaitIsOver(true), TILE_WAIT);
     return () => clearTimeout(timer);
   }, []);
 
-  const showsGrid = waitIsOver && !tilesLoaded;
+  const showsGrid = waitIsOver && !props.hasTiles;
   return (
     <>
-      <GoogleSurface
-        {...props}
-        covered={showsGrid}
-        onTilesLoaded={() => setTilesLoaded(true)}
-      />
+      <GoogleSurface {...props} covered={showsGrid} />
       {showsGrid && <GridSurface {...props} />}
     </>
   );

@@ -9,18 +9,19 @@ import { MapLabel } from '../scene/MapLabel';
 import { PinFace } from '../scene/PinFace';
 import type { PinProps, SurfaceProps } from '../scene/surface';
 import { toCoordinate, toPosition } from './coordinates';
-import { GoogleAreas, GoogleTrail } from './GoogleShapes';
+import { GoogleAreas, GooglePings, GoogleTrail } from './GoogleShapes';
 import { StillMarker } from './StillMarker';
 
 const TOP_LAYER = 10;
 const BENEATH_PIN = { x: 0.5, y: -1 };
 
 export function GoogleContent(props: SurfaceProps) {
-  const { viewport, areas, trail, ownFix, pins, handles } = props;
+  const { viewport, areas, trail, pings, ownFix, pins, handles } = props;
   const { t } = useTranslation('maps');
   return (
     <>
       {areas && <GoogleAreas areas={areas} pins={pins} viewport={viewport} />}
+      {pings && <GooglePings pings={pings} viewport={viewport} />}
       {trail && <GoogleTrail trail={trail} viewport={viewport} />}
       {pins.map(({ position, members: _, ...pin }) => (
         <GooglePin

@@ -68,7 +68,6 @@ export const GoogleTrail = memo(function (props: {
   viewport: Viewport;
 }) {
   const { colors } = useTheme();
-  const { center, zoom } = props.viewport;
   return (
     <>
       {trailLegs(props.trail).map(({ verdict, points }, index) => (
@@ -80,7 +79,20 @@ export const GoogleTrail = memo(function (props: {
           lineDashPattern={verdict === 'outside' ? DASHES : undefined}
         />
       ))}
-      {trailDots(props.trail, props.viewport).map(({ ping }, index) => (
+      <GooglePings pings={props.trail} viewport={props.viewport} />
+    </>
+  );
+});
+
+export const GooglePings = memo(function (props: {
+  pings: readonly MapPing[];
+  viewport: Viewport;
+}) {
+  const { colors } = useTheme();
+  const { center, zoom } = props.viewport;
+  return (
+    <>
+      {trailDots(props.pings, props.viewport).map(({ ping }, index) => (
         <Circle
           key={index}
           center={toCoordinate(ping)}

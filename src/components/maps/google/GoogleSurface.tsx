@@ -19,11 +19,10 @@ const GLIDE = { duration: 300 };
 interface Props extends SurfaceProps {
   /** The grid lies over this map. */
   covered: boolean;
-  onTilesLoaded: () => void;
 }
 
-export function GoogleSurface({ covered, onTilesLoaded, ...props }: Props) {
-  const { viewport, insets, onPress, onCameraChange } = props;
+export function GoogleSurface({ covered, ...props }: Props) {
+  const { viewport, insets, satellite, onPress, onCameraChange } = props;
   const theme = useTheme();
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
@@ -72,7 +71,8 @@ export function GoogleSurface({ covered, onTilesLoaded, ...props }: Props) {
       initialCamera={initialCamera}
       // Android crashes on padding that arrives before the map is ready.
       mapPadding={ready ? insets : undefined}
-      customMapStyle={theme.name === 'dark' ? nightStyle : []}
+      mapType={satellite ? 'hybrid' : 'standard'}
+      customMapStyle={theme.name === 'dark' && !satellite ? nightStyle : []}
       userInterfaceStyle={theme.name}
       minZoomLevel={MIN_ZOOM}
       maxZoomLevel={MAX_ZOOM}
@@ -81,7 +81,7 @@ export function GoogleSurface({ covered, onTilesLoaded, ...props }: Props) {
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setReady(true)}
-      onMapLoaded={onTilesLoaded}
+      onMapLoaded={() => props.onTiles(true)}
       onRegionChangeComplete={(_region, { isGesture }) => {
         if (isGesture) {
           void reportGesture();

@@ -1,11 +1,7 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  type PanGesture,
-  type TapGesture,
-} from 'react-native-gesture-handler';
+import type { PanGesture } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import { areasInView, placeLabels } from '../scene/areaLayout';
 import { OVERSCAN, projector } from '../scene/camera';
@@ -13,16 +9,22 @@ import { DOT_TARGET, MapDot } from '../scene/MapDot';
 import type { SurfaceProps } from '../scene/surface';
 import { GridHandle } from './GridHandle';
 import { GridLabel, GridPin } from './GridPin';
-import { AccuracyRing, GridAreas, GridLines, GridTrail } from './GridShapes';
+import {
+  AccuracyRing,
+  GridAreas,
+  GridLines,
+  GridPings,
+  GridTrail,
+} from './GridShapes';
 import { centredOn } from './placement';
+import { scaleBarBox } from './ScaleBar';
 
 interface Props extends SurfaceProps {
   pan: PanGesture;
-  tap: TapGesture;
 }
 
 export const GridScene = memo(function (props: Props) {
-  const { viewport, areas, trail, ownFix, pins, handles } = props;
+  const { viewport, areas, trail, pings, ownFix, pins, handles } = props;
   const { t } = useTranslation('maps');
   const project = projector(viewport);
   const placed = useMemo(
@@ -34,35 +36,36 @@ export const GridScene = memo(function (props: Props) {
 
   return (
     <>
-      <GestureDetector gesture={props.tap}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <View aria-hidden style={styles.overscan}>
-            <Svg
-              width={width}
-              height={height}
-              viewBox={`${-OVERSCAN} ${-OVERSCAN} ${width} ${height}`}
-            >
-              <GridLines viewport={viewport} />
-              <GridAreas areas={placed} viewport={viewport} />
-              {trail && <GridTrail trail={trail} viewport={viewport} />}
-              {ownFix && <AccuracyRing fix={ownFix} viewport={viewport} />}
-            </Svg>
-          </View>
-          {placeLabels(placed, pins, viewport).map(({ id, ...label }) => (
-            <GridLabel key={id} {...label} />
-          ))}
-          {ownFix && (
-            <View
-              accessible
-              role="img"
-              aria-label={t('ownPosition')}
-              style={centredOn(project(ownFix), DOT_TARGET)}
-            >
-              <MapDot kind="own" />
-            </View>
-          )}
+      <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
+        <View aria-hidden style={styles.overscan}>
+          <Svg
+            width={width}
+            height={height}
+            viewBox={`${-OVERSCAN} ${-OVERSCAN} ${width} ${height}`}
+          >
+            {!props.hasTiles && <GridLines viewport={viewport} />}
+            {pings && <GridPings pings={pings} viewport={viewport} />}
+            <GridAreas areas={placed} viewport={viewport} />
+            {trail && <GridTrail trail={trail} viewport={viewport} />}
+            {ownFix && <AccuracyRing fix={ownFix} viewport={viewport} />}
+          </Svg>
         </View>
-      </GestureDetector>
+        {placeLabels(placed, pins, viewport, [scaleBarBox(props)]).map(
+          ({ id, ...label }) => (
+            <GridLabel key={id} {...label} />
+          ),
+        )}
+        {ownFix && (
+          <View
+            accessible
+            role="img"
+            aria-label={t('ownPosition')}
+            style={centredOn(project(ownFix), DOT_TARGET)}
+          >
+            <MapDot kind="own" />
+          </View>
+        )}
+      </View>
       {pins.map(({ position, members: _, ...pin }) => {
         const { x, y } = project(position);
         return (
@@ -89,5 +92,6 @@ export const GridScene = memo(function (props: Props) {
 });
 
 const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
   overscan: { position: 'absolute', left: -OVERSCAN, top: -OVERSCAN },
 });

@@ -94,13 +94,6 @@ export const GridTrail = memo(function (props: {
 }) {
   const { colors } = useTheme();
   const project = projector(props.viewport);
-  const dots = trailDots(props.trail, props.viewport);
-  const marks = (verdict: Verdict, draw: (point: Point) => string) =>
-    dots
-      .filter(dot => dot.ping.verdict === verdict)
-      .map(draw)
-      .join('');
-
   return (
     <>
       {trailLegs(props.trail).map(({ verdict, points }, index) => (
@@ -115,6 +108,25 @@ export const GridTrail = memo(function (props: {
           strokeDasharray={verdict === 'outside' ? '6 5' : undefined}
         />
       ))}
+      <GridPings pings={props.trail} viewport={props.viewport} />
+    </>
+  );
+});
+
+export const GridPings = memo(function (props: {
+  pings: readonly MapPing[];
+  viewport: Viewport;
+}) {
+  const { colors } = useTheme();
+  const dots = trailDots(props.pings, props.viewport);
+  const marks = (verdict: Verdict, draw: (point: Point) => string) =>
+    dots
+      .filter(dot => dot.ping.verdict === verdict)
+      .map(draw)
+      .join('');
+
+  return (
+    <>
       <Path
         d={marks('unknown', dot => ring(dot, 3.5))}
         fill="none"

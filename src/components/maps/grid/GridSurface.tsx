@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { shiftBetween } from '../scene/camera';
@@ -7,8 +8,13 @@ import { GridScene } from './GridScene';
 import { ScaleBar } from './ScaleBar';
 import { useGridGestures } from './useGridGestures';
 
-/** The map with no tiles: the same shapes and pins on squared paper. */
-export function GridSurface(props: SurfaceProps) {
+interface Props extends SurfaceProps {
+  /** Tiles to lay in place of the squares. */
+  backdrop?: ComponentType<SurfaceProps>;
+}
+
+/** The map that needs no tiles: the same shapes and pins on squared paper. */
+export function GridSurface({ backdrop: Backdrop, ...props }: Props) {
   const { ground } = useMapGround();
   const { frame, shown, pan, panAndPinch, tap, pressPin } =
     useGridGestures(props);
@@ -21,11 +27,17 @@ export function GridSurface(props: SurfaceProps) {
         testID="map-grid"
         style={[StyleSheet.absoluteFill, { backgroundColor: ground }]}
       >
-        <View style={[StyleSheet.absoluteFill, { transform }]}>
-          <GridScene {...props} onPinPress={pressPin} pan={pan} tap={tap} />
+        <GestureDetector gesture={tap}>
+          <View collapsable={false} style={StyleSheet.absoluteFill} />
+        </GestureDetector>
+        {Backdrop && <Backdrop {...props} viewport={shown} />}
+        <View style={[StyleSheet.absoluteFill, styles.scene, { transform }]}>
+          <GridScene {...props} onPinPress={pressPin} pan={pan} />
         </View>
-        <ScaleBar viewport={shown} insets={props.insets} />
+        <ScaleBar {...props} viewport={shown} />
       </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({ scene: { pointerEvents: 'box-none' } });

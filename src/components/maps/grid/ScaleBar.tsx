@@ -1,39 +1,61 @@
 import { Text, View } from 'react-native';
-import { space } from '../../../themes/metrics';
+import { radius, space } from '../../../themes/metrics';
 import { themedStyles } from '../../../themes/theme';
 import { fonts } from '../../../themes/typography';
-import type { Insets, Viewport } from '../scene/camera';
+import type { Box } from '../scene/areaLayout';
 import { distanceText } from '../scene/distanceText';
 import { useMapGround } from '../scene/mapColors';
+import type { SurfaceProps } from '../scene/surface';
 import { gridScale } from './gridScale';
+import { centredOn } from './placement';
 
-export function ScaleBar(props: { viewport: Viewport; insets: Insets }) {
+const HEIGHT = 30;
+const GOOGLE_LOGO_HEIGHT = 30;
+
+type Props = Pick<SurfaceProps, 'viewport' | 'insets' | 'hasTiles'>;
+
+export function scaleBarBox({ viewport, insets, hasTiles }: Props): Box {
+  const width = gridScale(viewport).pixels + 2 * space.xs;
+  const bottom = insets.bottom + (hasTiles ? GOOGLE_LOGO_HEIGHT : space.sm);
+  return {
+    x: insets.left + space.sm + width / 2,
+    y: viewport.height - bottom - HEIGHT / 2,
+    width,
+    height: HEIGHT,
+  };
+}
+
+export function ScaleBar(props: Props) {
   const styles = useStyles();
   const { ground } = useMapGround();
-  const { metres, pixels } = gridScale(props.viewport);
-  const { left, bottom } = props.insets;
+  const { x, y, ...size } = scaleBarBox(props);
   return (
     <View
       style={[
         styles.scale,
-        { left: left + space.md, bottom: bottom + space.md },
+        centredOn({ x, y }, size),
+        size,
+        { backgroundColor: ground },
       ]}
     >
-      <Text style={[styles.length, { backgroundColor: ground }]}>
-        {distanceText(metres)}
+      <Text allowFontScaling={false} style={styles.length}>
+        {distanceText(gridScale(props.viewport).metres)}
       </Text>
-      <View style={[styles.bar, { width: pixels }]} />
+      <View style={styles.bar} />
     </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  scale: { position: 'absolute', pointerEvents: 'none' },
+  scale: {
+    padding: space.xs,
+    borderRadius: radius.small,
+    pointerEvents: 'none',
+  },
   length: {
-    alignSelf: 'flex-start',
-    paddingRight: space.xs,
     fontFamily: fonts.medium,
     fontSize: 12,
+    lineHeight: 16,
     color: colors.muted,
   },
   bar: {

@@ -49,7 +49,7 @@ export function useGridGestures(props: SurfaceProps) {
     move(zoomedAbout(point, steps, latest.current)),
   );
   const pressGround = useStableCallback((point: Point) =>
-    props.onPress?.(positionAt(point, props.viewport)),
+    props.onPress?.(positionAt(point, latest.current)),
   );
   const pressPin = useStableCallback((id: string) => {
     // A browser ends a drag that began on a pin with a click on that pin.

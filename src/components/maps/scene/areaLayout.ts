@@ -51,7 +51,8 @@ export function areasInView(areas: readonly MapArea[], viewport: Viewport) {
     : placed;
 }
 
-type Box = Point & Size;
+/** Its point is its middle. */
+export type Box = Point & Size;
 
 const collide = (one: Box, other: Box) =>
   Math.abs(one.x - other.x) < (one.width + other.width) / 2 &&
@@ -74,17 +75,17 @@ function spotsFor(
     .filter(spot => isInView(spot, view, -LABEL_SIZE.height / 2));
 }
 
-/** The middle of each label that has room. Alerts choose first, and none covers a pin. */
+/** The middle of each label that has room. Alerts choose first, and none covers a pin or what is `reserved`. */
 export function placeLabels(
   areas: readonly PlacedArea[],
   pins: readonly MapMarker[],
   viewport: Viewport,
+  reserved: Box[] = [],
 ) {
   const project = projector(viewport);
-  const taken: Box[] = pins.map(pin => ({
-    ...project(pin.position),
-    ...PIN_BOX,
-  }));
+  const taken = reserved.concat(
+    pins.map(pin => ({ ...project(pin.position), ...PIN_BOX })),
+  );
   const isAlert = ({ area }: PlacedArea) => area.tone === 'alert';
   const labels: PlacedLabel[] = [];
   const centred = areas.filter(({ middle }) => isInView(middle, viewport, 0));

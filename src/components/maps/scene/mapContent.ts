@@ -41,6 +41,8 @@ export interface MapContent {
   ownFix?: Fix | null;
   /** In time order. */
   trail?: readonly MapPing[];
+  /** In no order, so not joined up. */
+  pings?: readonly MapPing[];
   handles?: readonly MapHandle[];
   onPress?: (position: LatLng) => void;
   onMarkerPress?: (id: string) => void;

@@ -14,6 +14,10 @@ export interface SurfaceProps extends Omit<
 > {
   viewport: Viewport;
   insets: Insets;
+  satellite: boolean;
+  /** Google's map is showing, as last reported through `onTiles`. */
+  hasTiles: boolean;
+  onTiles: (areShowing: boolean) => void;
   /** Only those in view. */
   pins: readonly Pin[];
   onPinPress?: (id: string) => void;
