@@ -1,8 +1,10 @@
 import { postCalls } from '@guard/core/api/posts';
-import { distanceM } from '@guard/core/geofence/distance';
+import { distanceM, offsetBy } from '@guard/core/geofence/distance';
+import { HOUR, MINUTE } from '@guard/core/time/units';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { POST_CENTER } from '../server/testing/testAgency';
+import { testPhone } from '../server/testing/testPhone';
 import {
   createPost,
   fill,
@@ -10,6 +12,7 @@ import {
   pasteCoordinates,
   startPost,
 } from './steps/operations';
+import { standInForGoogle } from './support/googleMaps';
 import { press, see, seeNo } from './support/see';
 import { agencySiteForTest } from './support/site';
 
@@ -62,6 +65,8 @@ test('acceptance check 8: polygon validation', async () => {
   await press(page, 'Undo');
   await seeNo(page, 'The polygon must not cross or touch itself.');
   await press(page, 'Save');
+  // Drawn from so far out, it is many kilometres wide.
+  await press(page, 'Save anyway');
   await see(page, 'Bow Tie Mall is saved.');
   expect(await saved('Bow Tie')).toMatchObject([
     { shape: 'polygon', polygon: { length: 3 } },
@@ -177,4 +182,81 @@ test('a pasted outline becomes a post, which can be deactivated and brought back
   await press(page, 'Reactivate');
   await see(page, 'Villa Gate is active again.');
   expect(await saved('Villa')).toMatchObject([{ active: true }]);
+});
+
+test('the editor says where and how large a shape is, and questions a vast one', async () => {
+  const { page, saved } = await editorForTest('desk');
+  await startPost(page, 'Hacienda');
+  await pasteCoordinates(
+    page,
+    '14.5, 121\n14.5, 121.1\n14.6, 121.1\n14.6, 121',
+  );
+  await see(page, '14.55000, 121.05000');
+  await see(page, /^15\.4 km across · 11,92\d(\.\d)? ha$/);
+
+  await standInForGoogle(page.context());
+  const opened = page
+    .context()
+    .waitForEvent('request', request => request.isNavigationRequest());
+  await page.getByRole('link', { name: 'Open in Google Maps' }).click();
+  expect((await opened).url()).toBe(
+    'https://www.google.com/maps/search/?api=1&query=14.55000%2C121.05000',
+  );
+
+  await press(page, 'Save');
+  await see(page, 'Save an AOR this large?');
+  await press(page, 'Keep drawing');
+  expect(await saved('Hacienda')).toEqual([]);
+  await press(page, 'Save');
+  await press(page, 'Save anyway');
+  await see(page, 'Hacienda is saved.');
+
+  await press(page, /^Hacienda Sample Client/);
+  await page.getByRole('switch', { name: 'Manned round the clock' }).click();
+  await press(page, 'Save');
+  await see(page, /4 corners · Round the clock/);
+  await openTab(page, 'Live Map');
+  await see(page, '1 post is unmanned');
+  await press(page, 'Assign a shift: Hacienda');
+  await page.getByRole('button', { name: 'Post: Hacienda' }).waitFor();
+});
+
+test('a post with doubtful breaches is pointed out, and a shape is tried on its pings', async () => {
+  const { server, agency, guard, post, page } = await editorForTest('desk');
+  const startAt = server.clock.now() - HOUR;
+  const phone = testPhone(
+    server,
+    guard,
+    await agency.addShift({ guard, post, startAt }),
+  );
+  await phone.clockIn({ at: startAt });
+  await phone.send(
+    [110, 0, 115, 0, 130, 0, 300, 0].flatMap((eastM, stay) =>
+      phone.pings(
+        startAt + (5 * stay + 1) * MINUTE,
+        startAt + (5 * stay + 5) * MINUTE,
+        {
+          ...offsetBy(POST_CENTER, eastM, 0),
+          accuracyM: 40,
+        },
+      ),
+    ),
+  );
+  await openTab(page, 'Posts');
+  await press(page, /3 doubtful breaches in 2 weeks/);
+  await see(page, 'This shape would have spared 0 of 3 doubtful breaches.');
+  const pingsOutside = async () =>
+    (await drawingMap(page)
+      .locator('path[fill="#E53131"]')
+      .getAttribute('d'))!.split('M').length - 1;
+  expect(await pingsOutside()).toBe(3);
+
+  await fill(page, 'Radius in metres', '400');
+  await see(page, 'It would have missed 1 clear breach.');
+  await fill(page, 'Radius in metres', '120');
+  await see(page, 'This shape would have spared 2 of 3 doubtful breaches.');
+  expect(await pingsOutside()).toBe(1);
+  await press(page, 'Save');
+  await see(page, 'Circle, 120 m radius');
+  await seeNo(page, 'doubtful breaches');
 });

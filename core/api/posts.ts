@@ -1,3 +1,9 @@
+import { aorSchema } from '../schemas/aor';
+import {
+  aorTrialSchema,
+  doubtedPostSchema,
+  recentPingsSchema,
+} from '../schemas/aorFit';
 import { idParams, pageOf } from '../schemas/fields';
 import {
   newPostSchema,
@@ -50,5 +56,29 @@ export const postCalls = {
     access: OPERATIONS,
     params: idParams,
     reply: postSchema,
+  },
+  doubted: {
+    method: 'GET',
+    path: '/posts/doubted',
+    summary: 'Posts with many doubtful breaches in the last two weeks',
+    access: STAFF,
+    reply: pageOf(doubtedPostSchema),
+  },
+  recentPings: {
+    method: 'GET',
+    path: '/posts/:id/recent-pings',
+    summary: "Where the post's pings of the last two weeks lay, thinned",
+    access: OPERATIONS,
+    params: idParams,
+    reply: recentPingsSchema,
+  },
+  tryAor: {
+    method: 'POST',
+    path: '/posts/:id/aor-trial',
+    summary: 'Judge the last two weeks again under this AOR; saves nothing',
+    access: OPERATIONS,
+    params: idParams,
+    body: aorSchema,
+    reply: aorTrialSchema,
   },
 } as const satisfies Record<string, Call>;

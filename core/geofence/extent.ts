@@ -1,5 +1,5 @@
 import type { Aor, LatLng } from './aor';
-import { offsetBetween, offsetBy, type Offset } from './distance';
+import { distanceM, offsetBetween, offsetBy, type Offset } from './distance';
 import { edgesOf } from './polygon';
 
 export interface Bounds {
@@ -86,4 +86,28 @@ export function widthM(aor: Aor) {
     )
     .filter(Number.isFinite);
   return strips.length > 0 ? Math.min(...strips) : 0;
+}
+
+/** The distance between the two points of the AOR that are furthest apart. */
+export const spanM = (aor: Aor) =>
+  aor.shape === 'circle'
+    ? 2 * aor.radiusM
+    : aor.polygon.reduce(
+        (longest, from) =>
+          Math.max(longest, ...aor.polygon.map(to => distanceM(from, to))),
+        0,
+      );
+
+export function areaM2(aor: Aor) {
+  if (aor.shape === 'circle') {
+    return Math.PI * aor.radiusM ** 2;
+  }
+  const center = centerOf(aor);
+  let doubled = 0;
+  for (const [start, end] of edgesOf(aor.polygon)) {
+    const from = offsetBetween(center, start);
+    const to = offsetBetween(center, end);
+    doubled += from.eastM * to.northM - to.eastM * from.northM;
+  }
+  return Math.abs(doubled) / 2;
 }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import type { Aor, Fix, Verdict } from './aor';
 import { distanceOutsideM, isInAor, wayToBoundary } from './boundary';
 import { compassPointOf, distanceM, offsetBy } from './distance';
-import { boundsOf, centerOf, widthM } from './extent';
+import { areaM2, boundsOf, centerOf, spanM, widthM } from './extent';
 import { verdictOf } from './verdict';
 
 const makati = { lat: 14.5547, lng: 121.0244 };
@@ -122,4 +122,12 @@ test("an AOR's centre is inside it, and its width is its narrowest", () => {
   );
   expect(widthM(circle)).toBe(200);
   expect(boundsOf(circle).north).toBeCloseTo(near(0, 100).lat, 8);
+});
+
+test('an AOR has a span and an area, whichever way it is wound', () => {
+  expect(spanM(circle)).toBe(200);
+  expect(areaM2(circle)).toBeCloseTo(31_416, 0);
+  expect(spanM(lShape)).toBeCloseTo(141.4, 1);
+  expect(areaM2(lShape)).toBeCloseTo(5100, 0);
+  expect(areaM2(outline([0, 0], [0, 30], [40, 0]))).toBeCloseTo(600, 0);
 });

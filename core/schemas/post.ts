@@ -35,6 +35,8 @@ export const postSchema = z
     client: z.string(),
     type: postTypeSchema,
     active: z.boolean(),
+    /** It is unmanned whenever nobody is rostered. A phone may hold a copy from before this field. */
+    roundTheClock: z.boolean().default(false),
   })
   .and(savedAorSchema);
 export type Post = z.infer<typeof postSchema>;
@@ -43,6 +45,9 @@ const postDetailsSchema = z.object({
   name: requiredText("Enter the post's name."),
   client: requiredText("Enter the client's name."),
   type: postTypeSchema,
+  roundTheClock: z
+    .boolean('Say whether the post is manned round the clock.')
+    .optional(),
 });
 
 export const newPostSchema = postDetailsSchema.and(aorSchema);

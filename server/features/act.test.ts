@@ -37,12 +37,13 @@ const countGates = async (member: TestClient) =>
   (await member.call(postCalls.list, { query: { search: 'Gate' } })).items
     .length;
 
-/** Evidence has ids of its own, and a look for clashes writes nothing. */
+/** Evidence has ids of its own, and a look for clashes or at an AOR writes nothing. */
 const UNKEYED = [
   'POST /attendance-events',
   'POST /pings',
   'POST /phone-notes',
   'POST /wage-areas/effect',
+  'POST /posts/:id/aor-trial',
   'POST /shifts/clashes',
 ];
 

@@ -173,6 +173,23 @@ export async function loadPingMarks(db: Db, shiftKeys: number[]) {
   );
 }
 
+/** A shift's pings as the phone reported them, with no verdict. */
+export async function loadFixes(db: Db, shiftKey: number) {
+  const rows = await db
+    .selectFrom('pings')
+    .select(['at', 'marks', 'latE7', 'lngE7', 'accuracyCm'])
+    .where('shiftKey', '=', shiftKey)
+    .orderBy('at')
+    .execute();
+  return rows.map(row =>
+    Object.assign(positionIn(row), {
+      at: row.at,
+      accuracyM: row.accuracyCm / 100,
+      mocked: hasMark(row.marks, MARK.mocked),
+    }),
+  );
+}
+
 /** The whole ping that these marks are of. */
 export const loadPing = async (
   db: Db,

@@ -18,6 +18,7 @@ export const toPost = (row: Selectable<PostsTable>): Post => ({
   client: row.client,
   type: row.type,
   active: row.active === 1,
+  roundTheClock: row.roundTheClock === 1,
   ...readAor(row.aor),
 });
 

@@ -3,9 +3,10 @@ import type { PostChange } from '@guard/core/schemas/post';
 import { holdsWords } from '../../platform/db/search';
 import { toBit, type Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
-import { fetchPage, mapPage } from '../../platform/http/paging';
+import { fetchPage, mapPage, wholePage } from '../../platform/http/paging';
 import { findPost, postsOf, toPost } from '../../records/posts';
 import type { Api } from '../api';
+import { doubtedPosts, recentPositions, tryAor } from './aorFit';
 import { changePost, createPost } from './savePost';
 
 async function change(
@@ -20,7 +21,7 @@ async function change(
   return findPost(tx, caller.agencyId, id);
 }
 
-export function registerPostRoutes({ route, act, database }: Api) {
+export function registerPostRoutes({ route, act, database, clock }: Api) {
   route(postCalls.list, async ({ query, caller }) => {
     let posts = postsOf(database.read, caller.agencyId);
     if (query.search) {
@@ -38,6 +39,22 @@ export function registerPostRoutes({ route, act, database }: Api) {
   route(postCalls.get, ({ params, caller }) =>
     findPost(database.read, caller.agencyId, params.id),
   );
+
+  route(postCalls.doubted, async ({ caller }) =>
+    wholePage(await doubtedPosts(database.read, caller.agencyId, clock.now())),
+  );
+
+  route(postCalls.recentPings, async ({ params, caller }) => {
+    const post = await findPost(database.read, caller.agencyId, params.id);
+    return {
+      positions: await recentPositions(database.read, post, clock.now()),
+    };
+  });
+
+  route(postCalls.tryAor, async ({ params, body, caller }) => {
+    const post = await findPost(database.read, caller.agencyId, params.id);
+    return tryAor(database.read, post, body, clock.now());
+  });
 
   act(postCalls.create, async (tx, { body, caller, now }) => {
     const id = await createPost(tx, caller, body, now);

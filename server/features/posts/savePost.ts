@@ -24,6 +24,7 @@ const auditedValues = (post: NewPost) => ({
   name: post.name,
   client: post.client,
   type: post.type,
+  roundTheClock: post.roundTheClock,
   aor: describeAor(post),
 });
 
@@ -31,6 +32,7 @@ const columnsOf = (post: NewPost) => ({
   name: post.name,
   client: post.client,
   type: post.type,
+  roundTheClock: toBit(post.roundTheClock ?? false),
   aor: storedAor(post),
   ...searchColumns(post.name, post.client),
 });

@@ -125,6 +125,13 @@ function rosterRequests({
       body: { shape: 'polygon', polygon: corners },
     },
     'DELETE /posts/:id': { who: operations, ...about(post) },
+    'GET /posts/doubted': { who: staff },
+    'GET /posts/:id/recent-pings': { who: operations, ...about(post) },
+    'POST /posts/:id/aor-trial': {
+      who: operations,
+      ...about(post),
+      body: circle,
+    },
     'GET /shifts': { who: staff, query: { memberId: guard.id } },
     'GET /shifts/:id': { who: staff, ...about(scheduled) },
     'POST /shifts': { who: operations, body: shift },

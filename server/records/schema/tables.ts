@@ -71,6 +71,7 @@ export interface PostsTable {
   /** The present AOR as JSON; `postAors` has every one. */
   aor: string;
   active: Bit;
+  roundTheClock: Bit;
   createdAt: number;
 }
 

@@ -15,6 +15,7 @@ import { createPayrollTables } from './migrations/payroll';
 import { addPhoneNotes } from './migrations/phoneNotes';
 import { keepPingIntervals } from './migrations/pingIntervals';
 import { addPresenceChecks } from './migrations/presenceChecks';
+import { addPostWatch } from './migrations/postWatch';
 import { createRosterTables } from './migrations/roster';
 import { indexRowSums } from './migrations/rowSums';
 import { addSettingsVersion } from './migrations/settingsVersion';
@@ -47,5 +48,6 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
     addFaces,
     addWageAreas,
     addCauses,
+    addPostWatch,
   ],
 ];

@@ -1,4 +1,5 @@
-import type { Fix } from '@guard/core/geofence/aor';
+import type { Aor, Fix } from '@guard/core/geofence/aor';
+import { offsetBy } from '@guard/core/geofence/distance';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { IconButton } from '../buttons/IconButton';
 import { AorMap } from '../maps/AorMap';
 import { MapToolbar } from '../maps/MapToolbar';
 import { aorCorners } from '../maps/scene/camera';
+import type { MapPing } from '../maps/scene/mapContent';
 import { drawnAor, handlesOf } from './aorDraft';
 import type { AorEditor } from './useAorEditor';
 
@@ -14,9 +16,19 @@ interface Props {
   editor: AorEditor;
   isFaulty: boolean;
   ownFix?: Fix;
+  pings?: readonly MapPing[];
 }
 
-export function AorEditorMap({ editor, isFaulty, ownFix }: Props) {
+/** About as far as GPS drift carries a usable ping past the edge. */
+const DRIFT_M = 50;
+
+function cornersToFit(aor: Aor, pings: Props['pings']) {
+  const [northWest, southEast] = aorCorners(aor);
+  const room = pings?.length ? DRIFT_M : 0;
+  return [offsetBy(northWest, -room, room), offsetBy(southEast, room, -room)];
+}
+
+export function AorEditorMap({ editor, isFaulty, ownFix, pings }: Props) {
   const { t } = useTranslation('posts');
   const { aor, draft } = editor;
   // After a switch of shape, the view stays where the other one was.
@@ -45,7 +57,8 @@ export function AorEditorMap({ editor, isFaulty, ownFix }: Props) {
         }
         handles={handles}
         ownFix={ownFix}
-        fitTo={shown ? aorCorners(shown) : []}
+        pings={pings}
+        fitTo={shown ? cornersToFit(shown, pings) : []}
         fitKey={editor.fitKey}
         onPress={editor.tap}
         onHandleMove={editor.drag}

@@ -1,6 +1,7 @@
 import type { Post } from '@guard/core/schemas/post';
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../themes/metrics';
@@ -12,15 +13,27 @@ import { distanceText } from '../maps/scene/distanceText';
 import { Badge } from '../text/Badge';
 import { Txt } from '../text/Txt';
 
-export function PostCard({ post }: { post: Post }) {
+interface Props {
+  post: Post;
+  /** Given only where they are many. */
+  doubtfulBreaches?: number;
+}
+
+export function PostCard({ post, doubtfulBreaches }: Props) {
   const { t } = useTranslation('posts');
   const navigation = useNavigation();
   const shape =
     post.shape === 'circle'
       ? t('circleOf', { radius: distanceText(post.radiusM) })
       : t('polygonOf', { corners: post.polygon.length });
+  const facts = [
+    t(`type.${post.type}`),
+    shape,
+    post.roundTheClock && t('roundTheClockShort'),
+  ];
+  const isDoubted = post.active && !!doubtfulBreaches;
   return (
-    <Card bar={post.active ? 'good' : 'neutral'}>
+    <Card bar={isDoubted ? 'warn' : post.active ? 'good' : 'neutral'}>
       <Row>
         <Tappable
           onPress={() => navigation.navigate('PostForm', { postId: post.id })}
@@ -29,8 +42,15 @@ export function PostCard({ post }: { post: Post }) {
           <Txt variant="heading">{post.name}</Txt>
           <Txt tone="muted">{post.client}</Txt>
           <Txt variant="caption" tone="muted">
-            {`${t(`type.${post.type}`)} · ${shape}`}
+            {facts.filter(Boolean).join(' · ')}
           </Txt>
+          {isDoubted && (
+            <Badge
+              tone="warn"
+              icon={LocateOff}
+              label={t('doubted', { breaches: doubtfulBreaches })}
+            />
+          )}
           {!post.active && <Badge label={t('inactive')} />}
         </Tappable>
         <IconButton

@@ -8,7 +8,7 @@ import { POST_TYPES, type Post } from '@guard/core/schemas/post';
 import Building from 'lucide-react-native/icons/building';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Radius from 'lucide-react-native/icons/radius';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useApiForm } from '../../hooks/useApiForm';
@@ -24,17 +24,22 @@ import { ScreenHeader } from '../headers/ScreenHeader';
 import { ChoiceChips } from '../inputs/Chips';
 import { FormField } from '../inputs/FormField';
 import { FormTextField } from '../inputs/FormTextField';
+import { SwitchRow } from '../inputs/ToggleRows';
 import { Divider } from '../layout/Divider';
 import { ScreenFrame } from '../layout/ScreenFrame';
 import { Stack } from '../layout/Stack';
 import { MapAndPanel } from '../maps/MapAndPanel';
+import { AskedDialog } from '../sheets/ConfirmHost';
 import { Txt } from '../text/Txt';
-import { adviceOn, ADVISED_WIDTH_M } from './aorAdvice';
+import { adviceOn } from './aorAdvice';
 import { AorEditorMap } from './AorEditorMap';
+import { AorFacts } from './AorFacts';
+import { AorTrialCard } from './AorTrialCard';
 import { postFormSchema, valuesOf } from './postForm';
 import { PostStatus } from './PostStatus';
 import { StartingPoints } from './StartingPoints';
 import { useAorEditor } from './useAorEditor';
+import { useRecentPings } from './useRecentPings';
 
 export function PostEditor({
   post,
@@ -50,6 +55,17 @@ export function PostEditor({
   const form = useApiForm({
     schema: postFormSchema,
     defaultValues: valuesOf(post),
+    question(body, edited) {
+      const message = 'polygon' in edited && adviceOn(body).tooWide;
+      return message
+        ? {
+            title: t('wide.title'),
+            message,
+            confirmLabel: t('wide.confirm'),
+            cancelLabel: t('wide.cancel'),
+          }
+        : undefined;
+    },
     save: (body, edited) =>
       (post
         ? update({ params: { id: post.id }, body: edited })
@@ -66,7 +82,11 @@ export function PostEditor({
   } = form;
   const editor = useAorEditor(form);
   const { shape } = editor.draft;
-  const { fault, narrowM } = adviceOn(editor.aor);
+  const { valid, fault, tooNarrow, tooWide } = useMemo(
+    () => adviceOn(editor.aor),
+    [editor.aor],
+  );
+  const recent = useRecentPings(post?.id, valid);
   // On a phone a field's own error may be scrolled out of sight.
   const fieldError = useIsWide()
     ? undefined
@@ -81,7 +101,12 @@ export function PostEditor({
     >
       <MapAndPanel
         map={
-          <AorEditorMap editor={editor} isFaulty={!!fault} ownFix={ownFix} />
+          <AorEditorMap
+            editor={editor}
+            isFaulty={!!fault}
+            ownFix={ownFix}
+            pings={recent.pings}
+          />
         }
       >
         <ScrollView
@@ -103,15 +128,15 @@ export function PostEditor({
             value={shape}
             onChange={editor.setShape}
           />
-          {narrowM !== undefined && (
-            <Notice
-              tone="warn"
-              message={t('narrow', {
-                width: narrowM,
-                advised: ADVISED_WIDTH_M,
-              })}
-            />
+          {!!tooWide && <Notice tone="warn" message={tooWide} />}
+          {!!tooNarrow && <Notice tone="warn" message={tooNarrow} />}
+          {post && !!recent.pings?.length && (
+            <AorTrialCard postId={post.id} aor={valid} />
           )}
+          <FailureNotice
+            error={recent.error && t('trial.unloaded')}
+            onRetry={recent.refetch}
+          />
           <StartingPoints onPositions={editor.place} onOwnFix={setOwnFix} />
           {shape === 'circle' && (
             <FormTextField
@@ -127,6 +152,7 @@ export function PostEditor({
               onChange={editor.refit}
             />
           )}
+          {valid && <AorFacts aor={valid} />}
           {post && (
             <Txt variant="caption" tone="muted">
               {t('appliesFromNow')}
@@ -161,6 +187,17 @@ export function PostEditor({
               />
             )}
           />
+          <FormField
+            control={control}
+            name="roundTheClock"
+            render={field => (
+              <SwitchRow
+                {...field}
+                label={t('roundTheClock')}
+                detail={t('roundTheClockMeans')}
+              />
+            )}
+          />
           {post && <PostStatus post={post} />}
         </ScrollView>
         <Divider />
@@ -177,6 +214,7 @@ export function PostEditor({
           />
         </Stack>
       </MapAndPanel>
+      <AskedDialog asked={form.asked} />
     </ScreenFrame>
   );
 }

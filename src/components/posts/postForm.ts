@@ -10,12 +10,14 @@ export interface PostValues extends AorDraft {
   name: string;
   client: string;
   type: PostType;
+  roundTheClock: boolean;
 }
 
 export const valuesOf = (post?: Post): PostValues => ({
   name: post?.name ?? '',
   client: post?.client ?? '',
   type: post?.type ?? 'detachment',
+  roundTheClock: post?.roundTheClock ?? false,
   ...draftOf(post),
 });
 

@@ -1,6 +1,7 @@
 import type { LatLng } from '@guard/core/geofence/aor';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useSteady } from '../../hooks/useSteady';
 import {
   drawnAor,
   withHandleAt,
@@ -12,6 +13,10 @@ import type { PostValues } from './postForm';
 
 const AOR_FIELDS = ['shape', 'center', 'radiusM', 'polygon'] as const;
 
+/** The form hands out copies of its values. */
+const isSameDraft = (one: AorDraft, other: AorDraft) =>
+  JSON.stringify(one) === JSON.stringify(other);
+
 /** Drawing on the map, with undo. The shape itself lives in the form. */
 export function useAorEditor<Parsed>(
   form: UseFormReturn<PostValues, unknown, Parsed>,
@@ -20,7 +25,10 @@ export function useAorEditor<Parsed>(
     control: form.control,
     name: AOR_FIELDS,
   });
-  const draft: AorDraft = { shape, center, radiusM, polygon };
+  const draft = useSteady<AorDraft>(
+    { shape, center, radiusM, polygon },
+    isSameDraft,
+  );
   const [history, setHistory] = useState<AorDraft[]>([]);
   const [fits, setFits] = useState(0);
   const isDragging = useRef(false);
@@ -40,7 +48,7 @@ export function useAorEditor<Parsed>(
 
   return {
     draft,
-    aor: drawnAor(draft),
+    aor: useMemo(() => drawnAor(draft), [draft]),
     /** Changes when the view should fit the shape again. */
     fitKey: String(fits),
     refit,

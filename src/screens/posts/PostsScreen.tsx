@@ -23,13 +23,24 @@ export function PostsScreen() {
   const [search, setSearch] = useState('');
   const { data, error, refetch } = postsApi.usePostsQuery({ query: {} });
   useRefetchOnReturn(refetch);
-  const activeFirst = useMemo(
+  const doubted = postsApi.useDoubtedPostsQuery();
+  useRefetchOnReturn(doubted.refetch);
+  const doubts = useMemo(
     () =>
-      data &&
-      [...data].sort((one, other) => Number(other.active) - Number(one.active)),
-    [data],
+      new Map(
+        doubted.data?.items.map(each => [each.postId, each.doubtfulBreaches]),
+      ),
+    [doubted.data],
   );
-  const posts = useSearch(activeFirst, wordsOf, search);
+  const ranked = useMemo(() => {
+    const rankOf = (post: Post) =>
+      post.active ? (doubts.get(post.id) ?? 0) : -1;
+    // Shown any sooner, the cards would change places under the finger.
+    return data && !doubted.isLoading
+      ? [...data].sort((one, other) => rankOf(other) - rankOf(one))
+      : undefined;
+  }, [data, doubts, doubted.isLoading]);
+  const posts = useSearch(ranked, wordsOf, search);
   const add = {
     label: t('add'),
     onPress: () => navigation.navigate('PostForm'),
@@ -49,7 +60,9 @@ export function PostsScreen() {
       <DataList
         items={posts}
         keyOf={post => post.id}
-        renderItem={post => <PostCard post={post} />}
+        renderItem={post => (
+          <PostCard post={post} doubtfulBreaches={doubts.get(post.id)} />
+        )}
         header={
           hasPosts && (
             <SearchField
