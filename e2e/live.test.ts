@@ -10,7 +10,7 @@ import { POST_CENTER } from '../server/testing/testAgency';
 import { OUTSIDE, testPhone } from '../server/testing/testPhone';
 import { fill, openTab, pick } from './steps/operations';
 import { redrawsDuring } from './support/redraws';
-import { press, see, seeNo } from './support/see';
+import { press, see, seeNo, shown } from './support/see';
 import { agencySiteForTest } from './support/site';
 
 const pin = (page: Page, name: string) =>
@@ -186,7 +186,7 @@ test('a commander extends a shift, then ends the duty and moves the guard at onc
   await fill(page, 'Reason', 'The bank has nobody.');
   await press(page, 'End and move');
   await see(page, 'José Peña is moved');
-  await see(page, 'Nobody on duty');
+  await see(page, 'Moved at 08:00, rostered here until 16:00.');
   await see(page, /^On the way, moved at 08:0\d/);
   await see(page, 'No rostered post is unmanned');
   await openTab(page, 'Roster');
@@ -222,3 +222,67 @@ test('a guard on weak GPS is shown with how far off it is, and flagged once that
   await see(page, 'too far from the post for its error to explain');
   await see(page, /^8\.9 km$/);
 });
+
+test('a post whose guard left early is unmanned until the shift’s end, and takes a reliever', async () => {
+  const { site, agency, phone, page } = await watchForTest('phone');
+  await agency.addGuard({ fullName: 'Ana Cruz' });
+  await phone.clockOut();
+  await see(page, '1 post is unmanned');
+  await see(page, 'Clocked out at 08:00, rostered until 14:00.');
+
+  await press(page, /^Send reliever:/);
+  await pick(page, 'Reliever', 'Ana Cruz');
+  await page.getByRole('radio', { name: 'Sick' }).click();
+  await press(page, 'Send reliever');
+  await see(page, 'Ana Cruz was sent.');
+  await see(page, 'Due at 08:30');
+  await seeNo(page, 'Send reliever');
+  await see(page, '1 post is unmanned');
+
+  await site.pass(361 * MINUTE, 361 * MINUTE);
+  await see(page, 'Nobody on duty');
+});
+
+test('a guard who is outside before the start is not deducted from, and leaves no post unmanned', async () => {
+  const { site, server, agency, commander, guard, post } =
+    await agencySiteForTest();
+  const shift = await agency.addShift({ guard, post, startAt: at('06:25') });
+  const phone = testPhone(server, guard, shift);
+  await phone.clockIn();
+  await phone.stay(at('06:01'), at('06:20'), OUTSIDE);
+  const page = await site.open({ as: commander });
+  await see(page, 'Starts soon');
+  await press(page, /Outside, not due until 06:25/);
+  await see(page, 'Nothing is deducted before the shift starts.');
+  await seeNo(page, 'being deducted');
+
+  await site.pass(5 * MINUTE, 5 * MINUTE);
+  await see(page, 'This time is being deducted.');
+  await see(page, '1 post is unmanned');
+});
+
+test.each(['phone', 'desk'] as const)(
+  'closing a guard’s sheet leaves the list where it was, at %s size',
+  async size => {
+    const { agency, page } = await watchForTest(size);
+    for (let count = 0; count < 30; count++) {
+      await agency.addPost({ name: `Annex ${30 - count}` });
+    }
+    await see(page, /^Annex 1$/);
+    const row = page.getByRole('button', { name: /^José Peña On post/ });
+    await page.mouse.move(340, 660);
+    await expect
+      .poll(async () => {
+        await page.mouse.wheel(0, 5000);
+        return row.count();
+      })
+      .toBe(1);
+    await row.hover();
+    const place = await row.boundingBox();
+    await row.click();
+    await see(page, 'Breach history');
+    expect(await shown(page, 'Nobody on duty').count()).toBe(0);
+    await press(page, 'Back to all posts');
+    expect(await row.boundingBox()).toEqual(place);
+  },
+);

@@ -3,6 +3,7 @@ import { claimSchema } from './claim';
 import { idSchema, instantSchema, latLngSchema, optionalText } from './fields';
 import { locationPingSchema } from './ping';
 import { postSchema } from './post';
+import { shiftSchema } from './shift';
 
 export const LIVE_STATES = [
   'on_post',
@@ -61,6 +62,9 @@ export const liveSchema = z.object({
   /** Active posts and any other with a guard on it. Empty unless `full`. */
   posts: z.array(postSchema),
   guards: z.array(liveGuardSchema),
+  /** Shifts that have yet to end, but whose guard has clocked out or was taken off. */
+  departures: z.array(shiftSchema),
+  /** Drop these from the guards and departures that you have, before adding the above. */
   removedShiftIds: z.array(idSchema),
   cursor: z.string(),
 });

@@ -22,6 +22,7 @@ import type { EventColumns } from '../records/schema/evidenceTables';
 import { misjudgedSharerKeys } from '../records/sharedPhones';
 import type { Selfie } from '../records/schema/faceTables';
 import { incrementCounters } from './counters/changeCounters';
+import { touchDepartures } from './counters/departures';
 import {
   touchAgencyRosters,
   touchPostRosters,
@@ -159,6 +160,7 @@ export async function shiftsChanged(
     for (const { key } of changed.filter(shift => shift.clockInAt !== null)) {
       await judgePhoneSharers(tx, key, now);
     }
+    await touchDepartures(tx, changed, now);
     await touchRosters(
       tx,
       shifts.map(shift => shift.memberId),

@@ -44,6 +44,19 @@ export const endingAfter = (shifts: ShiftQuery, instant: number) =>
     .where('shifts.startAt', '>', instant - SHIFT_MAX_LENGTH)
     .where('shifts.endAt', '>', instant);
 
+/** Shifts that have yet to end, though their guard has gone. Worded as its index is. */
+export const departuresOf = (db: Db, agencyId: string, now: number) =>
+  shiftsOf(db, agencyId)
+    .where(({ eb, fn, ref }) =>
+      eb(
+        fn.coalesce('shifts.closedAt', 'shifts.endedAt'),
+        '<',
+        ref('shifts.endAt'),
+      ),
+    )
+    .where('shifts.endAt', '>', now)
+    .where('shifts.status', '<>', 'cancelled');
+
 export const toShift = (row: ShiftRow): Shift => ({
   id: row.id,
   postId: row.postId,

@@ -1,15 +1,24 @@
-import type { Live, LiveGuard } from '@guard/core/schemas/live';
+import type { Live } from '@guard/core/schemas/live';
 import type { Heard } from './polling';
 
-export type LivePicture = Pick<Live, 'posts' | 'guards' | 'cursor'> & Heard;
+export type LivePicture = Pick<
+  Live,
+  'posts' | 'guards' | 'departures' | 'cursor'
+> &
+  Heard;
 
-function mergeGuards(held: LiveGuard[], { guards, removedShiftIds }: Live) {
-  if (guards.length + removedShiftIds.length === 0) {
+function merge<Item>(
+  held: Item[],
+  changed: Item[],
+  removedShiftIds: string[],
+  shiftIdOf: (item: Item) => string,
+) {
+  if (changed.length + removedShiftIds.length === 0) {
     return held;
   }
-  const byShift = new Map(held.map(guard => [guard.shiftId, guard]));
+  const byShift = new Map(held.map(item => [shiftIdOf(item), item]));
   removedShiftIds.forEach(shiftId => byShift.delete(shiftId));
-  guards.forEach(guard => byShift.set(guard.shiftId, guard));
+  changed.forEach(item => byShift.set(shiftIdOf(item), item));
   return [...byShift.values()];
 }
 
@@ -19,8 +28,14 @@ export function withChanges(
   changes: Live,
   heardAt: number,
 ): LivePicture {
-  const { posts, guards, cursor, full } = changes;
-  return full || !held
-    ? { posts, guards, cursor, heardAt }
-    : { ...held, guards: mergeGuards(held.guards, changes), cursor, heardAt };
+  const { posts, guards, departures, removedShiftIds: gone, cursor } = changes;
+  return changes.full || !held
+    ? { posts, guards, departures, cursor, heardAt }
+    : {
+        posts: held.posts,
+        guards: merge(held.guards, guards, gone, guard => guard.shiftId),
+        departures: merge(held.departures, departures, gone, shift => shift.id),
+        cursor,
+        heardAt,
+      };
 }

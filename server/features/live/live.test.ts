@@ -1,6 +1,8 @@
+import { dutyCalls } from '@guard/core/api/duty';
 import { liveCalls } from '@guard/core/api/live';
 import { postCalls } from '@guard/core/api/posts';
 import { shiftCalls } from '@guard/core/api/shifts';
+import { toIso } from '@guard/core/time/units';
 import { expect, test } from 'vitest';
 import { agencyForTest } from '../../testing/serverForTest';
 import { at, dutyForTest, watchShift } from '../../testing/shiftForTest';
@@ -97,4 +99,72 @@ test('another agency sees nobody, and a made-up cursor is refused', async () => 
   expect(
     await commander.refused(liveCalls.get, { query: { since: 'noon' } }),
   ).toMatchObject({ status: 422, field: 'since' });
+});
+
+test.each(['clock_out', 'ended', 'moved'])(
+  'a guard who left early (%s) is a departure until the shift’s end',
+  async how => {
+    const { server, agency, commander, phone, params } = await dutyForTest();
+    const { id: postId } = await agency.addPost();
+    await phone.stay(at('06:01'), at('08:00'));
+    const poll = openScreen(commander);
+    expect((await poll()).departures).toEqual([]);
+
+    const moveTo =
+      how === 'moved' ? { postId, endAt: toIso(at('14:00')) } : undefined;
+    await (how === 'clock_out'
+      ? phone.clockOut()
+      : commander.call(dutyCalls.end, {
+          params,
+          body: { note: 'Sick', moveTo },
+        }));
+    const departures = [{ ...params, closedAt: toIso(at('08:00')) }];
+    expect(await poll()).toMatchObject({ full: false, departures });
+    await server.advanceTo(at('13:59'));
+    expect(await commander.call(liveCalls.get)).toMatchObject({ departures });
+    await server.advanceTo(at('14:00'));
+    expect((await commander.call(liveCalls.get)).departures).toEqual([]);
+  },
+);
+
+test('an open screen hears of a departure’s reliever, of their cancellation, and of a shift cut short', async () => {
+  const { agency, commander, phone, params } = await dutyForTest();
+  const { id: memberId } = await agency.addGuard({ fullName: 'Ana Cruz' });
+  await phone.stay(at('06:01'), at('08:00'));
+  await phone.clockOut();
+  const poll = openScreen(commander);
+  await poll();
+
+  const { id } = await commander.call(shiftCalls.relieve, {
+    params,
+    body: { memberId, reason: 'Sick', startAt: toIso(at('10:00')) },
+  });
+  expect((await poll()).departures).toMatchObject([
+    { relieverName: 'Ana Cruz' },
+  ]);
+  await commander.call(shiftCalls.cancel, { params: { id }, body: {} });
+  expect((await poll()).departures).toMatchObject([{ relieverName: null }]);
+
+  await commander.call(shiftCalls.update, {
+    params,
+    body: { endAt: toIso(at('08:00')) },
+  });
+  expect(await poll()).toMatchObject({
+    departures: [],
+    removedShiftIds: [params.id],
+  });
+});
+
+test('a post is manned round the clock only once it is marked so', async () => {
+  const { commander, post } = await agencyForTest();
+  expect(post.roundTheClock).toBe(false);
+  const params = { id: post.id };
+  await commander.call(postCalls.update, {
+    params,
+    body: { roundTheClock: true },
+  });
+  await commander.call(postCalls.update, { params, body: { name: 'Gate' } });
+  expect((await commander.call(liveCalls.get)).posts).toMatchObject([
+    { name: 'Gate', roundTheClock: true },
+  ]);
 });

@@ -1,10 +1,12 @@
 import { liveCalls } from '@guard/core/api/live';
 import type { Live } from '@guard/core/schemas/live';
+import { selectIn } from '../../platform/db/selectIn';
 import type { Db } from '../../platform/db/types';
 import { JsonStream } from '../../platform/http/jsonStream';
 import { eachPage } from '../../platform/http/paging';
 import { readCounters, readSince } from '../../records/changeCounters';
 import { postsOf, toPost } from '../../records/posts';
+import { departuresOf, toShift } from '../../records/shifts';
 import type { Api } from '../api';
 import { liveGuardBatches, loadRemovedIds, ROWS_PER_READ } from './liveGuards';
 
@@ -25,11 +27,23 @@ function wholePicture(db: Db, agencyId: string, cursor: string, now: number) {
         .map(toPost);
     }
   }
+  async function* departures() {
+    for await (const batch of eachPage(
+      departuresOf(db, agencyId, now),
+      ROWS_PER_READ,
+      {
+        by: { 'shifts.endAt': 'integer', 'shifts.key': 'integer' },
+      },
+    )) {
+      yield batch.map(toShift);
+    }
+  }
   return new JsonStream<Live>({
     full: true,
     // Before the posts, which depend on them.
     guards: guards(),
     posts: posts(),
+    departures: departures(),
     removedShiftIds: [],
     cursor,
   });
@@ -44,6 +58,7 @@ export function registerLiveRoutes({ route, database: { read }, clock }: Api) {
       full: false,
       posts: [],
       guards: [],
+      departures: [],
       removedShiftIds: [],
       cursor,
     };
@@ -61,7 +76,19 @@ export function registerLiveRoutes({ route, database: { read }, clock }: Api) {
           seenVersion,
           clock.now(),
         );
-        return new JsonStream<Live>({ ...noNews, guards, removedShiftIds });
+        const departed = await selectIn(removedShiftIds, ids =>
+          departuresOf(read, agencyId, clock.now()).where(
+            'shifts.id',
+            'in',
+            ids,
+          ),
+        );
+        return new JsonStream<Live>({
+          ...noNews,
+          guards,
+          departures: departed.map(toShift),
+          removedShiftIds,
+        });
       }
     }
     return wholePicture(read, agencyId, cursor, clock.now());

@@ -2,6 +2,7 @@ import { isUnderWay, reliefEndAt } from '@guard/core/roster/relief';
 import type { ShiftTimes } from '@guard/core/roster/repeat';
 import type { Relief, ShiftChange } from '@guard/core/schemas/shift';
 import { toIso } from '@guard/core/time/units';
+import { shiftsChanged } from '../../derived/changes';
 import type { Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { refusal } from '../../platform/http/errors';
@@ -103,6 +104,7 @@ export async function relieve(
     .set({ reliefShiftId: id })
     .where('key', '=', shift.key)
     .execute();
+  await shiftsChanged(tx, [shift], now);
   const sent = await findShift(tx, caller, id!);
   await recordAudit(tx, caller, {
     at: now,

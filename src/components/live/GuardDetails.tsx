@@ -24,7 +24,9 @@ import { ValueRow } from '../text/ValueRow';
 import { BreachHistory } from './BreachHistory';
 import { DutyActions } from './DutyActions';
 import {
+  isBeforeStart,
   isOnTheWay,
+  isOwed,
   isPastEnd,
   useLastTurningPoint,
   vouchingAt,
@@ -100,11 +102,14 @@ function remarksOn(guard: LiveGuard, now: number) {
   if (vouchingAt(guard, now)) {
     return ['vouchedMeans'] as const;
   }
-  if (isPastEnd(guard, now)) {
+  const isOutside = guard.state === 'outside';
+  if (isOutside && isBeforeStart(guard, now)) {
+    return ['beforeStartMeans'] as const;
+  }
+  if (isPastEnd(guard, now) || (isOutside && !isOwed(guard, now))) {
     return ['pastEndMeans'] as const;
   }
   const weak = weakPingOf(guard);
-  const isOutside = guard.state === 'outside';
   return [
     isOnTheWay(guard, now) && 'onTheWayMeans',
     guard.inBreach ? 'inBreach' : isOutside && 'inGrace',

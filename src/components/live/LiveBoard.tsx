@@ -11,11 +11,13 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { space } from '../../themes/metrics';
 import { IconButton } from '../buttons/IconButton';
 import { SearchField } from '../inputs/SearchField';
+import { Hideable } from '../layout/Hideable';
 import { ScreenFrame } from '../layout/ScreenFrame';
 import { MapAndPanel } from '../maps/MapAndPanel';
 import { MapToolbar } from '../maps/MapToolbar';
 import type { ActedShift } from '../shift-actions/actedShift';
 import { ExtendDialog } from '../shift-actions/ExtendDialog';
+import { ReliefDialog } from '../shift-actions/ReliefDialog';
 import { shiftOf } from './DutyActions';
 import { GuardDetails } from './GuardDetails';
 import { GuardSheet } from './GuardSheet';
@@ -29,15 +31,18 @@ import { useLivePosts } from './useLivePosts';
 import { LivePostList } from './LivePostList';
 import { LivePostMap } from './LivePostMap';
 
-type Picture = Pick<Live, 'posts' | 'guards'>;
+type Picture = Pick<Live, 'posts' | 'guards' | 'departures'>;
 
 /** Each new picture is drawn in slices, between which scrolling and typing go on. */
-export function LiveBoard({ posts, guards }: Picture) {
-  const picture = useMemo(() => ({ posts, guards }), [posts, guards]);
+export function LiveBoard({ posts, guards, departures }: Picture) {
+  const picture = useMemo(
+    () => ({ posts, guards, departures }),
+    [posts, guards, departures],
+  );
   return <Board {...useDeferredValue(picture)} />;
 }
 
-const Board = memo(function ({ posts, guards }: Picture) {
+const Board = memo(function ({ posts, guards, departures }: Picture) {
   const { t } = useTranslation('live');
   const isWide = useIsWide();
   const [isMapOnly, setMapOnly] = useState(false);
@@ -45,6 +50,7 @@ const Board = memo(function ({ posts, guards }: Picture) {
   const { all, shown, counts } = useLivePosts(
     posts,
     guards,
+    departures,
     filters.search,
     filters.state,
   );
@@ -54,6 +60,7 @@ const Board = memo(function ({ posts, guards }: Picture) {
   const canCommand = useCanCommand();
   // Held here, since a row is drawn anew whenever its post changes rank.
   const [extended, setExtended] = useState<ActedShift>();
+  const [relieved, setRelieved] = useState<ActedShift>();
   const extend = useCallback(
     (guard: LiveGuard, post: Post) => setExtended(shiftOf(guard, post)),
     [],
@@ -134,30 +141,37 @@ const Board = memo(function ({ posts, guards }: Picture) {
         only={needsRoom ? 'panel' : isMapOnly && !details ? 'map' : undefined}
       >
         {isWide && header}
-        {isWide && details && (
-          <ScrollView
-            key={details.guard.shiftId}
-            contentContainerStyle={styles.belowCounts}
+        <View style={styles.fill}>
+          <Hideable
+            hidden={!!details}
+            style={[styles.fill, styles.belowCounts]}
           >
-            <GuardDetails {...details} />
-          </ScrollView>
-        )}
-        {/* Unmounted, not hidden: a hidden list measures its rows at zero and draws them all. */}
-        {!details && (
-          <View style={[styles.list, styles.belowCounts]}>
             <LivePostList
               posts={shown}
               empty={empty}
               onPostPress={focusOn}
               onGuardPress={focusOn}
               onExtend={canCommand ? extend : undefined}
+              onRelieve={setRelieved}
             />
-          </View>
-        )}
+          </Hideable>
+          {isWide && details && (
+            <ScrollView
+              key={details.guard.shiftId}
+              style={StyleSheet.absoluteFill}
+              contentContainerStyle={styles.belowCounts}
+            >
+              <GuardDetails {...details} />
+            </ScrollView>
+          )}
+        </View>
       </MapAndPanel>
       {!isWide && details && <GuardSheet {...details} />}
       {extended && (
         <ExtendDialog shift={extended} onClose={() => setExtended(undefined)} />
+      )}
+      {relieved && (
+        <ReliefDialog shift={relieved} onClose={() => setRelieved(undefined)} />
       )}
     </ScreenFrame>
   );
@@ -165,6 +179,6 @@ const Board = memo(function ({ posts, guards }: Picture) {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  list: { flex: 1 },
+  fill: { flex: 1 },
   belowCounts: { paddingTop: space.sm },
 });

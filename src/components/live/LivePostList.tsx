@@ -1,5 +1,6 @@
 import type { LiveGuard } from '@guard/core/schemas/live';
 import type { Post } from '@guard/core/schemas/post';
+import type { Shift } from '@guard/core/schemas/shift';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import type { EmptyStateProps } from '../feedback/EmptyState';
 import { DataList } from '../lists/DataList';
 import { Badge } from '../text/Badge';
 import { Txt } from '../text/Txt';
+import { DepartureRow, UnrosteredRow } from './GapRow';
 import { GuardRow, isSameRow } from './GuardRow';
 import {
   manningTones,
@@ -25,34 +27,47 @@ interface Props {
   onPostPress: (postId: string) => void;
   onGuardPress: (shiftId: string) => void;
   onExtend?: (guard: LiveGuard, post: Post) => void;
+  onRelieve: (departure: Shift) => void;
 }
 
 /** A card is cut into slices, so a post with a hundred guards is drawn only where it shows. */
 interface Slice {
+  type: 'post' | 'guard' | 'gap';
   post: Post;
   manning: Manning;
   isLast: boolean;
   guard?: LiveGuard;
+  departure?: Shift;
   onPost?: number;
   expected?: number;
 }
 
-const slicesOf = ({
+function slicesOf({
   site: { post },
   guards,
-  ...livePost
-}: LivePost): Slice[] => [
-  { post, ...livePost, isLast: guards.length === 0 },
-  ...guards.map((guard, index) => ({
+  departures,
+  ...heading
+}: LivePost) {
+  const { manning, expected } = heading;
+  const isUnrostered =
+    manning === 'unmanned' && expected + departures.length === 0;
+  const parts = [
+    { type: 'post', ...heading } as const,
+    ...guards.map(guard => ({ type: 'guard', guard }) as const),
+    ...departures.map(departure => ({ type: 'gap', departure }) as const),
+    ...(isUnrostered ? [{ type: 'gap' } as const] : []),
+  ];
+  return parts.map((part, index): Slice => ({
     post,
-    guard,
-    manning: livePost.manning,
-    isLast: index === guards.length - 1,
-  })),
-];
+    manning,
+    isLast: index === parts.length - 1,
+    ...part,
+  }));
+}
 
-const keyOf = ({ post, guard }: Slice) => guard?.shiftId ?? post.id;
-const typeOf = ({ guard }: Slice) => (guard ? 'guard' : 'post');
+const keyOf = ({ type, post, guard, departure }: Slice) =>
+  `${type} ${guard?.shiftId ?? departure?.id ?? post.id}`;
+const typeOf = ({ type }: Slice) => type;
 
 export const LivePostList = memo(function ({
   posts,
@@ -73,10 +88,13 @@ export const LivePostList = memo(function ({
 });
 
 const CardSlice = memo(function ({
+  type,
   guard,
+  departure,
   isLast,
   onGuardPress,
   onExtend,
+  onRelieve,
   ...heading
 }: Slice & Omit<Props, 'posts' | 'empty'>) {
   const styles = useStyles();
@@ -87,17 +105,18 @@ const CardSlice = memo(function ({
     <View
       style={[
         styles.slice,
-        !guard && styles.first,
+        type === 'post' && styles.first,
         isLast && styles.last,
         manning === 'unmanned' && styles.unmanned,
       ]}
     >
       <View style={[styles.bar, { backgroundColor: fill }]} />
-      {guard ? (
+      {type === 'post' && <PostHeading {...heading} />}
+      {guard && (
         <GuardRow {...{ guard, post, onExtend }} onPress={onGuardPress} />
-      ) : (
-        <PostHeading {...heading} />
       )}
+      {departure && <DepartureRow shift={departure} onRelieve={onRelieve} />}
+      {type === 'gap' && !departure && <UnrosteredRow post={post} />}
     </View>
   );
 }, isSameRow);
@@ -108,7 +127,7 @@ function PostHeading({
   onPost,
   expected,
   onPostPress,
-}: Omit<Slice, 'isLast'> & Pick<Props, 'onPostPress'>) {
+}: Omit<Slice, 'type' | 'isLast'> & Pick<Props, 'onPostPress'>) {
   const { t } = useTranslation('live');
   const styles = useStyles();
   const isUnmanned = manning === 'unmanned';

@@ -1,5 +1,6 @@
 import type { LiveGuard, LiveState } from '@guard/core/schemas/live';
 import type { Post } from '@guard/core/schemas/post';
+import type { Shift } from '@guard/core/schemas/shift';
 import { HOUR, MINUTE, toIso } from '@guard/core/time/units';
 import { livePostsOf, worstFirst } from './manning';
 import { toSites } from './sites';
@@ -27,6 +28,9 @@ const GUARDS = {
     startAt: toIso(NOW - 2 * HOUR),
   },
   held: { state: 'on_post', endAt: toIso(NOW - MINUTE) },
+  outBefore: { state: 'outside', startAt: toIso(NOW + MINUTE) },
+  outAfter: { state: 'outside', endAt: toIso(NOW) },
+  inEarly: { state: 'on_post', startAt: toIso(NOW + MINUTE) },
 };
 
 const ROSTERS: Record<string, (LiveState | keyof typeof GUARDS)[]> = {
@@ -48,32 +52,34 @@ const ROSTERS: Record<string, (LiveState | keyof typeof GUARDS)[]> = {
   'handing over': ['held', 'on_post'],
 };
 
+const postNamed = (name: string, fields?: object) =>
+  ({
+    id: name,
+    name,
+    active: true,
+    shape: 'circle',
+    center: { lat: 14.5, lng: 121 },
+    radiusM: 50,
+    ...fields,
+  }) as Post;
+
+const guardAt = (postId: string, state: string) =>
+  ({
+    postId,
+    state,
+    startAt: toIso(NOW),
+    endAt: toIso(NOW + HOUR),
+    vouchedFor: [],
+    ...GUARDS[state],
+  }) as LiveGuard;
+
 test('posts are ranked by whether anyone is known to be there', () => {
-  const posts = Object.keys(ROSTERS).map(
-    name =>
-      ({
-        id: name,
-        name,
-        shape: 'circle',
-        center: { lat: 14.5, lng: 121 },
-        radiusM: 50,
-      }) as Post,
-  );
+  const posts = Object.keys(ROSTERS).map(name => postNamed(name));
   const guards = Object.entries(ROSTERS).flatMap(([postId, states]) =>
-    states.map(
-      state =>
-        ({
-          postId,
-          state,
-          startAt: toIso(NOW),
-          endAt: toIso(NOW + HOUR),
-          vouchedFor: [],
-          ...GUARDS[state],
-        }) as LiveGuard,
-    ),
+    states.map(state => guardAt(postId, state)),
   );
   expect(
-    worstFirst(livePostsOf(toSites(posts), guards, NOW)).map(
+    worstFirst(livePostsOf(toSites(posts), guards, [], NOW)).map(
       ({ site, manning }) => [site.post.name, manning],
     ),
   ).toEqual([
@@ -95,3 +101,32 @@ test('posts are ranked by whether anyone is known to be there', () => {
     ['handing over', 'manned'],
   ]);
 });
+
+const ALWAYS = { roundTheClock: true };
+
+test.each([
+  [{}, [], 1, 'unmanned'],
+  [{}, ['early'], 1, 'unmanned'],
+  [{}, ['moved'], 1, 'onTheWay'],
+  [{}, ['inEarly'], 1, 'manned'],
+  [{ active: false }, [], 1, 'vacant'],
+  [ALWAYS, [], 0, 'unmanned'],
+  [ALWAYS, ['early'], 0, 'unmanned'],
+  [ALWAYS, ['held'], 0, 'heldOver'],
+  [{ ...ALWAYS, active: false }, [], 0, 'vacant'],
+  [{}, ['outBefore'], 0, 'due'],
+  [{}, ['outAfter'], 0, 'vacant'],
+  [{}, ['outAfter', 'on_post', 'outBefore'], 0, 'manned'],
+])(
+  'a post %j with guards %j and %i who left early is %s',
+  (fields, states, left, manning) => {
+    expect(
+      livePostsOf(
+        toSites([postNamed('gate', fields)]),
+        states.map(state => guardAt('gate', state)),
+        Array<Shift>(left).fill({ postId: 'gate' } as Shift),
+        NOW,
+      ),
+    ).toMatchObject([{ manning }]);
+  },
+);

@@ -1,7 +1,15 @@
 import type { LiveGuard } from '@guard/core/schemas/live';
+import type { Shift } from '@guard/core/schemas/shift';
 import type { Tone } from '../../themes/colors';
 import { stateRank } from '../maps/scene/guardStates';
-import { isHeldOver, isOnTheWay, isSeenOnPost, vouchingAt } from './orders';
+import {
+  isBeforeStart,
+  isHeldOver,
+  isOnTheWay,
+  isOwed,
+  isSeenOnPost,
+  vouchingAt,
+} from './orders';
 import type { Site } from './sites';
 
 const WORST_FIRST = [
@@ -38,11 +46,9 @@ export interface LivePost {
   expected: number;
   /** Worst first. */
   guards: LiveGuard[];
+  /** Shifts left before their end, while nobody is known to be on post. */
+  departures: Shift[];
 }
-
-/** Listed because the clock-in window is open, but not yet owed to the post. */
-const isEarly = (guard: LiveGuard, now: number) =>
-  guard.state === 'not_clocked_in' && Date.parse(guard.startAt) > now;
 
 const isAway = (guard: LiveGuard, now: number) =>
   guard.state === 'outside' ||
@@ -59,14 +65,27 @@ function whyEmpty(expected: LiveGuard[], now: number): Manning {
     : 'unmanned';
 }
 
-function livePostOf(site: Site, guards: LiveGuard[], now: number): LivePost {
-  const expected = guards.filter(guard => !isEarly(guard, now));
-  const onPost = expected.filter(
-    guard => isSeenOnPost(guard) || vouchingAt(guard, now)?.kind === 'on_post',
-  );
+type Roll = Pick<LivePost, 'site' | 'guards' | 'departures'>;
+
+function whyNobodyOwed(
+  { site: { post }, guards, departures }: Roll,
+  now: number,
+): Manning {
+  if (departures.length > 0 || (post.roundTheClock && post.active)) {
+    return 'unmanned';
+  }
+  return guards.some(guard => isBeforeStart(guard, now)) ? 'due' : 'vacant';
+}
+
+function livePostOf(roll: Roll, now: number): LivePost {
+  const { site, guards, departures } = roll;
+  const isThere = (guard: LiveGuard) =>
+    isSeenOnPost(guard) || vouchingAt(guard, now)?.kind === 'on_post';
+  const onPost = guards.filter(isThere);
+  const expected = guards.filter(guard => isThere(guard) || isOwed(guard, now));
   let manning: Manning;
   if (expected.length === 0) {
-    manning = guards.length > 0 ? 'due' : 'vacant';
+    manning = whyNobodyOwed(roll, now);
   } else if (onPost.length === 0) {
     manning = whyEmpty(expected, now);
   } else if (onPost.length < expected.length) {
@@ -88,6 +107,7 @@ function livePostOf(site: Site, guards: LiveGuard[], now: number): LivePost {
     onPost: onPost.length,
     expected: expected.length,
     guards,
+    departures: onPost.length > 0 ? [] : departures,
   };
 }
 
@@ -95,13 +115,24 @@ function livePostOf(site: Site, guards: LiveGuard[], now: number): LivePost {
 export function livePostsOf(
   sites: readonly Site[],
   guards: readonly LiveGuard[],
+  departures: readonly Shift[],
   now: number,
 ) {
-  const byPost = new Map(sites.map(({ post }) => [post.id, [] as LiveGuard[]]));
-  guards.forEach(guard => byPost.get(guard.postId)?.push(guard));
-  return sites.map(site =>
-    livePostOf(site, byPost.get(site.post.id) ?? [], now),
-  );
+  const rolls = sites.map((site): Roll => ({
+    site,
+    guards: [],
+    departures: [],
+  }));
+  const byPost = new Map(rolls.map(roll => [roll.site.post.id, roll]));
+  guards.forEach(guard => byPost.get(guard.postId)?.guards.push(guard));
+  for (const shift of departures) {
+    const roll = byPost.get(shift.postId);
+    // A deactivated post takes no reliever.
+    if (roll?.site.post.active) {
+      roll.departures.push(shift);
+    }
+  }
+  return rolls.map(roll => livePostOf(roll, now));
 }
 
 export const worstFirst = (posts: readonly LivePost[]) =>

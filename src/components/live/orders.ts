@@ -26,6 +26,13 @@ export const isOnTheWay = (guard: LiveGuard, now: number) =>
   guard.state === 'not_clocked_in' &&
   now < Date.parse(guard.startAt) + TRAVEL_MS;
 
+export const isBeforeStart = (guard: LiveGuard, now: number) =>
+  now < Date.parse(guard.startAt);
+
+/** Only between the start and the end is a guard owed to the post, or deducted from. */
+export const isOwed = (guard: LiveGuard, now: number) =>
+  !isBeforeStart(guard, now) && now < Date.parse(guard.endAt);
+
 export const isPastEnd = (guard: LiveGuard, now: number) =>
   now >= Date.parse(guard.endAt) + PAST_END_AFTER;
 
@@ -35,16 +42,16 @@ export const isHeldOver = (guard: LiveGuard, now: number) =>
 
 function turningPointsOf(guards: readonly LiveGuard[]) {
   const parsed = (instants: string[]) => [...new Set(instants)].map(Date.parse);
-  const awaited = guards.filter(guard => guard.state === 'not_clocked_in');
   const vouched = guards.flatMap(guard => guard.vouchedFor);
   return [
-    ...parsed(awaited.map(guard => guard.startAt)).flatMap(startAt => [
+    ...parsed(guards.map(guard => guard.startAt)).flatMap(startAt => [
       startAt,
       startAt + TRAVEL_MS,
     ]),
-    ...parsed(guards.map(guard => guard.endAt)).map(
-      endAt => endAt + PAST_END_AFTER,
-    ),
+    ...parsed(guards.map(guard => guard.endAt)).flatMap(endAt => [
+      endAt,
+      endAt + PAST_END_AFTER,
+    ]),
     ...parsed(vouched.flatMap(({ from, to }) => [from, to])),
   ];
 }

@@ -11,8 +11,10 @@ import { i18n, plainWords } from '../../i18n/i18n';
 import type { Tone } from '../../themes/colors';
 import { distanceText } from '../maps/scene/distanceText';
 import {
+  isBeforeStart,
   isHeldOver,
   isOnTheWay,
+  isOwed,
   useLastTurningPoint,
   vouchingAt,
 } from './orders';
@@ -86,6 +88,18 @@ function useRecordedStatus(guard: LiveGuard, post: Post, now: number): Status {
     return {
       tone: 'neutral',
       text: t('status.onTheWay', { time: format.time(guard.startAt) }),
+    };
+  }
+  if (
+    guard.state === 'outside' &&
+    !isOwed(guard, now) &&
+    !guard.lastPing?.mocked
+  ) {
+    return {
+      tone: 'neutral',
+      text: isBeforeStart(guard, now)
+        ? t('status.outsideBefore', { time: format.time(guard.startAt) })
+        : t('status.outsideAfter', { time: format.time(guard.endAt) }),
     };
   }
 

@@ -12,6 +12,7 @@ export function useLivePicture() {
     selectFromResult: ({ data, error }) => ({
       posts: data?.posts,
       guards: data?.guards,
+      departures: data?.departures,
       error: data ? undefined : error,
     }),
   });

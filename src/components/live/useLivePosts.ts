@@ -1,6 +1,8 @@
 import type { LiveGuard, LiveState } from '@guard/core/schemas/live';
 import type { Post } from '@guard/core/schemas/post';
+import type { Shift } from '@guard/core/schemas/shift';
 import { useMemo } from 'react';
+import { useClock } from '../../hooks/useNow';
 import { useSearch } from '../../hooks/useSearch';
 import { livePostsOf, type LivePost } from './manning';
 import { useLastTurningPoint } from './orders';
@@ -9,14 +11,19 @@ import { toSites } from './sites';
 interface Entry {
   post: Post;
   guard?: LiveGuard;
+  names: string;
 }
 
-const wordsOf = ({ post, guard }: Entry) =>
-  `${post.name} ${post.client} ${guard?.fullName ?? ''}`;
+const wordsOf = ({ post, names }: Entry) =>
+  `${post.name} ${post.client} ${names}`;
 
-const entriesOf = ({ site: { post }, guards }: LivePost): Entry[] => [
-  { post },
-  ...guards.map(guard => ({ post, guard })),
+const entriesOf = ({
+  site: { post },
+  guards,
+  departures,
+}: LivePost): Entry[] => [
+  { post, names: departures.map(shift => shift.memberName).join(' ') },
+  ...guards.map(guard => ({ post, guard, names: guard.fullName })),
 ];
 
 /** Keeps some guards of each post. Its manning still speaks of them all. */
@@ -31,18 +38,33 @@ const narrowed = (
       ({ guards, site }) => guards.length > 0 || keepsEmptyPost(site.post),
     );
 
+/** No news comes of a departure running out, so the clock has to tell. */
+function useUnended(departures: readonly Shift[]) {
+  const ends = useMemo(
+    () => departures.map(shift => Date.parse(shift.endAt)),
+    [departures],
+  );
+  const lastEnd = useClock(now => Math.max(0, ...ends.filter(at => at <= now)));
+  return useMemo(
+    () => departures.filter(shift => Date.parse(shift.endAt) > lastEnd),
+    [departures, lastEnd],
+  );
+}
+
 /** The posts by name: `all` of them, and those `shown` under the search and the state filter. */
 export function useLivePosts(
   posts: readonly Post[],
   guards: readonly LiveGuard[],
+  departures: readonly Shift[],
   search: string,
   state: LiveState | undefined,
 ) {
   const now = useLastTurningPoint(guards);
+  const unended = useUnended(departures);
   const sites = useMemo(() => toSites(posts), [posts]);
   const all = useMemo(
-    () => livePostsOf(sites, guards, now),
-    [sites, guards, now],
+    () => livePostsOf(sites, guards, unended, now),
+    [sites, guards, unended, now],
   );
 
   const isSearching = search.trim() !== '';

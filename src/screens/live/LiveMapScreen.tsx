@@ -7,9 +7,9 @@ import { useLivePicture } from '../../components/live/useLivePicture';
 import { space } from '../../themes/metrics';
 
 export function LiveMapScreen() {
-  const { posts, guards, error, refetch } = useLivePicture();
-  return posts && guards ? (
-    <LiveBoard posts={posts} guards={guards} />
+  const { posts, guards, departures, error, refetch } = useLivePicture();
+  return posts && guards && departures ? (
+    <LiveBoard posts={posts} guards={guards} departures={departures} />
   ) : (
     <ScreenFrame
       scroll={false}
