@@ -1,5 +1,5 @@
 // BlazeFace proposes faces, and Face Mesh confirms one and places its features.
-import { crop, frameAround, meanPoint, toPicture, type Point } from './frame';
+import { frameAround, meanPoint, toPicture, type Point } from './frame';
 import type { Model, Models } from './models';
 import type { Picture } from './picture';
 
@@ -49,7 +49,7 @@ function propose(detector: Model, picture: Picture) {
   const middle = middleOf(picture);
   const longSide = Math.max(picture.width, picture.height);
   const frame = frameAround(DETECTOR_SIDE, middle, longSide);
-  const [output] = detector(crop(picture, frame));
+  const [output] = detector(picture, frame);
 
   const likely = ANCHORS.flatMap((anchor, index): Proposal[] => {
     const value = (at: number) => output![index * VALUES_PER_ANCHOR + at]!;
@@ -85,7 +85,7 @@ export function findFace({ detector, mesh }: Models, picture: Picture) {
   const proposals = propose(detector, picture).slice(0, MAX_PROPOSALS);
   for (const { center, width, tilt } of proposals) {
     const frame = frameAround(MESH_SIDE, center, width * MESH_MARGIN, tilt);
-    const [vertices, score] = mesh(crop(picture, frame));
+    const [vertices, score] = mesh(picture, frame);
     if (score![0]! >= MIN_MESH_SCORE) {
       const vertex = (index: number) => ({
         x: vertices![index * 3]!,

@@ -59,31 +59,33 @@ export function frameFitting(
   return pinned(side, step, wantedMean, foundMean);
 }
 
-/** The frame's pixels from 0 to 1, black beyond the picture. */
-export function crop({ rgb, width, height }: Picture, frame: Frame) {
+/** The frame's pixels, from `black` to 1 for white. Beyond the picture they are black. */
+export function crop({ rgb, width, height }: Picture, frame: Frame, black = 0) {
   const { side, origin, step } = frame;
-  const pixels = new Float32Array(side * side * 3);
-  // Where one pixel covers several of the picture's, each of those is sampled.
-  const split = Math.max(1, Math.round(Math.hypot(step.x, step.y)));
-  const weight = 1 / (255 * split * split);
-  for (let row = 0; row < side * split; row++) {
-    const y = (row + 0.5) / split - 0.5;
-    for (let column = 0; column < side * split; column++) {
-      const x = (column + 0.5) / split - 0.5;
-      const atX = origin.x + step.x * x - step.y * y;
-      const atY = origin.y + step.y * x + step.x * y;
-      if (atX < 0 || atY < 0 || atX >= width - 1 || atY >= height - 1) {
-        continue;
-      }
-      const left = Math.floor(atX);
-      const top = Math.floor(atY);
-      const to = Math.floor(row / split) * side + Math.floor(column / split);
-      for (let color = 0; color < 3; color++) {
-        const above = (top * width + left) * 3 + color;
-        const below = above + width * 3;
-        const upper = between(rgb[above]!, rgb[above + 3]!, atX - left);
-        const lower = between(rgb[below]!, rgb[below + 3]!, atX - left);
-        pixels[to * 3 + color]! += weight * between(upper, lower, atY - top);
+  const pixels = new Float32Array(side * side * 3).fill(black);
+  // A sample blends two by two of the picture's pixels. A larger pixel takes several.
+  const split = Math.ceil(Math.hypot(step.x, step.y) / 2);
+  const weight = (1 - black) / (255 * split * split);
+  for (let sample = 0; sample < split * split; sample++) {
+    const offsetX = ((sample % split) + 0.5) / split - 0.5;
+    const offsetY = (Math.floor(sample / split) + 0.5) / split - 0.5;
+    for (let row = 0, to = 0; row < side; row++) {
+      let x = origin.x + step.x * offsetX - step.y * (row + offsetY);
+      let y = origin.y + step.y * offsetX + step.x * (row + offsetY);
+      for (const end = to + side * 3; to < end; to += 3) {
+        if (x >= 0 && y >= 0 && x < width - 1 && y < height - 1) {
+          const left = Math.trunc(x);
+          const top = Math.trunc(y);
+          for (let color = 0; color < 3; color++) {
+            const above = (top * width + left) * 3 + color;
+            const below = above + width * 3;
+            const upper = between(rgb[above]!, rgb[above + 3]!, x - left);
+            const lower = between(rgb[below]!, rgb[below + 3]!, x - left);
+            pixels[to + color]! += weight * between(upper, lower, y - top);
+          }
+        }
+        x += step.x;
+        y += step.y;
       }
     }
   }

@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 import '@tensorflow/tfjs-backend-wasm';
 import { loadGraphModelSync } from '@tensorflow/tfjs-converter';
-import { setBackend, tensor4d, tidy, type Tensor } from '@tensorflow/tfjs-core';
+import { dispose, setBackend, tensor4d } from '@tensorflow/tfjs-core';
+import { crop, type Frame } from './frame';
+import type { Picture } from './picture';
 
-/** Takes a square's pixels from 0 to 1, and gives the model's outputs. */
-export type Model = (pixels: Float32Array) => Float32Array[];
+/** Gives the model's outputs for one part of a picture. */
+export type Model = (picture: Picture, frame: Frame) => Float32Array[];
 
 /** Loads what `scripts/setup/faceModels.mjs` wrote into the folder. */
 export async function loadModels(folder: URL) {
@@ -17,14 +19,13 @@ export async function loadModels(folder: URL) {
       JSON.parse(read('json').toString()),
       Uint8Array.from(read('bin')).buffer,
     ]);
-    return pixels => {
-      const side = Math.sqrt(pixels.length / 3);
-      const scaled = pixels.map(value => black + value * (1 - black));
-      return tidy(() =>
-        [graph.execute(tensor4d(scaled, [1, side, side, 3]), outputs)]
-          .flat()
-          .map((output: Tensor) => output.dataSync<'float32'>()),
-      );
+    return (picture, frame) => {
+      const { side } = frame;
+      const input = tensor4d(crop(picture, frame, black), [1, side, side, 3]);
+      const results = [graph.execute(input, outputs)].flat();
+      const values = results.map(result => result.dataSync<'float32'>());
+      dispose([input, ...results]);
+      return values;
     };
   }
 

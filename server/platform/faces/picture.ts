@@ -3,8 +3,8 @@ import sharp from 'sharp';
 /** A JPEG of 2 MB can claim to hold 4,000 megapixels. The header alone is read to refuse it. */
 const MAX_PIXELS = 25_000_000;
 const MAX_DECODE_SEC = 5;
-/** A face that fills a quarter of this has all the detail that the models take. */
-const LONG_SIDE = 480;
+/** A face that fills a third of this has all the detail that the models take. */
+const LONG_SIDE = 360;
 
 sharp.cache(false);
 sharp.concurrency(1);
@@ -21,7 +21,11 @@ export const decodePicture = (jpeg: Uint8Array): Promise<Picture | null> =>
   sharp(jpeg, { limitInputPixels: MAX_PIXELS, failOn: 'error' })
     .timeout({ seconds: MAX_DECODE_SEC })
     .autoOrient()
-    .resize(LONG_SIDE, LONG_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .resize(LONG_SIDE, LONG_SIDE, {
+      fit: 'inside',
+      kernel: 'linear',
+      withoutEnlargement: true,
+    })
     .raw()
     .toBuffer({ resolveWithObject: true })
     .then(

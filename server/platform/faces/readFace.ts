@@ -35,7 +35,7 @@ export async function readFace(
     return { template: null, brightness };
   }
   const frame = frameFitting(ALIGNED_SIDE, ALIGNED_FEATURES, features);
-  const [embedding] = models.embedder(crop(picture, frame));
+  const [embedding] = models.embedder(picture, frame);
   const length = Math.hypot(...embedding!);
   const half = (ALIGNED_SIDE * Math.hypot(frame.step.x, frame.step.y)) / 2;
   return {
