@@ -65,6 +65,12 @@ test('HR sees a stand-in on the flag, decides on it, and confirms first selfies 
   await seeNo(page, 'Is this someone other');
   await press(page, 'Confirm (1)');
   await see(page, 'No faces to confirm');
+
+  await page.goto(`${site.url}/app/members/${flag.memberId}`);
+  await press(page, 'Not the guard');
+  await see(page, 'Is this someone other than Sample Ben?');
+  await press(page, 'Not the guard');
+  await seeNo(page, 'Selfies used as references');
 });
 
 test("the simulated phone's drawn selfie passes, and its webcam's picture is compared", async () => {

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { bundleServer } from './bundle.mjs';
+import { bundle, bundleServer } from './bundle.mjs';
 import { writeFaceModels } from './faceModels.mjs';
 import { INSTALL_INPUTS, runSetupCommand } from './install.mjs';
 import { ROOT, stampOf } from './stamps.mjs';
@@ -21,10 +21,7 @@ export async function buildFacesIfNeeded() {
     'server/platform/faces',
   ]);
   if (!stamp.isCurrent) {
-    await bundleServer(
-      'server/platform/faces/worker.ts',
-      'dist/faces/worker.mjs',
-    );
+    await bundle('server/platform/faces/worker.ts', 'dist/faces/worker.mjs');
     writeFaceModels(path.join(ROOT, 'dist/faces'));
     stamp.save();
   }

@@ -6,12 +6,12 @@ import { ROOT } from './stamps.mjs';
 const CHECKPOINTER = 'server/platform/db/checkpointer.mjs';
 
 /**
- * Bundles a program that runs the server, leaving out the installed packages.
+ * Bundles a program for Node, leaving out the installed packages.
  * @param {string} entry
  * @param {string} outfile
  * @param {string[]} [leftOut] More imports to leave out.
  */
-export async function bundleServer(entry, outfile, leftOut = []) {
+export async function bundle(entry, outfile, leftOut = []) {
   // Imported late: on a fresh clone it is installed by this same process.
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(
@@ -27,6 +27,14 @@ export async function bundleServer(entry, outfile, leftOut = []) {
     format: 'esm',
     external: [...Object.keys(dependencies), ...leftOut],
   });
+}
+
+/**
+ * The same, for one that runs the server.
+ * @type {typeof bundle}
+ */
+export async function bundleServer(entry, outfile, leftOut) {
+  await bundle(entry, outfile, leftOut);
   fs.copyFileSync(
     path.join(ROOT, CHECKPOINTER),
     path.resolve(ROOT, outfile, '..', path.basename(CHECKPOINTER)),

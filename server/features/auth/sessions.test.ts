@@ -152,3 +152,17 @@ test('each member has their own allowance of requests a minute', async () => {
   await server.advance(40 * SECOND);
   await guard.call(authCalls.me);
 });
+
+test('a later privacy notice is acknowledged anew, and an earlier one never replaces it', async () => {
+  const { server, guard } = await agencyForTest();
+  async function acknowledge(version: number) {
+    await server.advance(MINUTE);
+    return guard.call(authCalls.acknowledgePrivacy, { query: { version } });
+  }
+  const [first, second] = [await acknowledge(1), await acknowledge(2)];
+  expect([first, second].map(each => each.privacyNoticeVersion)).toEqual([
+    1, 2,
+  ]);
+  expect(second.privacyAcknowledgedAt).not.toBe(first.privacyAcknowledgedAt);
+  expect(await acknowledge(1)).toEqual(second);
+});

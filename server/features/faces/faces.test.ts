@@ -273,6 +273,19 @@ test("nobody is flagged for HR's unusable photo or a colleague's attempt, only f
   }
 });
 
+test('the answer to a presence check is compared too', async () => {
+  const { server, clockIn } = await comparingAgency();
+  const { phone, flags } = await clockIn(await own());
+  await server.advance(5 * MINUTE);
+  const { at } = await phone.sendEvent(
+    phone.event('presence', { selfieBase64: await standIn() }),
+  );
+  await server.app.compareFaces();
+  expect(await flags()).toMatchObject([
+    { kind: 'face_mismatch', openedAt: at, closedAt: at },
+  ]);
+});
+
 test('switching off erases the templates, and selfies of that time are never compared', async () => {
   const { server, admin, enrol, send, resultOf } = await comparingAgency();
   const compare = (compareFaces: boolean) =>

@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import { resolve } from 'node:path';
 import { Worker } from 'node:worker_threads';
+import { MINUTE } from '@guard/core/time/units';
 import type { FaceReading } from './reading';
 
-/** A thread takes a second to start and 250 MB to keep. */
-const IDLE_MS = 60_000;
+/** A thread takes a second to start, and up to 250 MB to keep. */
+const IDLE_MS = 5 * MINUTE;
 
 /** Reads one picture at a time, on a thread that runs only while it is in use. */
 export function createFaceThread(facesDir: string) {

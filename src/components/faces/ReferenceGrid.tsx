@@ -22,6 +22,7 @@ export function ReferenceGrid({ references, captionOf, renderAction }: Props) {
 
   function tileOf(reference: FaceReference) {
     const { eventId, fullName: name, mismatches: count } = reference;
+    const overrule = !reference.provisional;
     return (
       eventId && (
         <Stack
@@ -48,7 +49,9 @@ export function ReferenceGrid({ references, captionOf, renderAction }: Props) {
           <PillButton
             variant="secondary"
             label={t('notGuard.action')}
-            onPress={() => setQuestion({ eventId, name, isGuard: false })}
+            onPress={() =>
+              setQuestion({ eventId, name, isGuard: false, overrule })
+            }
           />
         </Stack>
       )

@@ -55,6 +55,9 @@ test('with no signal, all that version 1 stored opens', async () => {
     statement: { absentMin: 480 },
     flags: [{ kind: 'missed_clock_in' }],
   });
+  // The notice that this guard acknowledged did not tell of faces being compared.
+  await app.press('Nabasa ko ang privacy notice', 'checkbox');
+  await app.press('Payagan at magpatuloy');
   expect(app.screen.getAllByText(/Sample Mall/)).not.toEqual([]);
 
   await app.press('Timesheet Ko', 'tab');
@@ -94,4 +97,5 @@ test('its whole queue uploads, and is paid as that release paid it', async () =>
   expect((await callApi(timesheetCalls.statement, shift)).verifiedMin).toBe(56);
   const { member } = require('../../services/session/session').session.get();
   expect(member.privacyAcknowledgedAt).not.toBeNull();
+  expect(member.privacyNoticeVersion).toBe(1);
 });
