@@ -1,8 +1,12 @@
 import type { z } from 'zod';
 import type { Role } from '../schemas/role';
 
+export const XLSX =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 /** A reply that is a file rather than JSON. */
-export type FileReply = 'text/csv' | 'application/pdf' | 'image/jpeg';
+export type FileReply =
+  'text/csv' | typeof XLSX | 'application/pdf' | 'image/jpeg';
 
 /**
  * One HTTP call. The server takes its validation, access rule and OpenAPI

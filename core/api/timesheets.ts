@@ -9,7 +9,7 @@ import {
   seenLinesSchema,
   timesOverrideSchema,
 } from '../schemas/override';
-import { PAYROLL } from '../schemas/role';
+import { PAYROLL, STAFF } from '../schemas/role';
 import { reviewItemSchema, statementSchema } from '../schemas/statement';
 import {
   reviewFilter,
@@ -52,7 +52,7 @@ export const timesheetCalls = {
     method: 'GET',
     path: '/timesheets/places',
     summary: 'The posts and clients that have lines in a period',
-    access: PAYROLL,
+    access: STAFF,
     query: z.object({ period: idSchema }),
     reply: timesheetPlacesSchema,
   },

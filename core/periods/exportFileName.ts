@@ -1,12 +1,19 @@
-import type { ExportKind } from '../api/exports';
+import type { ExportKind, ProofKind } from '../api/exports';
 import type { PayPeriod } from '../schemas/period';
 import { fold } from '../text/search';
+import type { DateRange } from './payCalendar';
 
-const NAMES: Record<ExportKind, [stem: string, extension: string]> = {
-  guards: ['payroll', 'csv'],
-  shifts: ['shifts', 'csv'],
-  dtr: ['dtr', 'pdf'],
-};
+const NAMES: Record<ExportKind | ProofKind, [stem: string, extension: string]> =
+  {
+    guards: ['payroll', 'csv'],
+    shifts: ['shifts', 'csv'],
+    workbook: ['payroll', 'xlsx'],
+    pack: ['pack', 'pdf'],
+    dtr: ['dtr', 'pdf'],
+    shiftProof: ['proof', 'pdf'],
+    guardProof: ['proof', 'pdf'],
+    guardShifts: ['shifts', 'xlsx'],
+  };
 
 /** Leaves the whole name well under the 255 bytes that file systems allow. */
 const LABELS_MAX_LENGTH = 180;
@@ -21,15 +28,16 @@ const slugOf = (label: string, maxLength: number) =>
 
 /** `labels` say what sets the file apart, such as "client Sample Bank". */
 export function exportFileName(
-  kind: ExportKind,
-  period: Pick<PayPeriod, 'startDate' | 'endDate' | 'state'>,
+  kind: keyof typeof NAMES,
+  { startDate, endDate, state }: DateRange & Partial<Pick<PayPeriod, 'state'>>,
   labels: string[] = [],
 ) {
   const [stem, extension] = NAMES[kind];
   const parts = [
-    `${stem}-${period.startDate}-to-${period.endDate}`,
+    `${stem}-${startDate}`,
+    endDate !== startDate && `to-${endDate}`,
     ...labels.map(label => slugOf(label, LABELS_MAX_LENGTH / labels.length)),
-    period.state === 'open' && 'draft',
+    state === 'open' && 'draft',
   ];
   return `${parts.filter(Boolean).join('-')}.${extension}`;
 }

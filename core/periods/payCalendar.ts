@@ -74,3 +74,11 @@ export function changeCycle(
     changes: current === cycle ? changes : [...changes, { from, cycle }],
   };
 }
+
+export function datesOf({ startDate, endDate }: DateRange) {
+  const dates: string[] = [];
+  for (let date = startDate; date <= endDate; date = addDays(date, 1)) {
+    dates.push(date);
+  }
+  return dates;
+}

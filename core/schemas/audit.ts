@@ -14,6 +14,7 @@ const AUDIT_ACTIONS = [
   'member.invited',
   'member.deactivated',
   'member.reactivated',
+  'member.exported',
   'post.created',
   'post.changed',
   'post.deactivated',

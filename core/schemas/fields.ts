@@ -59,6 +59,14 @@ export const dateSchema = boundedString(FIGURE_MAX_LENGTH, NOT_A_DATE)
   .check(z.iso.date(NOT_A_DATE))
   .refine(inYearRange, YEAR_RANGE);
 
+/** Both days are included. */
+export const dateRangeSchema = z
+  .object({ from: dateSchema, to: dateSchema })
+  .refine(({ from, to }) => from <= to, {
+    path: ['to'],
+    message: 'The last day cannot come before the first.',
+  });
+
 /** Pesos as the API writes them: "86.88". */
 export const pesosSchema = z.string().regex(/^-?\d+\.\d{2}$/);
 

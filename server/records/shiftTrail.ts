@@ -20,7 +20,7 @@ const asPing = (event: EventColumns): UnmeasuredPing => ({
 export async function loadShiftTrail(
   db: Db,
   shift: ShiftRow,
-  range: { from: number | undefined; to: number | undefined },
+  range: { from?: number; to?: number },
 ): Promise<ShiftTrail> {
   const { from = 0, to = Number.MAX_SAFE_INTEGER } = range;
   const { facts, events } = (await loadFacts(db, [shift]))[0]!;

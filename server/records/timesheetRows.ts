@@ -146,6 +146,9 @@ export async function totalsOf(
 const PLACES_PER_READ = 100;
 const { compare } = new Intl.Collator('en', { numeric: true });
 
+export const byName = (a: { name: string }, b: { name: string }) =>
+  compare(a.name, b.name);
+
 export async function placesOf(db: Db, period: string) {
   const placesIn = async (scope: 'post' | 'client') => {
     const named = selectRows(db, { period }, { scope })
@@ -160,7 +163,7 @@ export async function placesOf(db: Db, period: string) {
         ...page.map(({ scopeKey, name }) => ({ id: scopeKey, name })),
       );
     }
-    return places.sort((a, b) => compare(a.name, b.name));
+    return places.sort(byName);
   };
   return {
     posts: await placesIn('post'),

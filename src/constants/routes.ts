@@ -43,6 +43,7 @@ export type StackParams = {
   ConfirmFaces: undefined;
 
   GuardLines: { periodId: string; memberId: string };
+  ClientPacks: { periodId?: string } | undefined;
   ShiftStatement: { shiftId: string };
   NeedsReview: {
     periodId: string;

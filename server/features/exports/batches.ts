@@ -1,3 +1,6 @@
+import { figuresOf } from '@guard/core/pay/account';
+import { listBuckets } from '@guard/core/pay/buckets';
+import type { Period } from '@guard/core/periods/periodBook';
 import type {
   TimesheetFilter,
   TimesheetRow,
@@ -6,10 +9,11 @@ import { chunksOf } from '../../platform/db/chunks';
 import { groupBy } from '../../platform/db/groupBy';
 import type { Db } from '../../platform/db/types';
 import { eachPage } from '../../platform/http/paging';
+import { statusOf } from '../../records/lineReview';
 import {
   clientKey,
+  decidedOn,
   evidenceJson,
-  overrideOf,
   pricingJson,
   totalMinutes,
 } from '../../records/lines';
@@ -48,24 +52,31 @@ const LINE_COLUMNS = [
   'evidence',
   'pricing',
   'override',
+  'decisions',
 ] as const;
 type StoredLine = Pick<PricedLine, (typeof LINE_COLUMNS)[number]>;
 
 function readLine(record: StoredLine) {
   const evidence = evidenceJson.read(record.evidence);
   const pricing = pricingJson.read(record.pricing);
-  const override = overrideOf(record);
+  const { override, decisions } = decidedOn(record);
   return {
     postId: record.postId,
     evidence,
     time: evidence.time,
     pricing,
     override,
+    decisions,
     enteredTimes: override?.kind === 'times' ? override : null,
     paidMin: totalMinutes(pricing.buckets),
   };
 }
 export type Line = ReturnType<typeof readLine>;
+
+export const wasAbsent = ({ evidence, time, paidMin }: Line) =>
+  statusOf(evidence) === 'missed' &&
+  paidMin === 0 &&
+  figuresOf(time).absentMin > 0;
 
 const isSummedIn = ({ scope, scopeKey }: TimesheetRowsTable, line: Line) =>
   scope === 'all' ||
@@ -115,6 +126,26 @@ export async function* rowsWithLines(
         yield { row: presentRow(row), lines };
       }
     }
+  }
+}
+
+const shiftEntry = (row: TimesheetRow, line: Line, zone: string) => ({
+  row,
+  line,
+  zone,
+  figures: figuresOf(line.time),
+  buckets: listBuckets(line.pricing.buckets),
+});
+export type ShiftEntry = ReturnType<typeof shiftEntry>;
+
+/** A guard's shifts at a time. */
+export async function* shiftBatches(
+  db: Db,
+  { timezone }: Period,
+  filter: TimesheetFilter,
+) {
+  for await (const { row, lines } of rowsWithLines(db, filter)) {
+    yield lines.map(line => shiftEntry(row, line, timezone));
   }
 }
 

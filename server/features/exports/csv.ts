@@ -1,14 +1,17 @@
 import { toPesos } from '@guard/core/money/pesos';
 import { toRate } from '@guard/core/money/rates';
-import { figuresOf } from '@guard/core/pay/account';
-import { bucketNumber, BUCKETS, listBuckets } from '@guard/core/pay/buckets';
-import type { PayPeriod } from '@guard/core/schemas/period';
+import {
+  bucketNumber,
+  BUCKETS,
+  type listBuckets,
+} from '@guard/core/pay/buckets';
+import type { Period } from '@guard/core/periods/periodBook';
 import type { TimesheetRow } from '@guard/core/schemas/timesheet';
 import { wallClockAt } from '@guard/core/time/calendar';
 import { stringify } from 'csv-stringify/sync';
 import { giveWay } from '../../platform/scheduling/giveWay';
 import { statusOf } from '../../records/lineReview';
-import type { RowWithLines } from './batches';
+import type { ShiftEntry } from './batches';
 import { bucketName, MARK_NAMES } from './wording';
 
 type Buckets = ReturnType<typeof listBuckets>;
@@ -56,7 +59,7 @@ async function* writeCsv<Item extends { buckets: Buckets }>(
 }
 
 export const guardsCsv = (
-  period: PayPeriod,
+  period: Period,
   rows: AsyncIterable<TimesheetRow[]>,
 ) =>
   writeCsv(
@@ -80,21 +83,7 @@ export const guardsCsv = (
     rows,
   );
 
-async function* shiftsOf(guards: AsyncIterable<RowWithLines>) {
-  for await (const { row, lines } of guards) {
-    yield lines.map(line => ({
-      row,
-      line,
-      figures: figuresOf(line.time),
-      buckets: listBuckets(line.pricing.buckets),
-    }));
-  }
-}
-
-export function shiftsCsv(
-  period: PayPeriod,
-  guards: AsyncIterable<RowWithLines>,
-) {
+export function shiftsCsv(period: Period, shifts: AsyncIterable<ShiftEntry[]>) {
   const time = (instant: number | null = null) =>
     instant === null ? null : wallClockAt(instant, period.timezone);
   return writeCsv(
@@ -128,6 +117,6 @@ export function shiftsCsv(
       'Premium Pay': ({ line }) => toPesos(line.pricing.pay.premiumPay),
       'Total Pay': ({ line }) => toPesos(line.pricing.pay.totalPay),
     },
-    shiftsOf(guards),
+    shifts,
   );
 }

@@ -82,6 +82,8 @@ async function lockedPayroll() {
     guards: (await payroll.download('guards')).toString(),
     shifts: (await payroll.download('shifts')).toString(),
     dtr: (await payroll.download('dtr')).toString('base64'),
+    pack: (await payroll.download('pack')).toString('base64'),
+    workbook: (await payroll.download('workbook')).toString('base64'),
     table: await admin.call(timesheetCalls.table, { query }),
     totals: await admin.call(timesheetCalls.totals, { query }),
     lines: await admin.call(timesheetCalls.lines, { query }),

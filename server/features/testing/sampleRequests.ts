@@ -220,6 +220,11 @@ function payRequests(agency: WorkingAgency): Record<string, SampleRequest> {
   const query = { period: period.id, memberId: guard.id };
   const params = { lineId: line.id };
   const overrideReason = 'Sample';
+  const overTheYears = {
+    who: payroll,
+    ...about(guard),
+    query: { from: '2024-01-01', to: '2027-12-31' },
+  };
   return {
     'GET /periods': { who: members },
     'GET /periods/due': { who: payroll },
@@ -229,7 +234,7 @@ function payRequests(agency: WorkingAgency): Record<string, SampleRequest> {
     'GET /timesheets': { who: paid, query },
     'GET /timesheets/totals': { who: paid, query },
     'GET /timesheets/lines': { who: paid, query },
-    'GET /timesheets/places': { who: payroll, query },
+    'GET /timesheets/places': { who: staff, query },
     'GET /shifts/:id/statement': { who: paid, ...about(finished) },
     'GET /timesheets/review': { who: payroll, query },
     'GET /timesheets/causes': { who: payroll, query },
@@ -263,6 +268,11 @@ function payRequests(agency: WorkingAgency): Record<string, SampleRequest> {
     'GET /timesheets/export.csv': { who: payroll, query },
     'GET /timesheets/shifts.csv': { who: payroll, query },
     'GET /timesheets/dtr.pdf': { who: staff, query },
+    'GET /timesheets/pack.pdf': { who: staff, query },
+    'GET /timesheets/export.xlsx': { who: payroll, query },
+    'GET /shifts/:id/proof.pdf': { who: paid, ...about(finished) },
+    'GET /members/:id/proof.pdf': overTheYears,
+    'GET /members/:id/shifts.xlsx': overTheYears,
     'GET /adjustments': { who: paid, query },
     'POST /adjustments': {
       who: payroll,

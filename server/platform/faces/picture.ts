@@ -16,8 +16,7 @@ export interface Picture {
   height: number;
 }
 
-/** Upright and shrunk, or null if it is damaged or huge. */
-export const decodePicture = (jpeg: Uint8Array): Promise<Picture | null> =>
+const uprightAndShrunk = (jpeg: Uint8Array) =>
   sharp(jpeg, { limitInputPixels: MAX_PIXELS, failOn: 'error' })
     .timeout({ seconds: MAX_DECODE_SEC })
     .autoOrient()
@@ -25,7 +24,18 @@ export const decodePicture = (jpeg: Uint8Array): Promise<Picture | null> =>
       fit: 'inside',
       kernel: 'linear',
       withoutEnlargement: true,
-    })
+    });
+
+/** A small JPEG with none of the original's metadata, or null if it is damaged or huge. */
+export const thumbnailOf = (jpeg: Uint8Array) =>
+  uprightAndShrunk(jpeg)
+    .jpeg()
+    .toBuffer()
+    .catch(() => null);
+
+/** Null if it is damaged or huge. */
+export const decodePicture = (jpeg: Uint8Array): Promise<Picture | null> =>
+  uprightAndShrunk(jpeg)
     .raw()
     .toBuffer({ resolveWithObject: true })
     .then(

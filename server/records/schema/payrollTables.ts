@@ -114,6 +114,8 @@ export interface PayrollTables {
     minutes: number;
     pay: number;
   };
+  /** JSON: the time in which other periods' shifts manned a post, as a locked period's sheet counts it. */
+  printedCover: { periodId: string; postId: string; spans: string };
   /** Guards whose pricing and rows are out of date. */
   staleTimesheets: { periodId: string; memberId: string };
   overrideSteps: {

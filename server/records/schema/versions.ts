@@ -16,6 +16,7 @@ import { addPhoneNotes } from './migrations/phoneNotes';
 import { keepPingIntervals } from './migrations/pingIntervals';
 import { addPresenceChecks } from './migrations/presenceChecks';
 import { addPostWatch } from './migrations/postWatch';
+import { createPrintedCover } from './migrations/printedCover';
 import { createRosterTables } from './migrations/roster';
 import { indexRowSums } from './migrations/rowSums';
 import { addSettingsVersion } from './migrations/settingsVersion';
@@ -43,6 +44,7 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
     addFlagNotes,
     refineRates,
     addClaimsAndDifferences,
+    createPrintedCover,
     addWatch,
     addPresenceChecks,
     addFaces,

@@ -1,6 +1,7 @@
 import type { Member } from '@guard/core/schemas/member';
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Images from 'lucide-react-native/icons/images';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
@@ -15,14 +16,16 @@ import { PillButton } from '../buttons/PillButton';
 import { FailureNotice } from '../feedback/FailureNotice';
 import { Notice } from '../feedback/Notice';
 import { DeactivateDialog } from './DeactivateDialog';
+import { ExportShiftsDialog } from './ExportShiftsDialog';
 import { InviteDialog } from './InviteDialog';
 
 export function MemberActions({ member }: { member: Member }) {
-  const { t } = useTranslation('guards');
+  const { t } = useTranslation(['guards', 'timesheets']);
   const navigation = useNavigation();
   const [invite, invitation] = membersApi.useInviteMemberMutation();
   const [update, reactivation] = membersApi.useUpdateMemberMutation();
   const [isDeactivating, setDeactivating] = useState(false);
+  const [isExporting, setExporting] = useState(false);
   const params = { id: member.id };
   const open = (screen: 'MemberForm' | 'ReferenceSelfie' | 'AdoptSelfie') =>
     navigation.navigate(screen, { memberId: member.id });
@@ -71,6 +74,12 @@ export function MemberActions({ member }: { member: Member }) {
               detail={t('selfie.adoptHint')}
               onPress={() => open('AdoptSelfie')}
             />
+            <MenuRow
+              icon={FileDown}
+              label={t('timesheets:proof.exportShifts')}
+              detail={t('timesheets:proof.anyDates')}
+              onPress={() => setExporting(true)}
+            />
           </>
         )}
         {member.active && (
@@ -87,6 +96,12 @@ export function MemberActions({ member }: { member: Member }) {
           member={member}
           invite={invitation.data}
           onClose={invitation.reset}
+        />
+      )}
+      {isExporting && (
+        <ExportShiftsDialog
+          member={member}
+          onClose={() => setExporting(false)}
         />
       )}
       {isDeactivating && (

@@ -1,7 +1,9 @@
 import type { PayPeriod } from '@guard/core/schemas/period';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
+import Files from 'lucide-react-native/icons/files';
 import Rows from 'lucide-react-native/icons/rows-3';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,8 +25,10 @@ interface Props {
 }
 
 const FILES = [
-  { kind: 'guards', icon: FileSpreadsheet },
+  { kind: 'workbook', icon: FileSpreadsheet },
+  { kind: 'guards', icon: Users },
   { kind: 'shifts', icon: Rows },
+  { kind: 'pack', icon: Files },
   { kind: 'dtr', icon: FileText },
 ] as const;
 
@@ -36,6 +40,10 @@ export function ExportSheet({ period, only, onClose }: Props) {
     ...only?.scope,
     pay,
   });
+  // A post's sheet needs all of its guards.
+  const files = FILES.filter(
+    ({ kind }) => kind !== 'pack' || !only?.scope.memberId,
+  );
   return (
     <Sheet title={t('export.title')} onClose={onClose}>
       <Txt tone="muted">
@@ -48,7 +56,7 @@ export function ExportSheet({ period, only, onClose }: Props) {
         <Notice tone="warn" message={t('export.draft')} />
       )}
       <View>
-        {FILES.map(({ kind, icon }) => (
+        {files.map(({ kind, icon }) => (
           <MenuRow
             key={kind}
             icon={icon}

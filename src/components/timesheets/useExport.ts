@@ -6,14 +6,18 @@ import {
   type ExportScope,
 } from '../../services/timesheets/shareExport';
 
-export function useExport(period: PayPeriod, scope?: ExportScope) {
-  const [preparing, setPreparing] = useState<ExportKind>();
-  const [error, setError] = useState<unknown>();
-  async function start(kind: ExportKind) {
-    setPreparing(kind);
-    setError(undefined);
-    await shareExport(kind, period, scope).catch(setError);
+/** Which file is being prepared, and why the last one failed. */
+export function useSharing<File>(share: (file: File) => Promise<void>) {
+  const [preparing, setPreparing] = useState<File>();
+  const [failure, setFailure] = useState<{ file: File; error: unknown }>();
+  async function start(file: File) {
+    setPreparing(file);
+    setFailure(undefined);
+    await share(file).catch(error => setFailure({ file, error }));
     setPreparing(undefined);
   }
-  return { start, preparing, error };
+  return { start, preparing, failed: failure?.file, error: failure?.error };
 }
+
+export const useExport = (period: PayPeriod, scope?: ExportScope) =>
+  useSharing((kind: ExportKind) => shareExport(kind, period, scope));

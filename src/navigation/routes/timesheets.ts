@@ -1,4 +1,5 @@
-import { PAYROLL } from '@guard/core/schemas/role';
+import { OPERATIONS, PAYROLL } from '@guard/core/schemas/role';
+import { ClientPacksScreen } from '../../screens/timesheets/ClientPacksScreen';
 import { DifferencesScreen } from '../../screens/timesheets/DifferencesScreen';
 import { GuardLinesScreen } from '../../screens/timesheets/GuardLinesScreen';
 import { HolidaysScreen } from '../../screens/timesheets/HolidaysScreen';
@@ -30,6 +31,12 @@ export const timesheetRoutes = {
     path: 'periods/:periodId/differences',
     roles: PAYROLL,
     tab: 'Timesheets',
+  },
+  ClientPacks: {
+    component: ClientPacksScreen,
+    path: 'client-packs',
+    roles: OPERATIONS,
+    tab: 'Roster',
   },
   ShiftStatement: {
     component: ShiftStatementScreen,

@@ -12,6 +12,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/buttons/IconButton';
+import { PillButton } from '../../components/buttons/PillButton';
 import { RangeSwitcher } from '../../components/buttons/RangeSwitcher';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Pending } from '../../components/feedback/Pending';
@@ -27,7 +28,7 @@ import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { postsApi } from '../../redux/endpoints/posts';
 
 export function RosterScreen() {
-  const { t } = useTranslation(['roster', 'posts']);
+  const { t } = useTranslation(['roster', 'posts', 'timesheets']);
   const navigation = useNavigation();
   const tab = useNavigation<BottomTabNavigationProp<TabParams, 'Roster'>>();
   const chosenId = useRoute<RouteProp<TabParams, 'Roster'>>().params?.postId;
@@ -63,14 +64,21 @@ export function RosterScreen() {
         <ScreenHeader
           title={t('title')}
           actions={
-            post?.active && (
-              <IconButton
-                filled
-                icon={Plus}
-                label={t('assign')}
-                onPress={assign}
+            <>
+              <PillButton
+                variant="quiet"
+                label={t('timesheets:packs.open')}
+                onPress={() => navigation.navigate('ClientPacks')}
               />
-            )
+              {post?.active && (
+                <IconButton
+                  filled
+                  icon={Plus}
+                  label={t('assign')}
+                  onPress={assign}
+                />
+              )}
+            </>
           }
         />
       }

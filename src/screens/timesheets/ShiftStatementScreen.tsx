@@ -5,6 +5,7 @@ import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { InPeriodZone } from '../../components/timesheets/InPeriodZone';
 import { OfflineNotice } from '../../components/timesheets/OfflineNotice';
+import { ProofButton } from '../../components/timesheets/statement/ProofButton';
 import { StatementBody } from '../../components/timesheets/statement/StatementBody';
 import { useStatementActions } from '../../components/timesheets/statement/useStatementActions';
 import { UnsentEvidenceNotice } from '../../components/timesheets/UnsentEvidenceNotice';
@@ -44,6 +45,7 @@ function StatementPage({
         <ScreenHeader
           back
           title={statement ? format.day(statement.startAt) : t('shift')}
+          actions={statement && <ProofButton statement={statement} />}
           subtitle={
             statement &&
             joined(

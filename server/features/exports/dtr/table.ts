@@ -1,17 +1,12 @@
-import { type Entry, HOUR_COLUMNS } from './entries';
-import {
-  AMBER,
-  type Cell,
-  GREEN,
-  INK,
-  MUTED,
-  PAGE,
-  type Pen,
-  WHITE,
-} from './pen';
+import type { RowWithLines } from '../batches';
+import { HOUR_COLUMNS, hoursOf } from '../hours';
+import type { Block } from '../pdf/paginate';
+import { AMBER, type Cell, INK, MUTED, type Pen, PORTRAIT } from '../pdf/pen';
+import { counted } from '../wording';
+import type { Entry } from './entries';
 
 const X = {
-  date: PAGE.left + 4,
+  date: PORTRAIT.left + 4,
   schedule: 88,
   timeIn: 143,
   timeOut: 179,
@@ -20,11 +15,9 @@ const X = {
   initials: 527,
 };
 const HOURS_WIDTH = 32.5;
-const REMARKS = { size: 6.5, width: X.initials - X.remarks - 4, oneOff: true };
-const REMARKS_MAX_HEIGHT = 46;
 const ROW_HEIGHT = 21;
-export const HEAD_HEIGHT = 20;
-export const TOTAL_HEIGHT = 24;
+/** Three lines. Longer remarks run beneath the row's figures instead. */
+const REMARKS_MAX_HEIGHT = 27;
 
 const hourCells = (hours: string[]) =>
   hours.map((text, column): Cell => [
@@ -33,7 +26,7 @@ const hourCells = (hours: string[]) =>
     'right',
   ]);
 
-const HEADINGS: Cell[] = [
+export const HEADINGS: Cell[] = [
   ['Date', X.date],
   ['Schedule', X.schedule],
   ['In', X.timeIn],
@@ -43,24 +36,15 @@ const HEADINGS: Cell[] = [
   ['Initials', X.initials + 3],
 ];
 
-export function drawHead(pen: Pen, y: number) {
-  pen.band(y, HEAD_HEIGHT, GREEN);
-  pen.cells(HEADINGS, y + 12.5, { size: 6.5, weight: 'Bold', color: WHITE });
+function remarksFrom(pen: Pen, x: number, remarks = '') {
+  const style = { size: 6.5, width: X.initials - x - 4, oneOff: true };
+  return {
+    height: remarks ? pen.heightOf(remarks, style) : 0,
+    draw: (top: number) => remarks && pen.paragraph(remarks, x, top, style),
+  };
 }
 
-const remarksHeight = (pen: Pen, remarks?: string) =>
-  remarks ? Math.min(REMARKS_MAX_HEIGHT, pen.heightOf(remarks, REMARKS)) : 0;
-
-export const heightOfEntry = (pen: Pen, { duty }: Entry) =>
-  Math.max(ROW_HEIGHT, remarksHeight(pen, duty?.remarks) + 3);
-
-export function drawEntry(
-  pen: Pen,
-  { day, duty }: Entry,
-  y: number,
-  height: number,
-) {
-  const baseline = y + height / 2 + 3;
+function drawFigures(pen: Pen, { day, duty }: Entry, baseline: number) {
   if (!duty) {
     pen.text(day, X.date, baseline, { color: MUTED });
     pen.text('No duty', X.schedule, baseline, { color: MUTED });
@@ -75,27 +59,33 @@ export function drawEntry(
     ...hourCells(duty.hours),
   ];
   pen.cells(cells, baseline, { color: duty.enteredByHr ? AMBER : INK });
-  if (duty.remarks) {
-    const top = y + (height - remarksHeight(pen, duty.remarks)) / 2;
-    pen.paragraph(duty.remarks, X.remarks, top, {
-      ...REMARKS,
-      height: REMARKS_MAX_HEIGHT,
-    });
-  }
 }
 
-export function drawTotal(
-  pen: Pen,
-  hours: string[],
-  daysWorked: number,
-  y: number,
-) {
-  pen.band(y, TOTAL_HEIGHT);
-  pen.rules(PAGE.left, [y], PAGE.width, INK, 0.8);
-  const count = `${daysWorked} ${daysWorked === 1 ? 'shift' : 'shifts'} paid`;
-  pen.cells(
-    [['Total', X.date], [count, X.schedule], ...hourCells(hours)],
-    y + 15,
-    { weight: 'Bold' },
-  );
+export function entryRow(pen: Pen, entry: Entry): Block {
+  const beside = remarksFrom(pen, X.remarks, entry.duty?.remarks);
+  const beneath =
+    beside.height > REMARKS_MAX_HEIGHT &&
+    remarksFrom(pen, X.schedule, entry.duty?.remarks);
+  const height = beneath ? ROW_HEIGHT : Math.max(ROW_HEIGHT, beside.height + 3);
+  return {
+    height: beneath ? height + beneath.height : height,
+    ruled: true,
+    draw(y) {
+      drawFigures(pen, entry, y + height / 2 + 3);
+      if (beneath) {
+        beneath.draw(y + height - 3);
+      } else {
+        beside.draw(y + (height - beside.height) / 2);
+      }
+    },
+  };
+}
+
+export function totalCells({ row, lines }: RowWithLines): Cell[] {
+  const paidShifts = lines.filter(line => line.paidMin > 0).length;
+  return [
+    ['Total', X.date],
+    [`${counted(paidShifts, 'shift')} paid`, X.schedule],
+    ...hourCells(hoursOf(row.buckets)),
+  ];
 }

@@ -12,3 +12,7 @@ export async function pdfPages(pdf: Buffer) {
   await document.destroy();
   return pages;
 }
+
+/** Each page's words on one line. */
+export const pdfProse = async (pdf: Buffer) =>
+  (await pdfPages(pdf)).map(page => page.replace(/\s+/g, ' '));

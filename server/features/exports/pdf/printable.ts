@@ -2,7 +2,7 @@ import type { Font } from 'fontkit';
 
 export const STAND_IN = '?';
 
-const BEYOND_ASCII = /[^\n -~]/gu;
+const BEYOND_ASCII = /[^ -~]/gu;
 const INVISIBLE = /[\p{M}\p{Default_Ignorable_Code_Point}]/gu;
 
 const has = (font: Font, letters: string) =>
@@ -11,10 +11,8 @@ const has = (font: Font, letters: string) =>
 /** A letter that the font lacks becomes its plain form, as Ａ does A, or else the stand-in. */
 export function printable(text: string, font: Font) {
   let hasStandIn = false;
-  const shown = text.replace(BEYOND_ASCII, letter => {
-    if (!letter.trim()) {
-      return ' ';
-    }
+  // With its line breaks, a note could be longer than a page.
+  const shown = text.replace(/\s+/g, ' ').replace(BEYOND_ASCII, letter => {
     if (has(font, letter)) {
       return letter;
     }

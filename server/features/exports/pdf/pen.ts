@@ -3,23 +3,46 @@ import { printable } from './printable';
 
 export const INK = '#111111';
 export const MUTED = '#5F5F5F';
-const RULE = '#CFCFCF';
-const TINT = '#F3F5F3';
+export const RULE = '#CFCFCF';
+export const TINT = '#F3F5F3';
 export const GREEN = '#23752A';
 export const AMBER = '#8A5A00';
+export const RED = '#C21F1F';
 export const WHITE = '#FFFFFF';
 
-/** A4, in points. */
-export const PAGE = { left: 36, right: 559, width: 523, bottom: 806 };
+/** The printed part of an A4 page, in points. */
+export interface Page {
+  layout: 'portrait' | 'landscape';
+  left: number;
+  right: number;
+  width: number;
+  bottom: number;
+}
+export const PORTRAIT: Page = {
+  layout: 'portrait',
+  left: 36,
+  right: 559,
+  width: 523,
+  bottom: 806,
+};
+export const LANDSCAPE: Page = {
+  layout: 'landscape',
+  left: 36,
+  right: 806,
+  width: 770,
+  bottom: 566,
+};
 
 interface TextStyle {
   size?: number;
   weight?: Weight;
   color?: string;
   width?: number;
-  /** Where a paragraph is cut. */
+  /** Where a paragraph is cut. Without it, none is. */
   height?: number;
-  align?: 'left' | 'right';
+  /** The size below which a line is wrapped instead of being set smaller. */
+  smallest?: number;
+  align?: 'center' | 'right';
   /** A name, an amount or a remark, which other pages are unlikely to repeat. */
   oneOff?: boolean;
 }
@@ -50,7 +73,7 @@ const SMALLEST_SIZE = 6;
 /** pdfkit keeps the shape of every word until the end, except in text that names its features. */
 const featuresOf = ({ oneOff }: TextStyle) => (oneOff ? [] : undefined);
 
-/** The few strokes that the form is drawn with. */
+/** The few strokes that the forms are drawn with. */
 export async function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
   for (const weight of WEIGHTS) {
     // @ts-expect-error pdfkit documents a fontkit font as a source; its types are older.
@@ -81,11 +104,10 @@ export async function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
 
   /** Such a paragraph is spared the search for line breaks, which is slow. */
   const isOneLine = (shown: string, style: TextStyle) =>
-    widthOf(shown, style) <= (style.width ?? PAGE.width) &&
-    !shown.includes('\n');
+    widthOf(shown, style) <= (style.width ?? PORTRAIT.width);
 
   function paragraph(value: string, x: number, top: number, style: TextStyle) {
-    const { color = INK, width = PAGE.width, height } = style;
+    const { color = INK, width = PORTRAIT.width, height } = style;
     const shown = toPrint(value);
     inFont(style);
     inColor(color).text(shown, x, top, {
@@ -112,16 +134,17 @@ export async function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
     if (!value) {
       return;
     }
-    const { size = USUAL_SIZE, color = INK, width = PAGE.width } = style;
-    const line = toPrint(value.replace(/\s{2,}|\n/g, ' '));
+    const { size = USUAL_SIZE, color = INK, width = PORTRAIT.width } = style;
+    const line = toPrint(value);
     inFont(style);
     const natural = style.width || style.align ? widthOf(line, style) : 0;
     const fitted = size * Math.min(1, width / natural);
-    if (fitted < SMALLEST_SIZE) {
+    if (fitted < (style.smallest ?? SMALLEST_SIZE)) {
       paragraph(line, x, y - 11, { ...style, size: SMALLEST_SIZE, height: 18 });
       return;
     }
-    const indent = style.align === 'right' ? Math.max(0, width - natural) : 0;
+    const spare = style.align ? Math.max(0, width - natural) : 0;
+    const indent = style.align === 'center' ? spare / 2 : spare;
     inColor(color)
       .fontSize(fitted)
       .text(line, x + indent, y, {
@@ -159,9 +182,11 @@ export async function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
     color = RULE,
     thickness = 0.5,
   ) {
-    inColor(color);
-    ys.forEach(y => doc.rect(x, y - thickness / 2, width, thickness));
-    doc.fill();
+    if (ys.length > 0) {
+      inColor(color);
+      ys.forEach(y => doc.rect(x, y - thickness / 2, width, thickness));
+      doc.fill();
+    }
   }
 
   return {
@@ -170,12 +195,18 @@ export async function penFor(doc: PDFKit.PDFDocument, fontsDir: string) {
     paragraph,
     heightOf,
     rules,
-    band(y: number, height: number, color = TINT) {
-      inColor(color).rect(PAGE.left, y, PAGE.width, height).fill();
+    band({ left, width }: Page, y: number, height: number, color = TINT) {
+      inColor(color).rect(left, y, width, height).fill();
+    },
+    /** Shapes and photos, but no text. Colours and clipping last only until it returns. */
+    figure(draw: (canvas: PDFKit.PDFDocument) => void) {
+      draw(doc.save());
+      doc.restore();
     },
     pageHasStandIn: () => pageHasStandIn,
-    addPage() {
-      doc.addPage();
+    addPage({ layout }: Page) {
+      // With a margin, pdfkit would break a long paragraph onto a page of its own.
+      doc.addPage({ size: 'A4', layout, margin: 0 });
       fill = undefined;
       pageHasStandIn = false;
     },
