@@ -95,12 +95,13 @@ test.each(['2027-01-16 00:00', '2027-03-02 14:37'])(
       await server.advance(3 * MINUTE);
       await Promise.all(turns.map(turn => turn()));
     }
+    const commander = await as('commander');
     expect(
-      (await hr.call(presenceCalls.checks, { params })).items,
+      (await commander.call(presenceCalls.checks, { params })).items,
     ).toMatchObject([{ state: 'answered' }]);
     for (const kind of ['missed_check', 'shared_device'] as const) {
       expect(
-        (await hr.call(flagCalls.list, { query: { kind } })).items,
+        (await commander.call(flagCalls.list, { query: { kind } })).items,
       ).toEqual([]);
     }
   },
