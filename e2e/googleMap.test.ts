@@ -93,7 +93,7 @@ test.each([
   );
   await site.pass(10 * SECOND);
   if (!google.takesKey) {
-    await see(page, 'Google refused the map key.');
+    await see(page, 'Google refused the map key');
   }
   expect(google.asked.length > 0).toBe(mapsKey !== undefined);
   expect(await satellite.count()).toBe(0);

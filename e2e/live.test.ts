@@ -188,7 +188,7 @@ test('a commander extends a shift, then ends the duty and moves the guard at onc
   await see(page, 'José Peña is moved');
   await see(page, 'Moved at 08:00, rostered here until 16:00.');
   await see(page, /^On the way, moved at 08:0\d/);
-  await see(page, 'No rostered post is unmanned');
+  await see(page, '1 post is unmanned');
   await openTab(page, 'Roster');
   await pick(page, 'Post', shift.postName);
   await press(page, /^José Peña 06:00–08:0\d Moved The bank has nobody/);

@@ -185,7 +185,7 @@ test('a pasted outline becomes a post, which can be deactivated and brought back
 });
 
 test('the editor says where and how large a shape is, and questions a vast one', async () => {
-  const { page, saved } = await editorForTest('desk');
+  const { site, page, saved } = await editorForTest('desk');
   await startPost(page, 'Hacienda');
   await pasteCoordinates(
     page,
@@ -217,8 +217,13 @@ test('the editor says where and how large a shape is, and questions a vast one',
   await see(page, /4 corners · Round the clock/);
   await openTab(page, 'Live Map');
   await see(page, '1 post is unmanned');
+  await site.pass(15 * HOUR, 15 * HOUR);
   await press(page, 'Assign a shift: Hacienda');
   await page.getByRole('button', { name: 'Post: Hacienda' }).waitFor();
+  const timeIn = (label: string) =>
+    page.getByLabel(label, { exact: true }).inputValue();
+  expect(await timeIn('Starts')).toMatch(/^21:0/);
+  expect(await timeIn('Ends')).toBe('06:00');
 });
 
 test('a post with doubtful breaches is pointed out, and a shape is tried on its pings', async () => {

@@ -44,15 +44,12 @@ export const endingAfter = (shifts: ShiftQuery, instant: number) =>
     .where('shifts.startAt', '>', instant - SHIFT_MAX_LENGTH)
     .where('shifts.endAt', '>', instant);
 
-/** Shifts that have yet to end, though their guard has gone. Worded as its index is. */
+/** Shifts that have yet to end, though their guard has gone. */
 export const departuresOf = (db: Db, agencyId: string, now: number) =>
   shiftsOf(db, agencyId)
-    .where(({ eb, fn, ref }) =>
-      eb(
-        fn.coalesce('shifts.closedAt', 'shifts.endedAt'),
-        '<',
-        ref('shifts.endAt'),
-      ),
+    // SQLite finds its partial index only with the column on the left.
+    .where('shifts.endAt', '>', ({ fn }) =>
+      fn.coalesce('shifts.closedAt', 'shifts.endedAt'),
     )
     .where('shifts.endAt', '>', now)
     .where('shifts.status', '<>', 'cancelled');

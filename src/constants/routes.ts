@@ -35,6 +35,7 @@ export type StackParams = {
     postId?: string;
     memberId?: string;
     date?: string;
+    from?: 'now';
   };
   MemberDetail: { memberId: string };
   MemberForm: { memberId?: string; kind?: 'staff' } | undefined;

@@ -29,13 +29,23 @@ export function withChanges(
   heardAt: number,
 ): LivePicture {
   const { posts, guards, departures, removedShiftIds: gone, cursor } = changes;
-  return changes.full || !held
-    ? { posts, guards, departures, cursor, heardAt }
-    : {
-        posts: held.posts,
-        guards: merge(held.guards, guards, gone, guard => guard.shiftId),
-        departures: merge(held.departures, departures, gone, shift => shift.id),
-        cursor,
-        heardAt,
-      };
+  if (changes.full || !held) {
+    return { posts, guards, departures, cursor, heardAt };
+  }
+  // No news comes of a departure running out.
+  const ended = held.departures
+    .filter(shift => Date.parse(shift.endAt) <= heardAt)
+    .map(shift => shift.id);
+  return {
+    posts: held.posts,
+    guards: merge(held.guards, guards, gone, guard => guard.shiftId),
+    departures: merge(
+      held.departures,
+      departures,
+      [...gone, ...ended],
+      shift => shift.id,
+    ),
+    cursor,
+    heardAt,
+  };
 }

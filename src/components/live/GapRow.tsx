@@ -87,7 +87,8 @@ export function UnrosteredRow({ post }: { post: Post }) {
       remedy={{
         label: t('roster:assign'),
         spokenLabel: `${t('roster:assign')}: ${post.name}`,
-        onPress: () => navigation.navigate('ShiftForm', { postId: post.id }),
+        onPress: () =>
+          navigation.navigate('ShiftForm', { postId: post.id, from: 'now' }),
       }}
     />
   );

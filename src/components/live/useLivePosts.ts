@@ -2,7 +2,6 @@ import type { LiveGuard, LiveState } from '@guard/core/schemas/live';
 import type { Post } from '@guard/core/schemas/post';
 import type { Shift } from '@guard/core/schemas/shift';
 import { useMemo } from 'react';
-import { useClock } from '../../hooks/useNow';
 import { useSearch } from '../../hooks/useSearch';
 import { livePostsOf, type LivePost } from './manning';
 import { useLastTurningPoint } from './orders';
@@ -38,19 +37,6 @@ const narrowed = (
       ({ guards, site }) => guards.length > 0 || keepsEmptyPost(site.post),
     );
 
-/** No news comes of a departure running out, so the clock has to tell. */
-function useUnended(departures: readonly Shift[]) {
-  const ends = useMemo(
-    () => departures.map(shift => Date.parse(shift.endAt)),
-    [departures],
-  );
-  const lastEnd = useClock(now => Math.max(0, ...ends.filter(at => at <= now)));
-  return useMemo(
-    () => departures.filter(shift => Date.parse(shift.endAt) > lastEnd),
-    [departures, lastEnd],
-  );
-}
-
 /** The posts by name: `all` of them, and those `shown` under the search and the state filter. */
 export function useLivePosts(
   posts: readonly Post[],
@@ -60,11 +46,10 @@ export function useLivePosts(
   state: LiveState | undefined,
 ) {
   const now = useLastTurningPoint(guards);
-  const unended = useUnended(departures);
   const sites = useMemo(() => toSites(posts), [posts]);
   const all = useMemo(
-    () => livePostsOf(sites, guards, unended, now),
-    [sites, guards, unended, now],
+    () => livePostsOf(sites, guards, departures, now),
+    [sites, guards, departures, now],
   );
 
   const isSearching = search.trim() !== '';

@@ -43,40 +43,47 @@ export const MapControls = memo(function ({
 
   // Google's map has its terms along the bottom edge.
   const bottom = insets.bottom + (onSatellite ? space.xl : space.md);
+  const place = {
+    top: insets.top + space.md,
+    right: insets.right + space.md,
+    bottom,
+  };
   return (
-    <View style={[styles.column, { right: insets.right + space.md, bottom }]}>
+    <View style={[styles.column, place]}>
+      <View style={styles.group}>
+        {control(LocateFixed, t('recentre'), onRecentre)}
+      </View>
       {onZoom && (
         <View style={styles.group}>
           {control(Plus, t('zoomIn'), () => onZoom(1))}
           {control(Minus, t('zoomOut'), () => onZoom(-1))}
         </View>
       )}
-      <View style={styles.row}>
-        {onSatellite && (
-          <View style={styles.group}>
-            {control(
-              satellite ? MapIcon : Satellite,
-              t(satellite ? 'streetMap' : 'satellite'),
-              () => onSatellite(!satellite),
-            )}
-          </View>
-        )}
+      {onSatellite && (
         <View style={styles.group}>
-          {control(LocateFixed, t('recentre'), onRecentre)}
+          {control(
+            satellite ? MapIcon : Satellite,
+            t(satellite ? 'streetMap' : 'satellite'),
+            () => onSatellite(!satellite),
+          )}
         </View>
-      </View>
+      )}
     </View>
   );
 });
 
 const useStyles = themedStyles(colors => ({
+  // Up the right edge, and into a second column on a low map.
   column: {
     position: 'absolute',
-    alignItems: 'flex-end',
+    left: 0,
+    flexDirection: 'column-reverse',
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    alignItems: 'flex-start',
     gap: space.sm,
     pointerEvents: 'box-none',
   },
-  row: { flexDirection: 'row', gap: space.sm },
   group: {
     borderRadius: radius.pill,
     borderWidth: 1,

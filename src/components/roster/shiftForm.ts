@@ -45,6 +45,12 @@ export const blankShift = (start: {
   until: addDays(start.date, 6),
 });
 
+/** From that time to the next usual change of shift that is over an hour away. */
+export const restOfShift = (startTime: string) => ({
+  startTime,
+  endTime: startTime >= '05:00' && startTime < '17:00' ? '18:00' : '06:00',
+});
+
 const timeOf = (instant: string, zone: string) =>
   formatInstant(Date.parse(instant), zone, 'HH:mm');
 

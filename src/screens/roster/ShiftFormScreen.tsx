@@ -5,7 +5,11 @@ import { Pending } from '../../components/feedback/Pending';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { ShiftEditor } from '../../components/roster/ShiftEditor';
-import { blankShift, valuesOf } from '../../components/roster/shiftForm';
+import {
+  blankShift,
+  restOfShift,
+  valuesOf,
+} from '../../components/roster/shiftForm';
 import type { ScreenProps } from '../../constants/routes';
 import { useFormat } from '../../hooks/useFormat';
 import { useFreshData } from '../../hooks/useFreshData';
@@ -18,7 +22,7 @@ export function ShiftFormScreen({
 }: ScreenProps<'ShiftForm'>) {
   const { t } = useTranslation('roster');
   const format = useFormat();
-  const { shiftId: id, ...start } = route.params ?? {};
+  const { shiftId: id, from, ...start } = route.params ?? {};
   const query = shiftsApi.useShiftQuery(id ? { params: { id } } : skipToken);
   const shift = useFreshData(query);
 
@@ -31,13 +35,15 @@ export function ShiftFormScreen({
   }
   const date =
     dateSchema.safeParse(start.date).data ?? format.dateOf(trustedNow());
+  const blank = {
+    ...blankShift({ ...start, date }),
+    ...(from === 'now' && restOfShift(format.time(trustedNow()))),
+  };
   return (
     <ShiftEditor
       key={id}
       shift={shift}
-      initial={
-        shift ? valuesOf(shift, format.zone) : blankShift({ ...start, date })
-      }
+      initial={shift ? valuesOf(shift, format.zone) : blank}
       onDone={() =>
         navigation.canGoBack()
           ? navigation.goBack()

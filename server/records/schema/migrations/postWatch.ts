@@ -12,7 +12,7 @@ export async function addPostWatch(tx: Tx) {
     .createIndex('shifts_leftEarly')
     .on('shifts')
     .columns(['agencyId', 'endAt', 'key'])
-    .where(sql<SqlBool>`coalesce("closedAt", "endedAt") < "endAt"`)
+    .where(sql<SqlBool>`"endAt" > coalesce("closedAt", "endedAt")`)
     .execute();
   await tx.schema
     .createIndex('flags_doubtful')

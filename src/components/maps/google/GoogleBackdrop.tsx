@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useObservable } from '../../../hooks/useObservable';
 import { useStableCallback } from '../../../hooks/useStableCallback';
-import { space } from '../../../themes/metrics';
 import { useTheme } from '../../../themes/theme';
 import { Badge } from '../../text/Badge';
 import type { SurfaceProps } from '../scene/surface';
@@ -24,7 +23,7 @@ export function GoogleBackdrop(props: SurfaceProps) {
   const { t } = useTranslation('maps');
   const borrowed = useBorrowedMap(props);
   return useObservable(isKeyRefused) ? (
-    <View style={[styles.note, { top: props.insets.top + space.md }]}>
+    <View style={[styles.note, { top: props.insets.top }]}>
       <Badge tone="warn" label={t('keyRefused')} />
     </View>
   ) : (
@@ -89,8 +88,8 @@ function Backdrop(props: SurfaceProps & { borrowed: BrowserMap }) {
 const styles = StyleSheet.create({
   note: {
     position: 'absolute',
-    right: space.md,
-    maxWidth: '55%',
+    right: 0,
+    zIndex: 1,
     pointerEvents: 'none',
   },
 });

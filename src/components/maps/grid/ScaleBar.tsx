@@ -35,7 +35,7 @@ export function ScaleBar(props: Props) {
         styles.scale,
         centredOn({ x, y }, size),
         size,
-        { backgroundColor: ground },
+        { backgroundColor: `${ground}CC` },
       ]}
     >
       <Text allowFontScaling={false} style={styles.length}>
