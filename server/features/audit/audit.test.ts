@@ -36,6 +36,12 @@ test('an entry says who changed what, when, and from which value', async () => {
   });
 });
 
+const SAVES_NOTHING = [
+  '/posts/:id/aor-trial',
+  '/shifts/clashes',
+  '/wage-areas/effect',
+];
+
 test(
   'every change that staff can make, and every export, leaves an entry',
   { timeout: 180_000 },
@@ -46,7 +52,7 @@ test(
         access !== 'anyone' &&
         !access.includes('guard') &&
         (method !== 'GET' || typeof reply === 'string') &&
-        path !== '/shifts/clashes',
+        !SAVES_NOTHING.includes(path),
     );
     for (const call of audited) {
       const agency = await createWorkingAgency(server);
