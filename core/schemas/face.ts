@@ -36,7 +36,7 @@ export const faceReferenceSchema = z.object({
 });
 export type FaceReference = z.infer<typeof faceReferenceSchema>;
 
-export const FACE_DECISION_MAX_SELFIES = 50;
+const FACE_DECISION_MAX_SELFIES = 50;
 const SELFIE_COUNT = `Choose 1 to ${FACE_DECISION_MAX_SELFIES} selfies.`;
 
 export const faceDecisionSchema = z.object({
