@@ -15,6 +15,8 @@ import {
 } from './src/components/feedback/CrashBoundary';
 import { Toasts } from './src/components/feedback/Toasts';
 import { ConfirmHost } from './src/components/sheets/ConfirmHost';
+import { AlarmLayer } from './src/components/watch/AlarmLayer';
+import { openFlag } from './src/navigation/navigationRef';
 import { RootStack } from './src/navigation/RootStack';
 import { store, useStoreSelector } from './src/redux/store';
 import { startApp } from './src/startApp';
@@ -63,15 +65,17 @@ export default function App({ frame: Frame = Fragment }: Props) {
       <SafeAreaProvider>
         <Provider store={store}>
           <Themed>
-            <CrashBoundary>
-              <AfterStart>
-                <Frame>
-                  <RootStack />
-                </Frame>
-                <ConfirmHost />
-                <Toasts />
-              </AfterStart>
-            </CrashBoundary>
+            <AlarmLayer onOpen={openFlag}>
+              <CrashBoundary>
+                <AfterStart>
+                  <Frame>
+                    <RootStack />
+                  </Frame>
+                  <ConfirmHost />
+                  <Toasts />
+                </AfterStart>
+              </CrashBoundary>
+            </AlarmLayer>
           </Themed>
         </Provider>
       </SafeAreaProvider>

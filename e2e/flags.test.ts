@@ -64,7 +64,7 @@ test('acceptance check 7: missed clock-in', async () => {
   await openTab(page, 'Roster');
 
   await site.pass(2 * MINUTE, 2 * MINUTE);
-  await press(page, /^New flag: Missed clock-in/);
+  await press(page, /^Alarm: Missed clock-in/);
   await see(page, 'There was no clock-in 15 minutes after the shift started.');
   await press(page, 'Back');
   expect(await page.getByRole('tab', { name: 'Flags' }).innerText()).toContain(
@@ -102,6 +102,8 @@ test('a breach is acknowledged and resolved with notes, and says when it still g
   await see(page, 'Note: Calling the guard.');
 
   await press(page, /^Resolve:/);
+  await page.getByRole('radio', { name: 'Yes, it stands' }).click();
+  await see(page, 'This may be a GPS error');
   await fill(page, 'Note', '<b>Sent to the gate</b>');
   await press(page, 'Resolve');
   await see(page, 'Nothing to resolve');
@@ -167,4 +169,21 @@ test('flags load page by page and filter by kind and post; a new phone shows the
   await press(page, /^New phone Open/);
   await page.getByRole('img', { name: 'Reference photo' }).waitFor();
   await page.getByRole('img', { name: 'Clock-in, 06:00' }).waitFor();
+});
+
+test('a late clock-in and a faked position are told as they were, and a flag’s page says when it is cut off', async () => {
+  const { site, server, agency, commander, guard, post } =
+    await agencySiteForTest({ now: at('06:17') });
+  const shift = await agency.addShift({ guard, post, startAt: at('06:00') });
+  const phone = testPhone(server, guard, shift);
+  await phone.clockIn();
+  await phone.stay(at('06:18'), at('06:19'), { mocked: true });
+  const page = await site.open({ as: commander, path: 'flags', size: 'phone' });
+  await see(page, 'clocked in 17 min late');
+
+  await press(page, /^Mock location Open/);
+  await see(page, 'The phone faked 2 of these positions');
+  await seeNo(page, 'Farthest outside');
+  await page.context().setOffline(true);
+  await see(page, 'Connection lost.');
 });

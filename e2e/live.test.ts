@@ -218,7 +218,7 @@ test('a guard on weak GPS is shown with how far off it is, and flagged once that
   }
   await see(page, 'May be away: 8.9 km outside, ±51 m');
   await see(page, 'Unconfirmed');
-  await press(page, /New flag: Probably away/);
+  await press(page, /^Alarm: Probably away/);
   await see(page, 'too far from the post for its error to explain');
   await see(page, /^8\.9 km$/);
 });

@@ -3,6 +3,7 @@ import { storage } from './services/device/storage';
 import { startDutyServices } from './services/startDutyServices';
 import { followRole, syncSession } from './services/account/account';
 import { restoreSession } from './services/session/session';
+import { startWatch } from './services/watch/watch';
 
 let starting: Promise<void> | undefined;
 
@@ -11,6 +12,7 @@ async function start() {
   await restoreSession();
   await startStore();
   startDutyServices();
+  startWatch();
   followRole();
   void syncSession();
 }

@@ -6,7 +6,9 @@ import { MISSED_CLOCK_IN_MS, SILENCE_MS, TRAVEL_MS } from './limits';
 import type { JudgedFlag } from './trail';
 
 /** Time before this is not lateness. */
-export const excusedUntil = (facts: ShiftFacts) =>
+export const excusedUntil = (
+  facts: Pick<ShiftFacts, 'startAt' | 'afterMove' | 'unawareUntil'>,
+) =>
   Math.max(
     facts.startAt + (facts.afterMove ? TRAVEL_MS : 0),
     facts.unawareUntil ?? 0,

@@ -57,6 +57,13 @@ export const flagSchema = z.object({
   /** Null while it lasts, whatever its state. */
   closedAt: instantSchema.nullable(),
   durationSec: z.number().nullable(),
+  /** Of a missed clock-in, which is late from before it is flagged. */
+  lateness: z
+    .object({
+      since: instantSchema,
+      endedBy: z.enum(['clock_in', 'relief', 'shift_end']).nullable(),
+    })
+    .nullable(),
   /** It no longer stands, for the reason below. */
   withdrawn: z.boolean(),
   withdrawnReason: z.enum(WITHDRAWAL_REASONS).nullable(),

@@ -67,6 +67,7 @@ export async function tourStops(
     commander: [
       ['live', 'live', anyPost],
       ['flags', 'flags', anyPost],
+      ['watch', 'watch', /browser/],
       ['flag', `flags/${flag.id}`, flag.memberName],
       ['roster', 'roster', /\d\d:\d\d–/],
       ['shift-form', `shift?shiftId=${shift.id}`, shift.memberName],

@@ -26,7 +26,10 @@ const manifestSchema = z.object({
       usesCleartextTraffic: z.literal('${usesCleartextTraffic}'),
       service: z.object({
         name: z.literal('app.notifee.core.ForegroundService'),
-        foregroundServiceType: z.literal('location'),
+        foregroundServiceType: z.literal('location|specialUse'),
+        property: z.object({
+          name: z.literal('android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE'),
+        }),
         replace: z.literal('android:foregroundServiceType'),
       }),
       activity: z.object({
@@ -54,6 +57,7 @@ export function checkManifest() {
       'ACCESS_BACKGROUND_LOCATION',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
+      'FOREGROUND_SERVICE_SPECIAL_USE',
       'CAMERA',
       'POST_NOTIFICATIONS',
       'VIBRATE',

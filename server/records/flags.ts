@@ -1,3 +1,5 @@
+import { excusedUntil } from '@guard/core/judge/excuses';
+import { MISSED_CLOCK_IN_MS } from '@guard/core/judge/limits';
 import type { Flag, FlagListQuery } from '@guard/core/schemas/flag';
 import { columnFormat } from '@guard/core/storage/storedFormat';
 import { SECOND, toIso, toIsoOrNull } from '@guard/core/time/units';
@@ -29,6 +31,10 @@ export const flagsOf = (db: Db, caller: Caller) =>
     .select([
       'shifts.id as shiftId',
       'shifts.status as shiftStatus',
+      'shifts.startAt',
+      'shifts.clockInAt',
+      'shifts.endedAt',
+      'shifts.movedByName',
       'members.fullName as memberName',
       'posts.name as postName',
       'acknowledger.fullName as acknowledgedByName',
@@ -87,6 +93,27 @@ export const notesJson = columnFormat(
 export const notesOf = ({ notes }: FlagRow) =>
   notes === null ? [] : notesJson.read(notes);
 
+function endOfLateness({ clockInAt, endedAt, closedAt }: FlagRow) {
+  if (clockInAt !== null) {
+    return 'clock_in';
+  }
+  if (endedAt !== null) {
+    return 'relief';
+  }
+  return closedAt === null ? null : 'shift_end';
+}
+
+const latenessOf = (row: FlagRow): Flag['lateness'] => ({
+  since: toIso(
+    excusedUntil({
+      startAt: row.startAt,
+      afterMove: row.movedByName !== null,
+      unawareUntil: row.openedAt - MISSED_CLOCK_IN_MS,
+    }),
+  ),
+  endedBy: endOfLateness(row),
+});
+
 export const toFlag = (row: FlagRow): Flag => ({
   id: row.id,
   shiftId: row.shiftId,
@@ -101,6 +128,8 @@ export const toFlag = (row: FlagRow): Flag => ({
     row.closedAt === null
       ? null
       : Math.round((row.closedAt - row.openedAt) / SECOND),
+  lateness:
+    row.kind === 'missed_clock_in' && !row.withdrawn ? latenessOf(row) : null,
   withdrawn: row.withdrawn === 1,
   withdrawnReason: row.withdrawnReason,
   possiblyGpsError: row.possiblyGpsError === 1,

@@ -29,6 +29,7 @@ export type StackParams = {
   Outbox: undefined;
 
   FlagDetail: { flagId: string };
+  Watch: undefined;
   PostForm: { postId?: string } | undefined;
   ShiftForm: {
     shiftId?: string;

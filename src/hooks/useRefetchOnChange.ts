@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { flagsApi } from '../redux/endpoints/flags';
+import { flagNews } from '../services/watch/flagNews';
 import { useIsInView } from './useIsInView';
+import { useObservable } from './useObservable';
 
 interface Refetchable {
   /** A skipped query, which throws if it is refetched. */
@@ -26,8 +27,6 @@ export function useRefetchOnChange(
 
 /** Keeps a query in step with the agency's flags. */
 export function useRefetchOnFlagChange(query: Refetchable) {
-  const { cursor } = flagsApi.endpoints.flagSummary.useQueryState(undefined, {
-    selectFromResult: ({ data }) => ({ cursor: data?.cursor }),
-  });
+  const cursor = useObservable(flagNews, news => news?.cursor);
   useRefetchOnChange(query, cursor);
 }

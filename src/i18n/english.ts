@@ -19,6 +19,7 @@ import settings from './en/settings.json';
 import signIn from './en/signIn.json';
 import timesheets from './en/timesheets.json';
 import tracking from './en/tracking.json';
+import watch from './en/watch.json';
 
 export const english = {
   app,
@@ -42,4 +43,5 @@ export const english = {
   signIn,
   timesheets,
   tracking,
+  watch,
 };

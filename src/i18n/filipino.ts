@@ -19,6 +19,7 @@ import settings from './fil/settings.json';
 import signIn from './fil/signIn.json';
 import timesheets from './fil/timesheets.json';
 import tracking from './fil/tracking.json';
+import watch from './fil/watch.json';
 
 export const filipino = {
   app,
@@ -42,4 +43,5 @@ export const filipino = {
   signIn,
   timesheets,
   tracking,
+  watch,
 };

@@ -11,9 +11,11 @@ import { SetUpScreen } from '../screens/sign-in/SetUpScreen';
 import { SignInScreen } from '../screens/sign-in/SignInScreen';
 import { hideSplash } from '../services/device/splash';
 import { session } from '../services/session/session';
+import { flagNews } from '../services/watch/flagNews';
 import { toNavigationTheme } from '../themes/navigationTheme';
 import { useTheme } from '../themes/theme';
 import { linking } from './linking';
+import { navigationRef } from './navigationRef';
 import { RoleTabs } from './RoleTabs';
 import { StackLayout, type StackLayoutProps } from './StackLayout';
 import { stackRoutes } from './stackRoutes';
@@ -33,6 +35,7 @@ export function RootStack() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   const signedIn = useObservable(session);
+  const ringing = useObservable(flagNews, news => news?.ringing.length);
   const member = signedIn?.member;
   // No screen outlives the member, or the role, that it was opened for.
   const owner = member ? `${member.id} ${member.role}` : 'nobody';
@@ -40,10 +43,12 @@ export function RootStack() {
   return (
     <SessionContext value={signedIn}>
       <NavigationContainer
+        ref={navigationRef}
         theme={navigationTheme}
         linking={linking}
         documentTitle={{
           formatter: options =>
+            (ringing ? `(${ringing}) ` : '') +
             [options?.title, t('name')].filter(Boolean).join(' · '),
         }}
         onReady={hideSplash}

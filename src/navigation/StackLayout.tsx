@@ -1,11 +1,11 @@
-import { useNavigation, type NavigationState } from '@react-navigation/native';
+import type { NavigationState } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlagAlerts } from '../components/flags/FlagAlerts';
-import { tabsOf } from '../constants/staffTabs';
 import { useIsWide } from '../hooks/useIsWide';
 import { SessionContext } from '../hooks/useSession';
 import { CheckReminder } from './CheckReminder';
+import { openFlag } from './navigationRef';
 import { SideRail } from './SideRail';
 
 export interface StackLayoutProps {
@@ -15,7 +15,6 @@ export interface StackLayoutProps {
 
 /** What staff see beside and over every screen. */
 export function StackLayout({ state, children }: StackLayoutProps) {
-  const navigation = useNavigation();
   const isWide = useIsWide();
   const role = useContext(SessionContext)?.member.role;
   const isStaff = role !== undefined && role !== 'guard';
@@ -25,11 +24,7 @@ export function StackLayout({ state, children }: StackLayoutProps) {
       <View role="main" style={styles.screens}>
         {children}
         {role === 'guard' && <CheckReminder stack={state} />}
-        {isStaff && tabsOf(role).includes('Flags') && (
-          <FlagAlerts
-            onOpen={flagId => navigation.navigate('FlagDetail', { flagId })}
-          />
-        )}
+        {isStaff && <FlagAlerts onOpen={openFlag} />}
       </View>
     </View>
   );

@@ -1,7 +1,10 @@
-import { flagsApi } from '../redux/endpoints/flags';
+import { useMyPosts } from '../hooks/useMyPosts';
+import { useObservable } from '../hooks/useObservable';
+import { flagNews } from '../services/watch/flagNews';
 
-/** Read from the summary that `FlagAlerts` keeps fresh. */
-export const useOpenFlagCount = () =>
-  flagsApi.endpoints.flagSummary.useQueryState(undefined, {
-    selectFromResult: ({ data }) => ({ count: data?.openCount ?? 0 }),
-  }).count;
+export function useOpenFlagCount() {
+  const { only, isLoading } = useMyPosts();
+  return useObservable(flagNews, news =>
+    news && !isLoading ? news[only ? 'myOpenCount' : 'openCount'] : 0,
+  );
+}

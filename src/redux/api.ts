@@ -18,6 +18,7 @@ const TAGS = [
   'Holidays',
   'Live',
   'Members',
+  'MyPosts',
   'Periods',
   'Posts',
   'Review',

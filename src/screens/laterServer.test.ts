@@ -92,8 +92,8 @@ test("a commander's screens name unknown states, kinds and statuses", async () =
 
   await app.pass(16 * MINUTE, 8 * MINUTE);
   await app.pass(5 * SECOND);
-  expectShown(app, 'New flag: Brand new');
-  await app.press('Dismiss');
+  expect(fakePhone.tray()).toMatchObject([{ title: 'Brand new' }]);
+  await app.press('Acknowledge the alarm');
 
   await app.press('Roster', 'tab');
   expectShown(app, 'Ana Sample', 'Brand new');

@@ -21,6 +21,7 @@ import {
 } from './tracking/stoppedAlarm';
 import { startTracker, trackingStore } from './tracking/tracker';
 import { startTrackingAlerts } from './tracking/trackingAlerts';
+import { answerWatchLost, WATCH_LOST } from './watch/watch';
 import { startDutyStore } from './duty/dutyStore';
 import { followAnswer, openRoster, refreshRoster } from './duty/roster';
 import { startShiftAlerts } from './duty/shiftAlerts';
@@ -76,6 +77,8 @@ export function registerBackgroundWork() {
     if (id === STOPPED_ALARM || id === CHECK_ALARM) {
       showDueChecks();
       await answerStoppedAlarm();
+    } else if (id === WATCH_LOST) {
+      await answerWatchLost();
     }
   });
 }

@@ -1,4 +1,5 @@
 import { flagCalls } from '@guard/core/api/flags';
+import { refusal } from '../../platform/http/errors';
 import { fetchPage, mapPage, wholePage } from '../../platform/http/paging';
 import { spareHeaders } from '../../platform/http/spareHeaders';
 import {
@@ -43,6 +44,10 @@ export function registerFlagRoutes({
         query,
         () => !closing.aborted && !reply.raw.destroyed,
       );
+      // A shutdown does not wait for a request that was given up.
+      if (reply.raw.destroyed) {
+        throw refusal('hung_up', 'Nobody is waiting for this reply.');
+      }
       await assertStillCaller(read, caller);
     }
     const summary = await summariseFlags(

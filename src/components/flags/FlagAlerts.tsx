@@ -1,3 +1,4 @@
+import { SILENCE_MS } from '@guard/core/judge/limits';
 import type { Flag } from '@guard/core/schemas/flag';
 import { SECOND } from '@guard/core/time/units';
 import X from 'lucide-react-native/icons/x';
@@ -6,9 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Vibration, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useObservable } from '../../hooks/useObservable';
-import { flagsApi } from '../../redux/endpoints/flags';
-import { POLL_INTERVAL } from '../../redux/polling';
-import { inForeground } from '../../services/device/appState';
+import { trustedNow } from '../../services/clock/trustedTime';
+import { flagNews } from '../../services/watch/flagNews';
 import { iconSize, radius, space } from '../../themes/metrics';
 import { themedStyles, useTheme } from '../../themes/theme';
 import { IconButton } from '../buttons/IconButton';
@@ -23,13 +23,9 @@ interface Props {
   onOpen: (flagId: string) => void;
 }
 
-/** Mounted once, over every screen. Its polling also feeds the tab's count and the flag lists. */
+/** Shows, for a moment and over any screen, a new flag that does not ring. */
 export function FlagAlerts({ onOpen }: Props) {
-  const isOpen = useObservable(inForeground);
-  const { raised } = flagsApi.useFlagSummaryQuery(undefined, {
-    pollingInterval: isOpen ? POLL_INTERVAL : 0,
-    selectFromResult: ({ data }) => ({ raised: data?.raised }),
-  });
+  const raised = useObservable(flagNews, news => news?.raised);
   const [dismissed, setDismissed] = useState(raised);
 
   useEffect(() => {
@@ -62,7 +58,7 @@ function Alert(props: {
   onOpen: () => void;
   onDismiss: () => void;
 }) {
-  const { kind, memberName, postName } = props.flag;
+  const { kind, memberName, postName, openedAt } = props.flag;
   const { t } = useTranslation('flags');
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -74,9 +70,11 @@ function Alert(props: {
   const who = `${memberName} · ${postName}`;
 
   useEffect(() => {
-    Vibration.vibrate();
+    if (trustedNow() - Date.parse(openedAt) < SILENCE_MS) {
+      Vibration.vibrate();
+    }
     AccessibilityInfo.announceForAccessibility(`${title}. ${who}`);
-  }, [title, who]);
+  }, [title, who, openedAt]);
 
   return (
     <View style={[styles.layer, { top: top + space.sm }]}>

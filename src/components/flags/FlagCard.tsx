@@ -15,11 +15,18 @@ import { SilenceCauseBadge } from './SilenceCause';
 
 interface Props {
   flag: Flag;
+  /** Its evidence is open beside the list. */
+  isChosen?: boolean;
   onOpen?: (flagId: string) => void;
   onMove?: (move: FlagMove) => void;
 }
 
-export const FlagCard = memo(function ({ flag, onOpen, onMove }: Props) {
+export const FlagCard = memo(function ({
+  flag,
+  isChosen,
+  onOpen,
+  onMove,
+}: Props) {
   const { t } = useTranslation('flags');
   const { colors } = useTheme();
   const { icon: Icon, tone: kindTone } = flagLook(flag.kind);
@@ -30,6 +37,7 @@ export const FlagCard = memo(function ({ flag, onOpen, onMove }: Props) {
   return (
     <Card
       bar={tone}
+      style={isChosen && { borderColor: colors.text }}
       onPress={onOpen && (() => onOpen(flag.id))}
       footer={
         onMove &&

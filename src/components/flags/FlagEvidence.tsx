@@ -6,6 +6,7 @@ import { useNow } from '../../hooks/useNow';
 import { useRefetchOnChange } from '../../hooks/useRefetchOnChange';
 import { evidenceApi } from '../../redux/endpoints/evidence';
 import { FailureNotice } from '../feedback/FailureNotice';
+import { Notice } from '../feedback/Notice';
 import { Pending } from '../feedback/Pending';
 import { Section } from '../layout/Section';
 import { distanceText } from '../maps/scene/distanceText';
@@ -13,6 +14,7 @@ import type { MapMarker } from '../maps/scene/mapContent';
 import { TrailMap } from '../maps/TrailMap';
 import { ValueRow } from '../text/ValueRow';
 import {
+  countMocked,
   eventsBehind,
   evidenceWindow,
   farthestOutside,
@@ -40,6 +42,7 @@ export function FlagPlace({ flag }: { flag: Flag }) {
   const isSilence =
     flag.kind === 'stale_location' || flag.kind === 'missed_clock_out';
   const ping = (isSilence ? lastHeard : farthestOutside)(flag, points);
+  const mocked = countMocked(flag, points);
   const name = t(isSilence ? 'lastHeard' : 'farthest');
   const marker: MapMarker | undefined = ping && {
     id: ping.id,
@@ -53,6 +56,9 @@ export function FlagPlace({ flag }: { flag: Flag }) {
   return (
     <Section title={t('where')}>
       <TrailMap aor={aor} trail={points} markers={marker && [marker]} />
+      {mocked > 0 && (
+        <Notice tone="warn" message={t('mocked', { number: mocked })} />
+      )}
       {ping && (
         <>
           <ValueRow

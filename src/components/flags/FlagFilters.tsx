@@ -1,9 +1,10 @@
 import { FLAG_KINDS } from '@guard/core/schemas/flagKinds';
-import { FLAG_STATES, type FlagListQuery } from '@guard/core/schemas/flag';
+import { FLAG_STATES, flagListQuery } from '@guard/core/schemas/flag';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePostChoices } from '../../hooks/usePostChoices';
+import { EVERY_POST, usePostChoices } from '../../hooks/usePostChoices';
+import { rememberedChoice } from '../../services/session/rememberedChoice';
 import { iconSize, radius, space } from '../../themes/metrics';
 import { themedStyles, useTheme } from '../../themes/theme';
 import { Tappable } from '../buttons/Tappable';
@@ -11,7 +12,14 @@ import { PickerSheet, type PickerChoices } from '../inputs/PickerSheet';
 import { Row } from '../layout/Stack';
 import { Txt } from '../text/Txt';
 
-export type FlagFilter = Pick<FlagListQuery, 'state' | 'kind' | 'postId'>;
+export const UNRESOLVED = { state: 'unresolved' } as const;
+
+export const flagFilter = rememberedChoice(
+  'flagFilter',
+  flagListQuery.pick({ state: true, kind: true, postId: true }),
+  UNRESOLVED,
+);
+type FlagFilter = ReturnType<typeof flagFilter.get>;
 
 interface Props {
   filter: FlagFilter;
@@ -20,7 +28,7 @@ interface Props {
 
 export function FlagFilters({ filter, onChange }: Props) {
   const { t } = useTranslation('flags');
-  const posts = usePostChoices();
+  const posts = usePostChoices(EVERY_POST);
   return (
     <Row wrap>
       <Filter

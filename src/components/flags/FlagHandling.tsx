@@ -32,6 +32,9 @@ export function FlagHandling({ flag, brief }: { flag: Flag; brief: boolean }) {
       )}
       {step('acknowledgedBy', flag.acknowledgedByName, flag.acknowledgedAt)}
       {step('resolvedBy', flag.resolvedByName, flag.resolvedAt)}
+      {flag.outcome && (
+        <Txt variant="label">{t(`outcome.${flag.outcome}`)}</Txt>
+      )}
       {brief ? (
         <LatestNote flag={flag} />
       ) : (

@@ -16,22 +16,25 @@ export function FlagTiming({ flag }: { flag: Flag }) {
       ? t('today', { time: format.time(flag.openedAt) })
       : format.dateTime(flag.openedAt);
 
-  if (!flag.closedAt && !flag.withdrawn) {
-    const length = format.duration(now - Date.parse(flag.openedAt));
-    return (
-      <Txt variant="caption" tone={flagLook(flag.kind).tone}>
-        {t('ongoing', { began, length })}
-      </Txt>
-    );
-  }
+  const { lateness, closedAt } = flag;
+  const length = format.duration(
+    (closedAt ? Date.parse(closedAt) : now) -
+      Date.parse(lateness?.since ?? flag.openedAt),
+  );
+  const isGoingOn = !closedAt && !lateness?.endedBy;
+  const wording = lateness
+    ? (`late.${lateness.endedBy ?? 'soFar'}` as const)
+    : isGoingOn
+      ? 'ongoing'
+      : 'lasted';
   return (
-    <Txt variant="caption" tone="muted">
-      {flag.durationSec
-        ? t('lasted', {
-            began,
-            length: format.duration(flag.durationSec * SECOND),
-          })
-        : began}
+    <Txt
+      variant="caption"
+      tone={isGoingOn ? flagLook(flag.kind).tone : 'muted'}
+    >
+      {flag.durationSec === 0 && !lateness
+        ? began
+        : t(wording, { began, length })}
     </Txt>
   );
 }

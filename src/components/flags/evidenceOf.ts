@@ -48,10 +48,15 @@ export const farthestOutside = (flag: Flag, points: readonly TrailPoint[]) =>
     .filter(
       point =>
         point.outsideM !== null &&
+        !point.mocked &&
         isBehind(flag, point) &&
         isDuring(flag, point),
     )
     .sort((one, other) => other.outsideM! - one.outsideM!)[0];
+
+/** They count as outside wherever they claim to be, so their distance means nothing. */
+export const countMocked = (flag: Flag, points: readonly TrailPoint[]) =>
+  points.filter(point => point.mocked && isDuring(flag, point)).length;
 
 /** The last ping before a silence, or before the shift closed by itself. */
 export const lastHeard = (flag: Flag, points: readonly TrailPoint[]) =>

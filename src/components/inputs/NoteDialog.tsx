@@ -12,6 +12,8 @@ interface Props extends Omit<ConfirmDialogProps, 'onConfirm'> {
   placeholder?: string;
   initialNote?: string;
   optional?: boolean;
+  /** False where the keyboard would cover a question that comes first. */
+  autoFocus?: boolean;
   onConfirm: (note: string) => unknown;
 }
 
@@ -21,6 +23,7 @@ export function NoteDialog({
   placeholder,
   initialNote = '',
   optional,
+  autoFocus = true,
   onConfirm,
   children,
   ...dialog
@@ -50,7 +53,7 @@ export function NoteDialog({
         error={hasTried && isMissing ? t('noteMissing') : undefined}
         maxLength={NOTE_MAX_LENGTH}
         multiline
-        autoFocus
+        autoFocus={autoFocus}
       />
     </ConfirmDialog>
   );

@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsInView } from '../../hooks/useIsInView';
 import { useNow } from '../../hooks/useNow';
-import { flagsApi } from '../../redux/endpoints/flags';
+import { useObservable } from '../../hooks/useObservable';
 import { liveApi } from '../../redux/endpoints/live';
 import { useStoreSelector } from '../../redux/store';
+import { flagNews } from '../../services/watch/flagNews';
 import { iconSize, space } from '../../themes/metrics';
 import { useTheme } from '../../themes/theme';
 import { Row } from '../layout/Stack';
@@ -17,14 +18,14 @@ import { Txt } from '../text/Txt';
 /** Long enough that one lost poll raises no alarm. */
 const QUIET_FOR = 4 * SECOND;
 
-const POLLS = {
-  live: liveApi.endpoints.livePicture.select(),
-  flags: flagsApi.endpoints.flagSummary.select(),
-};
+const livePicture = liveApi.endpoints.livePicture.select();
 
 /** Says how old the screen is once its poll stops being answered. */
-export function ConnectionNotice({ poll }: { poll: keyof typeof POLLS }) {
-  const heardAt = useStoreSelector(state => POLLS[poll](state).data?.heardAt);
+export function ConnectionNotice({ poll }: { poll: 'live' | 'flags' }) {
+  const heardAt = {
+    live: useStoreSelector(state => livePicture(state).data?.heardAt),
+    flags: useObservable(flagNews, news => news?.heardAt),
+  }[poll];
   const isInView = useIsInView();
   const [silentSince, setSilentSince] = useState<number>();
   useEffect(() => {

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../buttons/IconButton';
 import { ScreenHeader } from '../headers/ScreenHeader';
+import { WatchBar } from '../watch/WatchBar';
 import { ConnectionNotice } from './ConnectionNotice';
 
 interface Props {
@@ -43,6 +44,7 @@ export const LiveHeader = memo(function ({
         }
       />
       <ConnectionNotice poll="live" />
+      <WatchBar />
     </>
   );
 });

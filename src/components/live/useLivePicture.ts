@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
+import { POLL_INTERVAL } from '../../constants/polling';
 import { useIsInView } from '../../hooks/useIsInView';
+import { useMyPosts } from '../../hooks/useMyPosts';
 import { liveApi } from '../../redux/endpoints/live';
-import { POLL_INTERVAL } from '../../redux/polling';
 
 /** Polls while the screen is in view. A poll that brings nothing redraws nothing. */
 export function useLivePicture() {
@@ -16,11 +17,25 @@ export function useLivePicture() {
       error: data ? undefined : error,
     }),
   });
-  const { refetch } = picture;
+  const { refetch, posts, guards } = picture;
   useEffect(() => {
     if (isInView) {
       refetch();
     }
   }, [isInView, refetch]);
-  return picture;
+
+  const { only, isLoading } = useMyPosts();
+  const shownPosts = useMemo(
+    () => (only ? posts?.filter(post => only.has(post.id)) : posts),
+    [posts, only],
+  );
+  const shownGuards = useMemo(
+    () => (only ? guards?.filter(guard => only.has(guard.postId)) : guards),
+    [guards, only],
+  );
+  return {
+    ...picture,
+    posts: isLoading ? undefined : shownPosts,
+    guards: shownGuards,
+  };
 }

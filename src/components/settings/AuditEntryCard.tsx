@@ -14,6 +14,7 @@ const WORDS_OF_FIELD: Record<string, string> = {
   role: 'app:role',
   type: 'posts:type',
   state: 'flags:state',
+  outcome: 'flags:outcome',
   kind: 'timesheets:holiday',
   payPeriod: 'settings:payPeriod',
   cutOff: 'settings:cutOff',

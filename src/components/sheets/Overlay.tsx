@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { themedStyles } from '../../themes/theme';
@@ -11,6 +11,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** What no overlay may cover. A phone puts nothing over a modal, so each draws it anew. */
+export const AboveOverlays = createContext<ReactNode>(null);
+
 /** A modal layer: it holds the focus, and Escape or Android's Back closes it. */
 export function Overlay({
   label,
@@ -19,6 +22,7 @@ export function Overlay({
   children,
 }: Props) {
   const styles = useStyles();
+  const above = useContext(AboveOverlays);
   return (
     <Modal
       transparent
@@ -37,6 +41,7 @@ export function Overlay({
           />
         )}
         {children}
+        {above}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -6,6 +6,7 @@ import { PostFormScreen } from '../../screens/posts/PostFormScreen';
 import { PostsScreen } from '../../screens/posts/PostsScreen';
 import { RosterScreen } from '../../screens/roster/RosterScreen';
 import { ShiftFormScreen } from '../../screens/roster/ShiftFormScreen';
+import { WatchScreen } from '../../screens/watch/WatchScreen';
 import type { StackRoutes, TabScreens } from './types';
 
 export const commandTabs = {
@@ -20,6 +21,12 @@ export const commandRoutes = {
     component: FlagDetailScreen,
     path: 'flags/:flagId',
     roles: STAFF,
+    tab: 'Flags',
+  },
+  Watch: {
+    component: WatchScreen,
+    path: 'watch',
+    roles: OPERATIONS,
     tab: 'Flags',
   },
   PostForm: {

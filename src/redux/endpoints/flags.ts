@@ -1,29 +1,43 @@
 import { flagCalls } from '@guard/core/api/flags';
-import type { FlagSummary } from '@guard/core/schemas/flag';
-import { callApi } from '../../services/api/callApi';
-import { trustedNow } from '../../services/clock/trustedTime';
-import { api, mutation, pagedQuery, query, toQueryResult } from '../api';
-import { cachedData, POLL_OPTIONS, type Heard } from '../polling';
+import type { Flag, FlagChange } from '@guard/core/schemas/flag';
+import { BULK_MAX_ITEMS } from '@guard/core/schemas/override';
+import { callOnce } from '../../services/api/callOnce';
+import {
+  allPagesQuery,
+  api,
+  mutation,
+  pagedQuery,
+  query,
+  toQueryResult,
+} from '../api';
 
-/** `raised` is kept until newer flags replace it, so its identity marks an alert. */
-async function fetchSummary(held?: FlagSummary) {
-  const summary = await callApi(
-    flagCalls.summary,
-    { query: { since: held?.cursor } },
-    POLL_OPTIONS,
-  );
-  const { raised } = held && summary.raised.length === 0 ? held : summary;
-  return { ...summary, raised, heardAt: trustedNow() };
+type FlagsChange = FlagChange & { ids: string[] };
+
+/** Any number of them. Sent again after a failure, it leaves those that were done alone. */
+async function changeFlags({ ids, ...change }: FlagsChange) {
+  const changed: Flag[] = [];
+  for (let start = 0; start < ids.length; start += BULK_MAX_ITEMS) {
+    const { items } = await callOnce(flagCalls.updateMany, {
+      body: { ...change, ids: ids.slice(start, start + BULK_MAX_ITEMS) },
+    });
+    changed.push(...items);
+  }
+  return changed;
 }
 
 export const flagsApi = api.injectEndpoints({
   endpoints: build => ({
     flags: pagedQuery(build, flagCalls.list, ['Flags']),
+    allFlags: allPagesQuery(build, flagCalls.list),
     flag: query(build, flagCalls.get, ['Flags']),
-    updateFlag: mutation(build, flagCalls.update, ['Flags']),
-    flagSummary: build.query<FlagSummary & Heard, void>({
-      queryFn: (_, request) => toQueryResult(fetchSummary(cachedData(request))),
-      providesTags: ['Flags'],
+    changeFlags: build.mutation<Flag[], FlagsChange>({
+      queryFn: change => toQueryResult(changeFlags(change)),
+      invalidatesTags: ['Flags', 'Shifts', 'Timesheets'],
     }),
+    myPosts: query(build, flagCalls.myPosts, ['MyPosts']),
+    chooseMyPosts: mutation(build, flagCalls.chooseMyPosts, [
+      'MyPosts',
+      'Flags',
+    ]),
   }),
 });

@@ -1,15 +1,16 @@
 import { liveCalls } from '@guard/core/api/live';
+import { POLL_TIMEOUT } from '../../constants/polling';
 import { callApi } from '../../services/api/callApi';
 import { trustedNow } from '../../services/clock/trustedTime';
 import { api, toQueryResult } from '../api';
 import { withChanges, type LivePicture } from '../livePicture';
-import { cachedData, POLL_OPTIONS } from '../polling';
+import { cachedData } from '../polling';
 
 async function fetchPicture(held?: LivePicture) {
   const changes = await callApi(
     liveCalls.get,
     { query: { since: held?.cursor } },
-    held && POLL_OPTIONS,
+    held && { timeoutMs: POLL_TIMEOUT },
   );
   return withChanges(held, changes, trustedNow());
 }

@@ -1,84 +1,20 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuRow } from '../../components/buttons/MenuRow';
-import { FlaggedFace } from '../../components/faces/ShiftFaces';
-import { Notice } from '../../components/feedback/Notice';
-import { Pending } from '../../components/feedback/Pending';
-import {
-  FlagActions,
-  FlagMoveDialog,
-  type FlagMove,
-} from '../../components/flags/FlagActions';
-import { FlagCard } from '../../components/flags/FlagCard';
-import { FlagPlace, FlagSelfies } from '../../components/flags/FlagEvidence';
-import { FlagShift } from '../../components/flags/FlagShift';
+import { FlagPage } from './FlagPage';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
-import { ScreenFrame } from '../../components/layout/ScreenFrame';
-import { PhoneSharers } from '../../components/presence/PhoneSharers';
-import { ShiftChecks } from '../../components/presence/ShiftChecks';
-import { Txt } from '../../components/text/Txt';
+import { ConnectionNotice } from '../../components/live/ConnectionNotice';
 import type { ScreenProps } from '../../constants/routes';
-import { useCanCommand } from '../../hooks/useCanCommand';
-import { useRefetchOnFlagChange } from '../../hooks/useRefetchOnChange';
-import { flagsApi } from '../../redux/endpoints/flags';
 
-export function FlagDetailScreen({
-  route,
-  navigation,
-}: ScreenProps<'FlagDetail'>) {
-  const { t } = useTranslation(['flags', 'app']);
-  const canCommand = useCanCommand();
-  const [move, setMove] = useState<FlagMove>();
-  const query = flagsApi.useFlagQuery({ params: { id: route.params.flagId } });
-  useRefetchOnFlagChange(query);
-  const flag = query.currentData;
-
+export function FlagDetailScreen({ route }: ScreenProps<'FlagDetail'>) {
+  const { t } = useTranslation('flags');
   return (
-    <ScreenFrame
-      header={<ScreenHeader back title={t('detailTitle')} />}
-      footer={
-        flag &&
-        canCommand &&
-        !flag.withdrawn && <FlagActions flag={flag} onMove={setMove} />
-      }
-    >
-      {flag ? (
+    <FlagPage
+      flagId={route.params.flagId}
+      header={
         <>
-          <FlagCard flag={flag} />
-          {!flag.withdrawn && (
-            <Txt tone="muted">
-              {t(`means.${flag.kind}`, t('app:unknownMeaning'))}
-            </Txt>
-          )}
-          {flag.possiblyGpsError && !flag.withdrawn && (
-            <Notice tone="warn" message={t('gpsErrorMeans')} />
-          )}
-          <FlaggedFace flag={flag} />
-          <FlagShift flag={flag} />
-          {flag.kind === 'missed_check' && (
-            <ShiftChecks shiftId={flag.shiftId} />
-          )}
-          <FlagSelfies flag={flag} />
-          {flag.kind === 'shared_device' && (
-            <PhoneSharers shiftId={flag.shiftId} withSelfies />
-          )}
-          <FlagPlace key={flag.id} flag={flag} />
-          {canCommand && (
-            <MenuRow
-              icon={CalendarClock}
-              label={t('openShift')}
-              detail={t('openShiftDetail')}
-              onPress={() =>
-                navigation.navigate('ShiftForm', { shiftId: flag.shiftId })
-              }
-            />
-          )}
+          <ScreenHeader back title={t('detailTitle')} />
+          <ConnectionNotice poll="flags" />
         </>
-      ) : (
-        <Pending error={query.error} onRetry={query.refetch} />
-      )}
-      {move && <FlagMoveDialog {...move} onClose={() => setMove(undefined)} />}
-    </ScreenFrame>
+      }
+    />
   );
 }

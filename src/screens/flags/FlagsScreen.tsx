@@ -1,96 +1,67 @@
 import { useNavigation } from '@react-navigation/native';
-import Funnel from 'lucide-react-native/icons/funnel';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Flag from 'lucide-react-native/icons/flag';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  FlagMoveDialog,
-  type FlagMove,
-} from '../../components/flags/FlagActions';
-import { FlagCard } from '../../components/flags/FlagCard';
-import {
-  FlagFilters,
-  type FlagFilter,
-} from '../../components/flags/FlagFilters';
-import { ScreenHeader } from '../../components/headers/ScreenHeader';
-import { ScreenFrame } from '../../components/layout/ScreenFrame';
-import { DataList } from '../../components/lists/DataList';
+import { View } from 'react-native';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { FlagList } from '../../components/flags/FlagList';
+import { FlagPage } from './FlagPage';
 import { ConnectionNotice } from '../../components/live/ConnectionNotice';
-import { useCanCommand } from '../../hooks/useCanCommand';
-import { usePagedItems } from '../../hooks/usePagedItems';
-import { useRefetchOnFlagChange } from '../../hooks/useRefetchOnChange';
-import { flagsApi } from '../../redux/endpoints/flags';
-
-const PAGE_SIZE = 30;
-const UNRESOLVED: FlagFilter = { state: 'unresolved' };
+import { WatchBar } from '../../components/watch/WatchBar';
+import { useIsWide } from '../../hooks/useIsWide';
+import { themedStyles } from '../../themes/theme';
 
 export function FlagsScreen() {
   const { t } = useTranslation('flags');
+  const styles = useStyles();
   const navigation = useNavigation();
-  const canCommand = useCanCommand();
-  const [filter, setFilter] = useState(UNRESOLVED);
-  const [move, setMove] = useState<FlagMove>();
-
-  const query = flagsApi.useFlagsInfiniteQuery({
-    query: { ...filter, limit: PAGE_SIZE },
-  });
-  const { items, loadMore } = usePagedItems({
-    ...query,
-    data: query.currentData,
-  });
-  useRefetchOnFlagChange(query);
-
-  const open = useCallback(
+  const isWide = useIsWide();
+  const [chosenId, choose] = useState<string>();
+  const openPage = useCallback(
     (flagId: string) => navigation.navigate('FlagDetail', { flagId }),
     [navigation],
   );
-  const isNarrowed =
-    filter.state !== 'unresolved' || filter.kind || filter.postId;
 
   return (
-    <ScreenFrame
-      scroll={false}
-      header={
-        <>
-          <ScreenHeader title={t('title')} />
+    <View style={styles.beside}>
+      <View style={isWide ? styles.deskList : styles.phoneList}>
+        <FlagList
+          chosenId={isWide ? chosenId : undefined}
+          onOpen={isWide ? choose : openPage}
+        >
           <ConnectionNotice poll="flags" />
-        </>
-      }
-    >
-      <DataList
-        items={items}
-        keyOf={flag => flag.id}
-        renderItem={flag => (
-          <FlagCard
-            flag={flag}
-            onOpen={open}
-            onMove={canCommand ? setMove : undefined}
-          />
-        )}
-        header={<FlagFilters filter={filter} onChange={setFilter} />}
-        error={query.error}
-        onRefresh={query.refetch}
-        onEndReached={loadMore}
-        loadingMore={query.isFetchingNextPage}
-        empty={
-          isNarrowed
-            ? {
-                icon: Funnel,
-                title: t('noMatches'),
-                action: {
-                  variant: 'secondary',
-                  label: t('clearFilters'),
-                  onPress: () => setFilter(UNRESOLVED),
-                },
-              }
-            : {
-                icon: ShieldCheck,
-                title: t('emptyTitle'),
-                message: t('emptyMessage'),
-              }
-        }
-      />
-      {move && <FlagMoveDialog {...move} onClose={() => setMove(undefined)} />}
-    </ScreenFrame>
+          <WatchBar />
+        </FlagList>
+      </View>
+      {isWide && (
+        <View
+          role="region"
+          aria-label={t('detailTitle')}
+          style={styles.evidence}
+        >
+          {chosenId ? (
+            <FlagPage key={chosenId} flagId={chosenId} />
+          ) : (
+            <EmptyState
+              icon={Flag}
+              title={t('chooseTitle')}
+              message={t('chooseMessage')}
+            />
+          )}
+        </View>
+      )}
+    </View>
   );
 }
+
+const useStyles = themedStyles(colors => ({
+  beside: { flex: 1, flexDirection: 'row', backgroundColor: colors.ground },
+  phoneList: { flex: 1 },
+  deskList: { width: '40%', minWidth: 340, maxWidth: 480 },
+  evidence: {
+    flex: 1,
+    justifyContent: 'center',
+    borderLeftWidth: 1,
+    borderColor: colors.line,
+  },
+}));

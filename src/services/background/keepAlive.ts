@@ -4,7 +4,7 @@ import { inForeground } from '../device/appState';
 import { handset } from '../device/handset';
 import { notifications } from '../device/notifications';
 import { systemPermissions } from '../device/systemPermissions';
-import type { TrayNotice } from '../device/trayNotice';
+import type { ServiceNotice, TrayNotice } from '../device/trayNotice';
 import { createObservable, type Observable } from '../observable';
 import { permissionsStore } from '../permissions/permissions';
 import { locationOff } from '../position/switches';
@@ -15,7 +15,7 @@ const TIME_TO_APPEAR = 15 * SECOND;
 
 const running = createObservable(false);
 
-let wanted: TrayNotice | null = null;
+let wanted: ServiceNotice | null = null;
 let checks: ReturnType<typeof setInterval> | undefined;
 let startedAt = -Infinity;
 /** A restart did not bring its notification back, so the user has refused it. */
@@ -25,12 +25,16 @@ let hidden = false;
 export const isKeptAlive: Observable<boolean> = running;
 
 /** A start that Android forbids can crash the app, so the system is asked afresh. */
-async function mayStart() {
+async function mayStart({ purpose }: ServiceNotice) {
   const permissions = await systemPermissions.check();
-  return (
+  const isOnScreen = inForeground.get();
+  const mayLocate = () =>
     permissions.location === 'granted' &&
     handset.isLocationOn() &&
-    (inForeground.get() || notifications.mayStartInBackground(permissions))
+    (isOnScreen || permissions.backgroundLocation === 'granted');
+  return (
+    (purpose === 'watch' || mayLocate()) &&
+    (isOnScreen || notifications.mayStartInBackground(permissions))
   );
 }
 
@@ -43,7 +47,7 @@ async function check() {
   }
   hidden &&= state === 'unseen';
   running.set(state === 'running' || hidden);
-  if (!running.get() && (await mayStart()) && wanted && !isStarting()) {
+  if (!running.get() && (await mayStart(wanted)) && wanted && !isStarting()) {
     hidden = state === 'unseen';
     startedAt = trustedNow();
     notifications.startService(wanted, () => running.set(wanted !== null));
@@ -57,13 +61,19 @@ export function reviveService() {
 }
 
 /** Keeps the app running off screen, under this notice, until called with null. */
-export function keepAlive(notice: TrayNotice | null) {
-  const before = wanted;
-  wanted = notice;
-  if (notice && !before) {
+export function keepAlive(
+  purpose: ServiceNotice['purpose'],
+  notice: TrayNotice | null,
+) {
+  const wasWanted = wanted?.purpose === purpose;
+  if (notice || wasWanted) {
+    wanted = notice && { ...notice, purpose };
+  }
+  if (notice && !wasWanted) {
+    clearInterval(checks);
     checks = setInterval(check, CHECK_EVERY);
     void reviveService();
-  } else if (!notice && before) {
+  } else if (!notice && wasWanted) {
     clearInterval(checks);
     startedAt = -Infinity;
     notifications.stopService();

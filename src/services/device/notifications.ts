@@ -1,5 +1,6 @@
 import notifee, {
   AlarmType,
+  AndroidCategory,
   AndroidForegroundServiceType,
   AndroidImportance,
   EventType,
@@ -10,7 +11,7 @@ import notifee, {
 import { Platform, Vibration } from 'react-native';
 import { i18n } from '../../i18n/i18n';
 import type { Permissions } from './systemPermissions';
-import type { TrayNotice } from './trayNotice';
+import type { ServiceNotice, TrayNotice } from './trayNotice';
 
 /** `unseen`: it started, but was then stopped or had its notification hidden. */
 type ServiceState = 'running' | 'stopped' | 'unseen';
@@ -23,13 +24,15 @@ export interface Notifications {
    */
   register: (onDelivered: (id: string) => Promise<void>) => void;
   show: (notice: TrayNotice) => void;
+  /** On Android its sound repeats until it is seen or cancelled. */
+  ring: (notice: TrayNotice) => void;
   /** The system shows it even if the app has been killed by then. */
   schedule: (notice: TrayNotice, phoneTime: number) => void;
   cancel: (id: string) => void;
   cancelScheduled: (idPrefix: string) => void;
   vibrate: () => void;
-  /** Android crashes unless the app may use location at that moment. */
-  startService: (notice: TrayNotice, onStarted: () => void) => void;
+  /** For tracking, Android crashes unless the app may use location at that moment. */
+  startService: (notice: ServiceNotice, onStarted: () => void) => void;
   stopService: () => void;
   /** An iPhone needs no service, so there it is always running. */
   serviceState: () => Promise<ServiceState>;
@@ -40,9 +43,26 @@ const ANDROID_12 = 31;
 /** Notifee answers before Android has acted, and a start that overtakes a stop crashes. */
 const STOP_TAKES_MS = 500;
 
+const LOUD = { importance: AndroidImportance.HIGH, sound: 'default' };
+const CHANNELS = {
+  alerts: LOUD,
+  alarms: LOUD,
+  onDuty: { importance: AndroidImportance.LOW, vibration: false },
+};
+
+const SERVICE_TYPES = {
+  tracking: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
+  // A commander shares no location, and Android 15 ends `dataSync` after 6 hours.
+  watch: AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_SPECIAL_USE,
+};
+
 let lastCall: Promise<unknown> = Promise.resolve();
 let service: { id?: string; end: () => void } | null = null;
 let onServiceStarted = () => {};
+let stoppedAt = -Infinity;
+
+const waitOutStop = () =>
+  new Promise<void>(resolve => setTimeout(resolve, STOP_TAKES_MS));
 
 function inTurn<Result>(call: () => Promise<Result>) {
   const result = lastCall.then(call).catch(console.warn);
@@ -53,6 +73,7 @@ function inTurn<Result>(call: () => Promise<Result>) {
 function endServiceTask() {
   service?.end();
   service = null;
+  stoppedAt = performance.now();
 }
 
 /** Nothing tells the app that the system stopped a service, but its notification goes. */
@@ -69,15 +90,13 @@ async function readServiceState(): Promise<ServiceState> {
 
 async function notificationOf(
   notice: TrayNotice,
-  channel: 'alerts' | 'onDuty',
+  channel: keyof typeof CHANNELS,
   android?: NotificationAndroid,
 ): Promise<Notification> {
   await notifee.createChannel({
     id: channel,
     name: i18n.t(`tracking:channels.${channel}`),
-    ...(channel === 'alerts'
-      ? { importance: AndroidImportance.HIGH, sound: 'default' }
-      : { importance: AndroidImportance.LOW, vibration: false }),
+    ...CHANNELS[channel],
   });
   // Android reads the text as HTML, and a post's name is anyone's text.
   const plain = (text: string) =>
@@ -119,6 +138,16 @@ export const notifications: Notifications = {
     inTurn(async () =>
       notifee.displayNotification(await notificationOf(notice, 'alerts')),
     ),
+  ring: notice =>
+    inTurn(async () =>
+      notifee.displayNotification(
+        await notificationOf(notice, 'alarms', {
+          category: AndroidCategory.ALARM,
+          loopSound: true,
+          lightUpScreen: true,
+        }),
+      ),
+    ),
   schedule: (notice, phoneTime) =>
     inTurn(async () =>
       notifee.createTriggerNotification(
@@ -147,16 +176,19 @@ export const notifications: Notifications = {
       // Notifee ignores a start for as long as it believes that the last one runs.
       if (service) {
         await notifee.stopForegroundService();
-        await new Promise<void>(resolve => setTimeout(resolve, STOP_TAKES_MS));
+        await waitOutStop();
         endServiceTask();
+      } else if (
+        notice.purpose === 'watch' &&
+        performance.now() - stoppedAt < STOP_TAKES_MS
+      ) {
+        await waitOutStop();
       }
       onServiceStarted = onStarted;
       await notifee.displayNotification(
         await notificationOf(notice, 'onDuty', {
           asForegroundService: true,
-          foregroundServiceTypes: [
-            AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
-          ],
+          foregroundServiceTypes: [SERVICE_TYPES[notice.purpose]],
           ongoing: true,
           autoCancel: false,
         }),
@@ -165,7 +197,6 @@ export const notifications: Notifications = {
   stopService: () =>
     inTurn(() => notifee.stopForegroundService().then(endServiceTask)),
   serviceState: async () => (await inTurn(readServiceState)) ?? 'unseen',
-  mayStartInBackground: ({ backgroundLocation, batteryLimited }) =>
-    backgroundLocation === 'granted' &&
-    (!batteryLimited || Number(Platform.Version) < ANDROID_12),
+  mayStartInBackground: ({ batteryLimited }) =>
+    !batteryLimited || Number(Platform.Version) < ANDROID_12,
 };

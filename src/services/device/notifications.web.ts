@@ -24,6 +24,7 @@ function unschedule(id: string) {
 export const notifications = {
   register() {},
   show: notice => display(notice.id, notice),
+  ring: notice => display(notice.id, notice),
   schedule(notice, phoneTime) {
     unschedule(notice.id);
     timers.set(

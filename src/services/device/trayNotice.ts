@@ -6,3 +6,8 @@ export interface TrayNotice {
   /** It replaces an earlier one without a sound. */
   quiet?: boolean;
 }
+
+/** What Android shows while it keeps the app running, for a guard or a commander. */
+export interface ServiceNotice extends TrayNotice {
+  purpose: 'tracking' | 'watch';
+}

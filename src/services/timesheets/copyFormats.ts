@@ -43,7 +43,9 @@ const shiftRecord1 = z.object({
       claimedMin: 0,
     },
   })),
-  flags: z.array(filledIn({ withdrawnReason: null, outcome: null }, {})),
+  flags: z.array(
+    filledIn({ withdrawnReason: null, outcome: null, lateness: null }, {}),
+  ),
 });
 
 function copyFormat<Data>(version1: z.ZodType, current: z.ZodType<Data>) {

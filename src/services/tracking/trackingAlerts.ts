@@ -107,6 +107,7 @@ const saverWarning = (): Warning | null =>
 function followTracking() {
   const tracking = trackingStore.get();
   keepAlive(
+    'tracking',
     tracking && {
       id: 'service',
       title: i18n.t('tracking:service.title'),

@@ -1,4 +1,5 @@
 import type { Notification } from '@notifee/react-native';
+import { AndroidForegroundServiceType } from '@notifee/react-native/dist/types/NotificationAndroid';
 import { fakePhone } from './fakePhone';
 
 // Notifee's ForegroundService.java, under Android's rules for starting one.
@@ -27,7 +28,11 @@ export function startService(notification: Notification) {
     throw new Error('ForegroundServiceStartNotAllowedException');
   }
   const needed = behind ? 'backgroundLocation' : 'location';
-  if (permissions[needed] !== 'granted' || !fakePhone.locationOn) {
+  const locates =
+    notification.android?.foregroundServiceTypes?.includes(
+      AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
+    ) ?? true;
+  if (locates && (permissions[needed] !== 'granted' || !fakePhone.locationOn)) {
     // A SecurityException inside the service, which no JavaScript can catch.
     fakePhone.kill();
   } else if (currentId === undefined) {

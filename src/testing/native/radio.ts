@@ -41,8 +41,12 @@ export function withRadio(axios: AxiosStatic) {
       return replyOf(answer.status, JSON.stringify(answer.body), headers);
     }
 
-    fakePhone.inFlight++;
-    const reply = await realAdapter(config).finally(() => fakePhone.inFlight--);
+    // A test cannot wait out a reply that the server holds back.
+    const awaited = config.params?.waitSec ? 0 : 1;
+    fakePhone.inFlight += awaited;
+    const reply = await realAdapter(config).finally(
+      () => (fakePhone.inFlight -= awaited),
+    );
     if (radio === 'replies_lost') {
       throw failure('ERR_NETWORK');
     }

@@ -7,6 +7,7 @@
   <uses-permission android:name="android.permission.ACCESS_BACKGROUND_LOCATION" />
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE_LOCATION" />
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE_SPECIAL_USE" />
   <uses-permission android:name="android.permission.CAMERA" />
   <uses-permission android:name="android.permission.USE_BIOMETRIC" />
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
@@ -35,8 +36,12 @@
     <service
       android:name="app.notifee.core.ForegroundService"
       android:exported="false"
-      android:foregroundServiceType="location"
-      tools:replace="android:foregroundServiceType" />
+      android:foregroundServiceType="location|specialUse"
+      tools:replace="android:foregroundServiceType">
+      <property
+        android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
+        android:value="Sounds an alarm for a security commander on watch when a guard leaves a post" />
+    </service>
 
     <activity
       android:name=".MainActivity"
