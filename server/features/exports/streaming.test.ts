@@ -7,6 +7,7 @@ import { chunksOf } from '../../platform/db/chunks';
 import { payrollForTest } from '../../testing/payrollForTest';
 import { urlOf } from '../../testing/testClient';
 import { openTestDatabase } from '../../testing/testDatabase';
+import { sheetRows } from './testing/sheetRows';
 
 const COPIES = 5000;
 
@@ -95,4 +96,15 @@ test('an export waits for a slow reader, and then goes on to the end', async () 
     .trim()
     .split('\r\n');
   expect(new Set(records).size).toBe(COPIES + 2);
+});
+
+test('a workbook waits for a slow reader too', async () => {
+  const { hr, input, rowsReadOnceStill } = await longPayroll();
+  const reply = await hr.send(exportCalls.workbook, input, {
+    payloadAsStream: true,
+  });
+  // It reads the rows once to size its sheets, then once for each.
+  expect(await rowsReadOnceStill()).toBeLessThan(2 * COPIES);
+  const rows = await sheetRows(await buffer(reply.stream()), 'Payroll');
+  expect(rows).toHaveLength(COPIES + 1);
 });

@@ -1,4 +1,5 @@
 import type { Statement } from '@guard/core/schemas/statement';
+import { giveWay } from '../../../platform/scheduling/giveWay';
 import { standingEvents, unansweredAttempts } from '../../../records/events';
 import { flagsOf, toFlag } from '../../../records/flags';
 import { findShift } from '../../../records/shifts';
@@ -36,6 +37,7 @@ export async function loadEvidence(
     .select(['eventId', 'result', 'isGuard', 'decidedByName'])
     .where('shiftKey', '=', key)
     .execute();
+  await giveWay();
   const { aor, points } = await loadShiftTrail(db, shift, {});
   const hasStrays = await wasAnotherGuards(db, shift);
   const isOwn = (each: { memberId: string }) => each.memberId === memberId;

@@ -58,7 +58,10 @@ function payRows({ line, lateLine, status }: Statement): Row[] {
     return [[`This shift ${why}.`, '']];
   }
   return [
-    ['Hourly rate', displayPesos(line.hourlyRate)],
+    [
+      line.wageArea ? 'Hourly rate, the post’s minimum' : 'Hourly rate',
+      displayPesos(line.hourlyRate),
+    ],
     ...line.buckets.map((bucket): Row => [
       `${bucketName(bucket)} × ${bucket.multiplier}`,
       duration(bucket.minutes),

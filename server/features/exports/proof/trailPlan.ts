@@ -176,6 +176,7 @@ export function trailPlan(pen: Pen, trail: ShiftTrail, times: Times): Block[] {
       drawAor(canvas, aor, plan);
       drawPath(canvas, points, plan);
     });
+    await giveWay();
     const seen = points.filter(point => plan.shows(plan.spotOf(point)));
     let keyY = top + 6;
     for (const [verdict, dot] of Object.entries(DOTS)) {

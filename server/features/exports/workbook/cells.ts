@@ -8,12 +8,13 @@ export interface Column<Item> {
   cellOf(item: Item): CellValue;
 }
 
-/** What would be read as an error value or as an escape, and what XML cannot hold. */
-const NOT_LITERAL =
-  /^#(?=(N\/A|GETTING_DATA|[A-Z/0]+[!?])$)|_(?=x[\dA-Fa-f]{4}_)|[\uFFFE\uFFFF]/g;
+/** hucre would write "#N/A" and its like as errors, but not with a space after. */
+const ERROR_VALUE = /^#(N\/A|GETTING_DATA|[A-Z/0]+[!?])$/;
+/** What would be read as an escape, and what XML cannot hold. */
+const TO_ESCAPE = /_(?=x[\dA-Fa-f]{4}_)|[\uFFFE\uFFFF]/g;
 
 const literal = (value: string) =>
-  value.replace(NOT_LITERAL, letter => {
+  value.replace(ERROR_VALUE, '$& ').replace(TO_ESCAPE, letter => {
     const code = letter.charCodeAt(0).toString(16).toUpperCase();
     return `_x${code.padStart(4, '0')}_`;
   });
@@ -37,7 +38,7 @@ const columnOf =
   });
 
 /** The format keeps it text when someone edits the cell. */
-export const text = columnOf(literal, '@', 28);
+export const text = columnOf(literal, '@', 34);
 export const count = columnOf<number>(Number, undefined, 12);
 /** From minutes. Only what is shown is rounded, so a column adds up exactly. */
 export const hours = columnOf<number>(minutes => minutes / 60, '#,##0.00', 13);

@@ -26,7 +26,9 @@ const HEADER: CellStyle = {
   fill: { type: 'pattern', pattern: 'solid', fgColor: { rgb: '23752A' } },
   alignment: { horizontal: 'center', vertical: 'top', wrapText: true },
 };
-const HEADER_HEIGHT = 60;
+
+/** In points. A heading wraps at about ten characters. */
+const heightOf = (heading: string) => 16 * Math.ceil(heading.length / 10);
 
 /** The first two columns say whose row it is, and stay in view with the header. */
 export function sheetOf<
@@ -45,10 +47,11 @@ export function sheetOf<
       );
     }
   });
+  const headings = Object.keys(byHeading);
   const columns = Object.values(byHeading);
 
   async function* rows() {
-    yield Object.keys(byHeading).map(value => ({ value, style: HEADER }));
+    yield headings.map(value => ({ value, style: HEADER }));
     for await (const batch of batches) {
       for (const item of batch) {
         yield columns.map(column => column.cellOf(item));
@@ -60,7 +63,7 @@ export function sheetOf<
     name,
     rows: rows(),
     columns: columns.map(({ width, style }) => ({ width, style })),
-    rowDefs: new Map([[0, { height: HEADER_HEIGHT }]]),
+    rowDefs: new Map([[0, { height: Math.max(...headings.map(heightOf)) }]]),
     freezePane: { rows: 1, columns: 2 },
     autoFilter: { range: rangeRef(0, 0, rowCount, columns.length - 1) },
   };
