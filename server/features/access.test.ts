@@ -9,6 +9,7 @@ import {
   createWorkingAgency,
   JUST_AFTER_CUT_OFF,
 } from '../testing/workingAgency';
+import { pdfPages } from './exports/testing/pdfText';
 import {
   nameOf,
   SAMPLE_PASSWORD,
@@ -151,4 +152,20 @@ test('no call shows a guard anything of another guard, or lets them change it', 
     { guard: await agency.addGuard() },
     secrets,
   );
+});
+
+test('no read shows a commander money', async () => {
+  const { agency, guarded } = await routeTable();
+  for (const { call, name, who, input } of guarded) {
+    if (call.method === 'GET' && who.includes('commander')) {
+      const query = { ...(input.query as object), pay: true };
+      for (const asked of [input, { ...input, query }]) {
+        const reply = await agency.byRole.commander.send(call, asked);
+        const text = reply.body.startsWith('%PDF')
+          ? (await pdfPages(reply.rawPayload)).join()
+          : reply.body;
+        expect.soft(text, name).not.toMatch(/₱|(Rate|[pP]ay|amount)":"/);
+      }
+    }
+  }
 });
