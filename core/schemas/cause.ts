@@ -68,7 +68,6 @@ export const undecidedSchema = z.object({
   /** Part of the total pay, under a doubt that is not yet answered. */
   doubtedPay: pesosSchema,
 });
-export type Undecided = z.infer<typeof undecidedSchema>;
 
 export const causeGroupsSchema = pageOf(causeGroupSchema).extend({
   /** A line with several causes is in each of their groups, and counts once here. */

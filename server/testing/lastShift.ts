@@ -65,9 +65,11 @@ export async function workLastShift(server: TestServer, agency: TestAgency) {
   }
   server.clock.set(at('14:00'));
   for (const [{ phone }, stretches] of stories) {
-    for (const [from, to, fix] of stretches) {
-      await phone.send(phone.pings(at(from), at(to), fix));
-    }
+    await phone.send(
+      stretches.flatMap(([from, to, fix]) =>
+        phone.pings(at(from), at(to), fix),
+      ),
+    );
     await phone.clockOut({ at: at('14:00') });
   }
   await server.advanceTo(manila('2027-01-16 08:00'));

@@ -188,6 +188,14 @@ test("a withdrawn claim takes a cancelled shift's line with it", async () => {
   expect(await day.rows()).toEqual([]);
 });
 
+test('a claim adds nothing once a new shift holds its time', async () => {
+  const { agency, commander, guard, post, ...day } = await badDay();
+  await commander.call(shiftCalls.cancel, { params: day.params, body: {} });
+  await day.claim('06:00', '07:00', guard);
+  await agency.addShift({ guard, post });
+  expect(await day.line()).toMatchObject({ claimedMin: 0, causes: [] });
+});
+
 test("no override or claim pays another shift's time, but a missed one that pays nothing gives way", async () => {
   const day = await badDay();
   const next = await day.miss('01-18 14:00', '01-18 22:00');

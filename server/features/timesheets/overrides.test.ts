@@ -49,6 +49,7 @@ test('an override can be set, changed and cleared, and each step is kept', async
   expect(audit.items.map(entry => entry.action)).toEqual([
     'line.override_cleared',
     'line.overridden',
+    'line.reviewed',
     'line.overridden',
   ]);
 });

@@ -1,6 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState } from 'react';
-import { postsApi } from '../../redux/endpoints/posts';
+import { EVERY_POST, usePostChoices } from '../../hooks/usePostChoices';
 import { FieldButton } from '../inputs/FieldButton';
 import type { FieldProps } from '../inputs/FieldFrame';
 import { PickerSheet } from '../inputs/PickerSheet';
@@ -24,19 +24,11 @@ export function PostsField({
 }: Props) {
   const [isOpen, setOpen] = useState(false);
   const namesOf = usePostNames();
-  const { data, error, refetch } = postsApi.usePostsQuery({ query: {} });
   // A post that has since been closed still has shifts to pay.
+  const posts = usePostChoices(EVERY_POST);
   const choices = useMemo(
-    () =>
-      data
-        ?.filter(post => !without?.has(post.id))
-        .sort((a, b) => Number(b.active) - Number(a.active))
-        .map(post => ({
-          value: post.id,
-          label: post.name,
-          detail: post.client,
-        })),
-    [data, without],
+    () => posts.choices?.filter(choice => !without?.has(choice.value)),
+    [posts.choices, without],
   );
   const chosen = new Set(value);
   function choose(ids: string[], isOn: boolean) {
@@ -58,9 +50,8 @@ export function PostsField({
         <PickerSheet
           multiple
           title={frame.label}
+          {...posts}
           choices={choices}
-          loadError={error}
-          onRetry={refetch}
           isChosen={id => chosen.has(id)}
           onPick={id => choose([id], !chosen.has(id))}
           onPickAll={choose}

@@ -110,6 +110,7 @@ export function AnswerDialog(props: DecisionProps & Answering) {
       danger={answer === 'leave'}
       fieldLabel={t('answer.reason')}
       initialNote={usualReason}
+      autoFocus={!usualReason}
     />
   ) : (
     <ConfirmDialog {...dialog} />

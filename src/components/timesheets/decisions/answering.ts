@@ -33,9 +33,11 @@ const WORDS = {
   doubt: { pay: 'keepPaid', leave: 'keepPaid' },
 } as const;
 
-/** Time past the end was never taken, so it is not given back. */
+/** No flag took this time, so it is not "given back". */
+const NOT_DEDUCTED: Cause[] = ['absent', 'late', 'ended', 'past_end'];
+
 const wordFor = ({ cause, answer }: Answering) =>
-  cause === 'past_end' && answer === 'pay'
+  NOT_DEDUCTED.includes(cause) && answer === 'pay'
     ? 'payTime'
     : WORDS[ruleOf(cause).about][answer];
 

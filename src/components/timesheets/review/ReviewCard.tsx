@@ -1,3 +1,4 @@
+import { displayPesos } from '@guard/core/money/pesos';
 import type { Cause } from '@guard/core/schemas/cause';
 import type { AfterLock, ReviewItem } from '@guard/core/schemas/statement';
 import { useNavigation } from '@react-navigation/native';
@@ -19,6 +20,7 @@ import { Divider } from '../../layout/Divider';
 import { Row, Stack } from '../../layout/Stack';
 import { Quote } from '../../text/Quote';
 import { Txt } from '../../text/Txt';
+import { causeOn } from '../decisions/answering';
 import { LineBadges, lineTone } from '../LineBadges';
 import { untoldReasonOf } from '../lineFacts';
 import { joined, useWording } from '../useWording';
@@ -50,9 +52,6 @@ export const ReviewCard = memo(function ({
   const { shiftId, fullName, startAt } = item;
   const name = `${fullName}, ${format.day(startAt)}`;
   const [first, second] = offersOnCard(cause);
-  const otherGroups = item.causes
-    .filter(each => cause && each.cause !== cause)
-    .map(each => t(`group.${each.cause}`));
   function button(offers: Offer[], variant: 'secondary' | 'quiet') {
     const offer = offers.find(each => isOffered(each, item, isLocked));
     return (
@@ -104,11 +103,7 @@ export const ReviewCard = memo(function ({
         <Stack gap="sm" style={styles.story}>
           {!isWide && <PaidOfScheduled item={item} />}
           <Story item={item} />
-          {otherGroups.length > 0 && (
-            <Txt variant="caption" tone="warn">
-              {t('review.alsoIn', { groups: otherGroups.join('; ') })}
-            </Txt>
-          )}
+          {cause && <ShareInGroup item={item} cause={cause} />}
         </Stack>
         {/* The list reuses this card, and the keyboard's focus must not pass to another line with it. */}
         <Row key={item.id} wrap style={styles.buttons}>
@@ -134,6 +129,33 @@ function PaidOfScheduled({ item }: { item: ReviewItem }) {
         scheduled: format.minutes(scheduledMin),
       })}
     </Txt>
+  );
+}
+
+/** What an answer in this group covers, and what it leaves. */
+function ShareInGroup({ item, cause }: { item: ReviewItem; cause: Cause }) {
+  const { t } = useTranslation('timesheets');
+  const format = useFormat();
+  const own = causeOn(item, cause);
+  const others = item.causes
+    .filter(each => each !== own)
+    .map(each => t(`group.${each.cause}`));
+  return (
+    <>
+      {!!own?.minutes && (
+        <Txt variant="label">
+          {t('review.inGroup', {
+            time: format.minutes(own.minutes),
+            amount: displayPesos(own.pay),
+          })}
+        </Txt>
+      )}
+      {others.length > 0 && (
+        <Txt variant="caption" tone="warn">
+          {t('review.alsoIn', { groups: others.join('; ') })}
+        </Txt>
+      )}
+    </>
   );
 }
 

@@ -2,10 +2,12 @@ import { ruleOf, type Cause } from '@guard/core/schemas/cause';
 import type { ReviewFilter } from '@guard/core/schemas/timesheet';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
 import { timesheetsApi } from '../../../redux/endpoints/timesheets';
 import { store } from '../../../redux/store';
 import { failureText } from '../../../services/api/failureText';
+import { space } from '../../../themes/metrics';
 import { EmptyState, type EmptyStateProps } from '../../feedback/EmptyState';
 import { FailureNotice } from '../../feedback/FailureNotice';
 import { Pending } from '../../feedback/Pending';
@@ -58,7 +60,7 @@ export function ReviewGroups({ filter, controls, empty, onOpen }: Props) {
 
   return (
     <>
-      {controls}
+      <View style={styles.controls}>{controls}</View>
       <FailureNotice error={error} onRetry={refetch} />
       {!currentData && !error && <Pending />}
       {currentData?.items.length === 0 && <EmptyState {...empty} />}
@@ -86,3 +88,6 @@ export function ReviewGroups({ filter, controls, empty, onOpen }: Props) {
     </>
   );
 }
+
+// Level with those above a list, so that they stay under the finger.
+const styles = StyleSheet.create({ controls: { marginTop: -space.lg } });
