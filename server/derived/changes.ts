@@ -19,8 +19,8 @@ import type { LineRecord } from '../records/lines';
 import { type Book, loadBook } from '../records/periods';
 import type { StoredPing } from '../records/pings';
 import type { EventColumns } from '../records/schema/evidenceTables';
-import { misjudgedSharerKeys } from '../records/sharedPhones';
 import type { Selfie } from '../records/schema/faceTables';
+import { misjudgedSharerKeys } from '../records/sharedPhones';
 import { incrementCounters } from './counters/changeCounters';
 import { touchDepartures } from './counters/departures';
 import {
@@ -39,7 +39,11 @@ import {
 import { judgeAfresh, judgeAndSave } from './judging/judgeAndSave';
 import { saveSilenceReasons } from './judging/saveSilenceReasons';
 import { recutPeriods } from './lines/recutPeriods';
-import { updateLines, updateNeighbours } from './lines/updateLines';
+import {
+  updateClaimsAround,
+  updateLines,
+  updateNeighbours,
+} from './lines/updateLines';
 import { datesPaidBy } from './pricing/dayTypes';
 import {
   markAllStale,
@@ -157,6 +161,7 @@ export async function shiftsChanged(
     const ids = shifts.map(shift => shift.id);
     const changed = await loadJudgedShifts(tx, ids);
     await judgeAfresh(tx, changed, now, 'roster');
+    await updateClaimsAround(tx, changed);
     for (const { key } of changed.filter(shift => shift.clockInAt !== null)) {
       await judgePhoneSharers(tx, key, now);
     }

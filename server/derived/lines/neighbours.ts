@@ -32,7 +32,22 @@ export const asStored = (shift: ShiftWithLine): Draft => ({
 const isNear = (a: Draft, b: Draft) =>
   Math.abs(a.startAt - b.startAt) < SHIFT_REACH;
 
-/** Only an override or a claim reaches beyond its own shift, and most guards have neither. */
+/** Only an override or a claim reaches beyond its own shift, and most shifts have neither. */
+export const reachingOf = (shifts: ReturnType<typeof placedShifts>) =>
+  shifts.where(({ exists, selectFrom }) =>
+    exists(
+      selectFrom('timesheetLines as line')
+        .leftJoin('lateLines as late', 'late.id', 'line.id')
+        .select('line.id')
+        .whereRef('line.shiftId', '=', 'shifts.id')
+        .where(eb =>
+          eb('line.override', 'is not', null)
+            .or('line.claimedMin', 'is not', null)
+            .or('late.id', 'is not', null),
+        ),
+    ),
+  );
+
 async function loadNeighbours(db: Db, drafts: Draft[]) {
   const starts = drafts.map(draft => draft.startAt);
   const around = (memberIds: string[], reach: number) =>
@@ -40,24 +55,12 @@ async function loadNeighbours(db: Db, drafts: Draft[]) {
       .where('memberId', 'in', memberIds)
       .where('startAt', '>', Math.min(...starts) - reach)
       .where('startAt', '<', Math.max(...starts) + reach);
-  const reaching = await around(
-    drafts.map(draft => draft.memberId),
-    SHIFT_REACH,
-  )
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('timesheetLines as line')
-          .leftJoin('lateLines as late', 'late.id', 'line.id')
-          .select('line.id')
-          .whereRef('line.shiftId', '=', 'shifts.id')
-          .where(eb =>
-            eb('line.override', 'is not', null)
-              .or('line.claimedMin', 'is not', null)
-              .or('late.id', 'is not', null),
-          ),
-      ),
-    )
-    .execute();
+  const reaching = await reachingOf(
+    around(
+      drafts.map(draft => draft.memberId),
+      SHIFT_REACH,
+    ),
+  ).execute();
   const memberIds = [
     ...reaching,
     ...drafts.filter(

@@ -6,8 +6,11 @@ import { hasLine } from '@guard/core/pay/hasLine';
 import type { Period } from '@guard/core/periods/periodBook';
 import { subtractSpans } from '@guard/core/time/spans';
 import { chunksOf } from '../../platform/db/chunks';
+import { selectIn } from '../../platform/db/selectIn';
 import { toBit, type Tx } from '../../platform/db/types';
 import { saveLine } from '../../records/currentLines';
+import { formerTermsOf } from '../../records/formerTerms';
+import type { JudgedShift } from '../../records/judgedShifts';
 import { untickedReview } from '../../records/lineReview';
 import {
   contentOf,
@@ -15,11 +18,15 @@ import {
   evidenceJson,
   type LineRecord,
 } from '../../records/lines';
-import { placedShifts, withLines } from '../../records/nearbyShifts';
+import {
+  placedShifts,
+  SHIFT_REACH,
+  withLines,
+} from '../../records/nearbyShifts';
 import { type Book, loadBook, storePeriod } from '../../records/periods';
 import { markLinesStale } from '../pricing/staleness';
 import { evidenceOf } from './lineEvidence';
-import { asStored, type Draft, withNeighbours } from './neighbours';
+import { asStored, type Draft, reachingOf, withNeighbours } from './neighbours';
 import { loadFindings } from './shiftFindings';
 
 const placeOf = (
@@ -200,4 +207,29 @@ export async function updateNeighbours(tx: Tx, book: Book, shiftIds: string[]) {
     placedShifts(tx).where('id', 'in', shiftIds),
   );
   await saveDrafts(tx, book, shifts.map(asStored));
+}
+
+/** A shift with no line yet still holds time, or has given it up, that its guard has claimed. */
+export async function updateClaimsAround(tx: Tx, shifts: JudgedShift[]) {
+  const earliest = Math.min(
+    ...shifts
+      .flatMap(shift => [shift, ...formerTermsOf(shift)])
+      .map(terms => terms.startAt),
+  );
+  const claimed = await selectIn(
+    shifts.map(shift => shift.memberId),
+    memberIds =>
+      reachingOf(
+        placedShifts(tx)
+          .where('memberId', 'in', memberIds)
+          .where('startAt', '>', earliest - SHIFT_REACH),
+      ),
+  );
+  for (const some of chunksOf(claimed)) {
+    await updateNeighbours(
+      tx,
+      await loadBook(tx, some[0]!.agencyId),
+      some.map(shift => shift.id),
+    );
+  }
 }

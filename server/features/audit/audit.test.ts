@@ -1,11 +1,16 @@
 import { auditCalls } from '@guard/core/api/audit';
+import type { Call } from '@guard/core/api/call';
+import { claimCalls } from '@guard/core/api/claims';
 import { memberCalls } from '@guard/core/api/members';
+import { periodCalls } from '@guard/core/api/periods';
+import { timesheetCalls } from '@guard/core/api/timesheets';
 import { toIso } from '@guard/core/time/units';
 import { expect, test } from 'vitest';
 import { agencyForTest, serverForTest } from '../../testing/serverForTest';
 import {
   createWorkingAgency,
   JUST_AFTER_CUT_OFF,
+  type WorkingAgency,
 } from '../../testing/workingAgency';
 import { nameOf, sampleRequests } from '../testing/sampleRequests';
 
@@ -42,6 +47,31 @@ const SAVES_NOTHING = [
   '/wage-areas/effect',
 ];
 
+/** As they stand, these samples would change nothing. */
+const MADE_TO_MATTER = new Map<
+  Call,
+  (agency: WorkingAgency) => Promise<unknown>
+>([
+  [
+    timesheetCalls.setReviewed,
+    async ({ guard, commander, claim, vouch }) => {
+      await guard.call(claimCalls.withdrawOwn, { params: claim });
+      await commander.call(claimCalls.withdraw, { params: vouch });
+    },
+  ],
+  [
+    periodCalls.settle,
+    async ({ hr, period, line }) => {
+      const reason = 'Sample';
+      await hr.call(periodCalls.lock, { params: period });
+      await hr.call(claimCalls.decide, {
+        body: { lines: [{ id: line.id }], accept: true, reason },
+      });
+      return { params: period, body: { periodId: period.nextId, reason } };
+    },
+  ],
+]);
+
 test(
   'every change that staff can make, and every export, leaves an entry',
   { timeout: 180_000 },
@@ -52,12 +82,17 @@ test(
         access !== 'anyone' &&
         !access.includes('guard') &&
         (method !== 'GET' || typeof reply === 'string') &&
+        !path.startsWith('/me/') &&
         !SAVES_NOTHING.includes(path),
     );
     for (const call of audited) {
       const agency = await createWorkingAgency(server);
       const admin = await agency.addMember('admin');
-      await admin.call(call, sampleRequests(agency)[nameOf(call)] as never);
+      const sample = sampleRequests(agency)[nameOf(call)];
+      await admin.call(
+        call,
+        ((await MADE_TO_MATTER.get(call)?.(agency)) ?? sample) as never,
+      );
       const { items } = await admin.call(auditCalls.list, {
         query: { limit: 1 },
       });

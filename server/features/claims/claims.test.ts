@@ -4,7 +4,7 @@ import { periodCalls } from '@guard/core/api/periods';
 import { postCalls } from '@guard/core/api/posts';
 import { shiftCalls } from '@guard/core/api/shifts';
 import { timesheetCalls } from '@guard/core/api/timesheets';
-import { DAY } from '@guard/core/time/units';
+import { DAY, toIso } from '@guard/core/time/units';
 import { describe, expect, test } from 'vitest';
 import { type BadDay, badDay, iso, reason } from '../../testing/badDay';
 import { on } from '../../testing/payrollForTest';
@@ -279,4 +279,20 @@ test('a decision on figures or words that have since changed is refused', async 
     ...changed,
     message: expect.stringContaining('₱521.28 to ₱695.04'),
   });
+});
+
+test('a claim gives way to a new shift, and comes back when that is moved', async () => {
+  const day = await badDay();
+  await day.commander.call(shiftCalls.cancel, { params: day.params, body: {} });
+  await day.claim('06:00', '10:00');
+  const { shift } = await day.schedule('01-18 08:00', '01-18 16:00');
+  expect(await day.line()).toMatchObject({ claimedMin: 120 });
+  await day.commander.call(shiftCalls.update, {
+    params: shift,
+    body: {
+      startAt: toIso(on('01-28 08:00')),
+      endAt: toIso(on('01-28 16:00')),
+    },
+  });
+  expect(await day.line()).toMatchObject({ claimedMin: 240 });
 });
