@@ -16,8 +16,8 @@ type Once<Reply> = (tx: Tx, work: () => Promise<Reply>) => Promise<Reply>;
 
 export interface Act {
   /**
-   * Serves a signed-in write as one job, which returns the reply. A repeat with
-   * the same `Idempotency-Key` gets that reply again, and the job is not run.
+   * Serves a signed-in write as one job of the caller's agency, which returns the reply.
+   * A repeat with the same `Idempotency-Key` gets that reply again, and the job is not run.
    * `prepare` does slow work beforehand, so that the job is short. It also runs
    * for a repeat, so it must be harmless to do twice.
    */
@@ -63,11 +63,13 @@ export function createAct(route: Route, database: Database, clock: Clock) {
         // failure counts only once the job is known to be needed.
         const preparing = prepare?.(input);
         await Promise.allSettled([preparing]);
-        return database.write(tx =>
-          once(tx, async () => {
-            const prepared = (await preparing)!;
-            return job(tx, { ...input, now: clock.now(), prepared });
-          }),
+        return database.write(
+          tx =>
+            once(tx, async () => {
+              const prepared = (await preparing)!;
+              return job(tx, { ...input, now: clock.now(), prepared });
+            }),
+          input.request.caller?.agencyId,
         );
       },
       options,

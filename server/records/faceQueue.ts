@@ -68,11 +68,11 @@ export const freeSelfies = (db: Db, now: number, limit: number) =>
     .orderBy('faceQueue.key')
     .limit(limit);
 
-export const leaseSelfie = (tx: Tx, now: number) =>
+export const leaseSelfie = (tx: Tx, agencyId: string, now: number) =>
   tx
     .updateTable('faceQueue')
     .set(eb => ({ leasedAt: now, leases: eb('leases', '+', 1) }))
-    .where('key', '=', freeSelfies(tx, now, 1))
+    .where('key', '=', freeSelfies(tx, now, 1).where('agencyId', '=', agencyId))
     .returningAll()
     .executeTakeFirst();
 

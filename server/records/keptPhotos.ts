@@ -29,7 +29,10 @@ async function isNamed(db: Db, path: string) {
   return false;
 }
 
-/** An unhurried job is the first of its commit, so it sees nothing that may yet be undone. */
+/**
+ * An unhurried job is the first of its commit, so it sees nothing that may yet be
+ * undone. It names no agency, since another may be storing the same picture.
+ */
 const removeUnlessNamed = ({ database, photos }: Stores, path: string) =>
   database.writeUnhurried(async tx =>
     (await isNamed(tx, path)) ? photos.confirm(path) : photos.remove(path),
@@ -43,6 +46,7 @@ export async function writeWithPhoto<Result>(
   stores: Stores,
   jpeg: Buffer,
   job: (tx: Tx, path: string) => Promise<Result>,
+  agencyId?: string,
 ) {
   const { database, photos } = stores;
   const path = await photos.save(jpeg);
@@ -62,7 +66,7 @@ export async function writeWithPhoto<Result>(
         await photos.save(jpeg);
       }
       return job(tx, path);
-    })
+    }, agencyId)
     .finally(() => tidyUp().catch(leaveToSweep));
 }
 

@@ -75,35 +75,41 @@ export function createFaceComparer({
     return selfie && { photoPath: selfiePath, selfie, references };
   }
 
-  async function workRound(thread: FaceThread) {
+  async function workRound(thread: FaceThread, agencyId: string) {
     let left = SELFIES_PER_ROUND;
     const leaseNext = async (tx: Tx) =>
-      !isStopping && left-- > 0 ? leaseSelfie(tx, clock.now()) : undefined;
+      !isStopping && left-- > 0
+        ? leaseSelfie(tx, agencyId, clock.now())
+        : undefined;
 
     // Started first, so that a lease covers only the reading.
     await thread.start();
-    for (let next = await database.write(leaseNext); next;) {
+    for (let next = await database.write(leaseNext, agencyId); next;) {
       const queued: QueuedSelfie = next;
       const readings = await readPictures(thread, queued);
       next = await database.write(async tx => {
         await saveComparison(tx, queued, readings, clock.now());
         return leaseNext(tx);
-      });
+      }, agencyId);
     }
   }
 
   async function compareWaiting() {
     while (!isStopping) {
-      const { length } = await freeSelfies(
+      const free = await freeSelfies(
         database.read,
         clock.now(),
         SELFIES_PER_ROUND * MAX_THREADS,
-      ).execute();
-      if (length === 0) {
+      )
+        .select('agencyId')
+        .execute();
+      if (free.length === 0) {
         return;
       }
-      const needed = Math.ceil(length / SELFIES_PER_ROUND);
-      const rounds = threads.slice(0, needed).map(workRound);
+      const rounds = threads.flatMap((thread, index) => {
+        const first = free[index * SELFIES_PER_ROUND];
+        return first ? workRound(thread, first.agencyId) : [];
+      });
       // No round may still be running when a failure lets the next call in.
       await Promise.allSettled(rounds);
       await Promise.all(rounds);

@@ -3,6 +3,7 @@
 // comes, and are taken a few at a time, so that pings and live flags go first.
 import type { Period } from '@guard/core/periods/periodBook';
 import type { Database } from '../../platform/db/database';
+import { groupBy } from '../../platform/db/groupBy';
 import type { Db, Tx } from '../../platform/db/types';
 import type { Clock } from '../../platform/scheduling/clock';
 import { loadJudgedShiftsByKey } from '../../records/judgedShifts';
@@ -43,10 +44,10 @@ export async function queueRejudging(tx: Tx) {
 }
 
 /** Any few, or a few of those on which a period's pay depends. */
-async function waitingKeys(db: Db, period?: Period) {
+function waitingShifts(db: Db, period?: Period) {
   let waiting = db
     .selectFrom('judgings')
-    .select('shiftKey')
+    .select(['shiftKey', 'agencyId'])
     .where('deadline', '=', WHEN_IDLE)
     .limit(SHIFTS_PER_JOB);
   if (period) {
@@ -60,12 +61,15 @@ async function waitingKeys(db: Db, period?: Period) {
       ),
     );
   }
-  return (await waiting.execute()).map(row => row.shiftKey);
+  return waiting;
 }
 
-/** Does one job's worth, and says whether there was nothing left to do. */
-export async function rejudgeSome(tx: Tx, now: number, period?: Period) {
-  const keys = await waitingKeys(tx, period);
+async function rejudge(
+  tx: Tx,
+  waiting: ReturnType<typeof waitingShifts>,
+  now: number,
+) {
+  const keys = (await waiting.execute()).map(row => row.shiftKey);
   if (keys.length > 0) {
     await judgeAfresh(
       tx,
@@ -77,11 +81,27 @@ export async function rejudgeSome(tx: Tx, now: number, period?: Period) {
   return keys.length === 0;
 }
 
+/** Does one job's worth, and says whether there was nothing left to do. */
+export const rejudgeSome = (tx: Tx, now: number, period: Period) =>
+  rejudge(tx, waitingShifts(tx, period), now);
+
 export async function rejudgeAhead(database: Database, clock: Clock) {
   for (let job = 0; job < JOBS_PER_TICK; job++) {
-    if ((await waitingKeys(database.read)).length === 0) {
+    const found = await waitingShifts(database.read).execute();
+    if (found.length === 0) {
       return;
     }
-    await database.writeUnhurried(tx => rejudgeSome(tx, clock.now()));
+    for (const [agencyId, own] of groupBy(found, row => row.agencyId)) {
+      const keys = own.map(row => row.shiftKey);
+      await database.writeUnhurried(
+        tx =>
+          rejudge(
+            tx,
+            waitingShifts(tx).where('shiftKey', 'in', keys),
+            clock.now(),
+          ),
+        agencyId,
+      );
+    }
   }
 }

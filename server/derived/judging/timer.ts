@@ -16,16 +16,28 @@ const WORK_PER_JOB = 10_000;
 const WORK_OF_A_LINE = 300;
 const WORK_OF_A_REFOLD = 1000;
 
-const dueKeys = async (db: Db, now: number, limit: number) =>
-  (
-    await db
-      .selectFrom('judgings')
-      .select('shiftKey')
-      .where('deadline', '<=', now)
-      .orderBy('deadline')
-      .limit(limit)
-      .execute()
-  ).map(row => row.shiftKey);
+/** Enough to fill a job for one agency, though ten have shifts due. */
+const LOOK_AHEAD = 10 * SHIFTS_PER_JOB;
+
+const dueShifts = (db: Db, now: number) =>
+  db
+    .selectFrom('judgings')
+    .select(['shiftKey', 'agencyId'])
+    .where('deadline', '<=', now);
+
+/** A job's worth of the agency that has waited longest. */
+async function nextDue(db: Db, now: number) {
+  const due = await dueShifts(db, now)
+    .orderBy('deadline')
+    .limit(LOOK_AHEAD)
+    .execute();
+  const agencyId = due[0]?.agencyId;
+  const own = due.filter(row => row.agencyId === agencyId);
+  return {
+    agencyId,
+    keys: own.slice(0, SHIFTS_PER_JOB).map(row => row.shiftKey),
+  };
+}
 
 /** Next to nothing, unless the shift ends now or its state is unreadable. */
 function workOf({ state }: JudgedShift, now: number) {
@@ -36,9 +48,10 @@ function workOf({ state }: JudgedShift, now: number) {
   return hasLine(status) ? WORK_OF_A_LINE + state.storedPings : 0;
 }
 
-async function judgeSomeDue(tx: Tx, now: number) {
+async function judgeSomeDue(tx: Tx, found: number[], now: number) {
   // Asked again under the write lock: another server may have got there first.
-  const keys = await dueKeys(tx, now, SHIFTS_PER_JOB);
+  const due = await dueShifts(tx, now).where('shiftKey', 'in', found).execute();
+  const keys = due.map(row => row.shiftKey);
   let budget = WORK_PER_JOB;
   const shifts = (await loadJudgedShiftsByKey(tx, keys)).filter(shift => {
     const fits = budget > 0;
@@ -54,8 +67,15 @@ export function createJudgingTimer(database: Database, clock: Clock) {
     const startedAt = clock.now();
     // The clock may be put right halfway through.
     const dueBy = () => Math.min(startedAt, clock.now());
-    while ((await dueKeys(database.read, dueBy(), 1)).length > 0) {
-      await database.writeUnhurried(tx => judgeSomeDue(tx, clock.now()));
+    for (;;) {
+      const { agencyId, keys } = await nextDue(database.read, dueBy());
+      if (!agencyId) {
+        return;
+      }
+      await database.writeUnhurried(
+        tx => judgeSomeDue(tx, keys, clock.now()),
+        agencyId,
+      );
     }
   };
 }

@@ -123,7 +123,7 @@ export async function pricedPeriod(
     database.writeUnhurried(async tx => {
       const { book, period } = await findPeriod(tx, agencyId, periodId);
       return job(tx, book, period);
-    });
+    }, agencyId);
   const due = await stalePeriodsUpTo(database.read, current.period, memberIds);
 
   let isPriced = due.length === 0;

@@ -1,6 +1,6 @@
 import { authCalls } from '@guard/core/api/auth';
 import type { Db, Tx } from '../../platform/db/types';
-import { ApiError, refusal } from '../../platform/http/errors';
+import { ApiError, notSignedIn, refusal } from '../../platform/http/errors';
 import type { RouteInput } from '../../platform/http/route';
 import { findLink, revokeInvite, spendLink } from '../../records/links';
 import { loadFullMember } from '../../records/members';
@@ -8,7 +8,7 @@ import { endSessionsOf } from '../../records/sessions';
 import type { Api } from '../api';
 import { createAgency } from './createAgency';
 import { createPasswordQueue } from './passwordQueue';
-import { endSession, type Sessions } from './sessions';
+import { endSession, findSession, type Sessions } from './sessions';
 
 const wrongSignIn = () =>
   new ApiError(401, 'wrong_sign_in', 'The e-mail or password is wrong.');
@@ -16,7 +16,7 @@ const wrongSignIn = () =>
 const findAccount = (db: Db, by: { email: string } | { id: string }) =>
   db
     .selectFrom('members')
-    .select(['id', 'passwordHash'])
+    .select(['id', 'agencyId', 'passwordHash'])
     .where(eb => eb.and({ ...by, active: 1 }))
     .executeTakeFirst();
 
@@ -55,13 +55,19 @@ export function registerAuthRoutes(
   });
 
   route(authCalls.acceptInvite, async ({ body, request }) => {
-    await findLink(database.read, 'invite', body.token, clock.now());
+    const { memberId } = await findLink(
+      database.read,
+      'invite',
+      body.token,
+      clock.now(),
+    );
+    const account = await findAccount(database.read, { id: memberId! });
     const passwordHash = await passwords.hash(request, body.password);
     return database.write(async tx => {
       const link = await spendLink(tx, 'invite', body.token, clock.now());
       await setPassword(tx, link.memberId!, passwordHash);
       return sessions.open(tx, link.memberId!);
-    });
+    }, account?.agencyId);
   });
 
   route(authCalls.signIn, async ({ body: { email, password }, request }) => {
@@ -82,16 +88,27 @@ export function registerAuthRoutes(
         throw wrongSignIn();
       }
       return sessions.open(tx, account.id);
-    });
+    }, account.agencyId);
   });
 
-  route(authCalls.refresh, ({ body }) =>
-    database.write(tx => sessions.refresh(tx, body.refreshToken)),
-  );
+  route(authCalls.refresh, async ({ body: { refreshToken } }) => {
+    const session = await findSession(database.read, refreshToken);
+    if (!session) {
+      throw notSignedIn();
+    }
+    return database.write(
+      tx => sessions.refresh(tx, refreshToken),
+      session.agencyId,
+    );
+  });
 
-  route(authCalls.signOut, ({ body }) =>
-    database.write(tx => endSession(tx, body.refreshToken)),
-  );
+  route(authCalls.signOut, async ({ body: { refreshToken } }) => {
+    const session = await findSession(database.read, refreshToken);
+    // A twin of this request may have ended it in a commit that is not yet on disk.
+    await (session
+      ? database.write(tx => endSession(tx, refreshToken), session.agencyId)
+      : database.flush());
+  });
 
   route(authCalls.me, ({ caller }) =>
     loadFullMember(database.read, caller.memberId, clock.now()),

@@ -1,6 +1,6 @@
 import type { Session } from '@guard/core/schemas/session';
 import { DAY } from '@guard/core/time/units';
-import type { Tx } from '../../platform/db/types';
+import type { Db, Tx } from '../../platform/db/types';
 import { notSignedIn } from '../../platform/http/errors';
 import type { Clock } from '../../platform/scheduling/clock';
 import { loadAgency } from '../../records/agencies';
@@ -16,12 +16,14 @@ const NEVER_PURGED = 10;
 /** A refresh token is `<session id>.<secret>`. */
 const sessionIdOf = (refreshToken: string) => /^[\w-]*/.exec(refreshToken)![0];
 
-function findSession(tx: Tx, refreshToken: string) {
+export function findSession(db: Db, refreshToken: string) {
   const hash = hashToken(refreshToken);
-  return tx
+  return db
     .selectFrom('sessions')
-    .selectAll()
-    .where('id', '=', sessionIdOf(refreshToken))
+    .innerJoin('members', 'members.id', 'sessions.memberId')
+    .selectAll('sessions')
+    .select('agencyId')
+    .where('sessions.id', '=', sessionIdOf(refreshToken))
     .where(eb => eb.or({ tokenHash: hash, previousTokenHash: hash }))
     .executeTakeFirst();
 }

@@ -255,6 +255,7 @@ export async function receiveEvent(
     async (tx, selfiePath) =>
       (await findRepeat(tx, caller, upload.id)) ??
       record(tx, await review(tx, caller, upload, clock.now()), selfiePath),
+    caller.agencyId,
   );
   if (outcome instanceof ApiError) {
     throw outcome;

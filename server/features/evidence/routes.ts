@@ -40,7 +40,7 @@ export function registerEvidenceRoutes(api: Api) {
   route(
     evidenceCalls.sendPings,
     async ({ body, caller, reply }) => {
-      const receipt = await receivePings(caller.memberId, body.pings);
+      const receipt = await receivePings(caller, body.pings);
       // A guard pays for this reply every minute.
       spareHeaders(reply);
       return { ...receipt, rosterVersion: caller.rosterVersion };
@@ -49,8 +49,9 @@ export function registerEvidenceRoutes(api: Api) {
   );
 
   route(evidenceCalls.sendNotes, async ({ body, caller }) => ({
-    ...(await api.database.write(tx =>
-      storeNotes(tx, caller.memberId, body.notes, api.clock.now()),
+    ...(await api.database.write(
+      tx => storeNotes(tx, caller.memberId, body.notes, api.clock.now()),
+      caller.agencyId,
     )),
     rosterVersion: caller.rosterVersion,
   }));

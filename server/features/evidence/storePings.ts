@@ -31,6 +31,7 @@ const MESSAGES = {
 
 /** One request's well-formed pings. */
 export interface Upload {
+  agencyId: string;
   memberId: string;
   pings: PingUpload[];
 }
@@ -69,10 +70,14 @@ function judged(
   return measuredPing(reported, shift, rulesAt);
 }
 
-const loadShiftsOf = (tx: Tx, uploads: Upload[]) =>
-  loadJudgedShifts(tx, [
+/** A ping can name any shift, but the job has locked only its senders' agencies. */
+async function loadShiftsOf(tx: Tx, uploads: Upload[]) {
+  const locked = new Set(uploads.map(upload => upload.agencyId));
+  const named = await loadJudgedShifts(tx, [
     ...new Set(uploads.flatMap(({ pings }) => pings.map(ping => ping.shiftId))),
   ]);
+  return named.filter(shift => locked.has(shift.agencyId));
+}
 
 /** The uploads, with pings for a shift's former times or post addressed to where they are kept. */
 async function readdress(

@@ -32,8 +32,9 @@ export async function download(
 ) {
   if (caller.role !== 'guard') {
     const details = detailsOf({ file: fileName });
-    await database.write(tx =>
-      recordAudit(tx, caller, { ...note, at: clock.now(), details }),
+    await database.write(
+      tx => recordAudit(tx, caller, { ...note, at: clock.now(), details }),
+      caller.agencyId,
     );
   }
   const content = Readable.from(inChunks(pieces), { objectMode: false });

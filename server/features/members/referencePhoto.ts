@@ -90,9 +90,15 @@ export function registerReferencePhotoRoutes(api: Api) {
       // Checked first as well, so that a refused request costs no sync.
       await findManagedMember(database.read, caller, id);
       const member = await (photoBase64
-        ? writeWithPhoto(api, decodePhoto(photoBase64), replace)
-        : database.write(async tx =>
-            replace(tx, await selfieOf(tx, id, eventId!)),
+        ? writeWithPhoto(
+            api,
+            decodePhoto(photoBase64),
+            replace,
+            caller.agencyId,
+          )
+        : database.write(
+            async tx => replace(tx, await selfieOf(tx, id, eventId!)),
+            caller.agencyId,
           ));
       if (replacedPath) {
         await releasePhoto(api, replacedPath);

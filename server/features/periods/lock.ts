@@ -220,7 +220,10 @@ export async function prepareLock(
 ) {
   const { period } = await findPeriod(database.read, agencyId, periodId);
   while (
-    !(await database.writeUnhurried(tx => rejudgeSome(tx, now, period)))
+    !(await database.writeUnhurried(
+      tx => rejudgeSome(tx, now, period),
+      agencyId,
+    ))
   ) {}
   await pricedPeriod(database, agencyId, periodId);
 }

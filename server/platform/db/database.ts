@@ -1,21 +1,19 @@
-import {
-  Kysely,
-  type CompiledQuery,
-  type Dialect,
-  type KyselyPlugin,
-} from 'kysely';
+import { Kysely, type Dialect, type KyselyPlugin } from 'kysely';
 import type { Ddl } from './ddl';
 import { migrate, type SchemaVersions } from './migrate';
 import type { Db, Tables } from './types';
-import { createWriteQueue, type Write } from './writeQueue';
+import { createScopedWrites, type Locking, type Write } from './writeScopes';
 
 export interface Database {
   /** Sees what is committed, at times just before it is on disk. It never waits. */
   read: Db;
   /**
-   * Runs `job` all or nothing, and resolves once it is on disk. Jobs run one
-   * at a time across every server, so a check inside one cannot be raced.
-   * A job should await nothing but `tx`.
+   * Runs `job` all or nothing, and resolves once it is on disk. It runs alone
+   * across every server, so a check inside it cannot be raced. A job should
+   * await nothing but `tx`.
+   *
+   * One that names its agency lets other agencies' jobs run beside it. What it
+   * checks across agencies needs a unique index: on tripping one it runs again, alone.
    */
   write: Write;
   /** The same, for a long job: those that `write` has waiting go first. */
@@ -27,13 +25,9 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export interface Connections {
+export interface Connections extends Locking {
   reader: Dialect;
   writer: Dialect;
-  /** Starts a transaction and takes the write lock. */
-  begin: CompiledQuery;
-  /** Where a commit does not sync itself, resolves once it is on disk. */
-  sync?(): Promise<void>;
   /** Runs under the write lock, before the first commit and its sync. */
   recover?(): Promise<void>;
   afterClose?(): Promise<void>;
@@ -61,11 +55,15 @@ export async function openDatabase(
     plugins: [selectsOnly],
   });
   const writer = new Kysely<Tables>({ dialect: connections.writer });
-  const { finished, ...writing } = createWriteQueue(writer, connections);
+  const { finished, ...writing } = createScopedWrites(writer, connections);
   const database: Database = {
     read,
     ...writing,
-    flush: () => writing.write(async () => {}),
+    flush: () =>
+      writing.write(
+        async () => {},
+        () => [],
+      ),
     async close() {
       await finished();
       await read.destroy();

@@ -1,13 +1,14 @@
 import {
   CompiledQuery,
   PostgresDialect,
+  sql,
   type PostgresPoolClient,
 } from 'kysely';
 import pg from 'pg';
 import type { Connections } from './database';
 import { postgresDdl } from './ddl';
 import { DatabaseOutage, UnconfirmedCommit } from './outage';
-import { statementNames } from './prepared';
+import { prepareForList, statementNames, type List } from './prepared';
 
 const { INT8, NUMERIC } = pg.types.builtins;
 
@@ -33,7 +34,7 @@ function pooled(connectionString: string, max: number) {
     types,
     keepAlive: true,
     connectionTimeoutMillis: 5_000,
-    // A server that freezes while it holds the write lock must not stop the others.
+    // A server that freezes while it holds a write lock must not stop the others.
     idle_in_transaction_session_timeout: 15_000,
     query_timeout: 60_000,
   });
@@ -62,12 +63,46 @@ function pooled(connectionString: string, max: number) {
   return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
 }
 
+/** Agencies that one server writes for at once, besides its jobs for several or for all. */
+const AGENCY_WRITERS = 6;
+
+/** A unique index was tripped, or two jobs each waited at one for the other. */
+const COLLISION_STATE = /^(23505|40P01)$/;
+
+const DATABASE_KEY = `hashtext('guard-attendance ' || current_schema())`;
+
+const beginWith = (...locks: string[]) =>
+  CompiledQuery.raw(['begin', ...locks].join('; select '));
+
+const SHARED_LOCK = `pg_advisory_xact_lock_shared(${DATABASE_KEY})`;
+
+const lockOf = (agencyId: string) =>
+  `pg_advisory_xact_lock(${DATABASE_KEY}, hashtext(${pg.escapeLiteral(agencyId)}))`;
+
+const tryLocks = prepareForList('text', (db, agencyIds: List<string>) =>
+  db
+    .selectFrom(sql<{ id: string }>`${agencyIds}`.as<'wanted'>(sql`wanted(id)`))
+    .select('id')
+    .where(
+      sql<boolean>`pg_try_advisory_xact_lock(${sql.raw(DATABASE_KEY)}, hashtext(id))`,
+    ),
+);
+
 export const connectPostgres = (url: string): Connections => ({
   reader: pooled(url, 8),
-  writer: pooled(url, 1),
-  // One writer at a time, as in SQLite, so every rule holds the same on both.
-  begin: CompiledQuery.raw(
-    `begin; select pg_advisory_xact_lock(hashtext('guard-attendance ' || current_schema()))`,
-  ),
+  writer: pooled(url, AGENCY_WRITERS + 2),
+  begin: beginWith(`pg_advisory_xact_lock(${DATABASE_KEY})`),
+  agencyLocks: {
+    maxWriters: AGENCY_WRITERS,
+    begin: agencyId =>
+      agencyId
+        ? beginWith(SHARED_LOCK, lockOf(agencyId))
+        : beginWith(SHARED_LOCK),
+    tryLock: async (tx, agencyIds) =>
+      (await tryLocks(tx, agencyIds)).map(row => row.id),
+    isCollision: error =>
+      error instanceof pg.DatabaseError &&
+      COLLISION_STATE.test(error.code ?? ''),
+  },
   ddl: postgresDdl,
 });

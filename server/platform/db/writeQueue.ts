@@ -5,9 +5,17 @@ import { isFailedSync, stopAfterFailedSync } from '../storage/diskFaults';
 import { DatabaseOutage, isOutage } from './outage';
 import type { Tx } from './types';
 
-export type Write = <Result>(
-  job: (tx: Tx) => Promise<Result>,
-) => Promise<Result>;
+type Enqueue = <Result>(job: (tx: Tx) => Promise<Result>) => Promise<Result>;
+
+interface Transactions {
+  /** Lends a connection for one transaction. */
+  connect(work: (tx: Tx) => Promise<void>): Promise<void>;
+  /** Starts it, and takes the lock that this queue's jobs need. */
+  begin: CompiledQuery;
+  sync?(): Promise<void>;
+  /** Called when jobs that could see one another's work are undone together. */
+  onRollback(): void;
+}
 
 interface Waiting {
   /** Does the work, and returns what to call once it is committed. */
@@ -24,17 +32,15 @@ const RELEASE = CompiledQuery.raw('release savepoint job');
 const COMMIT = CompiledQuery.raw('commit');
 const ROLLBACK = CompiledQuery.raw('rollback');
 
-/**
- * Runs write jobs one at a time, and lets those that wait together share a
- * commit. `begin` must take the database's one write lock.
- */
-export function createWriteQueue(
-  writer: Tx,
-  { begin, sync }: { begin: CompiledQuery; sync?(): Promise<void> },
-) {
+/** Runs write jobs one at a time, and lets those that wait together share a commit. */
+export function createWriteQueue({
+  connect,
+  begin,
+  sync,
+  onRollback,
+}: Transactions) {
   const waiting: Waiting[] = [];
   const unhurried: Waiting[] = [];
-  const rollbackListeners: (() => void)[] = [];
   let draining: Promise<void> | null = null;
 
   async function runBehindSavepoint(tx: Tx, job: Waiting) {
@@ -78,7 +84,7 @@ export function createWriteQueue(
         stopAfterFailedSync(error);
       }
       if (taken.length > 1) {
-        rollbackListeners.forEach(listener => listener());
+        onRollback();
       }
       // A full disk or a lost connection has ended the transaction already.
       await tx.executeQuery(ROLLBACK).catch(() => {});
@@ -96,7 +102,7 @@ export function createWriteQueue(
       line = isDue && unhurried.length > 0 ? unhurried : waiting;
       const taken: Waiting[] = [];
       try {
-        await writer.connection().execute(tx => transact(tx, line, taken));
+        await connect(tx => transact(tx, line, taken));
       } catch (error) {
         const failed = taken.length > 0 ? taken : line.splice(0);
         failed.forEach(job => job.reject(error));
@@ -106,7 +112,7 @@ export function createWriteQueue(
   }
 
   const writeIn =
-    (line: Waiting[]): Write =>
+    (line: Waiting[]): Enqueue =>
     job =>
       new Promise((resolve, reject) => {
         line.push({
@@ -119,15 +125,14 @@ export function createWriteQueue(
         draining ??= drain();
       });
 
-  const writeUnhurried: Write = job => writeIn(unhurried)(job).finally(giveWay);
-
-  const onRollback = (listener: () => void) =>
-    void rollbackListeners.push(listener);
+  const writeUnhurried: Enqueue = job =>
+    writeIn(unhurried)(job).finally(giveWay);
 
   return {
     write: writeIn(waiting),
     writeUnhurried,
-    onRollback,
+    isBusy: () => draining !== null,
     finished: async () => draining,
   };
 }
+export type WriteQueue = ReturnType<typeof createWriteQueue>;

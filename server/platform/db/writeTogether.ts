@@ -1,6 +1,6 @@
 import { isOutage } from './outage';
 import type { Tx } from './types';
-import type { Write } from './writeQueue';
+import type { Write } from './writeScopes';
 
 interface Waiting<Input, Output> {
   input: Input;
@@ -8,38 +8,56 @@ interface Waiting<Input, Output> {
   reject(error: unknown): void;
 }
 
-interface BatchLimit<Input> {
+interface Batching<Input> {
   maxSize: number;
   sizeOf?(input: Input): number;
+  /** Without it, each job excludes every other. */
+  agencyOf?(input: Input): string;
 }
 
 /**
  * Turns a job that handles many inputs in a few statements into a call for one
  * input. Inputs that wait together go into one job, in order of arrival; `job`
  * returns an output for each. If it throws, each input is tried again alone.
+ * Those of a busy agency wait for it in a job of their own.
  */
 export function writeTogether<Input, Output>(
   write: Write,
   job: (tx: Tx, inputs: Input[]) => Promise<Output[]>,
-  { maxSize, sizeOf = () => 1 }: BatchLimit<Input>,
+  { maxSize, sizeOf = () => 1, agencyOf }: Batching<Input>,
 ) {
-  type Batch = { entries: Waiting<Input, Output>[]; size: number };
-  /** The batch that still takes inputs: queued, but not yet started. */
-  let open: Batch | null = null;
+  type Entry = Waiting<Input, Output>;
+  type Batch = { entries: Entry[]; size: number };
+  /** The batches that still take inputs, by the agency that they wait for, if any. */
+  const open = new Map<string | undefined, Batch>();
 
-  async function run(batch: Batch) {
-    const close = () => {
-      open = open === batch ? null : open;
-    };
+  async function run(batch: Batch, waitsFor?: string) {
     const { entries } = batch;
+    const inputs = () => entries.map(entry => entry.input);
+
+    function close() {
+      if (open.get(waitsFor) === batch) {
+        open.delete(waitsFor);
+      }
+      return inputs();
+    }
+
+    async function runFree(tx: Tx, busy: string[]) {
+      close();
+      for (const entry of entries.splice(0)) {
+        const agencyId = agencyOf?.(entry.input);
+        if (agencyId && busy.includes(agencyId)) {
+          add(entry, agencyId);
+        } else {
+          entries.push(entry);
+        }
+      }
+      return entries.length > 0 ? job(tx, inputs()) : [];
+    }
+
     try {
-      const outputs = await write(tx => {
-        close();
-        return job(
-          tx,
-          entries.map(entry => entry.input),
-        );
-      });
+      const scope = waitsFor ?? (agencyOf && (() => close().map(agencyOf)));
+      const outputs = await write(runFree, scope);
       entries.forEach((entry, index) => entry.resolve(outputs[index]!));
     } catch (error) {
       close();
@@ -47,20 +65,28 @@ export function writeTogether<Input, Output>(
         if (entries.length === 1 || isOutage(error)) {
           entry.reject(error);
         } else {
-          void run({ entries: [entry], size: maxSize });
+          void run(
+            { entries: [entry], size: maxSize },
+            agencyOf?.(entry.input),
+          );
         }
       }
     }
   }
 
+  function add(entry: Entry, waitsFor?: string) {
+    const size = sizeOf(entry.input);
+    const batch = open.get(waitsFor);
+    if (batch && batch.size + size <= maxSize) {
+      batch.entries.push(entry);
+      batch.size += size;
+    } else {
+      const next = { entries: [entry], size };
+      open.set(waitsFor, next);
+      void run(next, waitsFor);
+    }
+  }
+
   return (input: Input) =>
-    new Promise<Output>((resolve, reject) => {
-      const size = sizeOf(input);
-      if (!open || open.size + size > maxSize) {
-        open = { entries: [], size: 0 };
-        void run(open);
-      }
-      open.entries.push({ input, resolve, reject });
-      open.size += size;
-    });
+    new Promise<Output>((resolve, reject) => add({ input, resolve, reject }));
 }

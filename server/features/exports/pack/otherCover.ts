@@ -77,12 +77,14 @@ export async function otherCover(
     .where(eb => eb.and(key));
   if (!(await kept.executeTakeFirst())) {
     const spans = spansJson.write(await findCover(api, period, postId, gaps));
-    await api.database.writeUnhurried(tx =>
-      tx
-        .insertInto('printedCover')
-        .values({ ...key, spans })
-        .onConflict(conflict => conflict.doNothing())
-        .execute(),
+    await api.database.writeUnhurried(
+      tx =>
+        tx
+          .insertInto('printedCover')
+          .values({ ...key, spans })
+          .onConflict(conflict => conflict.doNothing())
+          .execute(),
+      period.agencyId,
     );
   }
   return spansJson.read((await kept.executeTakeFirstOrThrow()).spans);
