@@ -4,7 +4,6 @@ import { groupBy } from '../../platform/db/groupBy';
 import type { Tx } from '../../platform/db/types';
 import { MAX_CLOCK_SKEW_MS } from '../../platform/scheduling/clock';
 import type { JudgedShift } from '../../records/judgedShifts';
-import { SHIFT_REACH } from '../../records/nearbyShifts';
 import { updateLines } from '../lines/updateLines';
 import { judgeAwaitingBacklog } from './backlog';
 import { foldAfresh, type FoldedShift } from './fold';
@@ -49,14 +48,12 @@ export async function judgeAndSave(
     cause,
   );
 
-  // A cancelled shift may lose its line, or gain one for a claim. One that is
-  // only rostered may take time that another's line claims.
+  // A cancelled shift may lose its line, or gain one for a claim.
   const withLines = rulings.filter(
     ({ shift, judgement }) =>
       hasLine(shift.status) ||
       hasLine(judgement.status) ||
-      shift.status === 'cancelled' ||
-      (cause === 'roster' && shift.startAt < now + SHIFT_REACH),
+      shift.status === 'cancelled',
   );
   for (const [agencyId, group] of groupBy(withLines, r => r.shift.agencyId)) {
     const ids = group.map(({ shift }) => shift.id);
