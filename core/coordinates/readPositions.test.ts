@@ -46,6 +46,20 @@ test.each([
   'https://waze.com/ul?ll=14.5547%2C121.0244&navigate=yes',
   '14.5547, 121.0244 https://maps.app.goo.gl/AbC123',
   'POINT (121.0244 14.5547)',
+  'POINT(14.5547 121.0244)',
+  'SRID=4326;POINT Z (121.0244 14.5547 19.5)',
+  '121.0244,14.5547,19',
+  '{"type":"Point","coordinates":[121.0244, 14.5547, 19.25]}',
+  'https://www.google.com/maps/dir//14.5547,121.0244/@14.58,121.0,13z',
+  'https://www.google.com/maps/dir/14.6,121.1/14.5547,+121.0244',
+  'https://www.google.com/maps/dir/Home/14.5547,121.0244/@14.58,121.0,13z/data=!4m9!4m8!1m5!1m1!1s0x1:0x2!2m2!1d121.1!2d14.6!1m0',
+  'https://www.google.com/maps/dir/Home/Gate/@14.58,121.0,13z/data=!1m5!1m1!1s0x1!2m2!1d121.1!2d14.6!1m5!1m1!1s0x2!2m2!1d121.0244!2d14.5547!3e0',
+  'https://www.google.com/maps/dir/?api=1&origin=14.6,121.1&destination=14.5547%2C121.0244',
+  'https://maps.google.com/?saddr=14.6,121.1&daddr=14.7,121.2+to:14.5547,121.0244',
+  'https://www.waze.com/live-map/directions?from=ll.14.6%2C121.1&to=ll.14.5547%2C121.0244',
+  'https://www.openstreetmap.org/?mlat=14.5547&mlon=121.0244#map=13/14.58/121.00',
+  'openstreetmap.org/#map=19/14.5547/121.0244',
+  'https://www.openstreetmap.org/directions?route=14.6%2C121.1%3B14.5547%2C121.0244#map=13/14.58/121.00',
 ])('reads %j', pasted => expectPositions(pasted, [AYALA]));
 
 test.each([
@@ -56,6 +70,12 @@ test.each([
   '121.021,14.551,0 121.023,14.551,0 121.022,14.553,0',
   '{"type":"Polygon","coordinates":[[[121.021,14.551],[121.023,14.551],[121.022,14.553]]]}',
   'POLYGON((121.021 14.551, 121.023 14.551, 121.022 14.553))',
+  'POLYGON((14.551 121.021, 14.551 121.023, 14.553 121.022))',
+  'MULTIPOLYGON Z (((121.021 14.551 19, 121.023 14.551 19, 121.022 14.553 19)))',
+  '121.021,14.551,19 121.023,14.551,19 121.022,14.553,19',
+  '14.551, 121.021, 19.5\n14.551, 121.023, 0\n14.553, 121.022, -2',
+  '<LinearRing><coordinates>\n\t121.021,14.551,19 121.023,14.551,19.5\n121.022,14.553,0 </coordinates></LinearRing>',
+  '{"coordinates": [[[121.021, 14.551, 19], [121.023, 14.551, 19], [121.022, 14.553, 19]]], "type": "Polygon"}',
 ])('reads the corners in %j', pasted =>
   expectPositions(pasted, [
     { lat: 14.551, lng: 121.021 },
@@ -76,7 +96,15 @@ test.each([
   ['7Q63H23F+VQ', 'unreadable'],
   ['145.547, 121.0244', 'out_of_range'],
   ['14.551, 121.021\n121.023, 14.551', 'out_of_range'],
-  ['https://maps.app.goo.gl/AbC123', 'link_without_coordinates'],
+  ...[
+    'https://maps.app.goo.gl/AbC123',
+    'https://www.google.com/maps/dir/14.6,121.1/Gate/@14.58,121.0,13z',
+    'https://www.google.com/maps/dir/14.6,121.1//@14.58,121.0,13z',
+    'https://www.google.com/maps/search/bank/@14.58,121.0,13z',
+    'https://maps.google.com/?daddr=Gate&ll=14.58,121.0',
+    'https://www.waze.com/live-map/directions?to=place.abc&from=ll.14.6%2C121.1',
+  ].map(link => [link, 'link_without_coordinates']),
+  ['<coordinates>121.1,14.1</coordinates>'.repeat(2), 'several_shapes'],
   [
     'POLYGON((1.1 1.1, 2.1 1.1, 1.1 2.1), (1.2 1.2, 1.3 1.2, 1.2 1.3))',
     'several_shapes',

@@ -1,6 +1,7 @@
 import type { LatLng } from '../geofence/aor';
 import { readAngles, type Angle } from './angles';
 import { coordinatesInLink, LINK } from './mapLinks';
+import { dropBareHeights, shapesIn } from './shapeFormats';
 
 export const PASTE_MAX_LENGTH = 20_000;
 
@@ -13,10 +14,6 @@ export type PasteFault =
 
 type PasteResult = { positions: LatLng[] } | { fault: PasteFault };
 
-/** GeoJSON and WKT, which both put the longitude first. */
-const SHAPE_FORMAT =
-  /(?:"coordinates"\s*:|\b(?:polygon|point)(?=\s*\())([-\d\s.,[\]()]+)/gi;
-const SECOND_RING = /\]\s*\]\s*,\s*\[|\)\s*,\s*\(/;
 /** "Lat/Long:" or a sheet's column names; the group holds a leading longitude. */
 const HEADING = /^\s*(?:lat\w*|(l(?:ng|on)\w*))[\s,;/]+l[a-z]+/i;
 
@@ -29,13 +26,15 @@ function toPosition(first: Angle, second: Angle, lngFirst: boolean) {
   return { lat: lat.degrees, lng: lng.degrees };
 }
 
-function readPairs(text: string, lngFirst?: boolean): PasteResult {
+function readPairs(text: string, usuallyLngFirst = false): PasteResult {
   const heading = HEADING.exec(text);
-  const angles = readAngles(text.replace(HEADING, '')) ?? [];
+  const angles = readAngles(dropBareHeights(text.replace(HEADING, ''))) ?? [];
   // No latitude passes 90, so Philippine coordinates show their own order.
-  const order =
-    lngFirst ??
-    (heading ? Boolean(heading[1]) : Math.abs(angles[0]?.degrees ?? 0) > 90);
+  const lngAt = angles
+    .slice(0, 2)
+    .findIndex(({ degrees }) => Math.abs(degrees) > 90);
+  const shownOrder = lngAt < 0 ? usuallyLngFirst : lngAt === 0;
+  const order = heading ? Boolean(heading[1]) : shownOrder;
   const positions: LatLng[] = [];
   do {
     const [first, second] = angles.splice(0, 2);
@@ -62,20 +61,16 @@ export function readPositions(pasted: string): PasteResult {
   if (pasted.length > PASTE_MAX_LENGTH) {
     return { fault: 'too_long' };
   }
-  const [shape, otherShape] = [...pasted.matchAll(SHAPE_FORMAT)].map(
-    match => match[1] ?? '',
-  );
+  const [shape, otherShape] = shapesIn(pasted);
   if (shape) {
-    return otherShape || SECOND_RING.test(shape)
-      ? { fault: 'several_shapes' }
-      : readPairs(shape, true);
+    return otherShape ? { fault: 'several_shapes' } : readPairs(shape, true);
   }
   const linked = pasted.match(LINK)?.map(coordinatesInLink);
   if (!linked) {
     return readPairs(pasted);
   }
   if (linked.every(Boolean)) {
-    return readPairs(linked.join('\n'), false);
+    return readPairs(linked.join('\n'));
   }
   // A shared pin often comes as its coordinates followed by a short link.
   const beside = readPairs(pasted.replace(LINK, ''));
