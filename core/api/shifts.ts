@@ -3,6 +3,7 @@ import { OPERATIONS, STAFF } from '../schemas/role';
 import {
   cancelShiftSchema,
   clashCheckSchema,
+  clashesSchema,
   newShiftSchema,
   reliefSchema,
   relieverQuery,
@@ -11,6 +12,7 @@ import {
   shiftChangeSchema,
   shiftListQuery,
   shiftSchema,
+  swapSchema,
 } from '../schemas/shift';
 import type { Call } from './call';
 
@@ -55,7 +57,7 @@ export const shiftCalls = {
     summary: "The guard's shifts that these times would overlap; saves nothing",
     access: OPERATIONS,
     body: clashCheckSchema,
-    reply: pageOf(shiftSchema),
+    reply: clashesSchema,
   },
   update: {
     method: 'PATCH',
@@ -85,6 +87,15 @@ export const shiftCalls = {
     body: reliefSchema,
     reply: shiftSchema,
     status: 201,
+  },
+  swap: {
+    method: 'POST',
+    path: '/shifts/:id/swap',
+    summary: "Swap two guards' shifts; answers with their two new ones",
+    access: OPERATIONS,
+    params: idParams,
+    body: swapSchema,
+    reply: pageOf(shiftSchema),
   },
   cancel: {
     method: 'DELETE',

@@ -7,6 +7,7 @@ import {
   NAME_MAX_LENGTH,
   NOTE_MAX_LENGTH,
   optionalText,
+  pageOf,
   pageQuery,
   requiredText,
 } from './fields';
@@ -62,7 +63,7 @@ export const shiftSchema = z.object({
 });
 export type Shift = z.infer<typeof shiftSchema>;
 
-const shiftFields = z.object({
+export const shiftFields = z.object({
   postId: z.string('Choose a post.').min(1, 'Choose a post.').pipe(idSchema),
   memberId: z
     .string('Choose a guard.')
@@ -118,6 +119,24 @@ export const clashCheckSchema = shiftFields
     exceptShiftId: idSchema.optional(),
   })
   .superRefine(checkLength);
+
+/** More than 24 h on end, over several shifts. */
+export const longDutySchema = z.object({
+  from: z.iso.datetime(),
+  to: z.iso.datetime(),
+});
+export type LongDuty = z.infer<typeof longDutySchema>;
+
+export const clashesSchema = pageOf(shiftSchema).extend({
+  longDuty: longDutySchema.nullable(),
+});
+
+export const swapSchema = z.object({
+  withShiftId: z
+    .string("Choose another guard's shift.")
+    .min(1, "Choose another guard's shift.")
+    .pipe(idSchema),
+});
 
 export const NEEDS_CANCEL_REASON = 'Say why this shift is cancelled.';
 

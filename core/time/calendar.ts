@@ -6,6 +6,9 @@ import { DAY, MINUTE, toIso } from './units';
 export const addDays = (date: string, days: number) =>
   toIso(Date.parse(date) + days * DAY).slice(0, 10);
 
+export const datesFrom = (first: string, count: number) =>
+  Array.from({ length: count }, (_, days) => addDays(first, days));
+
 /** 1 for Monday to 7 for Sunday. */
 export const weekdayOf = (date: string) => new Date(date).getUTCDay() || 7;
 

@@ -39,7 +39,17 @@ export interface Act {
     ) => Promise<CallReply<C>>,
     options?: RouteOptions,
   ): void;
+  /**
+   * For a write of many jobs. Its answer is kept only once it has finished, so
+   * after a break it runs again, and must then do only what is missing.
+   */
+  inSteps<C extends Call>(
+    call: C,
+    steps: (input: RouteInput<C>) => Promise<CallReply<C>>,
+  ): void;
 }
+
+const UNANSWERED = new Error('This request has no answer yet.');
 
 const KEY_LENGTH = 'An Idempotency-Key has 1 to 255 characters.';
 
@@ -92,6 +102,19 @@ export function createAct(route: Route, database: Database, clock: Clock) {
         }) as never;
       },
       { ...options, schema: { headers } },
+    );
+
+  act.inSteps = (call, steps) =>
+    act.around(call, (input, once) =>
+      database
+        .write(tx => once(tx, () => Promise.reject(UNANSWERED)))
+        .catch(async (error: unknown) => {
+          if (error !== UNANSWERED) {
+            throw error;
+          }
+          const answer = await steps(input);
+          return database.write(tx => once(tx, async () => answer));
+        }),
     );
 
   return act;

@@ -68,9 +68,15 @@ export async function createWorkingAgency(server: TestServer) {
         reason: 'Sample',
       },
     });
+  const reliever = await agency.addGuard();
   return {
     ...agency,
-    reliever: await agency.addGuard(),
+    reliever,
+    relieversShift: await agency.addShift({
+      guard: reliever,
+      post,
+      startAt: now + 5 * DAY,
+    }),
     claim: await claimBy(guard),
     vouch: await claimBy(commander),
     locked: await hr.call(periodCalls.lock, { params: { id: earlier.id } }),

@@ -37,13 +37,65 @@ export async function timesOf(
   return repeatedTimes(first, shift.repeat, timezone);
 }
 
+export interface NamedShift extends ShiftTimes {
+  postId: string;
+  postName: string;
+  memberId: string;
+  memberName: string;
+}
+
+interface Move {
+  movedByName: string;
+  moveNote: string;
+}
+
+/** Stores one guard's checked shifts at one post, and returns their ids. */
+export async function insertShifts(
+  tx: Tx,
+  actor: Actor,
+  shifts: NamedShift[],
+  now: number,
+  move?: Move,
+) {
+  const rows = shifts.map(({ postId, memberId, startAt, endAt }) => ({
+    ...move,
+    id: randomUUID(),
+    agencyId: actor.agencyId,
+    postId,
+    memberId,
+    startAt,
+    endAt,
+    status: 'scheduled' as const,
+    createdAt: now,
+  }));
+  await tx.insertInto('shifts').values(rows).execute();
+  await shiftsChanged(tx, rows, now);
+
+  const first = rows[0]!;
+  await recordAudit(tx, actor, {
+    at: now,
+    action: 'shift.created',
+    subjectId: first.id,
+    subject: nameShift(shifts[0]!),
+    details: detailsOf({
+      startAt: toIso(first.startAt),
+      endAt: toIso(first.endAt),
+      ...(rows.length > 1 && {
+        shifts: rows.length,
+        until: toIso(rows.at(-1)!.endAt),
+      }),
+    }),
+  });
+  return rows.map(row => row.id);
+}
+
 /** Creates a shift, or all of its repeats, and returns the ids. */
 export async function createShifts(
   tx: Tx,
   actor: Actor,
   shift: NewShift & { repeat?: Repeat },
   now: number,
-  move?: { movedByName: string; moveNote: string },
+  move?: Move,
 ) {
   const { agencyId } = actor;
   const { postId, memberId } = shift;
@@ -56,30 +108,7 @@ export async function createShifts(
   await assertPeriodsOpen(tx, agencyId, starts);
   await assertNoClash(tx, { agencyId, memberId, times });
 
-  const rows = times.map(time => ({
-    ...time,
-    ...move,
-    id: randomUUID(),
-    agencyId,
-    postId,
-    memberId,
-    status: 'scheduled' as const,
-    createdAt: now,
-  }));
-  await tx.insertInto('shifts').values(rows).execute();
-  await shiftsChanged(tx, rows, now);
-
-  const first = rows[0]!;
-  await recordAudit(tx, actor, {
-    at: now,
-    action: 'shift.created',
-    subjectId: first.id,
-    subject: nameShift({ memberName, postName }),
-    details: detailsOf({
-      startAt: toIso(first.startAt),
-      endAt: toIso(first.endAt),
-      ...(shift.repeat && { shifts: rows.length, until: shift.repeat.until }),
-    }),
-  });
-  return rows.map(row => row.id);
+  const names = { postId, postName, memberId, memberName };
+  const shifts = times.map(time => ({ ...names, ...time }));
+  return insertShifts(tx, actor, shifts, now, move);
 }

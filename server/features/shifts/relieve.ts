@@ -70,7 +70,7 @@ export async function relieve(
   relief: Relief & { postId?: string },
   now: number,
 ) {
-  const { memberId, reason, postId = shift.postId } = relief;
+  const { memberId, reason } = relief;
   if (shift.reliefShiftId && shift.relieverName) {
     const sent = await findShift(tx, caller, shift.reliefShiftId);
     if (sent.memberId === memberId) {
@@ -91,7 +91,18 @@ export async function relieve(
     );
   }
   await freeGuard(tx, caller, shift, reason, now);
+  return giveOwnShift(tx, caller, shift, relief, now);
+}
 
+/** The second half of a relief, once the shift's own guard is free of it. */
+export async function giveOwnShift(
+  tx: Tx,
+  caller: Caller,
+  shift: ShiftRow,
+  relief: Relief & { postId?: string },
+  now: number,
+) {
+  const { memberId, reason, postId = shift.postId } = relief;
   const { startAt, endAt } = reliefTimes(shift, relief, now);
   const [id] = await createShifts(
     tx,

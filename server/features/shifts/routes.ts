@@ -1,4 +1,5 @@
 import { dutyCalls } from '@guard/core/api/duty';
+import { patternCalls } from '@guard/core/api/patterns';
 import { shiftCalls } from '@guard/core/api/shifts';
 import { fetchPage, mapPage, wholePage } from '../../platform/http/paging';
 import { findMember } from '../../records/members';
@@ -11,13 +12,18 @@ import {
 import type { Api } from '../api';
 import { cancelShift } from './cancelShifts';
 import { changeShift } from './changeShift';
-import { findClashes } from './clashes';
+import { clashesWith, findLongDuty, loadNeighbours } from './clashes';
+import { copyWeeks } from './copyWeeks';
 import { createShifts, timesOf } from './createShifts';
 import { endDuty } from './endDuty';
+import { fillWeek } from './fillWeek';
+import { cancelFollowing, changeFollowing } from './following';
 import { reassign, reliefTimes, relieve } from './relieve';
 import { findRelievers } from './relievers';
+import { swapShifts } from './swapShifts';
 
-export function registerShiftRoutes({ route, act, database, clock }: Api) {
+export function registerShiftRoutes(api: Api) {
+  const { route, act, database, clock } = api;
   const { read } = database;
 
   route(shiftCalls.list, async ({ query, caller }) => {
@@ -61,13 +67,43 @@ export function registerShiftRoutes({ route, act, database, clock }: Api) {
 
   route(shiftCalls.clashes, async ({ body, caller: { agencyId } }) => {
     const { id: memberId } = await findMember(read, agencyId, body.memberId);
-    const clashes = await findClashes(read, {
+    const times = await timesOf(read, agencyId, body);
+    const neighbours = await loadNeighbours(read, {
       agencyId,
       memberId,
-      times: await timesOf(read, agencyId, body),
+      times,
       exceptShiftId: body.exceptShiftId,
     });
-    return wholePage(clashes.map(toShift));
+    const clashes = neighbours.filter(shift =>
+      times.some(time => clashesWith(shift, time)),
+    );
+    return {
+      ...wholePage(clashes.map(toShift)),
+      longDuty: findLongDuty(times, neighbours),
+    };
+  });
+
+  act.inSteps(patternCalls.fillWeek, ({ caller, body }) =>
+    fillWeek(api, caller, body),
+  );
+
+  act.inSteps(patternCalls.copyWeeks, ({ caller, body }) =>
+    copyWeeks(api, caller, body),
+  );
+
+  act.inSteps(patternCalls.changeFollowing, ({ caller, body }) =>
+    changeFollowing(api, caller, body),
+  );
+
+  act.inSteps(patternCalls.cancelFollowing, ({ caller, body }) =>
+    cancelFollowing(api, caller, body),
+  );
+
+  act(shiftCalls.swap, async (tx, { params, body, caller, now }) => {
+    const one = await findShift(tx, caller, params.id);
+    const other = await findShift(tx, caller, body.withShiftId);
+    const swapped = await swapShifts(tx, caller, [one, other], now);
+    return wholePage(swapped.map(toShift));
   });
 
   act(shiftCalls.update, async (tx, { params, body, caller, now }) => {

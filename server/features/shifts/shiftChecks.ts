@@ -1,6 +1,6 @@
 import type { ShiftTimes } from '@guard/core/roster/repeat';
 import { shiftLengthProblem } from '@guard/core/schemas/shiftLength';
-import type { Tx } from '../../platform/db/types';
+import type { Db } from '../../platform/db/types';
 import { refusal } from '../../platform/http/errors';
 import { findMember } from '../../records/members';
 import { findPost } from '../../records/posts';
@@ -13,8 +13,8 @@ export function assertLength({ startAt, endAt }: ShiftTimes) {
   }
 }
 
-export async function nameOfOpenPost(tx: Tx, agencyId: string, postId: string) {
-  const { name, active } = await findPost(tx, agencyId, postId);
+export async function nameOfOpenPost(db: Db, agencyId: string, postId: string) {
+  const { name, active } = await findPost(db, agencyId, postId);
   if (!active) {
     throw refusal('inactive', `${name} is deactivated.`, 'postId');
   }
@@ -22,11 +22,11 @@ export async function nameOfOpenPost(tx: Tx, agencyId: string, postId: string) {
 }
 
 export async function nameOfActiveGuard(
-  tx: Tx,
+  db: Db,
   agencyId: string,
   memberId: string,
 ) {
-  const { fullName, role, active } = await findMember(tx, agencyId, memberId);
+  const { fullName, role, active } = await findMember(db, agencyId, memberId);
   if (role !== 'guard') {
     throw refusal('not_a_guard', `${fullName} is not a guard.`, 'memberId');
   }
@@ -39,6 +39,15 @@ export async function nameOfActiveGuard(
 export function assertNotCancelled({ status }: ShiftRow) {
   if (status === 'cancelled') {
     throw refusal('shift_cancelled', 'This shift is cancelled. Add a new one.');
+  }
+}
+
+export function assertNotBegun(shift: ShiftRow, now: number) {
+  if (shift.clockInAt !== null || now >= shift.startAt) {
+    throw refusal(
+      'shift_started',
+      `${shift.memberName}'s shift has already begun.`,
+    );
   }
 }
 

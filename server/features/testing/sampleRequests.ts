@@ -98,6 +98,7 @@ function rosterRequests({
   guard,
   post,
   scheduled,
+  relieversShift,
 }: WorkingAgency): Record<string, SampleRequest> {
   const circle = { shape: 'circle', center: POST_CENTER, radiusM: 80 };
   const corners = [
@@ -112,6 +113,12 @@ function rosterRequests({
     endAt: toIso(NOW + 3 * DAY + HOUR),
   };
   const repeat = { weekdays: [4], until: '2027-01-29' };
+  const hours = { startTime: '06:00', endTime: '18:00' };
+  const series = {
+    postId: post.id,
+    memberId: guard.id,
+    from: scheduled.startAt,
+  };
   return {
     'GET /posts': { who: staff },
     'GET /posts/:id': { who: staff, ...about(post) },
@@ -137,6 +144,34 @@ function rosterRequests({
     'POST /shifts': { who: operations, body: shift },
     'POST /shifts/repeated': { who: operations, body: { ...shift, repeat } },
     'POST /shifts/clashes': { who: operations, body: { ...scheduled } },
+    'POST /shifts/week': {
+      who: operations,
+      body: {
+        postId: post.id,
+        from: '2027-01-25',
+        teams: [{ ...hours, memberIds: [guard.id] }],
+      },
+    },
+    'POST /shifts/copy': {
+      who: operations,
+      body: {
+        postIds: [post.id],
+        from: '2027-01-11',
+        weeks: 1,
+        until: '2027-01-31',
+        swapEveryWeeks: 1,
+      },
+    },
+    'PATCH /shifts/following': {
+      who: operations,
+      body: { ...series, change: { hours } },
+    },
+    'DELETE /shifts/following': { who: operations, body: series },
+    'POST /shifts/:id/swap': {
+      who: operations,
+      ...about(scheduled),
+      body: { withShiftId: relieversShift.id },
+    },
     'PATCH /shifts/:id': {
       who: operations,
       ...about(scheduled),
