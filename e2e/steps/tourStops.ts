@@ -70,6 +70,8 @@ export async function tourStops(
       ['watch', 'watch', /browser/],
       ['flag', `flags/${flag.id}`, flag.memberName],
       ['roster', 'roster', /\d\d:\d\d–/],
+      ['fill-week', 'roster/fill', /Night guards|panggabi/],
+      ['copy-weeks', 'roster/copy'],
       ['shift-form', `shift?shiftId=${shift.id}`, shift.memberName],
       [
         'running-shift',

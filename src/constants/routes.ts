@@ -3,6 +3,13 @@ import type { Cause } from '@guard/core/schemas/cause';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+/** The week that holds `date`: a guard's if one is named, else a post's. */
+export type RosterParams = {
+  postId?: string;
+  memberId?: string;
+  date?: string;
+};
+
 /** Tabs. Each role sees its own subset, inside the `Tabs` stack screen. */
 export type TabParams = {
   GuardHome: undefined;
@@ -10,7 +17,7 @@ export type TabParams = {
   LiveMap: undefined;
   Flags: undefined;
   Posts: undefined;
-  Roster: { postId?: string } | undefined;
+  Roster: RosterParams | undefined;
   Guards: undefined;
   Timesheets: { periodId?: string } | undefined;
   Settings: undefined;
@@ -36,8 +43,14 @@ export type StackParams = {
     postId?: string;
     memberId?: string;
     date?: string;
+    startTime?: string;
+    endTime?: string;
     from?: 'now';
+    /** The roster's view that it was opened from, which then shows what was saved. */
+    view?: 'post' | 'guard';
   };
+  FillWeek: { postId?: string; date?: string } | undefined;
+  CopyWeeks: { postId?: string; date?: string } | undefined;
   MemberDetail: { memberId: string };
   MemberForm: { memberId?: string; kind?: 'staff' } | undefined;
   ReferenceSelfie: { memberId: string };

@@ -16,6 +16,7 @@ import { useSession } from '../hooks/useSession';
 import { radius, space } from '../themes/metrics';
 import { themedStyles } from '../themes/theme';
 import { TabButton } from './TabButton';
+import { useOpenTab } from './useOpenTab';
 
 interface Props {
   role: StaffRole;
@@ -29,6 +30,7 @@ export function SideRail({ role, stack }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
   const { member, agency } = useSession();
+  const openTab = useOpenTab(stack);
   const tabs = tabsOf(role);
   const tabsRoute = stack.routes.find(route => route.name === 'Tabs');
   const current =
@@ -55,9 +57,7 @@ export function SideRail({ role, stack }: Props) {
               tab={screen}
               place="rail"
               selected={screen === current}
-              onPress={() =>
-                navigation.navigate('Tabs', { screen }, { pop: true })
-              }
+              onPress={() => openTab(screen)}
             />
           ))}
         </Stack>

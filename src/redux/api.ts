@@ -145,8 +145,10 @@ export const mutation = <C extends Call>(
   build: Builder,
   call: C,
   invalidatesTags: Tag[] = [],
+  options?: { timeoutMs: number },
 ) =>
   build.mutation<Reply<C>, Arg<C>>({
-    queryFn: arg => toQueryResult(callOnce(call, (arg ?? {}) as CallInput<C>)),
+    queryFn: arg =>
+      toQueryResult(callOnce(call, (arg ?? {}) as CallInput<C>, options)),
     invalidatesTags,
   });

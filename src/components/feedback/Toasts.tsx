@@ -44,10 +44,19 @@ const config: ToastConfig = {
   info: toastOf('neutral'),
 };
 
+/** Clear of a tab bar with its raised button, and of a form's Save. */
+const ABOVE_THE_BARS = 112;
+
 /** Mounted once, above everything else. */
 export function Toasts() {
-  const { top } = useSafeAreaInsets();
-  return <Toast config={config} topOffset={top + space.sm} />;
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={bottom + ABOVE_THE_BARS}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,9 @@
-import type { ReactElement } from 'react';
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+} from 'react';
 import {
   useController,
   type Control,
@@ -6,6 +11,9 @@ import {
   type FieldPathValue,
   type FieldValues,
 } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../themes/metrics';
+import { RevealContext } from '../layout/FormScroll';
 
 interface Props<
   Values extends FieldValues,
@@ -28,9 +36,23 @@ export function FormField<
   Parsed,
 >({ control, name, render }: Props<Values, Name, Parsed>) {
   const { field, fieldState } = useController({ control, name });
-  return render({
-    value: field.value,
-    onChange: field.onChange,
-    error: fieldState.error?.message,
-  });
+  const frame = useRef<View>(null);
+  const reveal = useContext(RevealContext);
+  // The form focuses its first field with an error, which may be out of sight.
+  useImperativeHandle(
+    field.ref,
+    () => ({ focus: () => frame.current && reveal(frame.current) }),
+    [reveal],
+  );
+  return (
+    <View ref={frame} collapsable={false} style={styles.frame}>
+      {render({
+        value: field.value,
+        onChange: field.onChange,
+        error: fieldState.error?.message,
+      })}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ frame: { gap: space.lg } });

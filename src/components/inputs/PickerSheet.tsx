@@ -3,7 +3,6 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsWide } from '../../hooks/useIsWide';
 import { useSearch } from '../../hooks/useSearch';
 import { iconSize, space } from '../../themes/metrics';
 import { themedStyles, useTheme } from '../../themes/theme';
@@ -16,6 +15,7 @@ import { Txt } from '../text/Txt';
 import type { Choice } from './Chips';
 import { SearchField } from './SearchField';
 import { CheckboxRow } from './ToggleRows';
+import { usePickerKeys } from './usePickerKeys';
 
 type PickerChoice<Value> = Choice<Value> & {
   detail?: string;
@@ -60,10 +60,9 @@ export function PickerSheet<Value>({
   const { t } = useTranslation('common');
   const styles = useStyles();
   const { colors } = useTheme();
-  // On a phone the keyboard would cover the choices.
-  const isWide = useIsWide();
   const [query, setQuery] = useState('');
   const matches = useSearch(choices, wordsOf, onSearch ? '' : query);
+  const keys = usePickerKeys(query, matches, ({ value }) => onPick(value));
 
   return (
     <Sheet title={title} onClose={onClose} tall>
@@ -75,7 +74,8 @@ export function PickerSheet<Value>({
             setQuery(text);
             onSearch?.(text);
           }}
-          autoFocus={isWide}
+          ref={keys.search}
+          onKeyPress={keys.onKeyPress}
         />
         {onPickAll && !!matches?.length && (
           <CheckboxRow
@@ -92,6 +92,7 @@ export function PickerSheet<Value>({
       </View>
       <DataList
         dense
+        ref={keys.list}
         items={matches}
         error={loadError}
         onRefresh={onRetry}
@@ -105,7 +106,10 @@ export function PickerSheet<Value>({
             role={multiple ? 'checkbox' : 'radio'}
             aria-checked={isChosen(value)}
             onPress={() => onPick(value)}
-            style={styles.choice}
+            style={[
+              styles.choice,
+              value === keys.active?.value && styles.active,
+            ]}
           >
             <View style={styles.words}>
               <Txt tone={isChosen(value) ? 'good' : 'plain'}>{label}</Txt>
@@ -143,10 +147,11 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingVertical: space.sm,
+    padding: space.sm,
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
+  active: { backgroundColor: colors.good.tint, borderColor: colors.good.text },
   done: { margin: space.lg },
   words: { flex: 1 },
   badges: { paddingTop: space.xs },

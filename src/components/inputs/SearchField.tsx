@@ -3,19 +3,22 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../buttons/IconButton';
-import { TextField } from './TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
-interface Props {
+interface Props extends Pick<
+  TextFieldProps,
+  'ref' | 'autoFocus' | 'onKeyPress'
+> {
   label: string;
   value: string;
   onChange: (text: string) => void;
-  autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChange, autoFocus }: Props) {
+export function SearchField({ label, value, onChange, ...input }: Props) {
   const { t } = useTranslation('common');
   return (
     <TextField
+      {...input}
       label={label}
       hideLabel
       placeholder={label}
@@ -23,7 +26,6 @@ export function SearchField({ label, value, onChange, autoFocus }: Props) {
       value={value}
       onChangeText={onChange}
       maxLength={NAME_MAX_LENGTH}
-      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

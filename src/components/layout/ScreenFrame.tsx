@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentWidth, space, type ContentWidth } from '../../themes/metrics';
 import { themedStyles } from '../../themes/theme';
+import { FormScroll } from './FormScroll';
 
 interface Props {
   header?: ReactNode;
@@ -43,13 +44,9 @@ export function ScreenFrame({
       <View style={[styles.fill, safeArea]}>
         {header && <View style={column}>{header}</View>}
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.scrolled}
-            tabIndex={0}
-          >
-            <View style={[column, styles.content, clearance]}>{children}</View>
-          </ScrollView>
+          <FormScroll contentStyle={[column, styles.content, clearance]}>
+            {children}
+          </FormScroll>
         ) : (
           <View style={[column, styles.fill, clearance]}>{children}</View>
         )}
@@ -67,7 +64,6 @@ const useStyles = themedStyles(colors => ({
   ground: { flex: 1, backgroundColor: colors.ground },
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
-  scrolled: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     gap: space.lg,

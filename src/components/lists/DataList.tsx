@@ -1,15 +1,14 @@
-import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, TOUCH_TARGET } from '../../themes/metrics';
 import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
 import { FailureNotice } from '../feedback/FailureNotice';
 import { Pending } from '../feedback/Pending';
-import { RecycledList } from './RecycledList';
+import { RecycledList, type RecycledListProps } from './RecycledList';
 
 type Passed<Item> = Pick<
-  FlashListProps<Item>,
-  'getItemType' | 'extraData' | 'onEndReached'
+  RecycledListProps<Item>,
+  'ref' | 'getItemType' | 'extraData' | 'onEndReached'
 >;
 
 interface Props<Item> extends Passed<Item> {

@@ -1,5 +1,13 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useLayoutEffect, useState } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useLayoutEffect, useState, type Ref } from 'react';
+
+export type RecycledListProps<Item> = FlashListProps<Item> & {
+  ref?: Ref<FlashListRef<Item>>;
+};
 
 const DRAWING = {
   // New items at the top must push the list down, not hide above its edge.
@@ -15,7 +23,7 @@ const DRAWING = {
  * render which React drops for a scroll leaves it with the layouts of one list
  * and the rows of another. It is therefore given only props that are committed.
  */
-export function RecycledList<Item>(props: FlashListProps<Item>) {
+export function RecycledList<Item>(props: RecycledListProps<Item>) {
   const [committed, commit] = useState(props);
   // An update from a layout effect is drawn before the paint, and is never dropped.
   useLayoutEffect(() => commit(props), [props]);

@@ -10,7 +10,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Radius from 'lucide-react-native/icons/radius';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useIsWide } from '../../hooks/useIsWide';
 import { translateMessage } from '../../i18n/translateMessage';
@@ -26,6 +26,7 @@ import { FormField } from '../inputs/FormField';
 import { FormTextField } from '../inputs/FormTextField';
 import { SwitchRow } from '../inputs/ToggleRows';
 import { Divider } from '../layout/Divider';
+import { FormScroll } from '../layout/FormScroll';
 import { ScreenFrame } from '../layout/ScreenFrame';
 import { Stack } from '../layout/Stack';
 import { MapAndPanel } from '../maps/MapAndPanel';
@@ -109,10 +110,7 @@ export function PostEditor({
           />
         }
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.fields}
-        >
+        <FormScroll contentStyle={styles.fields}>
           <ChoiceChips
             label={t('shapeLabel')}
             hideLabel
@@ -199,7 +197,7 @@ export function PostEditor({
             )}
           />
           {post && <PostStatus post={post} />}
-        </ScrollView>
+        </FormScroll>
         <Divider />
         <Stack gap="sm" style={styles.footer}>
           <FailureNotice

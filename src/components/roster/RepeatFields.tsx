@@ -5,7 +5,12 @@ import { MultiChoiceChips } from '../inputs/Chips';
 import { FormField } from '../inputs/FormField';
 import { SwitchRow } from '../inputs/ToggleRows';
 import { WallClockField } from '../inputs/WallClockField';
-import { WEEKDAYS, type PlannedShift, type ShiftValues } from './shiftForm';
+import {
+  untilOf,
+  WEEKDAYS,
+  type PlannedShift,
+  type ShiftValues,
+} from './shiftForm';
 
 interface Props {
   control: Control<ShiftValues, unknown, PlannedShift>;
@@ -16,7 +21,7 @@ interface Props {
 export function RepeatFields({ control, count }: Props) {
   const { t } = useTranslation('roster');
   const format = useFormat();
-  const repeats = useWatch({ control, name: 'repeats' });
+  const [repeats, date] = useWatch({ control, name: ['repeats', 'date'] });
   return (
     <>
       <FormField
@@ -46,6 +51,7 @@ export function RepeatFields({ control, count }: Props) {
             render={field => (
               <WallClockField
                 {...field}
+                value={untilOf({ date, until: field.value })}
                 mode="date"
                 label={t('until')}
                 hint={count ? t('makesShifts', { count }) : undefined}

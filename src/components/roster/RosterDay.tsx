@@ -1,4 +1,5 @@
 import type { Shift } from '@guard/core/schemas/shift';
+import type { Span } from '@guard/core/time/spans';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,10 +16,13 @@ import { RosterEntry } from './RosterEntry';
 export interface RosterDayProps {
   date: string;
   isToday: boolean;
+  view: 'post' | 'guard';
   shifts: readonly Shift[];
+  /** Of a post that is manned round the clock. */
+  gaps: readonly Span[];
   onOpen: (shift: Shift) => void;
   /** Left out for a post that takes no new shifts. */
-  onAssign?: (date: string) => void;
+  onAssign?: (date: string, gap?: Span) => void;
 }
 
 /** A day of the week on a phone. */
@@ -30,7 +34,7 @@ export function RosterDayCard(day: RosterDayProps) {
     <DayCard
       day={format.dayOfMonth(day.date)}
       weekday={day.isToday ? t('today') : format.weekday(day.date)}
-      bar={isCovered ? 'good' : 'neutral'}
+      bar={day.gaps.length > 0 ? 'warn' : isCovered ? 'good' : 'neutral'}
     >
       <Row>
         <Stack grow gap="sm">
@@ -59,29 +63,47 @@ export function RosterDayColumn(day: RosterDayProps) {
   );
 }
 
-function Shifts({
-  shifts,
-  onOpen,
-  boxed,
-}: RosterDayProps & { boxed?: boolean }) {
+function Shifts({ boxed, ...day }: RosterDayProps & { boxed?: boolean }) {
   const { t } = useTranslation('roster');
+  const format = useFormat();
   const styles = useStyles();
-  if (shifts.length === 0) {
+  const look = [styles.shift, boxed && styles.boxed];
+  const entries = [
+    ...day.shifts.map(shift => ({ from: Date.parse(shift.startAt), shift })),
+    ...day.gaps,
+  ].sort((a, b) => a.from - b.from);
+  if (entries.length === 0) {
     return (
       <Txt variant="caption" tone="muted" align={boxed ? 'center' : 'left'}>
         {t('noShifts')}
       </Txt>
     );
   }
-  return shifts.map(shift => (
-    <Tappable
-      key={shift.id}
-      onPress={() => onOpen(shift)}
-      style={[styles.shift, boxed && styles.boxed]}
-    >
-      <RosterEntry shift={shift} />
-    </Tappable>
-  ));
+  const titleField = day.view === 'post' ? 'memberName' : 'postName';
+  return entries.map(entry =>
+    'shift' in entry ? (
+      <Tappable
+        key={entry.shift.id}
+        onPress={() => day.onOpen(entry.shift)}
+        style={look}
+      >
+        <RosterEntry shift={entry.shift} title={entry.shift[titleField]} />
+      </Tappable>
+    ) : (
+      <Tappable
+        key={entry.from}
+        onPress={() => day.onAssign?.(day.date, entry)}
+        style={[look, styles.gap]}
+      >
+        <Txt variant="label" tone="warn">
+          {t('gap')}
+        </Txt>
+        <Txt variant="caption">
+          {format.timeRange(entry.from, entry.to).replace(/00:00$/, '24:00')}
+        </Txt>
+      </Tappable>
+    ),
+  );
 }
 
 function AssignButton({ date, onAssign }: RosterDayProps) {
@@ -113,8 +135,14 @@ const useStyles = themedStyles(colors => ({
   today: { borderColor: colors.good.text },
   centred: { alignItems: 'center' },
   shift: { gap: 2, justifyContent: 'center' },
+  gap: {
+    paddingHorizontal: 6,
+    borderRadius: radius.small,
+    backgroundColor: colors.warn.tint,
+  },
   boxed: {
-    padding: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: 6,
     borderRadius: radius.small,
     backgroundColor: colors.field,
   },

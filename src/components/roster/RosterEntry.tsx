@@ -10,7 +10,7 @@ import { Badges } from '../text/Badge';
 import { Txt } from '../text/Txt';
 
 /** A shift that a commander cut short is shown only as far as it held its guard. */
-export function RosterEntry({ shift }: { shift: Shift }) {
+export function RosterEntry({ shift, title }: { shift: Shift; title: string }) {
   const { t } = useTranslation('roster');
   const format = useFormat();
   const isCancelled = shift.status === 'cancelled';
@@ -23,7 +23,7 @@ export function RosterEntry({ shift }: { shift: Shift }) {
         tone={isCancelled ? 'muted' : 'plain'}
         style={isCancelled && styles.struck}
       >
-        {shift.memberName}
+        {title}
       </Txt>
       <Row wrap gap="xs" style={styles.apart}>
         <Txt variant="caption" tone="muted">

@@ -1,40 +1,50 @@
+import { gapsOn } from '@guard/core/roster/gaps';
+import { heldSpans } from '@guard/core/roster/heldTime';
 import type { Post } from '@guard/core/schemas/post';
-import { addDays, instantAt } from '@guard/core/time/calendar';
-import { toIso } from '@guard/core/time/units';
+import { addDays, datesFrom, instantAt } from '@guard/core/time/calendar';
+import type { Span } from '@guard/core/time/spans';
+import { MINUTE, toIso } from '@guard/core/time/units';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import { useIsWide } from '../../hooks/useIsWide';
+import { useNow } from '../../hooks/useNow';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { shiftsApi } from '../../redux/endpoints/shifts';
 import { FailureNotice } from '../feedback/FailureNotice';
 import { Pending } from '../feedback/Pending';
 import { Stack } from '../layout/Stack';
+import { instantsOf } from '../shift-actions/actedShift';
 import { RosterDayCard, RosterDayColumn } from './RosterDay';
-import { WEEKDAYS } from './shiftForm';
 
 interface Props {
   post: Post;
+  /** Shows this guard's shifts at every post instead. */
+  memberId?: string;
   monday: string;
-  today: string;
 }
 
-/** A post's shifts, each under the day on which it starts. */
-export function RosterWeek({ post, monday, today }: Props) {
+/** In a narrower window, a column would break long names mid-word. */
+const COLUMNS_FROM_WIDTH = 1280;
+
+/** A week's shifts and gaps, each under the day on which it starts. */
+export function RosterWeek({ post, memberId, monday }: Props) {
   const navigation = useNavigation();
   const format = useFormat();
-  const isWide = useIsWide();
-  const midnight = (date: string) =>
-    toIso(instantAt(date, '00:00', format.zone));
+  const now = useNow(MINUTE);
+  const { width, fontScale } = useWindowDimensions();
+  const hasColumns = width / fontScale >= COLUMNS_FROM_WIDTH;
+  const midnight = (days: number) =>
+    toIso(instantAt(addDays(monday, days), '00:00', format.zone));
   const {
     currentData: shifts,
     error,
     refetch,
   } = shiftsApi.useShiftsQuery({
     query: {
-      postId: post.id,
-      from: midnight(monday),
-      to: midnight(addDays(monday, 7)),
+      ...(memberId ? { memberId } : { postId: post.id }),
+      from: midnight(0),
+      // Sunday night's gap ends with Monday's first shift.
+      to: midnight(8),
     },
   });
   useRefetchOnReturn(refetch);
@@ -42,25 +52,46 @@ export function RosterWeek({ post, monday, today }: Props) {
     return <Pending error={error} onRetry={refetch} />;
   }
 
-  const Day = isWide ? RosterDayColumn : RosterDayCard;
-  const assign = (date: string) =>
-    navigation.navigate('ShiftForm', { postId: post.id, date });
+  const view = memberId ? 'guard' : 'post';
+  const held = shifts.map(instantsOf).flatMap(heldSpans);
+  const gaps =
+    view === 'post' && post.active && post.roundTheClock
+      ? gapsOn(datesFrom(monday, 8), held, format.zone)
+      : [];
+  const Day = hasColumns ? RosterDayColumn : RosterDayCard;
+  const assign = (date: string, gap?: Span) => {
+    // Nobody can be late for the part of a gap that has passed.
+    const from = gap && Math.max(gap.from, now);
+    navigation.navigate('ShiftForm', {
+      view,
+      ...(memberId ? { memberId } : { postId: post.id }),
+      date: format.dateOf(from ?? date),
+      ...(from && {
+        startTime: format.time(from),
+        endTime: format.time(gap.to),
+      }),
+    });
+  };
   return (
     <>
       <FailureNotice error={error} onRetry={refetch} />
-      <Stack gap="sm" style={isWide && styles.across}>
-        {WEEKDAYS.map(weekday => addDays(monday, weekday - 1)).map(date => (
+      <Stack gap="sm" style={hasColumns && styles.across}>
+        {datesFrom(monday, 7).map(date => (
           <Day
             key={date}
             date={date}
-            isToday={date === today}
+            view={view}
+            isToday={date === format.dateOf(now)}
             shifts={shifts.filter(
               shift => format.dateOf(shift.startAt) === date,
             )}
+            gaps={gaps.filter(
+              gap => gap.to > now && format.dateOf(gap.from) === date,
+            )}
             onOpen={shift =>
-              navigation.navigate('ShiftForm', { shiftId: shift.id })
+              navigation.navigate('ShiftForm', { shiftId: shift.id, view })
             }
-            onAssign={post.active ? assign : undefined}
+            onAssign={post.active || memberId ? assign : undefined}
           />
         ))}
       </Stack>

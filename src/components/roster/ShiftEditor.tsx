@@ -12,29 +12,36 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { usePostChoices } from '../../hooks/usePostChoices';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { trustedNow } from '../../services/clock/trustedTime';
 import { PillButton } from '../buttons/PillButton';
 import { ShiftClaims } from '../claims/ShiftClaims';
 import { FailureNotice } from '../feedback/FailureNotice';
 import { Notice } from '../feedback/Notice';
-import { toast } from '../feedback/toast';
 import { ScreenHeader } from '../headers/ScreenHeader';
+import { FormClockField } from '../inputs/FormClockField';
 import { FormField } from '../inputs/FormField';
 import { PickerField } from '../inputs/PickerField';
-import { WallClockField } from '../inputs/WallClockField';
 import { ScreenFrame } from '../layout/ScreenFrame';
 import { Row, Stack } from '../layout/Stack';
 import { AskedDialog } from '../sheets/ConfirmHost';
 import { instantsOf } from '../shift-actions/actedShift';
-import { reliefEffect } from '../shift-actions/ReliefDialog';
 import { ShiftActions } from '../shift-actions/ShiftActions';
 import { badgesOf } from '../shift-actions/shiftBadges';
 import { ShiftNotices, UntrackedNotice } from '../shift-actions/ShiftNotices';
 import { Txt } from '../text/Txt';
 import { CancelShift } from './CancelShift';
 import { ClashNotice } from './ClashNotice';
+import { FollowingFields } from './FollowingFields';
+import { announce } from './PatternPreview';
 import { RepeatFields } from './RepeatFields';
-import { shiftFormSchema, timesOf, type ShiftValues } from './shiftForm';
+import { seriesFrom } from './series';
+import {
+  shiftFormSchema,
+  timesOf,
+  type PlannedShift,
+  type ShiftValues,
+} from './shiftForm';
+import { shiftQuestion } from './shiftQuestion';
+import { SwapShift } from './SwapShift';
 import { useClashes } from './useClashes';
 import { useGuardChoices } from './useGuardChoices';
 import { useSaveShift } from './useSaveShift';
@@ -42,10 +49,11 @@ import { useSaveShift } from './useSaveShift';
 interface Props {
   shift?: Shift;
   initial: ShiftValues;
+  onSaved: (plan: PlannedShift) => void;
   onDone: () => void;
 }
 
-export function ShiftEditor({ shift, initial, onDone }: Props) {
+export function ShiftEditor({ shift, initial, onSaved, onDone }: Props) {
   const { t } = useTranslation(['roster', 'common']);
   const format = useFormat();
   const posts = usePostChoices(shift?.postId);
@@ -53,23 +61,22 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
   // Edits are measured from the shift as the form first showed it.
   const [opened] = useState(shift);
   const schema = shiftFormSchema(format.zone, opened);
+  const save = useSaveShift(opened);
   const form = useApiForm({
     schema,
     defaultValues: initial,
-    question: (_, { memberId }) => {
-      const name = guards.choices?.find(each => each.value === memberId)?.label;
-      return shift && memberId && memberId !== shift.memberId
-        ? {
-            title: t('give.title', { name }),
-            message: `${t('give.ownShift', { name })} ${reliefEffect(shift, trustedNow())}`,
-            confirmLabel: t('give.confirm'),
-          }
-        : undefined;
-    },
-    save: useSaveShift(shift?.id),
-    onSaved(count) {
-      toast.success(t('saved', { count }));
-      onDone();
+    question: plan =>
+      shiftQuestion(plan, {
+        shift: plan.following ? opened : shift,
+        memberName:
+          guards.choices?.find(each => each.value === plan.memberId)?.label ??
+          '',
+        zone: format.zone,
+      }),
+    save: async (plan, edited) => ({ plan, outcome: await save(plan, edited) }),
+    onSaved({ plan, outcome }) {
+      announce(outcome);
+      onSaved(plan);
     },
   });
   // Leaves only once the form is clean, or it would ask about edits that no longer matter.
@@ -98,17 +105,12 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
     name: 'date' | 'startTime' | 'endTime',
     disabled: boolean,
   ) => (
-    <FormField
+    <FormClockField
       control={control}
       name={name}
-      render={field => (
-        <WallClockField
-          {...field}
-          mode={name === 'date' ? 'date' : 'time'}
-          label={t(name)}
-          disabled={disabled}
-        />
-      )}
+      mode={name === 'date' ? 'date' : 'time'}
+      label={t(name)}
+      disabled={disabled}
     />
   );
 
@@ -204,6 +206,8 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
                 day: format.day(times.endAt),
               },
             )}
+            {values.startTime === '00:00' &&
+              ` ${t('startsAtMidnight', { day: format.day(times.startAt) })}`}
           </Txt>
         )}
       </Stack>
@@ -219,13 +223,28 @@ export function ShiftEditor({ shift, initial, onDone }: Props) {
         />
       )}
       {shift && !isFixed && (
-        <CancelShift
-          shift={shift}
-          onCancelled={() => {
-            form.reset();
-            setCancelledHere(true);
-          }}
-        />
+        <>
+          <FollowingFields control={control} shift={shift} />
+          {Date.parse(shift.startAt) > now && (
+            <SwapShift
+              shift={shift}
+              disabled={form.formState.isDirty}
+              onSwapped={onDone}
+            />
+          )}
+          <CancelShift
+            shift={shift}
+            series={
+              values.following
+                ? seriesFrom(shift, values.followingUntil)
+                : undefined
+            }
+            onCancelled={() => {
+              form.reset();
+              setCancelledHere(true);
+            }}
+          />
+        </>
       )}
       <AskedDialog asked={form.asked} />
     </ScreenFrame>

@@ -12,6 +12,7 @@ import {
   formatInstant,
   instantAt,
 } from '@guard/core/time/calendar';
+import { parseTimeOfDay } from '@guard/core/time/parseTimeOfDay';
 import { toIso } from '@guard/core/time/units';
 import { z } from 'zod';
 import { i18n } from '../../i18n/i18n';
@@ -24,25 +25,41 @@ export interface ShiftValues {
   endTime: string;
   repeats: boolean;
   weekdays: number[];
-  until: string;
+  /** Null while it follows the date. */
+  until: string | null;
+  following: boolean;
+  followingUntil: string;
 }
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-/** The usual twelve-hour day shift, repeated for a week. */
+/** The usual twelve-hour day shift. */
 export const blankShift = (start: {
   date: string;
   postId?: string;
   memberId?: string;
+  startTime?: string;
+  endTime?: string;
 }): ShiftValues => ({
   postId: start.postId ?? '',
   memberId: start.memberId ?? '',
   date: start.date,
-  startTime: '06:00',
-  endTime: '18:00',
+  startTime: parseTimeOfDay(start.startTime ?? '') ?? '06:00',
+  endTime: parseTimeOfDay(start.endTime ?? '') ?? '18:00',
   repeats: false,
   weekdays: WEEKDAYS,
-  until: addDays(start.date, 6),
+  until: null,
+  following: false,
+  followingUntil: '',
+});
+
+/** A repeat lasts a week, unless another last date was chosen. */
+export const untilOf = ({ date, until }: Pick<ShiftValues, 'date' | 'until'>) =>
+  until ?? (dateSchema.safeParse(date).success ? addDays(date, 6) : '');
+
+export const parseTimes = (shift: { startAt: string; endAt: string }) => ({
+  startAt: Date.parse(shift.startAt),
+  endAt: Date.parse(shift.endAt),
 });
 
 /** From that time to the next usual change of shift that is over an hour away. */
@@ -115,7 +132,9 @@ export const shiftFormSchema = (zone: string, edited?: Shift) =>
       ),
     );
 
-    const repeat = values.repeats ? repeatSchema.safeParse(values) : undefined;
+    const repeat = values.repeats
+      ? repeatSchema.safeParse({ ...values, until: untilOf(values) })
+      : undefined;
     repeat?.error?.issues.forEach(({ path: [field], message }) =>
       refuse(field, field === 'until' ? i18n.t('roster:chooseDate') : message),
     );
@@ -123,7 +142,19 @@ export const shiftFormSchema = (zone: string, edited?: Shift) =>
     if (problem) {
       refuse('until', problem);
     }
-    return shift.data ? { ...shift.data, repeat: repeat?.data } : z.NEVER;
+
+    const following = values.following
+      ? { until: values.followingUntil }
+      : undefined;
+    if (following && edited && values.date !== valuesOf(edited, zone).date) {
+      refuse('date', i18n.t('roster:following.keepDate'));
+    }
+    if (following?.until && following.until < values.date) {
+      refuse('followingUntil', i18n.t('roster:following.tooEarly'));
+    }
+    return shift.data
+      ? { ...shift.data, repeat: repeat?.data, following }
+      : z.NEVER;
   });
 
 export type PlannedShift = z.output<ReturnType<typeof shiftFormSchema>>;

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../themes/metrics';
 import { themedStyles } from '../../themes/theme';
 import { PillButton } from '../buttons/PillButton';
+import { FormScroll } from '../layout/FormScroll';
 import { Txt } from '../text/Txt';
 import { Overlay } from './Overlay';
 import { PanelTitle } from './PanelTitle';
@@ -64,13 +65,7 @@ export function Dialog({
             {tall ? (
               children
             ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.body}
-                tabIndex={0}
-              >
-                {children}
-              </ScrollView>
+              <FormScroll contentStyle={styles.body}>{children}</FormScroll>
             )}
             {!!notice && <View style={styles.notice}>{notice}</View>}
             {actions && (

@@ -1,6 +1,9 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { takeBackButton } from '../../services/device/backButton';
 import { themedStyles } from '../../themes/theme';
 
 interface Props {
@@ -14,7 +17,7 @@ interface Props {
 /** What no overlay may cover. A phone puts nothing over a modal, so each draws it anew. */
 export const AboveOverlays = createContext<ReactNode>(null);
 
-/** A modal layer: it holds the focus, and Escape or Android's Back closes it. */
+/** A modal layer: it holds the focus, and Escape or Back closes it. */
 export function Overlay({
   label,
   onClose,
@@ -22,6 +25,15 @@ export function Overlay({
   children,
 }: Props) {
   const styles = useStyles();
+  const close = useStableCallback(onClose);
+  useEffect(() => takeBackButton(close), [close]);
+  // It would otherwise stay open over the next screen.
+  const screen = useContext(NavigationContext);
+  useEffect(
+    () =>
+      closesOnScrim ? screen?.addListener('blur', () => close()) : undefined,
+    [screen, closesOnScrim, close],
+  );
   const above = useContext(AboveOverlays);
   return (
     <Modal

@@ -4,6 +4,8 @@ import { FlagsScreen } from '../../screens/flags/FlagsScreen';
 import { LiveMapScreen } from '../../screens/live/LiveMapScreen';
 import { PostFormScreen } from '../../screens/posts/PostFormScreen';
 import { PostsScreen } from '../../screens/posts/PostsScreen';
+import { CopyWeeksScreen } from '../../screens/roster/CopyWeeksScreen';
+import { FillWeekScreen } from '../../screens/roster/FillWeekScreen';
 import { RosterScreen } from '../../screens/roster/RosterScreen';
 import { ShiftFormScreen } from '../../screens/roster/ShiftFormScreen';
 import { WatchScreen } from '../../screens/watch/WatchScreen';
@@ -38,6 +40,18 @@ export const commandRoutes = {
   ShiftForm: {
     component: ShiftFormScreen,
     path: 'shift',
+    roles: OPERATIONS,
+    tab: 'Roster',
+  },
+  FillWeek: {
+    component: FillWeekScreen,
+    path: 'roster/fill',
+    roles: OPERATIONS,
+    tab: 'Roster',
+  },
+  CopyWeeks: {
+    component: CopyWeeksScreen,
+    path: 'roster/copy',
     roles: OPERATIONS,
     tab: 'Roster',
   },

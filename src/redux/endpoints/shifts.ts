@@ -3,7 +3,7 @@ import { memberCalls } from '@guard/core/api/members';
 import { shiftCalls } from '@guard/core/api/shifts';
 import { allPagesQuery, api, mutation, query, type Tag } from '../api';
 
-const FOLLOWING_SHIFTS: Tag[] = ['Shifts', 'Flags', 'Timesheets'];
+export const FOLLOWING_SHIFTS: Tag[] = ['Shifts', 'Flags', 'Timesheets'];
 
 export const shiftsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -21,6 +21,7 @@ export const shiftsApi = api.injectEndpoints({
     ),
     updateShift: mutation(build, shiftCalls.update, FOLLOWING_SHIFTS),
     relieve: mutation(build, shiftCalls.relieve, FOLLOWING_SHIFTS),
+    swapShifts: mutation(build, shiftCalls.swap, FOLLOWING_SHIFTS),
     cancelShift: mutation(build, shiftCalls.cancel, FOLLOWING_SHIFTS),
     endDuty: mutation(build, dutyCalls.end, FOLLOWING_SHIFTS),
   }),

@@ -1,3 +1,4 @@
+import { dateSchema } from '@guard/core/schemas/fields';
 import { addDays, mondayOf } from '@guard/core/time/calendar';
 import { MINUTE } from '@guard/core/time/units';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
@@ -6,24 +7,23 @@ import {
   useRoute,
   type RouteProp,
 } from '@react-navigation/native';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/buttons/IconButton';
 import { PillButton } from '../../components/buttons/PillButton';
 import { RangeSwitcher } from '../../components/buttons/RangeSwitcher';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
 import { Pending } from '../../components/feedback/Pending';
 import { ScreenHeader } from '../../components/headers/ScreenHeader';
-import { PickerField } from '../../components/inputs/PickerField';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { Row } from '../../components/layout/Stack';
+import { RosterFilters } from '../../components/roster/RosterFilters';
 import { RosterWeek } from '../../components/roster/RosterWeek';
 import type { TabParams } from '../../constants/routes';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
-import { usePostChoices } from '../../hooks/usePostChoices';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { postsApi } from '../../redux/endpoints/posts';
 
@@ -31,31 +31,45 @@ export function RosterScreen() {
   const { t } = useTranslation(['roster', 'posts', 'timesheets']);
   const navigation = useNavigation();
   const tab = useNavigation<BottomTabNavigationProp<TabParams, 'Roster'>>();
-  const chosenId = useRoute<RouteProp<TabParams, 'Roster'>>().params?.postId;
+  const { params = {} } = useRoute<RouteProp<TabParams, 'Roster'>>();
+  const { memberId } = params;
   const format = useFormat();
   const today = format.dateOf(useNow(MINUTE));
-  const [weeksAhead, setWeeksAhead] = useState(0);
+  const date = dateSchema.safeParse(params.date).data ?? today;
+  const monday = mondayOf(date);
 
   const { data: posts, error, refetch } = postsApi.usePostsQuery({ query: {} });
   useRefetchOnReturn(refetch);
-  const choices = usePostChoices(chosenId);
   const post =
-    posts?.find(each => each.id === chosenId) ??
-    posts?.find(each => each.active);
+    posts?.find(each => each.id === params.postId) ??
+    posts?.find(each => each.active) ??
+    posts?.[0];
 
-  const mondayIn = (weeks: number) => addDays(mondayOf(today), 7 * weeks);
-  const nameOf = (weeks: number) =>
-    format.dateRange(mondayIn(weeks), addDays(mondayIn(weeks), 6));
-  const stepTo = (weeks: number, spokenLabel: string) => ({
-    label: nameOf(weeks),
+  const openPostId = post?.active && !memberId ? post.id : undefined;
+
+  const nameOf = (first: string) => format.dateRange(first, addDays(first, 6));
+  const stepTo = (first: string, spokenLabel: string) => ({
+    label: nameOf(first),
     spokenLabel,
-    onPress: () => setWeeksAhead(weeks),
+    onPress: () =>
+      tab.setParams({ date: first === mondayOf(today) ? undefined : first }),
   });
   const assign = () =>
     navigation.navigate('ShiftForm', {
-      postId: post?.id,
-      date: weeksAhead === 0 ? today : mondayIn(weeksAhead),
+      postId: openPostId,
+      memberId,
+      date,
+      view: memberId ? 'guard' : 'post',
     });
+  const pattern = (screen: 'FillWeek' | 'CopyWeeks', label: string) => (
+    <PillButton
+      variant="secondary"
+      label={label}
+      onPress={() =>
+        navigation.navigate(screen, { postId: openPostId, date: monday })
+      }
+    />
+  );
 
   return (
     <ScreenFrame
@@ -70,7 +84,7 @@ export function RosterScreen() {
                 label={t('timesheets:packs.open')}
                 onPress={() => navigation.navigate('ClientPacks')}
               />
-              {post?.active && (
+              {(post?.active || !!memberId) && (
                 <IconButton
                   filled
                   icon={Plus}
@@ -95,27 +109,27 @@ export function RosterScreen() {
           }}
         />
       )}
-      {post && (
+      {posts && post && (
         <>
-          <PickerField
-            {...choices}
-            label={t('post')}
-            hideLabel
-            icon={MapPin}
-            value={post.id}
-            onChange={postId => tab.setParams({ postId })}
+          <RosterFilters
+            posts={posts}
+            shown={{ postId: post.id, memberId, date }}
+            onChange={tab.setParams}
           />
+          <Row wrap>
+            {pattern('FillWeek', t('fill.action'))}
+            {pattern('CopyWeeks', t('copy.action'))}
+          </Row>
+          {!post.active && !memberId && <Notice message={t('postClosed')} />}
           <RangeSwitcher
-            current={nameOf(weeksAhead)}
+            current={nameOf(monday)}
             caption={
-              weeksAhead === 0
-                ? t('thisWeek')
-                : mondayIn(weeksAhead).slice(0, 4)
+              monday === mondayOf(today) ? t('thisWeek') : monday.slice(0, 4)
             }
-            previous={stepTo(weeksAhead - 1, t('previousWeek'))}
-            next={stepTo(weeksAhead + 1, t('nextWeek'))}
+            previous={stepTo(addDays(monday, -7), t('previousWeek'))}
+            next={stepTo(addDays(monday, 7), t('nextWeek'))}
           />
-          <RosterWeek post={post} monday={mondayIn(weeksAhead)} today={today} />
+          <RosterWeek post={post} memberId={memberId} monday={monday} />
         </>
       )}
     </ScreenFrame>

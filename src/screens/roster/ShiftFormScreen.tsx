@@ -10,6 +10,7 @@ import {
   restOfShift,
   valuesOf,
 } from '../../components/roster/shiftForm';
+import { useShowRoster } from '../../components/roster/useShowRoster';
 import type { ScreenProps } from '../../constants/routes';
 import { useFormat } from '../../hooks/useFormat';
 import { useFreshData } from '../../hooks/useFreshData';
@@ -22,7 +23,8 @@ export function ShiftFormScreen({
 }: ScreenProps<'ShiftForm'>) {
   const { t } = useTranslation('roster');
   const format = useFormat();
-  const { shiftId: id, from, ...start } = route.params ?? {};
+  const { shiftId: id, from, view, ...start } = route.params ?? {};
+  const showRoster = useShowRoster();
   const query = shiftsApi.useShiftQuery(id ? { params: { id } } : skipToken);
   const shift = useFreshData(query);
 
@@ -39,15 +41,22 @@ export function ShiftFormScreen({
     ...blankShift({ ...start, date }),
     ...(from === 'now' && restOfShift(format.time(trustedNow()))),
   };
+  const leave = () =>
+    navigation.canGoBack() ? navigation.goBack() : showRoster({});
   return (
     <ShiftEditor
       key={id}
       shift={shift}
       initial={shift ? valuesOf(shift, format.zone) : blank}
-      onDone={() =>
-        navigation.canGoBack()
-          ? navigation.goBack()
-          : navigation.navigate('Tabs', { screen: 'Roster' })
+      onDone={leave}
+      onSaved={({ postId, memberId, startAt }) =>
+        view
+          ? showRoster({
+              postId,
+              date: format.dateOf(startAt),
+              ...(view === 'guard' && { memberId }),
+            })
+          : leave()
       }
     />
   );

@@ -19,13 +19,17 @@ const mayUndo = (later: Call, earlier: Call) =>
  * Makes a write that is done once, however often the user tries it after a lost
  * reply. Once they may have undone it, asking for it again is a new request.
  */
-export async function callOnce<C extends Call>(call: C, input: CallInput<C>) {
+export async function callOnce<C extends Call>(
+  call: C,
+  input: CallInput<C>,
+  options?: { timeoutMs: number },
+) {
   const memberId = session.get()?.member.id;
   const request = JSON.stringify([memberId, call.method, call.path, input]);
   const idempotencyKey = unanswered.get(request)?.idempotencyKey ?? uuid();
   unanswered.set(request, { call, idempotencyKey });
   try {
-    const reply = await callApi(call, input, { idempotencyKey });
+    const reply = await callApi(call, input, { ...options, idempotencyKey });
     unanswered.forEach((earlier, asked) => {
       if (asked === request || mayUndo(call, earlier.call)) {
         unanswered.delete(asked);
