@@ -114,7 +114,7 @@ export const seriesCancelSchema = seriesSchema.extend(cancelShiftSchema.shape);
 export const patternOutcomeSchema = z.object({
   /** Shifts that were made, changed or cancelled. */
   saved: z.int(),
-  /** Those of them whose end has passed. */
+  /** Those of them whose start has passed. */
   past: z.int(),
   lastStartAt: z.iso.datetime().nullable(),
   /** Shifts that were already as asked. */

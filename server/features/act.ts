@@ -105,17 +105,17 @@ export function createAct(route: Route, database: Database, clock: Clock) {
     );
 
   act.inSteps = (call, steps) =>
-    act.around(call, (input, once) =>
-      database
-        .write(tx => once(tx, () => Promise.reject(UNANSWERED)))
-        .catch(async (error: unknown) => {
-          if (error !== UNANSWERED) {
-            throw error;
-          }
-          const answer = await steps(input);
-          return database.write(tx => once(tx, async () => answer));
-        }),
-    );
+    act.around(call, (input, once) => {
+      const answerWith = (work: () => ReturnType<typeof steps>) =>
+        database.write(tx => once(tx, work), input.request.caller?.agencyId);
+      return answerWith(() => Promise.reject(UNANSWERED)).catch(async error => {
+        if (error !== UNANSWERED) {
+          throw error;
+        }
+        const answer = await steps(input);
+        return answerWith(async () => answer);
+      });
+    });
 
   return act;
 }

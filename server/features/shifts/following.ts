@@ -60,6 +60,7 @@ const UNDO = new Error('A dry run is rolled back.');
 /** Runs one shift's job, and gives its refusal, if any. */
 const attempt = (
   { database }: Api,
+  { agencyId }: Caller,
   { dryRun }: Series,
   job: (tx: Tx) => Promise<void>,
 ) =>
@@ -70,7 +71,7 @@ const attempt = (
         if (dryRun) {
           throw UNDO;
         }
-      })
+      }, agencyId)
       .catch(error => error === UNDO || Promise.reject(error)),
   );
 
@@ -83,7 +84,7 @@ export async function cancelFollowing(
   const { shifts } = await loadSeries(database.read, caller.agencyId, series);
   const tally = createTally(clock.now());
   for (const listed of shifts) {
-    const refused = await attempt(api, series, async tx => {
+    const refused = await attempt(api, caller, series, async tx => {
       const shift = await findShift(tx, caller, listed.id);
       const now = clock.now();
       if (isUnderWay(shift, now)) {
@@ -159,7 +160,9 @@ export async function changeFollowing(
       tally.unchanged();
       continue;
     }
-    const refused = await attempt(api, series, tx => changeOne(tx, shift.id));
+    const refused = await attempt(api, caller, series, tx =>
+      changeOne(tx, shift.id),
+    );
     if (refused) {
       tally.skipped(shift, refused);
     }

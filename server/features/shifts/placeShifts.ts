@@ -108,7 +108,7 @@ export async function placeShifts(
               await insertShifts(tx, caller, atPost, clock.now());
             }
             return accepted;
-          });
+          }, caller.agencyId);
       earlier = [...earlier, ...placed].slice(-SHIFTS_PER_JOB);
       await giveWay();
     }

@@ -29,9 +29,9 @@ export function createTally(now: number) {
   let lastStartAt: number | null = null;
 
   return {
-    saved({ startAt, endAt }: ShiftTimes) {
+    saved({ startAt }: ShiftTimes) {
       counts.saved++;
-      counts.past += Number(endAt <= now);
+      counts.past += Number(startAt < now);
       lastStartAt = Math.max(startAt, lastStartAt ?? startAt);
     },
     unchanged: () => void counts.unchanged++,

@@ -1,4 +1,4 @@
-import { fold, searchWords } from '@guard/core/text/search';
+import { searchWords } from '@guard/core/text/search';
 
 export interface GuardChoice {
   value: string;
@@ -19,7 +19,7 @@ const nameKey = (name: string) => searchWords(name).sort().join('');
 /** Finds guards by what a commander types or pastes. */
 export function guardFinder(guards: readonly GuardChoice[]) {
   const texts = guards.map(({ label, detail = '' }) =>
-    fold(`${label} ${detail}`),
+    searchWords(`${label} ${detail}`).join(''),
   );
   const byNumber = new Map(
     guards.map(guard => [guard.detail?.toLowerCase(), guard]),

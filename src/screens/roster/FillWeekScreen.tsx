@@ -46,7 +46,7 @@ export function FillWeekScreen({ route: { params } }: ScreenProps<'FillWeek'>) {
   const [fill] = patternsApi.useFillWeekMutation();
   const nextPostId = useRef<string>(undefined);
 
-  const comingMonday = mondayOf(addDays(format.dateOf(trustedNow()), 6));
+  const comingMonday = mondayOf(addDays(format.dateOf(trustedNow()), 7));
   const shown = dateSchema.safeParse(params?.date).data ?? comingMonday;
   const form = useApiForm({
     schema: weekFormSchema(format.zone),
