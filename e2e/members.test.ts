@@ -44,14 +44,17 @@ test('a set-up link makes an agency, and an invite works once', async () => {
     'Invite link': `Open this: ${link} Thanks!`,
     'New password': PASSWORD,
   });
+  await see(invited, 'Sample Agency');
+  await see(invited, 'Sample HR');
   await press(invited, 'Save and sign in');
   await invited.getByRole('tab', { name: 'Guards' }).waitFor();
 
   const late = await site.open();
   await late.goto(link);
-  await fill(late, { 'New password': PASSWORD });
-  await press(late, 'Save and sign in');
-  await see(late, 'This invite has been used or has expired');
+  await see(late, 'This invite no longer works');
+  await seeNo(late, 'New password');
+  await press(late, 'Sign in');
+  await see(late, 'Mobile number or e-mail');
 });
 
 test('a guard is added as people type, with refusals inline and nothing lost', async () => {
@@ -194,7 +197,10 @@ test('the profile keeps its choices over a reload, and signing out leaves nothin
   expect(await page.evaluate('JSON.stringify(sessionStorage)')).not.toContain(
     hr.id,
   );
-  await fill(page, { 'E-mail': hr.member.email, Password: 'a new one!' });
+  await fill(page, {
+    'Numero ng cellphone o e-mail': hr.member.email,
+    Password: 'a new one!',
+  });
   await press(page, 'Mag-sign in');
   await page.getByRole('tab', { name: 'Guwardiya' }).waitFor();
 });

@@ -3,6 +3,7 @@ import { memberSchema, privacyNoticeQuery } from '../schemas/member';
 import { ROLES } from '../schemas/role';
 import {
   acceptInviteSchema,
+  inviteeSchema,
   passwordChangeSchema,
   refreshSchema,
   sessionSchema,
@@ -24,10 +25,18 @@ export const authCalls = {
   signIn: {
     method: 'POST',
     path: '/auth/login',
-    summary: 'Sign in; a wrong e-mail or password answers 401',
+    summary: 'Sign in; a wrong name or password answers 401',
     access: 'anyone',
     body: signInSchema,
     reply: sessionSchema,
+  },
+  invitee: {
+    method: 'POST',
+    path: '/auth/invitee',
+    summary: 'Whom an invite link is for; it stays unused',
+    access: 'anyone',
+    body: acceptInviteSchema.pick({ token: true }),
+    reply: inviteeSchema,
   },
   acceptInvite: {
     method: 'POST',

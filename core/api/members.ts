@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { idParams, pageOf } from '../schemas/fields';
+import { guardImportSchema, importReportSchema } from '../schemas/guardImport';
 import {
+  inviteCountsSchema,
   inviteSchema,
   memberChangeSchema,
   memberListQuery,
   memberSchema,
   newMemberSchema,
   referencePhotoSchema,
+  slipsRequestSchema,
 } from '../schemas/member';
 import {
   payTermsSchema,
@@ -44,6 +47,14 @@ export const memberCalls = {
     body: newMemberSchema,
     reply: memberSchema,
     status: 201,
+  },
+  import: {
+    method: 'POST',
+    path: '/members/import',
+    summary: 'Add and update guards from a list, all or nothing',
+    access: PAYROLL,
+    body: guardImportSchema,
+    reply: importReportSchema,
   },
   update: {
     method: 'PATCH',
@@ -108,6 +119,21 @@ export const memberCalls = {
     access: PAYROLL,
     params: idParams,
     reply: inviteSchema,
+  },
+  inviteCounts: {
+    method: 'GET',
+    path: '/members/invites',
+    summary: 'How many guards have not joined yet',
+    access: PAYROLL,
+    reply: inviteCountsSchema,
+  },
+  inviteSlips: {
+    method: 'POST',
+    path: '/members/invites',
+    summary: 'Invite up to 1,000 guards who have not joined, as slips to print',
+    access: PAYROLL,
+    body: slipsRequestSchema,
+    reply: 'application/pdf',
   },
   setReferencePhoto: {
     method: 'PUT',

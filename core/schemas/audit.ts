@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, pageQuery } from './fields';
+import { dateSchema, idSchema, instantSchema, pageQuery } from './fields';
 
-const AUDIT_ACTIONS = [
+export const AUDIT_ACTIONS = [
   'agency.created',
   'agency.changed',
   'member.created',
   'member.changed',
+  'member.imported',
   'member.rate_changed',
   'member.rate_removed',
   'member.photo_changed',
@@ -54,12 +55,12 @@ const valueSchema = z.union([z.string(), z.number(), z.boolean()]).nullable();
 export type AuditValue = z.infer<typeof valueSchema>;
 
 /** A value that was set; `from` is there when it replaced another. */
-const detailSchema = z.object({
+export const auditDetailSchema = z.object({
   field: z.string(),
   from: valueSchema.optional(),
   to: valueSchema,
 });
-export type AuditDetail = z.infer<typeof detailSchema>;
+export type AuditDetail = z.infer<typeof auditDetailSchema>;
 
 export const auditEntrySchema = z.object({
   id: z.string(),
@@ -71,10 +72,19 @@ export const auditEntrySchema = z.object({
   subjectId: z.string(),
   /** What the record was called at the time. */
   subject: z.string(),
-  details: z.array(detailSchema),
+  /** When the record is a shift, its start. */
+  shiftStartAt: instantSchema.nullable(),
+  details: z.array(auditDetailSchema),
 });
 export type AuditEntry = z.infer<typeof auditEntrySchema>;
 
 export const auditListQuery = pageQuery.extend({
   subjectId: idSchema.optional(),
+  /** Entries by this member, or about them and their shifts, flags and pay. */
+  memberId: idSchema.optional(),
+  action: z.enum(AUDIT_ACTIONS, 'Choose a kind of entry.').optional(),
+  /** Both days are included. */
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
 });
+export type AuditFilter = z.input<typeof auditListQuery>;

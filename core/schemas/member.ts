@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { displayMobile, parseMobile } from '../text/mobile';
 import {
   dateSchema,
   idSchema,
@@ -16,18 +17,74 @@ import {
   weekdaySchema,
 } from './payTerms';
 import { photoBase64Schema } from './photo';
-import { roleSchema } from './role';
+import { roleSchema, type Role } from './role';
 
 const NOT_AN_EMAIL = 'Enter an e-mail address, like name@example.com.';
 
-export const emailSchema = trimmedString(254, NOT_AN_EMAIL)
+const NOT_A_MOBILE = 'Enter a mobile number, like 0917 123 4567.';
+const NOT_A_SIGN_IN_NAME = 'Enter your mobile number or e-mail address.';
+const EMAIL_MAX_LENGTH = 254;
+
+export const emailSchema = trimmedString(EMAIL_MAX_LENGTH, NOT_AN_EMAIL)
   .toLowerCase()
   .regex(z.regexes.html5Email, NOT_AN_EMAIL);
+
+const mobileSchema = trimmedString(40, NOT_A_MOBILE)
+  .refine(parseMobile, NOT_A_MOBILE)
+  .overwrite(typed => parseMobile(typed) ?? typed);
+
+/** A blank one is null. */
+const orBlank = (schema: z.ZodString, message: string) =>
+  trimmedString(EMAIL_MAX_LENGTH, message)
+    .transform(text => text || null)
+    .pipe(schema.nullable())
+    .nullish();
+
+/** As it is stored, so that all its spellings are one name. */
+export const cleanSignInName = (typed: string) =>
+  parseMobile(typed) ?? typed.trim().toLowerCase();
+
+export const signInNameSchema = trimmedString(
+  EMAIL_MAX_LENGTH,
+  NOT_A_SIGN_IN_NAME,
+)
+  .overwrite(cleanSignInName)
+  .refine(
+    name => parseMobile(name) ?? z.regexes.html5Email.test(name),
+    NOT_A_SIGN_IN_NAME,
+  )
+  .describe('An e-mail address or a mobile number.');
+
+/** A member signs in with either. */
+export const SIGN_IN_FIELDS = ['mobile', 'email'] as const;
+export type SignInField = (typeof SIGN_IN_FIELDS)[number];
+type SignInNames = Partial<Record<SignInField, string | null>>;
+
+/** The one that a member is told to use. */
+export const signInNameOf = ({ mobile, email }: SignInNames) =>
+  mobile ? displayMobile(mobile) : (email ?? '');
+
+/** Staff need an e-mail address, and a guard that or a mobile number. */
+export function missingSignInName(member: SignInNames & { role: Role }) {
+  if (member.email) {
+    return undefined;
+  }
+  if (member.role !== 'guard') {
+    return { field: 'email', message: NOT_AN_EMAIL };
+  }
+  return member.mobile
+    ? undefined
+    : {
+        field: 'mobile',
+        message: 'Enter a mobile number or an e-mail address.',
+      };
+}
 
 export const fullNameSchema = requiredText('Enter the full name.').overwrite(
   name => name.replace(/\s+/g, ' '),
 );
 
+export const EMPLOYEE_NO_MAX_LENGTH = 40;
 export const NEEDS_EMPLOYEE_NO = 'Enter the employee number.';
 
 export const memberSchema = z.object({
@@ -36,7 +93,10 @@ export const memberSchema = z.object({
   authUserId: z.string(),
   role: roleSchema,
   fullName: z.string(),
-  email: z.string(),
+  /** A guard may have a mobile number instead. */
+  email: z.string().nullable(),
+  /** Like +639171234567. An earlier app's copy lacks it. */
+  mobile: z.string().nullish(),
   /** Staff may have none. */
   employeeNo: z.string().nullable(),
   /** In force today. Commanders are sent neither this nor `restDay`. */
@@ -69,8 +129,9 @@ export const privacyNoticeQuery = z.object({
 const memberFields = z.object({
   role: roleSchema,
   fullName: fullNameSchema,
-  email: emailSchema,
-  employeeNo: optionalText(40, NEEDS_EMPLOYEE_NO)
+  email: orBlank(emailSchema, NOT_AN_EMAIL),
+  mobile: orBlank(mobileSchema, NOT_A_MOBILE),
+  employeeNo: optionalText(EMPLOYEE_NO_MAX_LENGTH, NEEDS_EMPLOYEE_NO)
     .transform(text => text || null)
     .nullish(),
   hourlyRate: typedRateSchema.nullish(),
@@ -84,6 +145,16 @@ const hasFields = ({ value }: { value: unknown }) => value instanceof Object;
 
 /** Guards need an employee number and a rate; staff may go without. */
 export const newMemberSchema = memberFields
+  .superRefine(
+    (member, context) => {
+      const missing = missingSignInName(member);
+      if (missing) {
+        const { field, message } = missing;
+        context.addIssue({ code: 'custom', path: [field], message });
+      }
+    },
+    { when: hasFields },
+  )
   .refine(member => member.role !== 'guard' || member.employeeNo, {
     error: NEEDS_EMPLOYEE_NO,
     path: ['employeeNo'],
@@ -106,7 +177,7 @@ export const activeFilter = z
   .optional();
 
 export const memberListQuery = pageQuery.extend({
-  /** Words from the name, e-mail or employee number; case and accents are ignored. */
+  /** Words from the name, e-mail or employee number, or a whole mobile number. */
   search: optionalText(NAME_MAX_LENGTH).optional(),
   role: z.enum([...roleSchema.options, 'staff'], 'Choose a role.').optional(),
   active: activeFilter,
@@ -126,4 +197,20 @@ export const referencePhotoSchema = z
 export const inviteSchema = z.object({
   link: z.string(),
   expiresAt: instantSchema,
+});
+
+export const SLIPS_PER_FILE = 1000;
+
+/** Active guards who have no password. */
+export const inviteCountsSchema = z.object({
+  /** Those with no invite that still works. */
+  uninvited: z.int(),
+  invited: z.int(),
+});
+
+export const slipsRequestSchema = z.object({
+  replace: z
+    .boolean()
+    .optional()
+    .describe('Also invites those whose invite still works, which cancels it.'),
 });

@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { MINUTE } from '../time/units';
 import { agencyNameSchema, agencySchema } from './agency';
 import { boundedString, tooManyCharacters, trimmedString } from './fields';
-import { emailSchema, fullNameSchema, memberSchema } from './member';
+import {
+  emailSchema,
+  fullNameSchema,
+  memberSchema,
+  signInNameSchema,
+} from './member';
 
 export const ACCESS_TOKEN_LIFE = 15 * MINUTE;
 
@@ -48,13 +53,19 @@ export const setUpSchema = z.object({
 });
 
 export const signInSchema = z.object({
-  email: emailSchema,
+  email: signInNameSchema,
   password: knownPasswordSchema,
 });
 
 export const acceptInviteSchema = z.object({
   token: linkTokenSchema,
   password: newPasswordSchema,
+});
+
+export const inviteeSchema = z.object({
+  agencyName: z.string(),
+  fullName: z.string(),
+  signInName: z.string(),
 });
 
 export const refreshSchema = z.object({

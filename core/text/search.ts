@@ -7,5 +7,11 @@ const MARKS = /\p{M}/gu;
 export const fold = (text: string) =>
   text.replace(MARKS, '').normalize('NFKD').replace(MARKS, '').toLowerCase();
 
-/** A record matches a search when it holds each of these. */
-export const searchWords = (typed: string) => fold(typed).split(/[\s,]+/);
+const UNSEARCHED = /[\s.'‘’ʼ`\p{Pd}]/gu;
+
+/** People spell "Dela Cruz" and "Sa’ad" with and without their spaces and signs. */
+export const searchable = (text: string) => fold(text).replace(UNSEARCHED, '');
+
+/** A record matches a search when its `searchable` text holds each of these. */
+export const searchWords = (typed: string) =>
+  typed.split(/[\s,]+/).map(searchable);

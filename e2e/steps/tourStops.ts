@@ -48,6 +48,7 @@ export async function tourStops(
       ['sign-in', 'sign-in', 'Admin'],
       ['set-up', 'setup?token=sample'],
       ['invite', 'invite'],
+      ['dead-invite', 'invite?token=sample', /expired/],
     ],
     guard: [
       ['home', 'home', shift.postName],
@@ -102,7 +103,13 @@ export async function tourStops(
       ['statement', `statements/${flag.shiftId}`, '₱'],
       ['holidays', 'holidays', '2027'],
       ['wage-areas', 'wage-areas', /minimum/, { 'wage-area': /wage area$/ }],
-      ['guards', 'guards', /SAMPLE-0|G-\d/],
+      [
+        'guards',
+        'guards',
+        /SAMPLE-0|G-\d/,
+        { 'invite-slips': /invite slips?$/i },
+      ],
+      ['import-guards', 'import-guards', 'Employee No'],
       ['confirm-faces', 'faces'],
       [
         'member',

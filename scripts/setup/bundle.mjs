@@ -2,8 +2,11 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { ROOT } from './stamps.mjs';
 
-/** The server starts it as a thread, from beside its own file. */
-const CHECKPOINTER = 'server/platform/db/checkpointer.mjs';
+/** The server starts these as threads, from beside its own file. */
+const THREADS = [
+  'server/platform/db/checkpointer.mjs',
+  'server/platform/sheets/workbookReader.mjs',
+];
 
 /**
  * Bundles a program for Node, leaving out the installed packages.
@@ -35,8 +38,10 @@ export async function bundle(entry, outfile, leftOut = []) {
  */
 export async function bundleServer(entry, outfile, leftOut) {
   await bundle(entry, outfile, leftOut);
-  fs.copyFileSync(
-    path.join(ROOT, CHECKPOINTER),
-    path.resolve(ROOT, outfile, '..', path.basename(CHECKPOINTER)),
-  );
+  for (const thread of THREADS) {
+    fs.copyFileSync(
+      path.join(ROOT, thread),
+      path.resolve(ROOT, outfile, '..', path.basename(thread)),
+    );
+  }
 }

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { cleanSignInName } from '@guard/core/schemas/member';
 import { formatInstant } from '@guard/core/time/calendar';
 import { backUp } from '../features/maintenance/backup';
 import type { CopiedPhotos } from '../features/maintenance/copyPhotos';
@@ -13,7 +14,8 @@ import {
   databaseFileIn,
   existingDatabaseFile,
 } from '../platform/storage/dataDir';
-import { createInvite, createSetUpLink } from '../records/links';
+import { createInvites, createSetUpLink } from '../records/links';
+import { memberSigningInAs } from '../records/memberIdentity';
 import { claimPurpose } from '../records/purpose';
 import { withStorage } from '../records/storage';
 import { originOf, type Settings } from './settings';
@@ -28,26 +30,23 @@ export const setUpLinkCommand = (settings: Settings) =>
     return link;
   });
 
-export async function inviteLinkCommand(settings: Settings, email: string) {
+export async function inviteLinkCommand(settings: Settings, name: string) {
   if (!settings.databaseUrl) {
     existingDatabaseFile(settings.dataDir);
   }
-  const { link } = await withStorage(settings, database =>
+  const [invite] = await withStorage(settings, database =>
     database.write(async tx => {
-      const member = await tx
-        .selectFrom('members')
-        .select(['id', 'agencyId', 'fullName', 'active'])
-        .where('email', '=', email.trim().toLowerCase())
-        .executeTakeFirst();
+      const member = await memberSigningInAs(tx, cleanSignInName(name));
       if (!member) {
-        throw new Error(`No member has the e-mail address ${email}.`);
+        const kind = name.includes('@') ? 'e-mail address' : 'mobile number';
+        throw new Error(`No member has the ${kind} ${name}.`);
       }
       const operator = { agencyId: member.agencyId, memberId: null };
       const now = systemClock.now();
-      return createInvite(tx, operator, member, originOf(settings), now);
+      return createInvites(tx, operator, [member], originOf(settings), now);
     }),
   );
-  return link;
+  return invite!.link;
 }
 
 function assertEmbedded({ databaseUrl }: Settings) {

@@ -5,6 +5,7 @@ import { type AreaTerms, changedMinimums } from '@guard/core/pay/minimumWage';
 import type { Period } from '@guard/core/periods/periodBook';
 import type { Agency } from '@guard/core/schemas/agency';
 import type { Holiday } from '@guard/core/schemas/holiday';
+import { chunksOf } from '../platform/db/chunks';
 import type { Tx } from '../platform/db/types';
 import { linesIn, saveLine } from '../records/currentLines';
 import { handedOverShiftKeys, nextClockInShiftKeys } from '../records/events';
@@ -76,19 +77,30 @@ export async function agencyChanged(
   }
 }
 
-/** A name, an employee number, an address or a role. */
-export async function memberChanged(tx: Tx, member: AgencyRecord) {
-  await touchSetup(tx, member.agencyId);
-  await touchRosters(tx, [member.id]);
-  await markStale(tx, member.agencyId, [member.id]);
+/** Their names, employee numbers, sign-in names or roles. */
+export async function membersChanged(
+  tx: Tx,
+  agencyId: string,
+  memberIds: string[],
+) {
+  for (const ids of chunksOf(memberIds)) {
+    await touchSetup(tx, agencyId);
+    await touchRosters(tx, ids);
+    await markStale(tx, agencyId, ids);
+  }
 }
 
-/** A rate or a rest day, from that date on. */
-export const payTermsChanged = (
+/** Their rates or rest days, from that date on. */
+export async function payTermsChanged(
   tx: Tx,
-  member: AgencyRecord,
+  agencyId: string,
+  memberIds: string[],
   fromDate: string,
-) => markStale(tx, member.agencyId, [member.id], fromDate);
+) {
+  for (const ids of chunksOf(memberIds)) {
+    await markStale(tx, agencyId, ids, fromDate);
+  }
+}
 
 export async function postChanged(tx: Tx, post: AgencyRecord, now: number) {
   const { storedOpen } = await loadBook(tx, post.agencyId);

@@ -11,8 +11,8 @@ import type { Clock } from '../platform/scheduling/clock';
 import { answerOnce } from '../records/idempotencyKeys';
 import { assertStillCaller } from '../records/sessions';
 
-/** Inside a write job: does the work, or gives a repeat the first reply. */
-type Once<Reply> = (tx: Tx, work: () => Promise<Reply>) => Promise<Reply>;
+/** Inside a write job: does the work, or gives a repeat its first result, which is JSON. */
+type Once = <Result>(tx: Tx, work: () => Promise<Result>) => Promise<Result>;
 
 export interface Act {
   /**
@@ -33,10 +33,7 @@ export interface Act {
   /** The same, for a handler that starts the job itself, having work to do around it. */
   around<C extends Call>(
     call: C,
-    handler: (
-      input: RouteInput<C>,
-      once: Once<CallReply<C>>,
-    ) => Promise<CallReply<C>>,
+    handler: (input: RouteInput<C>, once: Once) => Promise<CallReply<C>>,
     options?: RouteOptions,
   ): void;
   /**

@@ -3,6 +3,7 @@ import type {
   AuditDetail,
   AuditValue,
 } from '@guard/core/schemas/audit';
+import { prepareInsert } from '../platform/db/prepared';
 import type { Tx } from '../platform/db/types';
 
 /** Who acts. A command run on the server itself has no member. */
@@ -20,17 +21,26 @@ export interface AuditNote {
   details?: AuditDetail[];
 }
 
+export const auditRow = (actor: Actor, note: AuditNote) => ({
+  ...note,
+  agencyId: actor.agencyId,
+  actorId: actor.memberId,
+  details: JSON.stringify(note.details ?? []),
+});
+
+export const insertAuditRows = prepareInsert('auditEntries', {
+  agencyId: 'text',
+  at: 'bigint',
+  actorId: 'text',
+  action: 'text',
+  subjectId: 'text',
+  subject: 'text',
+  details: 'text',
+});
+
 /** Call it in the job that makes the change, so both are kept or neither is. */
 export async function recordAudit(tx: Tx, actor: Actor, note: AuditNote) {
-  await tx
-    .insertInto('auditEntries')
-    .values({
-      ...note,
-      agencyId: actor.agencyId,
-      actorId: actor.memberId,
-      details: JSON.stringify(note.details ?? []),
-    })
-    .execute();
+  await insertAuditRows(tx, [auditRow(actor, note)]);
 }
 
 type Values = Record<string, AuditValue | undefined>;

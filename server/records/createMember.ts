@@ -12,12 +12,14 @@ export async function createMember(
   member: NewMember,
   now: number,
 ) {
-  const { role, fullName, email, employeeNo, hourlyRate, restDay } = member;
+  const { role, fullName, employeeNo, hourlyRate, restDay } = member;
+  const { email = null, mobile = null } = member;
   const ids = { id: randomUUID(), agencyId: actor.agencyId };
   const identity = await claimIdentity(tx, {
     ...ids,
     fullName,
     email,
+    mobile,
     employeeNo: employeeNo ?? null,
   });
   await tx
@@ -33,7 +35,14 @@ export async function createMember(
     action: 'member.created',
     subjectId: ids.id,
     subject: fullName,
-    details: detailsOf({ role, email, employeeNo, hourlyRate, restDay }),
+    details: detailsOf({
+      role,
+      email,
+      mobile,
+      employeeNo,
+      hourlyRate,
+      restDay,
+    }).filter(({ to }) => to !== null),
   });
   return ids.id;
 }

@@ -1,7 +1,8 @@
 import { DAY, toIso } from '@guard/core/time/units';
+import { prepareInsert } from '../platform/db/prepared';
 import type { Db, Tx } from '../platform/db/types';
 import { refusal } from '../platform/http/errors';
-import { recordAudit, type Actor } from './audit';
+import { auditRow, insertAuditRows, type Actor } from './audit';
 import { hashToken, randomSecret } from './secrets';
 
 const LINK_LIFE = 7 * DAY;
@@ -13,15 +14,18 @@ const DEAD_LINK: Record<LinkKind, string> = {
   invite: 'This invite has been used or has expired. Ask for a new one.',
 };
 
-async function storeLink(tx: Tx, memberId: string | null, now: number) {
-  const token = randomSecret();
-  const expiresAt = now + LINK_LIFE;
-  await tx
-    .insertInto('links')
-    .values({ tokenHash: hashToken(token), memberId, expiresAt })
-    .execute();
-  return { token, expiresAt };
-}
+/** A member's link replaces any other of theirs. */
+const storeLinks = prepareInsert(
+  'links',
+  { tokenHash: 'text', memberId: 'text', expiresAt: 'bigint' },
+  { key: ['memberId'], update: ['tokenHash', 'expiresAt'] },
+);
+
+const linkRow = (token: string, memberId: string | null, now: number) => ({
+  tokenHash: hashToken(token),
+  memberId,
+  expiresAt: now + LINK_LIFE,
+});
 
 export const revokeInvite = (tx: Tx, memberId: string) =>
   tx.deleteFrom('links').where('memberId', '=', memberId).execute();
@@ -36,33 +40,42 @@ export const redateLinks = (tx: Tx, now: number) =>
 
 /** A one-time link that creates an agency. */
 export async function createSetUpLink(tx: Tx, origin: string, now: number) {
-  const { token } = await storeLink(tx, null, now);
+  const token = randomSecret();
+  await storeLinks(tx, [linkRow(token, null, now)]);
   return { token, link: `${origin}/app/setup?token=${token}` };
 }
 
-/** A one-time link with which a member chooses a password. It replaces any other. */
-export async function createInvite(
+/** For each member, a one-time link with which they choose a password. */
+export async function createInvites(
   tx: Tx,
   actor: Actor,
-  member: { id: string; fullName: string; active: number },
+  members: { id: string; fullName: string; active: number }[],
   origin: string,
   now: number,
 ) {
-  if (!member.active) {
+  if (members.some(member => !member.active)) {
     throw refusal('inactive', 'Reactivate this member before inviting them.');
   }
-  await revokeInvite(tx, member.id);
-  const { token, expiresAt } = await storeLink(tx, member.id, now);
-  await recordAudit(tx, actor, {
-    at: now,
-    action: 'member.invited',
-    subjectId: member.id,
-    subject: member.fullName,
-  });
-  return {
+  const tokens = members.map(() => randomSecret());
+  await storeLinks(
+    tx,
+    members.map(({ id }, index) => linkRow(tokens[index]!, id, now)),
+  );
+  await insertAuditRows(
+    tx,
+    members.map(({ id, fullName }) =>
+      auditRow(actor, {
+        at: now,
+        action: 'member.invited',
+        subjectId: id,
+        subject: fullName,
+      }),
+    ),
+  );
+  return tokens.map(token => ({
     link: `${origin}/app/invite?token=${token}`,
-    expiresAt: toIso(expiresAt),
-  };
+    expiresAt: toIso(now + LINK_LIFE),
+  }));
 }
 
 export async function findLink(

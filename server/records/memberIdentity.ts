@@ -1,50 +1,86 @@
+import { SIGN_IN_FIELDS, type SignInField } from '@guard/core/schemas/member';
 import { searchColumns } from '../platform/db/search';
-import type { Tx } from '../platform/db/types';
+import type { Db, Tx } from '../platform/db/types';
 import { refusal } from '../platform/http/errors';
+import type { MemberRow } from './members';
 
-interface Identity {
-  id: string;
-  agencyId: string;
-  fullName: string;
-  email: string;
-  employeeNo: string | null;
+type Names = Pick<MemberRow, 'fullName' | 'email' | 'mobile' | 'employeeNo'>;
+type UniqueField = SignInField | 'employeeNo';
+
+export const employeeKeyOf = (employeeNo: string) =>
+  employeeNo.normalize('NFKC').toLowerCase();
+
+export const identityColumns = ({
+  fullName,
+  email,
+  mobile,
+  employeeNo,
+}: Names) => ({
+  fullName,
+  email,
+  mobile,
+  employeeNo,
+  employeeKey: employeeNo && employeeKeyOf(employeeNo),
+  ...searchColumns(fullName, email, employeeNo),
+});
+
+/** Sign-in names no agency, so such a name is unique across all of them. */
+export const memberSigningInAs = (db: Db, name: string) =>
+  db
+    .selectFrom('members')
+    .selectAll()
+    .where(name.includes('@') ? 'email' : 'mobile', '=', name)
+    .executeTakeFirst();
+
+const TAKEN = {
+  email: { code: 'email_taken', what: 'That e-mail address' },
+  mobile: { code: 'mobile_taken', what: 'That mobile number' },
+  employeeNo: { code: 'employee_no_taken', what: 'That employee number' },
+};
+
+/** Another agency's member is never named. */
+export function takenMessage(
+  field: UniqueField,
+  holder: MemberRow,
+  agencyId: string,
+) {
+  const { what } = TAKEN[field];
+  if (holder.agencyId !== agencyId) {
+    return `${what} is already in use.`;
+  }
+  return holder.active
+    ? `${what} belongs to ${holder.fullName}.`
+    : `${what} is kept for ${holder.fullName}, who is deactivated. Reactivate them, or change it on their page.`;
 }
 
-/** The columns that name a member, once their e-mail and number are known to be free. */
-export async function claimIdentity(tx: Tx, member: Identity) {
-  const { id, agencyId, fullName, email, employeeNo } = member;
-  const employeeKey = employeeNo?.normalize('NFKC').toLowerCase() ?? null;
-  const others = tx
-    .selectFrom('members')
-    .select('fullName')
-    .where('id', '!=', id);
+/** The columns that name a member, once those that are unique are known to be free. */
+export async function claimIdentity(
+  tx: Tx,
+  member: Names & Pick<MemberRow, 'id' | 'agencyId'>,
+) {
+  const { id, agencyId } = member;
+  const columns = identityColumns(member);
+  function assertFree(field: UniqueField, holder: MemberRow | undefined) {
+    if (holder && holder.id !== id) {
+      const message = takenMessage(field, holder, agencyId);
+      throw refusal(TAKEN[field].code, message, field);
+    }
+  }
 
-  // Sign-in names no agency, so an address is unique across all of them.
-  if (await others.where('email', '=', email).executeTakeFirst()) {
-    throw refusal(
-      'email_taken',
-      'That e-mail address is already in use.',
-      'email',
-    );
+  for (const field of SIGN_IN_FIELDS) {
+    const name = member[field];
+    if (name) {
+      assertFree(field, await memberSigningInAs(tx, name));
+    }
   }
-  const holder =
-    employeeKey &&
-    (await others
+  if (columns.employeeKey) {
+    const holder = await tx
+      .selectFrom('members')
+      .selectAll()
       .where('agencyId', '=', agencyId)
-      .where('employeeKey', '=', employeeKey)
-      .executeTakeFirst());
-  if (holder) {
-    throw refusal(
-      'employee_no_taken',
-      `That employee number belongs to ${holder.fullName}.`,
-      'employeeNo',
-    );
+      .where('employeeKey', '=', columns.employeeKey)
+      .executeTakeFirst();
+    assertFree('employeeNo', holder);
   }
-  return {
-    fullName,
-    email,
-    employeeNo,
-    employeeKey,
-    ...searchColumns(fullName, email, employeeNo),
-  };
+  return columns;
 }

@@ -26,6 +26,7 @@ export const withoutPay = (row: MemberRow): Member => ({
   role: row.role,
   fullName: row.fullName,
   email: row.email,
+  mobile: row.mobile,
   employeeNo: row.employeeNo,
   referencePhotoPath: row.referencePhotoPath,
   active: row.active === 1,

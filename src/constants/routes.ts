@@ -56,6 +56,7 @@ export type StackParams = {
   ReferenceSelfie: { memberId: string };
   AdoptSelfie: { memberId: string };
   ConfirmFaces: undefined;
+  ImportGuards: undefined;
 
   GuardLines: { periodId: string; memberId: string };
   ClientPacks: { periodId?: string } | undefined;

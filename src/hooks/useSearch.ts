@@ -1,4 +1,4 @@
-import { fold, searchWords } from '@guard/core/text/search';
+import { searchable, searchWords } from '@guard/core/text/search';
 import { useDeferredValue, useMemo } from 'react';
 
 /**
@@ -13,7 +13,8 @@ export function useSearch<Item>(
   const deferredQuery = useDeferredValue(query);
   const isSearching = searchWords(deferredQuery).length > 0;
   const texts = useMemo(
-    () => (isSearching ? items?.map(item => fold(wordsOf(item))) : undefined),
+    () =>
+      isSearching ? items?.map(item => searchable(wordsOf(item))) : undefined,
     [items, wordsOf, isSearching],
   );
   return useMemo(() => {

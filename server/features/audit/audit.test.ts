@@ -3,8 +3,9 @@ import type { Call } from '@guard/core/api/call';
 import { claimCalls } from '@guard/core/api/claims';
 import { memberCalls } from '@guard/core/api/members';
 import { periodCalls } from '@guard/core/api/periods';
+import { shiftCalls } from '@guard/core/api/shifts';
 import { timesheetCalls } from '@guard/core/api/timesheets';
-import { toIso } from '@guard/core/time/units';
+import { DAY, toIso } from '@guard/core/time/units';
 import { expect, test } from 'vitest';
 import { agencyForTest, serverForTest } from '../../testing/serverForTest';
 import {
@@ -39,6 +40,43 @@ test('an entry says who changed what, when, and from which value', async () => {
       { field: 'effectiveFrom', to: '2027-01-18' },
     ],
   });
+});
+
+test('the trail is narrowed by person, kind and local date, and a reassignment names its day', async () => {
+  const { server, agency, admin, commander, guard, post } =
+    await agencyForTest();
+  const midnight = Date.parse('2027-01-19T00:00+08:00');
+  const shift = await agency.addShift({
+    guard,
+    post,
+    startAt: midnight + 3 * DAY,
+  });
+  const { id: memberId } = await agency.addGuard();
+  server.clock.set(midnight);
+  await commander.call(shiftCalls.update, {
+    params: shift,
+    body: { memberId },
+  });
+  const list = async (query: object) =>
+    (await admin.call(auditCalls.list, { query })).items;
+
+  const reassignment = await list({
+    memberId: commander.id,
+    from: '2027-01-19',
+  });
+  expect(new Set(reassignment.map(entry => entry.shiftStartAt))).toEqual(
+    new Set([shift.startAt]),
+  );
+  expect(await list({ from: '2027-01-19', to: '2027-01-19' })).toEqual(
+    reassignment,
+  );
+  expect(await list({ memberId: guard.id, to: '2027-01-18' })).toMatchObject([
+    { action: 'shift.created' },
+    { action: 'member.created' },
+  ]);
+  expect(await list({ action: 'post.created' })).toMatchObject([
+    { subject: post.name },
+  ]);
 });
 
 const SAVES_NOTHING = [

@@ -1,8 +1,10 @@
 import { authCalls } from '@guard/core/api/auth';
+import { signInNameOf } from '@guard/core/schemas/member';
 import type { Db, Tx } from '../../platform/db/types';
 import { ApiError, notSignedIn, refusal } from '../../platform/http/errors';
 import type { RouteInput } from '../../platform/http/route';
 import { findLink, revokeInvite, spendLink } from '../../records/links';
+import { memberSigningInAs } from '../../records/memberIdentity';
 import { loadFullMember } from '../../records/members';
 import { endSessionsOf } from '../../records/sessions';
 import type { Api } from '../api';
@@ -11,13 +13,17 @@ import { createPasswordQueue } from './passwordQueue';
 import { endSession, findSession, type Sessions } from './sessions';
 
 const wrongSignIn = () =>
-  new ApiError(401, 'wrong_sign_in', 'The e-mail or password is wrong.');
+  new ApiError(
+    401,
+    'wrong_sign_in',
+    'The mobile number, e-mail or password is wrong.',
+  );
 
-const findAccount = (db: Db, by: { email: string } | { id: string }) =>
+const findAccount = (db: Db, id: string) =>
   db
     .selectFrom('members')
     .select(['id', 'agencyId', 'passwordHash'])
-    .where(eb => eb.and({ ...by, active: 1 }))
+    .where(eb => eb.and({ id, active: 1 }))
     .executeTakeFirst();
 
 /** Whoever knew the old password, or held an invite, is shut out. */
@@ -54,6 +60,18 @@ export function registerAuthRoutes(
     });
   });
 
+  route(authCalls.invitee, async ({ body }) => {
+    const { read } = database;
+    const link = await findLink(read, 'invite', body.token, clock.now());
+    const { agencyName, fullName, ...names } = await read
+      .selectFrom('members')
+      .innerJoin('agencies', 'agencies.id', 'members.agencyId')
+      .select(['agencies.name as agencyName', 'fullName', 'email', 'mobile'])
+      .where('members.id', '=', link.memberId)
+      .executeTakeFirstOrThrow();
+    return { agencyName, fullName, signInName: signInNameOf(names) };
+  });
+
   route(authCalls.acceptInvite, async ({ body, request }) => {
     const { memberId } = await findLink(
       database.read,
@@ -61,7 +79,7 @@ export function registerAuthRoutes(
       body.token,
       clock.now(),
     );
-    const account = await findAccount(database.read, { id: memberId! });
+    const account = await findAccount(database.read, memberId!);
     const passwordHash = await passwords.hash(request, body.password);
     return database.write(async tx => {
       const link = await spendLink(tx, 'invite', body.token, clock.now());
@@ -71,19 +89,19 @@ export function registerAuthRoutes(
   });
 
   route(authCalls.signIn, async ({ body: { email, password }, request }) => {
-    const account = await findAccount(database.read, { email });
+    const account = await memberSigningInAs(database.read, email);
     const matches = await passwords.matches(
       request,
       email,
       account?.passwordHash,
       password,
     );
-    if (!account || !matches) {
+    if (!account?.active || !matches) {
       throw wrongSignIn();
     }
     return database.write(async tx => {
       // The password may have been reset while it was being checked.
-      const current = await findAccount(tx, { id: account.id });
+      const current = await findAccount(tx, account.id);
       if (current?.passwordHash !== account.passwordHash) {
         throw wrongSignIn();
       }
@@ -119,7 +137,7 @@ export function registerAuthRoutes(
     caller,
     request,
   }: RouteInput<typeof authCalls.changePassword>) {
-    const account = await findAccount(database.read, { id: caller.memberId });
+    const account = await findAccount(database.read, caller.memberId);
     const matches = await passwords.matches(
       request,
       caller.memberId,

@@ -1,8 +1,8 @@
 import type { Period } from '@guard/core/periods/periodBook';
+import { PORTRAIT } from '../../platform/pdf/pen';
+import type { Pdf } from '../../platform/pdf/writePdf';
 import type { Book } from '../../records/periods';
 import { drawLetterhead, type Letterhead } from './pdf/frame';
-import { PORTRAIT } from './pdf/pen';
-import type { Pdf } from './pdf/writePdf';
 import { dateAndTime, longDates } from './wording';
 
 /** A locked period's has nothing that a later day or a new name would change. */

@@ -5,6 +5,7 @@ import { PAYROLL } from '@guard/core/schemas/role';
 import type { TimesheetFilter } from '@guard/core/schemas/timesheet';
 import { pricedPeriod } from '../../derived/current';
 import { notAllowed } from '../../platform/http/errors';
+import { writePdf } from '../../platform/pdf/writePdf';
 import { periodName, presentPeriod } from '../../records/periods';
 import { scopeOf } from '../../records/timesheetRows';
 import type { Api } from '../api';
@@ -15,7 +16,6 @@ import { dailyTimeRecords } from './dtr/timeRecord';
 import { filterLabels } from './filterLabels';
 import { periodLetterhead, type DatedLetterhead } from './letterhead';
 import { clientPack } from './pack/clientPack';
-import { writePdf } from './pdf/writePdf';
 import { registerProofRoutes } from './proof/routes';
 import { periodWorkbook } from './workbook/workbooks';
 

@@ -1,9 +1,10 @@
 import type { AuditAction, AuditDetail } from '@guard/core/schemas/audit';
 import {
+  missingSignInName,
   NEEDS_EMPLOYEE_NO,
   type MemberChange,
 } from '@guard/core/schemas/member';
-import { memberChanged, shiftsChanged } from '../../derived/changes';
+import { membersChanged, shiftsChanged } from '../../derived/changes';
 import { toBit, type Tx } from '../../platform/db/types';
 import { refusal } from '../../platform/http/errors';
 import { detailsOf, recordAudit, type Actor } from '../../records/audit';
@@ -58,10 +59,12 @@ export async function changeMember(
     role = before.role,
     fullName = before.fullName,
     email = before.email,
+    mobile = before.mobile,
     employeeNo = before.employeeNo,
   } = change;
   const active = toBit(change.active ?? before.active === 1);
-  const after = { ...before, role, fullName, email, employeeNo, active };
+  const named = { role, fullName, email, mobile, employeeNo };
+  const after = { ...before, ...named, active };
   const { id } = after;
   const audit = (action: AuditAction, details?: AuditDetail[]) =>
     recordAudit(tx, actor, {
@@ -75,6 +78,10 @@ export async function changeMember(
   if (role === 'guard' && !employeeNo) {
     throw refusal('invalid', NEEDS_EMPLOYEE_NO, 'employeeNo');
   }
+  const missing = missingSignInName(after);
+  if (missing) {
+    throw refusal('invalid', missing.message, missing.field);
+  }
   if (isActiveAs('admin', before) && !isActiveAs('admin', after)) {
     await assertAnotherAdmin(tx, before);
   }
@@ -87,10 +94,10 @@ export async function changeMember(
     .where('id', '=', id)
     .execute();
 
-  const details = detailsOf({ role, fullName, email, employeeNo }, before);
+  const details = detailsOf(named, before);
   if (details.length > 0) {
     await audit('member.changed', details);
-    await memberChanged(tx, after);
+    await membersChanged(tx, after.agencyId, [id]);
   }
   await addSteps({ tx, actor, member: after, now }, change);
 

@@ -45,7 +45,7 @@ async function recordChange(
     subject: member.fullName,
     details,
   });
-  await payTermsChanged(tx, member, earliestDate);
+  await payTermsChanged(tx, member.agencyId, [member.id], earliestDate);
 }
 
 /** Gives the member a new rate, a new rest day or both, from a date on. */

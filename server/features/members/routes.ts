@@ -1,12 +1,12 @@
 import { memberCalls } from '@guard/core/api/members';
 import type { MemberChange } from '@guard/core/schemas/member';
 import { STAFF } from '@guard/core/schemas/role';
+import { parseMobile } from '@guard/core/text/mobile';
 import { holdsWords } from '../../platform/db/search';
 import { toBit, type Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { fetchPage, wholePage } from '../../platform/http/paging';
 import { createMember } from '../../records/createMember';
-import { createInvite } from '../../records/links';
 import {
   findMember,
   loadFullMember,
@@ -24,6 +24,8 @@ import { toShift } from '../../records/shifts';
 import type { Api } from '../api';
 import { assertMayManage, findManagedMember } from './access';
 import { changeMember } from './changeMember';
+import { registerImportRoute } from './import/route';
+import { registerInviteRoutes } from './invites';
 import { changeStep, removeStep } from './payTerms';
 import { registerReferencePhotoRoutes } from './referencePhoto';
 import { loadRosterEffect } from './rosterEffect';
@@ -42,7 +44,7 @@ async function change(
 }
 
 export function registerMemberRoutes(api: Api) {
-  const { route, act, database, clock, originOf } = api;
+  const { route, act, database, clock } = api;
   const { read } = database;
 
   const present = async (caller: Caller, rows: MemberRow[]) =>
@@ -54,7 +56,11 @@ export function registerMemberRoutes(api: Api) {
     const { search, role, active } = query;
     let members = membersOf(read, caller.agencyId);
     if (search) {
-      members = members.where(holdsWords('members.searchText', search));
+      members = members.where(eb =>
+        eb('mobile', '=', parseMobile(search) ?? '').or(
+          holdsWords('members.searchText', search),
+        ),
+      );
     }
     if (role) {
       members = members.where('role', 'in', role === 'staff' ? STAFF : [role]);
@@ -120,10 +126,7 @@ export function registerMemberRoutes(api: Api) {
     return loadFullMember(tx, member.id, now);
   });
 
-  act(memberCalls.invite, async (tx, { params, caller, request, now }) => {
-    const member = await findManagedMember(tx, caller, params.id);
-    return createInvite(tx, caller, member, originOf(request), now);
-  });
-
+  registerImportRoute(api);
+  registerInviteRoutes(api);
   registerReferencePhotoRoutes(api);
 }

@@ -3,6 +3,7 @@ import type { Call } from '@guard/core/api/call';
 import type { Role } from '@guard/core/schemas/role';
 import { DAY, HOUR, toIso } from '@guard/core/time/units';
 import { sampleSelfie } from '../../demo/sampleSelfie';
+import { asUpload } from '../../testing/sampleGuardList';
 import { POST_CENTER } from '../../testing/testAgency';
 import type { LooseInput } from '../../testing/testClient';
 import {
@@ -48,6 +49,7 @@ function accountRequests({
       who: 'anyone',
       body: { email: person.email, password },
     },
+    'POST /auth/invitee': { who: 'anyone', body: { token: 'spent' } },
     'POST /auth/accept-invite': {
       who: 'anyone',
       body: { token: 'spent', password },
@@ -69,6 +71,14 @@ function accountRequests({
       who: payroll,
       body: { role: 'guard', ...person, ...terms },
     },
+    'POST /members/import': {
+      who: payroll,
+      body: asUpload(
+        `Employee No,Name,E-mail,Daily rate\n${terms.employeeNo},Sample,${person.email},695`,
+      ),
+    },
+    'GET /members/invites': { who: payroll },
+    'POST /members/invites': { who: payroll, body: { replace: true } },
     'PATCH /members/:id': { who: payroll, ...about(guard), body: terms },
     'DELETE /members/:id': { who: payroll, ...about(guard) },
     'GET /members/:id/deactivation': { who: payroll, ...about(guard) },

@@ -5,12 +5,14 @@ import {
   PostgresIntrospector,
   sql,
   type Compilable,
+  type Insertable,
   type RawBuilder,
   type Selectable,
 } from 'kysely';
 import type { Db, Tables, Tx } from './types';
 
 type ColumnType = 'smallint' | 'integer' | 'bigint' | 'text' | 'bytea';
+type ColumnTypes<Row> = { [Name in keyof Row]: ColumnType };
 
 /**
  * As the one parameter of an SQLite statement, runs it once for each row. A
@@ -88,26 +90,27 @@ const quoted = (names: readonly string[]) =>
  */
 export function prepareInsert<
   Table extends keyof Tables,
-  Row extends Selectable<Tables[Table]>,
-  Key extends keyof Row & string,
+  Column extends keyof Selectable<Tables[Table]> & string,
+  Key extends Column,
 >(
   table: Table,
-  types: Record<keyof Row, ColumnType>,
-  { key, update }: { key: Key[]; update?: (keyof Row & string)[] },
+  types: Record<Column, ColumnType> &
+    NoInfer<ColumnTypes<Insertable<Tables[Table]>>>,
+  { key, update }: { key?: Key[]; update?: NoInfer<Column>[] } = {},
 ) {
-  const columns = Object.keys(types) as (keyof Row & string)[];
+  type Row = Pick<Selectable<Tables[Table]>, Column>;
+  const columns = Object.keys(types) as Column[];
   const changes = update?.map(name => `"${name}" = excluded."${name}"`);
+  const remedy = changes ? `update set ${changes.join(', ')}` : 'nothing';
+  const onConflict = key ? `on conflict (${quoted(key)}) do ${remedy}` : '';
   const textWith = (source: string) =>
-    `insert into "${table}" (${quoted(columns)}) ${source}
-     on conflict (${quoted(key)})
-     do ${changes ? `update set ${changes.join(', ')}` : 'nothing'}`;
+    `insert into "${table}" (${quoted(columns)}) ${source} ${onConflict}`;
   const onSqlite = textWith(`values (${columns.map(name => `@${name}`)})`);
   const lists = columns.map(
     (name, at) => `unnest($${at + 1}::${types[name]}[])`,
   );
-  const onPostgres = named(
-    `${textWith(`select ${lists}`)} returning ${quoted(key)}`,
-  );
+  const returning = key ? `returning ${quoted(key)}` : '';
+  const onPostgres = named(`${textWith(`select ${lists}`)} ${returning}`);
 
   return async (tx: Tx, rows: readonly Row[]): Promise<Pick<Row, Key>[]> => {
     if (rows.length === 0) {

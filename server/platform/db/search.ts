@@ -1,4 +1,4 @@
-import { fold, searchWords } from '@guard/core/text/search';
+import { fold, searchable, searchWords } from '@guard/core/text/search';
 import { sql, type SqlBool } from 'kysely';
 
 /** Short enough to fit in a paging cursor. */
@@ -7,7 +7,7 @@ const SORT_NAME_LENGTH = 60;
 /** The columns by which a named record is ordered and found. */
 export const searchColumns = (name: string, ...others: (string | null)[]) => ({
   sortName: [...fold(name)].slice(0, SORT_NAME_LENGTH).join(''),
-  searchText: fold([name, ...others].join(' ')),
+  searchText: [name, ...others].map(text => searchable(text ?? '')).join(' '),
 });
 
 /** True where `column` holds every typed word, each taken as plain text. */

@@ -28,6 +28,9 @@ export const notFound = (noun: string, field?: string) =>
 export const notAllowed = (message = 'Your role is not allowed to do this.') =>
   new ApiError(403, 'not_allowed', message);
 
+export const tooLarge = (message: string, field?: string) =>
+  new ApiError(413, 'too_large', message, field);
+
 export const notSignedIn = () =>
   new ApiError(401, 'not_signed_in', 'Sign in to continue.');
 

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import { giveWay } from '../scheduling/giveWay';
-import { ApiError, refusal } from './errors';
+import { refusal, tooLarge } from './errors';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -45,7 +45,7 @@ export async function readJsonBody(request: FastifyRequest, bytes: Buffer) {
     return parseJson(bytes);
   }
   if (bytes.length > UNCOUNTED_BYTES && hasTooManyValues(bytes)) {
-    throw new ApiError(413, 'too_large', 'The request holds too many values.');
+    throw tooLarge('The request holds too many values.');
   }
   await request.routeOptions.config.admitLargeBody?.(request, bytes.length);
   await giveWay();

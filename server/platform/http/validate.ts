@@ -1,6 +1,6 @@
 import { PHOTO_MAX_BASE64_LENGTH } from '@guard/core/schemas/photo';
 import { z } from 'zod';
-import { ApiError, refusal } from './errors';
+import { refusal, tooLarge } from './errors';
 
 /** For the few checks that carry no sentence of their own. */
 const plainMessage: z.core.$ZodErrorMap = ({ path }) =>
@@ -18,7 +18,7 @@ function compileOnce<Schema extends z.ZodType>(schema: Schema) {
   return compiled.get(schema) as Schema;
 }
 
-/** The cleaned value, or a 422 for its first fault; a photo too large is a 413. */
+/** The cleaned value, or a 422 for its first fault; a photo or file too large is a 413. */
 export function validate<Schema extends z.ZodType>(
   schema: Schema,
   value: unknown,
@@ -31,7 +31,9 @@ export function validate<Schema extends z.ZodType>(
   }
   const issue = result.error.issues[0]!;
   const field = issue.path.join('.') || undefined;
-  throw issue.code === 'too_big' && issue.maximum === PHOTO_MAX_BASE64_LENGTH
-    ? new ApiError(413, 'too_large', issue.message, field)
+  throw issue.code === 'too_big' &&
+    issue.origin === 'string' &&
+    issue.maximum >= PHOTO_MAX_BASE64_LENGTH
+    ? tooLarge(issue.message, field)
     : refusal('invalid', issue.message, field);
 }

@@ -44,7 +44,8 @@ export interface MembersTable {
   agencyId: string;
   role: Role;
   fullName: string;
-  email: string;
+  email: string | null;
+  mobile: string | null;
   employeeNo: string | null;
   /** `employeeNo` as it is compared. */
   employeeKey: string | null;

@@ -11,6 +11,7 @@ import { refineRates } from './migrations/finerRates';
 import { addFlagNotes } from './migrations/flagNotes';
 import { createIdempotencyKeys } from './migrations/idempotencyKeys';
 import { keepFirstRules } from './migrations/firstRules';
+import { addMobiles } from './migrations/mobiles';
 import { createPayrollTables } from './migrations/payroll';
 import { addPhoneNotes } from './migrations/phoneNotes';
 import { keepPingIntervals } from './migrations/pingIntervals';
@@ -19,6 +20,7 @@ import { addPostWatch } from './migrations/postWatch';
 import { createPrintedCover } from './migrations/printedCover';
 import { createRosterTables } from './migrations/roster';
 import { indexRowSums } from './migrations/rowSums';
+import { dropSearchSigns } from './migrations/searchSigns';
 import { addSettingsVersion } from './migrations/settingsVersion';
 import { addWageAreas } from './migrations/wageAreas';
 import { addWatch } from './migrations/watch';
@@ -51,5 +53,7 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
     addWageAreas,
     addCauses,
     addPostWatch,
+    addMobiles,
+    dropSearchSigns,
   ],
 ];

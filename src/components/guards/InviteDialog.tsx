@@ -1,4 +1,4 @@
-import type { Member } from '@guard/core/schemas/member';
+import { signInNameOf, type Member } from '@guard/core/schemas/member';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
@@ -29,7 +29,10 @@ export function InviteDialog({ member, invite, onClose }: Props) {
     linkSharing
       .share(
         invite.link,
-        t('invite.message', { agency: agency.name, email: member.email }),
+        t('invite.message', {
+          agency: agency.name,
+          name: signInNameOf(member),
+        }),
       )
       .then(
         () => setOutcome('shared'),

@@ -12,6 +12,7 @@ import { ChoiceChips } from '../inputs/Chips';
 import { SearchField } from '../inputs/SearchField';
 import { ScreenFrame } from '../layout/ScreenFrame';
 import { DataList } from '../lists/DataList';
+import { BulkActions } from './BulkActions';
 import { MemberCard } from './MemberCard';
 
 /** The searchable list behind both Guards and Staff. */
@@ -63,6 +64,7 @@ export function MemberDirectory({ kind }: { kind: 'guard' | 'staff' }) {
         renderItem={member => <MemberCard member={member} />}
         header={
           <>
+            {kind === 'guard' && <BulkActions />}
             {kind === 'guard' && <ProvisionalNotice />}
             <SearchField
               label={t(`${kind}.search`)}

@@ -1,4 +1,5 @@
 import type { Member } from '@guard/core/schemas/member';
+import { displayMobile } from '@guard/core/text/mobile';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProtectedPhoto } from '../../hooks/useProtectedPhoto';
@@ -12,6 +13,10 @@ export function MemberPortrait({ member }: { member: Member }) {
   const { t } = useTranslation('app');
   const photo = useProtectedPhoto(referencePhotoOf(member));
   const standing = [t(`role.${member.role}`), member.employeeNo];
+  const contacts = [
+    member.mobile && displayMobile(member.mobile),
+    member.email,
+  ];
   return (
     <Stack gap="sm" style={styles.portrait}>
       <Avatar name={member.fullName} photoUri={photo.uri} size={104} />
@@ -23,7 +28,7 @@ export function MemberPortrait({ member }: { member: Member }) {
           {standing.filter(Boolean).join(' · ')}
         </Txt>
         <Txt variant="caption" tone="muted" align="center" selectable>
-          {member.email}
+          {contacts.filter(Boolean).join(' · ')}
         </Txt>
       </Stack>
     </Stack>

@@ -4,6 +4,7 @@ import {
   type NewMember,
 } from '@guard/core/schemas/member';
 import type { Role } from '@guard/core/schemas/role';
+import { displayMobile } from '@guard/core/text/mobile';
 import { useState } from 'react';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useFormat } from '../../hooks/useFormat';
@@ -40,6 +41,7 @@ export function useMemberForm(
     defaultValues: {
       role: member?.role ?? newRole,
       fullName: member?.fullName ?? '',
+      mobile: displayMobile(member?.mobile ?? ''),
       email: member?.email ?? '',
       employeeNo: member?.employeeNo ?? '',
       hourlyRate: member?.hourlyRate ?? '',

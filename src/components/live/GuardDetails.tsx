@@ -8,6 +8,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { radius, space } from '../../themes/metrics';
 import { themedStyles, useTheme } from '../../themes/theme';
+import { CallButton } from '../buttons/CallButton';
 import { IconButton } from '../buttons/IconButton';
 import { ShiftClaims } from '../claims/ShiftClaims';
 import { LatestFace } from '../faces/ShiftFaces';
@@ -76,6 +77,7 @@ export function GuardDetails({
       </Row>
       <Status guard={guard} post={post} />
       {guard.clockInAt && <Readings guard={guard} />}
+      <CallButton memberId={guard.memberId} />
       {canCommand && <DutyActions guard={guard} post={post} />}
       <ShiftClaims shiftId={guard.shiftId} />
       <ValueRow

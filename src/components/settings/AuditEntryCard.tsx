@@ -1,50 +1,19 @@
-import type { AuditEntry, AuditValue } from '@guard/core/schemas/audit';
-import { instantSchema } from '@guard/core/schemas/fields';
+import type { AuditEntry } from '@guard/core/schemas/audit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useFormat } from '../../hooks/useFormat';
-import { plainWords } from '../../i18n/i18n';
 import { Card } from '../cards/Card';
 import { Stack } from '../layout/Stack';
 import { Txt } from '../text/Txt';
-
-/** Fields stored as a code, and where each code's words are. */
-const WORDS_OF_FIELD: Record<string, string> = {
-  role: 'app:role',
-  type: 'posts:type',
-  state: 'flags:state',
-  outcome: 'flags:outcome',
-  kind: 'timesheets:holiday',
-  payPeriod: 'settings:payPeriod',
-  cutOff: 'settings:cutOff',
-  cause: 'timesheets:group',
-  restDayRule: 'settings:restDayRule',
-};
+import { AuditDetails, dateAndTime } from './AuditDetails';
 
 export const AuditEntryCard = memo(({ entry }: { entry: AuditEntry }) => {
   const { t } = useTranslation('audit');
   const format = useFormat();
-  const dateAndTime = (at: string) => `${format.date(at)}, ${format.time(at)}`;
-
-  function show(field: string, value: AuditValue) {
-    if (typeof value === 'boolean') {
-      return t(value ? 'yes' : 'no');
-    }
-    if (field === 'restDay' && typeof value === 'number') {
-      return format.weekdayName(value);
-    }
-    if (field in WORDS_OF_FIELD && typeof value === 'string') {
-      return t(`${WORDS_OF_FIELD[field]}.${value}`, plainWords(value));
-    }
-    if (z.iso.date().safeParse(value).success) {
-      return format.date(String(value));
-    }
-    const instant = instantSchema.safeParse(value);
-    return instant.success
-      ? dateAndTime(instant.data)
-      : String(value ?? t('none'));
-  }
+  const details =
+    entry.shiftStartAt && entry.action !== 'shift.created'
+      ? [{ field: 'shift', to: entry.shiftStartAt }, ...entry.details]
+      : entry.details;
 
   return (
     <Card>
@@ -56,22 +25,12 @@ export const AuditEntryCard = memo(({ entry }: { entry: AuditEntry }) => {
           })}
         </Txt>
         <Txt variant="caption" tone="muted">
-          {[entry.actorName ?? t('server'), dateAndTime(entry.at)].join(' · ')}
+          {[entry.actorName ?? t('server'), dateAndTime(format, entry.at)].join(
+            ' · ',
+          )}
         </Txt>
       </Stack>
-      {entry.details.length > 0 && (
-        <Stack gap="xs">
-          {entry.details.map(({ field, from, to }) => (
-            <Txt key={field} variant="caption">
-              {t(from === undefined ? 'set' : 'changed', {
-                field: t(`field.${field}`, plainWords(field)),
-                from: show(field, from ?? null),
-                to: show(field, to),
-              })}
-            </Txt>
-          ))}
-        </Stack>
-      )}
+      <AuditDetails details={details} />
     </Card>
   );
 });

@@ -11,7 +11,7 @@ type Props<Values extends FieldValues, Parsed> = ComponentProps<
 >;
 
 export function EmailField<Values extends FieldValues, Parsed>(
-  field: Omit<Props<Values, Parsed>, 'label'>,
+  field: Omit<Props<Values, Parsed>, 'label'> & { label?: string },
 ) {
   const { t } = useTranslation('signIn');
   return (

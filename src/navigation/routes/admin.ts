@@ -2,6 +2,7 @@ import { PAYROLL } from '@guard/core/schemas/role';
 import { AdoptSelfieScreen } from '../../screens/guards/AdoptSelfieScreen';
 import { ConfirmFacesScreen } from '../../screens/guards/ConfirmFacesScreen';
 import { GuardsScreen } from '../../screens/guards/GuardsScreen';
+import { ImportGuardsScreen } from '../../screens/guards/ImportGuardsScreen';
 import { MemberDetailScreen } from '../../screens/guards/MemberDetailScreen';
 import { MemberFormScreen } from '../../screens/guards/MemberFormScreen';
 import { ReferenceSelfieScreen } from '../../screens/guards/ReferenceSelfieScreen';
@@ -29,6 +30,12 @@ export const adminRoutes = {
   MemberForm: {
     component: MemberFormScreen,
     path: 'member-form',
+    roles: PAYROLL,
+    tab: 'Guards',
+  },
+  ImportGuards: {
+    component: ImportGuardsScreen,
+    path: 'import-guards',
     roles: PAYROLL,
     tab: 'Guards',
   },

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CallButton } from '../../components/buttons/CallButton';
 import { MenuRow } from '../../components/buttons/MenuRow';
 import { FlaggedFace } from '../../components/faces/ShiftFaces';
 import { Notice } from '../../components/feedback/Notice';
@@ -50,6 +51,7 @@ export function FlagPage(props: { flagId: string; header?: ReactNode }) {
             <Notice tone="warn" message={t('gpsErrorMeans')} />
           )}
           <FlaggedFace flag={flag} />
+          <CallButton memberId={flag.memberId} />
           <FlagShift flag={flag} />
           {flag.kind === 'missed_check' && (
             <ShiftChecks shiftId={flag.shiftId} />

@@ -1,6 +1,7 @@
 import type { Member } from '@guard/core/schemas/member';
 import { ROLES, STAFF } from '@guard/core/schemas/role';
 import { skipToken } from '@reduxjs/toolkit/query';
+import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -84,13 +85,23 @@ function MemberEditor({
         icon={User}
         autoCapitalize="words"
         autoCorrect={false}
+        onSubmitEditing={() => form.setFocus('mobile')}
+      />
+      <FormTextField
+        control={form.control}
+        name="mobile"
+        label={t('field.mobile')}
+        hint={t(role === 'guard' ? 'field.mobileHint' : 'field.optional')}
+        icon={Phone}
+        inputMode="tel"
+        autoComplete="off"
         onSubmitEditing={() => form.setFocus('email')}
       />
       <EmailField
         control={form.control}
         name="email"
         autoComplete="off"
-        hint={t('field.emailHint')}
+        hint={t(role === 'guard' ? 'field.guardEmailHint' : 'field.emailHint')}
       />
       {isAdmin && (member || kind === 'staff') && (
         <FormField

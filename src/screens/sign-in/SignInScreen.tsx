@@ -1,5 +1,6 @@
 import { authCalls } from '@guard/core/api/auth';
 import { signInSchema } from '@guard/core/schemas/session';
+import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { PillButton } from '../../components/buttons/PillButton';
 import { FailureNotice } from '../../components/feedback/FailureNotice';
@@ -33,6 +34,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       <EmailField
         control={form.control}
         name="email"
+        label={t('signInName')}
+        icon={User}
+        autoComplete="username"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />

@@ -20,7 +20,10 @@ test('sign-in shows each failure inline, then routes by role and survives a rest
   await app.press('Sign in');
   expect(app.screen.getByText('Enter your password.')).toBeOnTheScreen();
 
-  await app.type('E-mail', ` ${hr.member.email.toUpperCase()} `);
+  await app.type(
+    'Mobile number or e-mail',
+    ` ${hr.member.email.toUpperCase()} `,
+  );
   await app.type('Password', 'not the password');
   await app.press('Sign in');
   expect(app.screen.getByRole('alert')).toHaveTextContent(/password/);

@@ -9,7 +9,7 @@ import {
 } from '@guard/core/api/call';
 import { pathOf } from '@guard/core/api/path';
 import { errorSchema } from '@guard/core/schemas/fields';
-import { SECOND } from '@guard/core/time/units';
+import { MINUTE, SECOND } from '@guard/core/time/units';
 import axios, { type AxiosResponse } from 'axios';
 import { noteServerTime } from '../clock/trustedTime';
 import { config } from '../device/config';
@@ -35,6 +35,9 @@ interface RequestParts {
 }
 
 const DEFAULT_TIMEOUT = 20 * SECOND;
+
+/** For a call that carries a file, which can run to megabytes. */
+export const FILE_TRANSFER = { timeoutMs: 10 * MINUTE };
 
 /** The member's role according to the latest reply, if it named one. */
 export const reportedRole = createObservable<{ role?: string }>({});

@@ -7,18 +7,15 @@ import { exportFileName } from '@guard/core/periods/exportFileName';
 import type { PayPeriod } from '@guard/core/schemas/period';
 import type { Statement } from '@guard/core/schemas/statement';
 import type { TimesheetFilter } from '@guard/core/schemas/timesheet';
-import { MINUTE } from '@guard/core/time/units';
 import { callApi } from '../api/callApi';
 import type { DownloadedFile } from '../api/replyBody';
+import { FILE_TRANSFER } from '../api/send';
 import { shareFile } from '../device/shareFile';
 
 export type ExportScope = Omit<TimesheetFilter, 'period' | 'search'> & {
   /** Only the DTR has the choice. */
   pay?: boolean;
 };
-
-/** Covers the whole transfer, and a large agency's DTR runs to megabytes. */
-const DOWNLOAD = { timeoutMs: 10 * MINUTE };
 
 /** The server's name is preferred: it knows whether the period was locked a moment ago. */
 const share = (
@@ -34,13 +31,13 @@ export async function shareExport(
 ) {
   const call = exportCalls[kind];
   const query = { period: period.id, ...scope };
-  const file = await callApi(call, { query }, DOWNLOAD);
+  const file = await callApi(call, { query }, FILE_TRANSFER);
   await share(file, call.reply, exportFileName(kind, period));
 }
 
 export async function shareShiftProof({ shiftId, period }: Statement) {
   const call = proofCalls.shiftProof;
-  const file = await callApi(call, { params: { id: shiftId } }, DOWNLOAD);
+  const file = await callApi(call, { params: { id: shiftId } }, FILE_TRANSFER);
   await share(file, call.reply, exportFileName('shiftProof', period));
 }
 
@@ -52,7 +49,7 @@ export async function shareGuardShifts(
   query: { from: string; to: string },
 ) {
   const call = proofCalls[kind];
-  const file = await callApi(call, { params: { id }, query }, DOWNLOAD);
+  const file = await callApi(call, { params: { id }, query }, FILE_TRANSFER);
   const dates = { startDate: query.from, endDate: query.to };
   await share(file, call.reply, exportFileName(kind, dates));
 }

@@ -1,10 +1,15 @@
 import { displayPesos } from '@guard/core/money/pesos';
 import { toRate } from '@guard/core/money/rates';
 import type { TimesheetRow } from '@guard/core/schemas/timesheet';
+import {
+  INK,
+  PORTRAIT,
+  type Pen,
+  SMALL_PRINT,
+} from '../../../platform/pdf/pen';
 import type { RowWithLines } from '../batches';
 import { asHours } from '../hours';
-import { LABEL, SMALL_PRINT } from '../pdf/frame';
-import { INK, PORTRAIT, type Pen } from '../pdf/pen';
+import { LABEL } from '../pdf/frame';
 import { bucketName } from '../wording';
 
 const BUCKET_STEP = 12;

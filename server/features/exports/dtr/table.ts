@@ -1,7 +1,14 @@
+import type { Block } from '../../../platform/pdf/paginate';
+import {
+  AMBER,
+  type Cell,
+  INK,
+  MUTED,
+  type Pen,
+  PORTRAIT,
+} from '../../../platform/pdf/pen';
 import type { RowWithLines } from '../batches';
 import { HOUR_COLUMNS, hoursOf } from '../hours';
-import type { Block } from '../pdf/paginate';
-import { AMBER, type Cell, INK, MUTED, type Pen, PORTRAIT } from '../pdf/pen';
 import { counted } from '../wording';
 import type { Entry } from './entries';
 

@@ -1,4 +1,7 @@
 import type { Period } from '@guard/core/periods/periodBook';
+import { under, type Block } from '../../../platform/pdf/paginate';
+import { PORTRAIT, type Pen } from '../../../platform/pdf/pen';
+import type { Form } from '../../../platform/pdf/writePdf';
 import { giveWay } from '../../../platform/scheduling/giveWay';
 import type { RowWithLines } from '../batches';
 import { documentOf, type DatedLetterhead } from '../letterhead';
@@ -10,10 +13,7 @@ import {
   signaturesTop,
   type Letterhead,
 } from '../pdf/frame';
-import { under, type Block } from '../pdf/paginate';
-import { PORTRAIT, type Pen } from '../pdf/pen';
 import { closedBy, drawTotal, tableHead, TOTAL_HEIGHT } from '../pdf/table';
-import type { Form } from '../pdf/writePdf';
 import { distinct } from '../wording';
 import { entriesIn } from './entries';
 import { drawSummary, heightOfSummary } from './summary';

@@ -1,6 +1,8 @@
 import type { Period } from '@guard/core/periods/periodBook';
 import type { TimesheetFilter } from '@guard/core/schemas/timesheet';
 import type { Db } from '../../../platform/db/types';
+import { LANDSCAPE, type Pen } from '../../../platform/pdf/pen';
+import type { Form } from '../../../platform/pdf/writePdf';
 import { byName, placesOf } from '../../../records/timesheetRows';
 import type { Api } from '../../api';
 import { rowsWithLines } from '../batches';
@@ -12,8 +14,6 @@ import {
   drawSignatures,
   signaturesTop,
 } from '../pdf/frame';
-import { LANDSCAPE, type Pen } from '../pdf/pen';
-import type { Form } from '../pdf/writePdf';
 import { hoursGrid } from './hoursGrid';
 import { postRecordOf } from './postRecord';
 import { unmannedList } from './unmannedList';

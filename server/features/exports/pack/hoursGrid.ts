@@ -5,11 +5,17 @@ import {
 } from '@guard/core/pay/buckets';
 import type { Period } from '@guard/core/periods/periodBook';
 import { datesOf } from '@guard/core/periods/payCalendar';
+import { under, type Block } from '../../../platform/pdf/paginate';
+import {
+  type Cell,
+  GREEN,
+  INK,
+  LANDSCAPE,
+  type Pen,
+  SMALL_PRINT,
+} from '../../../platform/pdf/pen';
 import { giveWay } from '../../../platform/scheduling/giveWay';
 import { asHours, HOUR_COLUMNS, hoursOf } from '../hours';
-import { SMALL_PRINT } from '../pdf/frame';
-import { under, type Block } from '../pdf/paginate';
-import { type Cell, GREEN, INK, LANDSCAPE, type Pen } from '../pdf/pen';
 import { closedBy, drawTotal, HEAD_TEXT, TOTAL_HEIGHT } from '../pdf/table';
 import { counted, formatDate } from '../wording';
 import type { GuardAtPost, GuardDay } from './postRecord';

@@ -2,9 +2,9 @@ import { minutesIn } from '@guard/core/judge/minutes';
 import type { AbsenceCause } from '@guard/core/pay/unmanned';
 import { dateAt } from '@guard/core/time/calendar';
 import { groupBy } from '../../../platform/db/groupBy';
+import { under, type Block } from '../../../platform/pdf/paginate';
+import { INK, LANDSCAPE, MUTED, type Pen } from '../../../platform/pdf/pen';
 import { asHours } from '../hours';
-import { under, type Block } from '../pdf/paginate';
-import { INK, LANDSCAPE, MUTED, type Pen } from '../pdf/pen';
 import { clockOn, distinct, formatDate, SEGMENT_NAMES } from '../wording';
 import type { PostRecord } from './postRecord';
 

@@ -1,8 +1,14 @@
-import { AMBER, GREEN, INK, MUTED, type Page, type Pen } from './pen';
-import { STAND_IN } from './printable';
+import {
+  AMBER,
+  GREEN,
+  INK,
+  MUTED,
+  SMALL_PRINT,
+  type Page,
+  type Pen,
+} from '../../../platform/pdf/pen';
 
 export const LABEL = { size: 6.5, weight: 'Medium', color: MUTED } as const;
-export const SMALL_PRINT = { size: 6.5, color: MUTED };
 
 export interface Letterhead {
   agencyName: string;
@@ -80,28 +86,6 @@ export function drawIdentity(
 ) {
   drawGuard(pen, page, guard);
   drawFields(pen, page, 135, { CLIENT: place.client, POST: place.postName });
-}
-
-/** Drawn last, once it is known what the page holds. */
-export function drawPageFoot(
-  pen: Pen,
-  { left, width, bottom }: Page,
-  number: number,
-  count: number,
-) {
-  if (pen.pageHasStandIn()) {
-    pen.text(
-      `“${STAND_IN}” stands in for a letter that this form cannot print. The app and the CSV files have the full text.`,
-      left,
-      bottom - 10,
-      { ...SMALL_PRINT, color: AMBER },
-    );
-  }
-  pen.text(`Page ${number} of ${count}`, left, bottom, {
-    ...SMALL_PRINT,
-    width,
-    align: 'right',
-  });
 }
 
 export const signaturesTop = (page: Page) => page.bottom - 90;

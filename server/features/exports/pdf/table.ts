@@ -1,5 +1,12 @@
-import type { Block } from './paginate';
-import { type Cell, GREEN, INK, type Page, type Pen, WHITE } from './pen';
+import type { Block } from '../../../platform/pdf/paginate';
+import {
+  type Cell,
+  GREEN,
+  INK,
+  type Page,
+  type Pen,
+  WHITE,
+} from '../../../platform/pdf/pen';
 
 export const HEAD_TEXT = { size: 6.5, weight: 'Bold', color: WHITE } as const;
 const HEAD_HEIGHT = 20;

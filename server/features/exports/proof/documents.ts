@@ -1,10 +1,10 @@
 import type { DateRange } from '@guard/core/periods/payCalendar';
 import type { Statement } from '@guard/core/schemas/statement';
+import { PORTRAIT, type Pen } from '../../../platform/pdf/pen';
+import type { Form } from '../../../platform/pdf/writePdf';
 import { giveWay } from '../../../platform/scheduling/giveWay';
 import { documentOf, periodLetterhead } from '../letterhead';
 import { drawIdentity, drawLetterhead, IDENTITY_BOTTOM } from '../pdf/frame';
-import { PORTRAIT, type Pen } from '../pdf/pen';
-import type { Form } from '../pdf/writePdf';
 import { dateAndTime, formatDate, longDates } from '../wording';
 import { loadEvidence } from './evidence';
 import type { Source } from './guardShifts';

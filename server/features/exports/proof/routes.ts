@@ -4,11 +4,11 @@ import type { DateRange } from '@guard/core/periods/payCalendar';
 import { wallClockAt } from '@guard/core/time/calendar';
 import { statementOf } from '../../../derived/current';
 import type { Caller } from '../../../platform/http/caller';
+import { writePdf } from '../../../platform/pdf/writePdf';
 import { findMember } from '../../../records/members';
 import { loadBook } from '../../../records/periods';
 import type { Api } from '../../api';
 import { download, type Pieces } from '../download';
-import { writePdf } from '../pdf/writePdf';
 import { guardWorkbook } from '../workbook/workbooks';
 import { guardProof, shiftProof } from './documents';
 import {

@@ -1,6 +1,6 @@
+import { under, type Block } from '../../../platform/pdf/paginate';
+import { INK, MUTED, PORTRAIT, type Pen } from '../../../platform/pdf/pen';
 import { giveWay } from '../../../platform/scheduling/giveWay';
-import { under, type Block } from '../pdf/paginate';
-import { INK, MUTED, PORTRAIT, type Pen } from '../pdf/pen';
 import type { Phrase } from './words';
 
 export const BOTTOM = PORTRAIT.bottom - 20;

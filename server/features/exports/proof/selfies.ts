@@ -1,10 +1,14 @@
 import { chunksOf } from '../../../platform/db/chunks';
 import { thumbnailOf } from '../../../platform/faces/picture';
+import type { Block } from '../../../platform/pdf/paginate';
+import {
+  PORTRAIT,
+  TINT,
+  type Pen,
+  SMALL_PRINT,
+} from '../../../platform/pdf/pen';
 import { createSemaphore } from '../../../platform/scheduling/semaphore';
 import type { PhotoStore } from '../../../platform/storage/photoStore';
-import { SMALL_PRINT } from '../pdf/frame';
-import type { Block } from '../pdf/paginate';
-import { PORTRAIT, TINT, type Pen } from '../pdf/pen';
 import type { ShiftEvidence } from './evidence';
 import type { Source } from './guardShifts';
 import { EVENT_NAMES, FACE_NAMES, sentences, type Times } from './words';

@@ -1,11 +1,16 @@
 import { displayPesos, parsePesos, toPesos } from '@guard/core/money/pesos';
 import type { Statement } from '@guard/core/schemas/statement';
+import { under, type Block } from '../../../platform/pdf/paginate';
+import {
+  PORTRAIT,
+  type Cell,
+  type Pen,
+  SMALL_PRINT,
+} from '../../../platform/pdf/pen';
+import type { Form } from '../../../platform/pdf/writePdf';
 import { asHours } from '../hours';
-import { drawGuard, SMALL_PRINT } from '../pdf/frame';
-import { under, type Block } from '../pdf/paginate';
-import { PORTRAIT, type Cell, type Pen } from '../pdf/pen';
+import { drawGuard } from '../pdf/frame';
 import { closedBy, drawTotal, tableHead, TOTAL_HEIGHT } from '../pdf/table';
-import type { Form } from '../pdf/writePdf';
 import { counted, formatDate } from '../wording';
 import type { Guard } from './guardShifts';
 import { BOTTOM } from './sections';

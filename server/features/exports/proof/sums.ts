@@ -1,8 +1,8 @@
 import { displayPesos } from '@guard/core/money/pesos';
 import type { TimesheetLine } from '@guard/core/schemas/line';
 import type { Statement } from '@guard/core/schemas/statement';
-import type { Block } from '../pdf/paginate';
-import { PORTRAIT, type Pen } from '../pdf/pen';
+import type { Block } from '../../../platform/pdf/paginate';
+import { PORTRAIT, type Pen } from '../../../platform/pdf/pen';
 import { bucketName, OVERRIDE_NAMES, SEGMENT_NAMES } from '../wording';
 import { drawTitle, TITLE_HEIGHT } from './sections';
 import { duration } from './words';

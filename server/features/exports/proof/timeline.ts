@@ -1,7 +1,6 @@
 import type { SegmentKind, Statement } from '@guard/core/schemas/statement';
 import { HOUR } from '@guard/core/time/units';
-import { drawFields, SMALL_PRINT } from '../pdf/frame';
-import type { Block } from '../pdf/paginate';
+import type { Block } from '../../../platform/pdf/paginate';
 import {
   AMBER,
   GREEN,
@@ -11,7 +10,9 @@ import {
   RED,
   RULE,
   type Pen,
-} from '../pdf/pen';
+  SMALL_PRINT,
+} from '../../../platform/pdf/pen';
+import { drawFields } from '../pdf/frame';
 import { SEGMENT_NAMES, STATUS_NAMES } from '../wording';
 import { timesOf } from './words';
 

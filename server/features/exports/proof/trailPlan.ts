@@ -2,10 +2,18 @@ import type { Aor, LatLng, Verdict } from '@guard/core/geofence/aor';
 import { offsetBetween } from '@guard/core/geofence/distance';
 import { boundsAround, boundsOf, centerOf } from '@guard/core/geofence/extent';
 import type { ShiftTrail, TrailPoint } from '@guard/core/schemas/ping';
+import type { Block } from '../../../platform/pdf/paginate';
+import {
+  GREEN,
+  INK,
+  MUTED,
+  PORTRAIT,
+  RED,
+  RULE,
+  type Pen,
+  SMALL_PRINT,
+} from '../../../platform/pdf/pen';
 import { giveWay } from '../../../platform/scheduling/giveWay';
-import { SMALL_PRINT } from '../pdf/frame';
-import type { Block } from '../pdf/paginate';
-import { GREEN, INK, MUTED, PORTRAIT, RED, RULE, type Pen } from '../pdf/pen';
 import { counted } from '../wording';
 import { sentences, type Times } from './words';
 

@@ -10,6 +10,8 @@ export const AMBER = '#8A5A00';
 export const RED = '#C21F1F';
 export const WHITE = '#FFFFFF';
 
+export const SMALL_PRINT = { size: 6.5, color: MUTED };
+
 /** The printed part of an A4 page, in points. */
 export interface Page {
   layout: 'portrait' | 'landscape';

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { create, type Font, type GlyphRun } from 'fontkit';
 import { LRUCache } from 'lru-cache';
-import { giveWay } from '../../../platform/scheduling/giveWay';
+import { giveWay } from '../scheduling/giveWay';
 
 export const WEIGHTS = ['Regular', 'Medium', 'Bold'] as const;
 export type Weight = (typeof WEIGHTS)[number];

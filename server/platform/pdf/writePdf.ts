@@ -1,8 +1,8 @@
 import PDFDocument from 'pdfkit';
-import { giveWay } from '../../../platform/scheduling/giveWay';
-import { drawPageFoot } from './frame';
+import { giveWay } from '../scheduling/giveWay';
 import { paginate, type Block } from './paginate';
-import { penFor, type Page, type Pen } from './pen';
+import { AMBER, penFor, SMALL_PRINT, type Page, type Pen } from './pen';
+import { STAND_IN } from './printable';
 
 /** A run of pages that are numbered together. */
 export interface Form {
@@ -21,6 +21,28 @@ export interface Pdf {
   /** A fixed date makes the same forms give the same bytes. */
   date: number;
   forms(pen: Pen): AsyncIterable<Form>;
+}
+
+/** Drawn last, once it is known what the page holds. */
+function drawPageFoot(
+  pen: Pen,
+  { left, width, bottom }: Page,
+  number: number,
+  count: number,
+) {
+  if (pen.pageHasStandIn()) {
+    pen.text(
+      `“${STAND_IN}” stands in for a letter that this form cannot print. The app and the CSV files have the full text.`,
+      left,
+      bottom - 10,
+      { ...SMALL_PRINT, color: AMBER },
+    );
+  }
+  pen.text(`Page ${number} of ${count}`, left, bottom, {
+    ...SMALL_PRINT,
+    width,
+    align: 'right',
+  });
 }
 
 /** Draws the next page only once the last has been taken, so nothing piles up. */
