@@ -37,6 +37,7 @@ const arbitraryShift = fc
     checks: fc.record({ shownAt: someMoments, answeredAt: someMoments }),
     mockedEventsAt: fc.array(minuteMark(-29, 120), { maxLength: 2 }),
     newDevice: fc.boolean(),
+    faceMismatchesAt: someMoments,
     pings: arbitraryPings(startAt - 30 * MINUTE),
     later: fc.oneof(arbitraryGap, fc.integer({ min: -MINUTE, max: 4 * HOUR })),
   })

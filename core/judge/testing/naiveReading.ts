@@ -171,6 +171,7 @@ export function naiveReading(
       raise('missed_check', dueAt, next ?? close);
     }
   }
+  facts.faceMismatchesAt?.forEach(at => raise('face_mismatch', at, at));
   if (clockInAt !== null && facts.newDevice) {
     raise('new_device', clockInAt, clockInAt);
   }

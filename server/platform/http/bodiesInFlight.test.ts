@@ -160,12 +160,12 @@ test('room comes back when the sender of a call with no reply hangs up while it 
   let finish = () => {};
   const busy = new Promise(resolve => (finish = resolve));
   void server.database.write(() => busy);
-  const write = vi.spyOn(server.database, 'write');
+  const flush = vi.spyOn(server.database, 'flush');
   const { uploads, hangUp } = start(16, authCalls.signOut.path, {
     'content-length': payload.length,
   });
   uploads.forEach(upload => upload.end(payload));
-  await expect.poll(() => write.mock.calls.length, patiently).toBe(16);
+  await expect.poll(() => flush.mock.calls.length, patiently).toBe(16);
   await hangUp();
   finish();
   await server.database.flush();
