@@ -44,7 +44,9 @@ test('an AOR whose commit failed judges no later ping', async () => {
   const receive = createPingIntake(server.app.api);
   server.clock.set(at('06:02'));
   const pingOutside = () =>
-    receive(guard.id, [phone.ping(at('06:01'), OUTSIDE)]);
+    receive({ agencyId: agency.id, memberId: guard.id }, [
+      phone.ping(at('06:01'), OUTSIDE),
+    ]);
   const aor = JSON.stringify({ shape: 'circle', center: OUTSIDE, radiusM: 50 });
 
   // The three share a commit only if they are quick, so the clock stands still.
