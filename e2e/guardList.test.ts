@@ -74,7 +74,7 @@ test('a list shows its problems by row, then its changes, and then a colleagueâ€
   await see(page, 'A colleague has just changed a guard');
   await see(page, 'Hourly rate: from 95.00 to 90.00');
   await press(page, 'Save 3 guards');
-  await see(page, 'Sample Guard 00002');
+  await see(page, '2 added, 1 changed');
 });
 
 test('a guard can be called from their sheet and their flag', async () => {
