@@ -22,6 +22,9 @@ export type Start = (options?: StartOptions) => ReturnType<typeof startServer>;
 /** How long requests in flight get to finish. */
 const SHUTDOWN_GRACE_MS = 20_000;
 
+/** At a change of shift, more phones connect at once than Node's 511. */
+const WAITING_CONNECTIONS = 20_000;
+
 function readTls({ tlsFiles }: Settings) {
   try {
     const tls = tlsFiles && {
@@ -38,13 +41,15 @@ function readTls({ tlsFiles }: Settings) {
 }
 
 async function listen({ http }: App, { host, port }: Settings) {
-  await http.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
-    throw new Error(
-      error.code === 'EADDRINUSE'
-        ? `Port ${port} is already in use. Stop what is using it, or set PORT.`
-        : `HOST and PORT cannot be used: ${error.message}`,
-    );
-  });
+  await http
+    .listen({ host, port, backlog: WAITING_CONNECTIONS })
+    .catch((error: NodeJS.ErrnoException) => {
+      throw new Error(
+        error.code === 'EADDRINUSE'
+          ? `Port ${port} is already in use. Stop what is using it, or set PORT.`
+          : `HOST and PORT cannot be used: ${error.message}`,
+      );
+    });
   return (http.server.address() as AddressInfo).port;
 }
 

@@ -8,7 +8,7 @@ import type { Holiday } from '@guard/core/schemas/holiday';
 import { chunksOf } from '../platform/db/chunks';
 import type { Tx } from '../platform/db/types';
 import { linesIn, saveLine } from '../records/currentLines';
-import { handedOverShiftKeys, nextClockInShiftKeys } from '../records/events';
+import { loadShiftsAroundClockIns } from '../records/events';
 import { queueSelfies } from '../records/faceQueue';
 import type { FlagRow } from '../records/flags';
 import {
@@ -21,7 +21,7 @@ import { type Book, loadBook } from '../records/periods';
 import type { StoredPing } from '../records/pings';
 import type { EventColumns } from '../records/schema/evidenceTables';
 import type { Selfie } from '../records/schema/faceTables';
-import { misjudgedSharerKeys } from '../records/sharedPhones';
+import { loadMisjudgedSharers } from '../records/sharedPhones';
 import { incrementCounters } from './counters/changeCounters';
 import { touchDepartures } from './counters/departures';
 import {
@@ -136,8 +136,10 @@ export async function holidayChanged(
 }
 
 /** Whether a phone was shared at a clock-in depends on the other guard's shift. */
-async function judgePhoneSharers(tx: Tx, shiftKey: number, now: number) {
-  const keys = await misjudgedSharerKeys(tx, shiftKey);
+async function judgePhoneSharers(tx: Tx, shiftKeys: number[], now: number) {
+  const keys = (await loadMisjudgedSharers(tx, shiftKeys)).map(
+    ({ key }) => key,
+  );
   if (keys.length > 0) {
     const shifts = await loadJudgedShiftsByKey(tx, keys);
     await judgeAfresh(tx, shifts, now, 'evidence');
@@ -174,9 +176,12 @@ export async function shiftsChanged(
     const changed = await loadJudgedShifts(tx, ids);
     await judgeAfresh(tx, changed, now, 'roster');
     await updateClaimsAround(tx, changed);
-    for (const { key } of changed.filter(shift => shift.clockInAt !== null)) {
-      await judgePhoneSharers(tx, key, now);
-    }
+    const started = changed.filter(shift => shift.clockInAt !== null);
+    await judgePhoneSharers(
+      tx,
+      started.map(shift => shift.key),
+      now,
+    );
     await touchDepartures(tx, changed, now);
     await touchRosters(
       tx,
@@ -189,20 +194,23 @@ export async function shiftsChanged(
 export const checkAsked = (tx: Tx, shift: { memberId: string }) =>
   touchRosters(tx, [shift.memberId]);
 
-/** An event or an attempt was stored. */
-export async function eventArrived(tx: Tx, event: EventColumns) {
+/** Events or attempts were stored. */
+export async function eventsArrived(
+  tx: Tx,
+  events: EventColumns[],
+  now: number,
+) {
+  const ids = events.map(event => event.id);
+  const keys = events.map(event => event.shiftKey);
   // A clock-in closes the shift before it, and is what the next one's phone is compared with.
-  const next =
-    event.kind === 'clock_in'
-      ? [
-          ...(await handedOverShiftKeys(tx, event)),
-          ...(await nextClockInShiftKeys(tx, event)),
-        ]
-      : [];
-  const shifts = await loadJudgedShiftsByKey(tx, [event.shiftKey, ...next]);
-  await judgeAfresh(tx, shifts, event.receivedAt, 'evidence');
-  await judgePhoneSharers(tx, event.shiftKey, event.receivedAt);
-  await queueSelfies(tx, [event.id]);
+  const around = await loadShiftsAroundClockIns(tx, ids);
+  const shifts = await loadJudgedShiftsByKey(tx, [
+    ...keys,
+    ...around.flatMap(({ key }) => key ?? []),
+  ]);
+  await judgeAfresh(tx, shifts, now, 'evidence');
+  await judgePhoneSharers(tx, keys, now);
+  await queueSelfies(tx, ids);
 }
 
 /** Staff added to a guard's references, or dropped some. The `distrusted` may not have shown the guard. */

@@ -3,6 +3,8 @@ import { AUTO_CLOSE_MS, EARLY_CLOCK_IN_MS } from '@guard/core/judge/limits';
 import type { AttendanceEvent } from '@guard/core/schemas/attendanceEvent';
 import { SHIFT_MAX_LENGTH } from '@guard/core/schemas/shiftLength';
 import { toIso } from '@guard/core/time/units';
+import { sql } from 'kysely';
+import { prepareForList, type List } from '../platform/db/prepared';
 import type { Db } from '../platform/db/types';
 import type { EventColumns } from './schema/evidenceTables';
 
@@ -71,32 +73,44 @@ export async function findSelfie(db: Db, agencyId: string, id: string) {
   return (await from('attendanceEvents')) ?? from('attempts');
 }
 
-/** The shift, if any, to which the guard next clocked in after this event. */
-export const nextClockInShiftKeys = async (db: Db, event: EventColumns) =>
-  (
-    await clockInsOf(db)
-      .select('shiftKey')
-      .where('memberId', '=', event.memberId)
-      .where('at', '>', event.at)
-      .orderBy('at')
-      .limit(1)
-      .execute()
-  ).map(row => row.shiftKey);
+const SENT_COLUMNS = ['memberId', 'kind', 'at'] as const;
+const afterSent = (ms: number) => sql<number>`"sent"."at" + ${sql.lit(ms)}`;
 
-/** The guard's started shifts that this clock-in may hand over from. */
-export const handedOverShiftKeys = async (
-  db: Db,
-  { memberId, at }: EventColumns,
-) =>
-  (
-    await db
-      .selectFrom('shifts')
+/**
+ * For each clock-in among these events or attempts: the guard's started shifts
+ * that it may hand over from, and the one, or null, that the guard next clocked in to.
+ */
+export const loadShiftsAroundClockIns = prepareForList(
+  'text',
+  (db, eventIds: List<string>) => {
+    const events = db
+      .selectFrom('attendanceEvents')
+      .select(SENT_COLUMNS)
+      .where('id', 'in', eventIds);
+    const attempts = unansweredAttempts(db)
+      .select(SENT_COLUMNS)
+      .where('id', 'in', eventIds);
+    const sent = db
+      .selectFrom(events.unionAll(attempts).as('sent'))
+      .where('sent.kind', '=', 'clock_in');
+    const handedOver = sent
+      .innerJoin('shifts', 'shifts.memberId', 'sent.memberId')
       .select('key')
-      .where('memberId', '=', memberId)
-      .where('startAt', '>=', at - AUTO_CLOSE_MS - SHIFT_MAX_LENGTH)
-      .where('startAt', '<', at)
-      .where('endAt', '>=', at - AUTO_CLOSE_MS)
-      .where('endAt', '<=', at + EARLY_CLOCK_IN_MS)
-      .where('clockInAt', 'is not', null)
-      .execute()
-  ).map(row => row.key);
+      .where('startAt', '>=', afterSent(-AUTO_CLOSE_MS - SHIFT_MAX_LENGTH))
+      .whereRef('startAt', '<', 'sent.at')
+      .where('endAt', '>=', afterSent(-AUTO_CLOSE_MS))
+      .where('endAt', '<=', afterSent(EARLY_CLOCK_IN_MS))
+      .where('clockInAt', 'is not', null);
+    return sent
+      .select(eb =>
+        clockInsOf(db)
+          .select('shiftKey')
+          .where('clockIns.memberId', '=', eb.ref('sent.memberId'))
+          .where('clockIns.at', '>', eb.ref('sent.at'))
+          .orderBy('clockIns.at')
+          .limit(1)
+          .as('key'),
+      )
+      .unionAll(handedOver);
+  },
+);

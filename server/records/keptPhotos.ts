@@ -41,6 +41,34 @@ const removeUnlessNamed = ({ database, photos }: Stores, path: string) =>
 /** Tidying up never changes an answer: the photo stays pending, for the sweep. */
 const leaveToSweep = () => {};
 
+/** Puts a photo on disk for a write that is about to name it. */
+export async function stagePhoto(stores: Stores, jpeg: Buffer) {
+  const { database, photos } = stores;
+  const path = await photos.save(jpeg);
+
+  async function tidyUp(isKnownNamed: boolean) {
+    if (isKnownNamed || (await isNamed(database.read, path))) {
+      await photos.confirm(path);
+    } else {
+      await removeUnlessNamed(stores, path);
+    }
+  }
+
+  return {
+    path,
+    /** Call it in the write job: a refused request with the same photo may have removed it. */
+    async ensureOnDisk() {
+      if (!photos.has(path)) {
+        await photos.save(jpeg);
+      }
+    },
+    /** Call it once the write is over, however that went. */
+    finish: ({ isKnownNamed = false } = {}) =>
+      tidyUp(isKnownNamed).catch(leaveToSweep),
+  };
+}
+export type StagedPhoto = Awaited<ReturnType<typeof stagePhoto>>;
+
 /** Runs a write job with the photo on disk, and keeps it only if a row then names it. */
 export async function writeWithPhoto<Result>(
   stores: Stores,
@@ -48,26 +76,13 @@ export async function writeWithPhoto<Result>(
   job: (tx: Tx, path: string) => Promise<Result>,
   agencyId?: string,
 ) {
-  const { database, photos } = stores;
-  const path = await photos.save(jpeg);
-
-  async function tidyUp() {
-    if (await isNamed(database.read, path)) {
-      await photos.confirm(path);
-    } else {
-      await removeUnlessNamed(stores, path);
-    }
-  }
-
-  return database
+  const photo = await stagePhoto(stores, jpeg);
+  return stores.database
     .write(async tx => {
-      // A refused request with the same photo may have removed it meanwhile.
-      if (!photos.has(path)) {
-        await photos.save(jpeg);
-      }
-      return job(tx, path);
+      await photo.ensureOnDisk();
+      return job(tx, photo.path);
     }, agencyId)
-    .finally(() => tidyUp().catch(leaveToSweep));
+    .finally(photo.finish);
 }
 
 /** Call it once a committed write has taken the photo off a row. */

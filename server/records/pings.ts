@@ -10,7 +10,6 @@ import {
   prepareInsert,
   type List,
 } from '../platform/db/prepared';
-import { selectIn } from '../platform/db/selectIn';
 import type { Bit, Db, Tx } from '../platform/db/types';
 import { loadRules, type Placed, type RulesAt } from './rulesInForce';
 import type { PingsTable } from './schema/evidenceTables';
@@ -152,17 +151,21 @@ const loadPlaces = prepareForList('bigint', (db, keys: List<number>) =>
     .where('key', 'in', keys),
 );
 
+const loadMarkRows = prepareForList('integer', (db, keys: List<number>) =>
+  db
+    .selectFrom('pings')
+    .select(['shiftKey', 'at', 'marks', 'latE7', 'lngE7', 'accuracyCm'])
+    .where('shiftKey', 'in', keys)
+    .orderBy('shiftKey')
+    .orderBy('at'),
+);
+
 /** Just what the judge needs of these shifts' pings, in time order. */
 export async function loadPingMarks(db: Db, shiftKeys: number[]) {
-  const rows = await selectIn(shiftKeys, keys =>
-    db
-      .selectFrom('pings')
-      .select(['shiftKey', 'at', 'marks', 'latE7', 'lngE7', 'accuracyCm'])
-      .where('shiftKey', 'in', keys)
-      .orderBy('shiftKey')
-      .orderBy('at'),
+  const rowsOf = groupBy(
+    await loadMarkRows(db, shiftKeys),
+    row => row.shiftKey,
   );
-  const rowsOf = groupBy(rows, row => row.shiftKey);
   const shifts = await loadPlaces(db, [...rowsOf.keys()]);
   const rulesAt = await loadRules(db, shifts);
   return new Map(

@@ -1,6 +1,7 @@
 import { EARLY_CLOCK_IN_MS, PHONE_HANDOVER_MS } from '@guard/core/judge/limits';
 import { SHIFT_MAX_LENGTH } from '@guard/core/schemas/shiftLength';
 import { sql } from 'kysely';
+import { prepareForList, type List } from '../platform/db/prepared';
 import type { Db } from '../platform/db/types';
 import { clockInsOf } from './events';
 
@@ -63,34 +64,36 @@ export const phoneSharersOf = (db: Db, shiftKey: number) =>
       'posts.name as postName',
     ]);
 
-/** Later shifts on this shift's phone whose `shared_device` flag must now come or go. */
-export async function misjudgedSharerKeys(db: Db, shiftKey: number) {
-  const clockIn = await clockInsOf(db)
-    .select(['agencyId', 'memberId', 'deviceId', 'at'])
-    .where('shiftKey', '=', shiftKey)
-    .executeTakeFirst();
-  if (!clockIn) {
-    return [];
-  }
-  const later = await clockInsWithShifts(db)
-    .select('shifts.key')
-    .where('events.deviceId', '=', clockIn.deviceId)
-    .where('events.at', '>=', clockIn.at)
-    .where('events.at', '<', clockIn.at + LONGEST_DUTY_MS)
-    .where('events.agencyId', '=', clockIn.agencyId)
-    .where('events.memberId', '<>', clockIn.memberId)
-    .where(({ eb, exists, parens, selectFrom }) => {
-      const flagged = selectFrom('flags')
-        .select('flags.key')
-        .whereRef('flags.shiftKey', '=', 'shifts.key')
-        .where('flags.kind', '=', 'shared_device')
-        .where('flags.withdrawn', '=', 0);
-      return eb(
-        parens(exists(othersOnPhone(db))),
-        '<>',
-        parens(exists(flagged)),
-      );
-    })
-    .execute();
-  return later.map(shift => shift.key);
-}
+/** Later shifts on these shifts' phones whose `shared_device` flag must now come or go. */
+export const loadMisjudgedSharers = prepareForList(
+  'bigint',
+  (db, shiftKeys: List<number>) =>
+    clockInsWithShifts(db)
+      .innerJoin(
+        'attendanceEvents as first',
+        'first.deviceId',
+        'events.deviceId',
+      )
+      .select('shifts.key')
+      .where('first.shiftKey', 'in', shiftKeys)
+      .where('first.kind', '=', 'clock_in')
+      .where('first.mocked', '=', 0)
+      .whereRef('events.at', '>=', 'first.at')
+      .where('events.at', '<', eb =>
+        eb('first.at', '+', eb.lit(LONGEST_DUTY_MS)),
+      )
+      .whereRef('events.agencyId', '=', 'first.agencyId')
+      .whereRef('events.memberId', '<>', 'first.memberId')
+      .where(({ eb, exists, parens, selectFrom }) => {
+        const flagged = selectFrom('flags')
+          .select('flags.key')
+          .whereRef('flags.shiftKey', '=', 'shifts.key')
+          .where('flags.kind', '=', 'shared_device')
+          .where('flags.withdrawn', '=', 0);
+        return eb(
+          parens(exists(othersOnPhone(db))),
+          '<>',
+          parens(exists(flagged)),
+        );
+      }),
+);

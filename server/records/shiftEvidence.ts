@@ -4,7 +4,7 @@ import { AUTO_CLOSE_MS, EARLY_CLOCK_IN_MS } from '@guard/core/judge/limits';
 import { isClockEvent } from '@guard/core/schemas/attendanceEvent';
 import { sql } from 'kysely';
 import { groupBy } from '../platform/db/groupBy';
-import { selectIn } from '../platform/db/selectIn';
+import { prepareForList, type List } from '../platform/db/prepared';
 import type { Db } from '../platform/db/types';
 import { clockInsOf, standingEvents } from './events';
 import { loadFaceMismatches } from './faceComparisons';
@@ -50,38 +50,36 @@ const nextClockInIn = (db: Db, table: 'attendanceEvents' | 'attempts') =>
       attempts.where('next.code', 'in', [...ROSTER_REFUSALS, 'too_old']),
     );
 
-const loadEvents = (db: Db, shiftKeys: number[]) =>
-  selectIn(shiftKeys, keys =>
-    standingEvents(db)
-      .select(eb =>
-        clockInsOf(db)
-          .select('clockIns.deviceId')
-          .where('clockIns.memberId', '=', eb.ref('events.memberId'))
-          .where('clockIns.at', '<', eb.ref('events.at'))
-          .orderBy('clockIns.at', 'desc')
-          .limit(1)
-          .as('previousDeviceId'),
-      )
-      .select([
-        nextClockInIn(db, 'attendanceEvents').as('nextClockInAt'),
-        nextClockInIn(db, 'attempts').as('nextAttemptAt'),
-        othersOnPhone(db).limit(1).as('sharedWithEventId'),
-      ])
-      .where('events.shiftKey', 'in', keys)
-      .orderBy('events.at'),
-  );
+const loadEvents = prepareForList('bigint', (db, keys: List<number>) =>
+  standingEvents(db)
+    .select(eb =>
+      clockInsOf(db)
+        .select('clockIns.deviceId')
+        .where('clockIns.memberId', '=', eb.ref('events.memberId'))
+        .where('clockIns.at', '<', eb.ref('events.at'))
+        .orderBy('clockIns.at', 'desc')
+        .limit(1)
+        .as('previousDeviceId'),
+    )
+    .select([
+      nextClockInIn(db, 'attendanceEvents').as('nextClockInAt'),
+      nextClockInIn(db, 'attempts').as('nextAttemptAt'),
+      othersOnPhone(db).limit(1).as('sharedWithEventId'),
+    ])
+    .where('events.shiftKey', 'in', keys)
+    .orderBy('events.at'),
+);
 
 type LoadedEvent = Awaited<ReturnType<typeof loadEvents>>[number];
 
-const loadShownChecks = (db: Db, shiftKeys: number[]) =>
-  selectIn(shiftKeys, keys =>
-    db
-      .selectFrom('phoneNotes')
-      .select(['shiftKey', 'at'])
-      .where('shiftKey', 'in', keys)
-      .where('kind', '=', 'check_shown')
-      .orderBy('at'),
-  );
+const loadShownChecks = prepareForList('bigint', (db, keys: List<number>) =>
+  db
+    .selectFrom('phoneNotes')
+    .select(['shiftKey', 'at'])
+    .where('shiftKey', 'in', keys)
+    .where('kind', '=', 'check_shown')
+    .orderBy('at'),
+);
 
 function factsOfChecks(
   clockInAt: number,

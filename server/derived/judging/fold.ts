@@ -24,14 +24,19 @@ export async function foldAfresh(db: Db, shifts: readonly JudgedShift[]) {
     const onTrail = pingsOnTrail(facts, pings);
     const last = onTrail.at(-1);
     const usable = onTrail.findLast(ping => ping.verdict !== 'unknown');
-    const position = usable ? await loadPing(db, shift.key, usable) : clockIn;
+    const usablePing = usable && (await loadPing(db, shift.key, usable));
+    const lastPing =
+      last && last !== usable
+        ? await loadPing(db, shift.key, last)
+        : usablePing;
+    const position = usablePing ?? clockIn;
     results.push({
       shift,
       folded: {
         facts,
         trail: foldTrail(facts, onTrail),
         storedPings: pings.length,
-        lastPing: last ? await loadPing(db, shift.key, last) : null,
+        lastPing: lastPing ?? null,
         position: position ? positionOf(position) : null,
       },
     });

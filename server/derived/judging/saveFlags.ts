@@ -3,8 +3,8 @@ import { PROMPT_UPLOAD_MS } from '@guard/core/judge/limits';
 import { hasBreachShrunk, matchFlags } from '@guard/core/judge/matchFlags';
 import { isSilent, type JudgedFlag } from '@guard/core/judge/trail';
 import { MINUTE } from '@guard/core/time/units';
-import type { Updateable } from 'kysely';
 import { chunksOf } from '../../platform/db/chunks';
+import { prepareUpdate } from '../../platform/db/prepared';
 import { toBit, type Tx } from '../../platform/db/types';
 import {
   editFlag,
@@ -12,18 +12,44 @@ import {
   type StandingFlag,
 } from '../../records/flags';
 import type { JudgedShift } from '../../records/judgedShifts';
-import type { FlagsTable } from '../../records/schema/evidenceTables';
 import { incrementCounters } from '../counters/changeCounters';
 import type { Ruling } from './saveJudgings';
 import { saveSilenceReasons } from './saveSilenceReasons';
 
-const judgedColumns = (shift: JudgedShift, flag: JudgedFlag) => ({
+/** Nearly every index of flags has these, so they are written only when they change. */
+const openingOf = (shift: JudgedShift, flag: JudgedFlag) => ({
   memberId: shift.memberId,
   postId: shift.postId,
   openedAt: flag.openedAt,
+});
+
+const endingOf = (flag: JudgedFlag) => ({
   closedAt: flag.closedAt,
   possiblyGpsError: toBit(flag.possiblyGpsError),
 });
+
+const saveEndings = prepareUpdate(
+  'flags',
+  { key: 'bigint', closedAt: 'bigint', possiblyGpsError: 'integer' },
+  'key',
+);
+
+const saveWithdrawals = prepareUpdate(
+  'flags',
+  {
+    key: 'bigint',
+    withdrawn: 'integer',
+    withdrawnReason: 'text',
+    state: 'text',
+    closedAt: 'bigint',
+  },
+  'key',
+);
+
+const differs = (flag: StandingFlag, columns: Partial<StandingFlag>) =>
+  Object.entries(columns).some(
+    ([name, value]) => flag[name as keyof StandingFlag] !== value,
+  );
 
 export type Cause = 'evidence' | 'roster' | 'time' | 'upgrade';
 
@@ -43,28 +69,34 @@ function planFlags(
   cause: Cause,
 ) {
   const { kept, raised, withdrawn } = matchFlags(standing, judgement.flags);
-  const edits = new Map<number, Updateable<FlagsTable>>();
+  const openings = [];
+  const endings = [];
   for (const { flag, judged } of kept) {
-    const columns = judgedColumns(shift, judged);
-    const names = Object.keys(columns) as (keyof typeof columns)[];
-    if (names.some(name => columns[name] !== flag[name])) {
-      edits.set(flag.key, columns);
+    if (differs(flag, openingOf(shift, judged))) {
+      openings.push({ key: flag.key, ...openingOf(shift, judged) });
+    }
+    if (differs(flag, endingOf(judged))) {
+      endings.push({ key: flag.key, ...endingOf(judged) });
     }
   }
   const withdrawnReason =
     judgement.status === 'cancelled' ? 'shift_cancelled' : WITHDRAWN_BY[cause];
-  for (const { key, openedAt } of withdrawn) {
-    edits.set(key, {
-      withdrawn: 1,
-      withdrawnReason,
-      state: 'resolved',
-      closedAt: openedAt,
-    });
-  }
+  const withdrawals = withdrawn.map(
+    ({ key, openedAt }) =>
+      ({
+        key,
+        withdrawn: 1,
+        withdrawnReason,
+        state: 'resolved',
+        closedAt: openedAt,
+      }) as const,
+  );
   const { trail, judgedAt } = state;
   const isBacklog = cause === 'evidence' && isSilent(trail, judgedAt);
   const ringsFrom = judgedAt + (isBacklog ? REST_OF_BACKLOG_MS : 0);
-  return { shift, edits, raised, ringsFrom };
+  const changes = { openings, endings, withdrawals, raised };
+  const isEmpty = Object.values(changes).every(list => list.length === 0);
+  return isEmpty ? [] : { shift, ringsFrom, ...changes };
 }
 
 function shrankBreach(
@@ -92,22 +124,31 @@ export async function saveFlags(tx: Tx, rulings: Ruling[], cause: Cause) {
     rulings.map(({ shift }) => shift.key),
   );
   const standingOf = ({ shift }: Ruling) => standing.get(shift.key) ?? [];
-  const plans = rulings
-    .map(ruling => planFlags(ruling, standingOf(ruling), cause))
-    .filter(plan => plan.edits.size + plan.raised.length > 0);
+  const plans = rulings.flatMap(ruling =>
+    planFlags(ruling, standingOf(ruling), cause),
+  );
   const flagsVersions = await incrementCounters(
     tx,
     'flagsVersion',
     plans.map(({ shift }) => shift.agencyId),
   );
 
-  for (const [key, edit] of plans.flatMap(plan => [...plan.edits])) {
-    await editFlag(tx, key, edit);
+  for (const { key, ...opening } of plans.flatMap(plan => plan.openings)) {
+    await editFlag(tx, key, opening);
   }
+  await saveWithdrawals(
+    tx,
+    plans.flatMap(plan => plan.withdrawals),
+  );
+  await saveEndings(
+    tx,
+    plans.flatMap(plan => plan.endings),
+  );
   const raisedRows = plans.flatMap(({ shift, raised, ringsFrom }) =>
     raised.map(flag => ({
-      ...judgedColumns(shift, flag),
       id: randomUUID(),
+      ...openingOf(shift, flag),
+      ...endingOf(flag),
       agencyId: shift.agencyId,
       shiftKey: shift.key,
       kind: flag.kind,

@@ -1,7 +1,5 @@
 import { judgeShift, type Judgement } from '@guard/core/judge/judgeShift';
-import { chunksOf } from '../../platform/db/chunks';
-import { groupBy } from '../../platform/db/groupBy';
-import { prepareInsert } from '../../platform/db/prepared';
+import { prepareInsert, prepareUpdate } from '../../platform/db/prepared';
 import type { Tx } from '../../platform/db/types';
 import { ON_MAP, type JudgedShift } from '../../records/judgedShifts';
 import { STATE_VERSION, type JudgingState } from '../../records/judgingState';
@@ -41,6 +39,13 @@ const ALWAYS_SAVED = [
 ] as const;
 const saveStates = upsertSetting([...ALWAYS_SAVED]);
 const saveStatesAndDeadlines = upsertSetting([...ALWAYS_SAVED, 'deadline']);
+
+// Set apart, so that an ordinary ping leaves this column's index alone.
+const saveMoves = prepareUpdate(
+  'judgings',
+  { shiftKey: 'integer', removedVersion: 'bigint' },
+  'shiftKey',
+);
 
 /**
  * Whether a deadline has passed since the latest evidence. None has for a live
@@ -93,40 +98,44 @@ export async function saveJudgings(tx: Tx, rulings: Ruling[]) {
     rulings.filter(ruling => !keepsDeadline(ruling)).map(toRow),
   );
 
-  // Set apart, so that an ordinary ping leaves this column's index alone.
-  const moves = groupBy(
-    rulings.filter(ruling => wasOnMap(ruling) !== isOnMap(ruling)),
-    ruling => (isOnMap(ruling) ? ON_MAP : liveVersionOf(ruling)),
+  await saveMoves(
+    tx,
+    rulings
+      .filter(ruling => wasOnMap(ruling) !== isOnMap(ruling))
+      .map(ruling => ({
+        shiftKey: ruling.shift.key,
+        removedVersion: isOnMap(ruling) ? ON_MAP : liveVersionOf(ruling),
+      })),
   );
-  for (const [removedVersion, moved] of moves) {
-    for (const keys of chunksOf(moved.map(({ shift }) => shift.key))) {
-      await tx
-        .updateTable('judgings')
-        .set({ removedVersion })
-        .where('shiftKey', 'in', keys)
-        .execute();
-    }
-  }
+}
+
+const updateStatuses = prepareUpdate(
+  'shifts',
+  {
+    key: 'bigint',
+    status: 'text',
+    clockInAt: 'bigint',
+    closedAt: 'bigint',
+    closedBy: 'text',
+  },
+  'key',
+);
+
+function changeOfStatus({ shift, state, judgement }: Ruling) {
+  const { status, close } = judgement;
+  const { clockInAt } = state.facts;
+  const closedAt = close?.at ?? null;
+  const closedBy = close?.by ?? null;
+  const isSame =
+    status === shift.status &&
+    clockInAt === shift.clockInAt &&
+    closedAt === shift.closedAt &&
+    closedBy === shift.closedBy;
+  return isSame
+    ? []
+    : { key: shift.key, status, clockInAt, closedAt, closedBy };
 }
 
 /** Keeps each shift's own row in step with its judgement. */
-export async function saveStatuses(tx: Tx, rulings: Ruling[]) {
-  for (const { shift, state, judgement } of rulings) {
-    const { status, close } = judgement;
-    const { clockInAt } = state.facts;
-    const closedAt = close?.at ?? null;
-    const closedBy = close?.by ?? null;
-    if (
-      status !== shift.status ||
-      clockInAt !== shift.clockInAt ||
-      closedAt !== shift.closedAt ||
-      closedBy !== shift.closedBy
-    ) {
-      await tx
-        .updateTable('shifts')
-        .set({ status, clockInAt, closedAt, closedBy })
-        .where('key', '=', shift.key)
-        .execute();
-    }
-  }
-}
+export const saveStatuses = (tx: Tx, rulings: Ruling[]) =>
+  updateStatuses(tx, rulings.flatMap(changeOfStatus));

@@ -1,29 +1,34 @@
 import { reasonForSilence } from '@guard/core/judge/silence';
-import { selectIn } from '../../platform/db/selectIn';
+import { prepareForList, type List } from '../../platform/db/prepared';
 import type { Tx } from '../../platform/db/types';
 import { loadPhoneNotes } from '../../records/phoneNotes';
 import { incrementCounters } from '../counters/changeCounters';
 
-const loadSilences = (tx: Tx, shiftKeys: number[]) =>
-  selectIn(shiftKeys, keys =>
-    tx
-      .selectFrom('flags')
-      .innerJoin('shifts', 'shifts.key', 'flags.shiftKey')
-      .leftJoin('pings', before =>
-        before
-          .onRef('pings.shiftKey', '=', 'flags.shiftKey')
-          .onRef('pings.at', '=', 'flags.openedAt'),
-      )
-      .selectAll('flags')
-      .select([
-        'pings.batteryPct as batteryBefore',
-        'shifts.closedAt as shiftClosedAt',
-        'shifts.closedBy',
-      ])
-      .where('flags.shiftKey', 'in', keys)
-      .where('flags.kind', '=', 'stale_location')
-      .where('flags.withdrawn', '=', 0),
-  );
+const loadSilences = prepareForList('bigint', (db, keys: List<number>) =>
+  db
+    .selectFrom('flags')
+    .innerJoin('shifts', 'shifts.key', 'flags.shiftKey')
+    .leftJoin('pings', before =>
+      before
+        .onRef('pings.shiftKey', '=', 'flags.shiftKey')
+        .onRef('pings.at', '=', 'flags.openedAt'),
+    )
+    .select([
+      'flags.key',
+      'flags.agencyId',
+      'flags.shiftKey',
+      'flags.openedAt',
+      'flags.closedAt',
+      'flags.cause',
+      'flags.batteryPct',
+      'pings.batteryPct as batteryBefore',
+      'shifts.closedAt as shiftClosedAt',
+      'shifts.closedBy',
+    ])
+    .where('flags.shiftKey', 'in', keys)
+    .where('flags.kind', '=', 'stale_location')
+    .where('flags.withdrawn', '=', 0),
+);
 
 /** Gives each of these shifts' stale flags its cause. Returns the flags that changed. */
 export async function saveSilenceReasons(tx: Tx, shiftKeys: number[]) {

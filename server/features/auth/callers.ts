@@ -1,13 +1,12 @@
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../../platform/db/database';
 import { prepareForList, type List } from '../../platform/db/prepared';
+import { readTogether } from '../../platform/db/readTogether';
 import type { Caller } from '../../platform/http/caller';
 import { notSignedIn, slowDown } from '../../platform/http/errors';
 import { createMinuteCounter } from '../../platform/http/rateLimit';
 import type { Clock } from '../../platform/scheduling/clock';
 import type { Tokens } from './tokens';
-
-const MAX_SESSIONS_PER_QUERY = 256;
 
 const loadCallers = prepareForList('text', (db, sessionIds: List<string>) =>
   db
@@ -29,25 +28,11 @@ const loadCallers = prepareForList('text', (db, sessionIds: List<string>) =>
  * Nothing is cached, so a deactivation or a role change on any server holds
  * from the next request. Requests that arrive together share one query.
  */
-function lookUpTogether({ read }: Database) {
-  let open: { ids: string[]; found: Promise<Map<string, Caller>> } | undefined;
-
-  async function lookUp(ids: string[]) {
-    await new Promise(resolve => setImmediate(resolve));
-    open = open?.ids === ids ? undefined : open;
-    const callers = await loadCallers(read, ids);
+const lookUpTogether = ({ read }: Database) =>
+  readTogether(async (sessionIds: string[]): Promise<Map<string, Caller>> => {
+    const callers = await loadCallers(read, sessionIds);
     return new Map(callers.map(caller => [caller.sessionId, caller]));
-  }
-
-  return (sessionId: string) => {
-    if (!open || open.ids.length >= MAX_SESSIONS_PER_QUERY) {
-      const ids: string[] = [];
-      open = { ids, found: lookUp(ids) };
-    }
-    open.ids.push(sessionId);
-    return open.found;
-  };
-}
+  });
 
 export function createCallerLookup(
   parts: { database: Database; clock: Clock; tokens: Tokens },

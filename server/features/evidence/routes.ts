@@ -12,8 +12,8 @@ import {
 } from '../../records/events';
 import { findShift } from '../../records/shifts';
 import type { Api } from '../api';
+import { createEventIntake } from './eventIntake';
 import { createPingIntake } from './pingIntake';
-import { receiveEvent } from './receiveEvent';
 import { loadShiftTrail, wasAnotherGuards } from '../../records/shiftTrail';
 import { storeNotes } from './storeNotes';
 
@@ -26,12 +26,13 @@ const parsed = (instant?: string) =>
 export function registerEvidenceRoutes(api: Api) {
   const { route, photos } = api;
   const { read } = api.database;
+  const receiveEvent = createEventIntake(api);
   const receivePings = createPingIntake(api);
 
   route(
     evidenceCalls.sendEvent,
     async ({ body, caller }) => ({
-      ...(await receiveEvent(api, caller, body)),
+      ...(await receiveEvent({ caller, upload: body })),
       rosterVersion: caller.rosterVersion,
     }),
     { bodyLimit: PHOTO_BODY_LIMIT },

@@ -2,7 +2,12 @@ import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { insertPings } from '../../records/pings';
 import { openTestDatabase } from '../../testing/testDatabase';
-import { prepareForList, prepareInsert, type List } from './prepared';
+import {
+  prepareForList,
+  prepareInsert,
+  prepareUpdate,
+  type List,
+} from './prepared';
 
 const SEEDED = { seed: 20270106, numRuns: 40 };
 
@@ -12,12 +17,17 @@ async function emptyDatabase() {
   return database;
 }
 
-test('any text is stored, replaced and found as it was given', async () => {
+test('any text is stored, replaced, updated and found as it was given', async () => {
   const { read, write } = await emptyDatabase();
   const save = prepareInsert(
     'installation',
     { name: 'text', value: 'text' },
     { key: ['name'], update: ['value'] },
+  );
+  const update = prepareUpdate(
+    'installation',
+    { name: 'text', value: 'text' },
+    'name',
   );
   const find = prepareForList('text', (db, names: List<string>) =>
     db.selectFrom('installation').selectAll().where('name', 'in', names),
@@ -32,6 +42,9 @@ test('any text is stored, replaced and found as it was given', async () => {
   await fc.assert(
     fc.asyncProperty(entries, async rows => {
       await write(tx => save(tx, rows));
+      const edited = rows.filter((_, index) => index % 2);
+      edited.forEach(row => (row.value = row.name));
+      await write(tx => update(tx, edited));
       const found = await find(
         read,
         rows.map(row => row.name),

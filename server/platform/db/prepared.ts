@@ -83,6 +83,9 @@ export function prepareForList<
 const quoted = (names: readonly string[]) =>
   names.map(name => `"${name}"`).join(', ');
 
+const byColumn = <Row>(rows: readonly Row[], columns: (keyof Row)[]) =>
+  columns.map(name => rows.map(row => row[name]));
+
 /**
  * Inserts any number of rows. One whose `key` is taken changes the `update`
  * columns of the row that has it, or else is passed over. Returns the keys of
@@ -117,12 +120,44 @@ export function prepareInsert<
       return [];
     }
     if (isPostgres(tx)) {
-      const values = columns.map(name => rows.map(row => row[name]));
-      const query = CompiledQuery.raw(onPostgres, values);
+      const query = CompiledQuery.raw(onPostgres, byColumn(rows, columns));
       return (await tx.executeQuery<Pick<Row, Key>>(query)).rows;
     }
     const eachRow = new EachRow(rows);
     await tx.executeQuery(CompiledQuery.raw(onSqlite, [eachRow]));
     return eachRow.written;
+  };
+}
+
+/** Gives any number of rows, each found by its `key` column, their own values of the others. */
+export function prepareUpdate<
+  Table extends keyof Tables,
+  Column extends keyof Selectable<Tables[Table]> & string,
+>(table: Table, types: Record<Column, ColumnType>, key: NoInfer<Column>) {
+  type Row = Pick<Selectable<Tables[Table]>, Column>;
+  const columns = Object.keys(types) as Column[];
+  function textWith(valueOf: (name: Column) => string, source = '') {
+    const changes = columns
+      .filter(name => name !== key)
+      .map(name => `"${name}" = ${valueOf(name)}`);
+    return `update "${table}" set ${changes} ${source}
+      where "${table}"."${key}" = ${valueOf(key)}`;
+  }
+  const onSqlite = textWith(name => `@${name}`);
+  const lists = columns.map(
+    (name, at) => `unnest((select $${at + 1}::${types[name]}[])) as "${name}"`,
+  );
+  const onPostgres = named(
+    textWith(name => `given."${name}"`, `from (select ${lists}) as given`),
+  );
+
+  return async (tx: Tx, rows: readonly Row[]) => {
+    if (rows.length > 0) {
+      await tx.executeQuery(
+        isPostgres(tx)
+          ? CompiledQuery.raw(onPostgres, byColumn(rows, columns))
+          : CompiledQuery.raw(onSqlite, [new EachRow(rows)]),
+      );
+    }
   };
 }

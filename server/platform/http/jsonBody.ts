@@ -12,6 +12,9 @@ declare module 'fastify' {
 /** About twenty pings. */
 export const SMALL_BODY_BYTES = 4096;
 
+/** A guard waits for a clock-in, so it does not queue with long tasks. */
+const SELFIE_BODY_BYTES = 160 * 1024;
+
 /** Any body up to this size parses quickly, and the largest backlog is smaller. */
 const UNCOUNTED_BYTES = 512 * 1024;
 /** Three times what the largest backlog holds. */
@@ -41,13 +44,14 @@ function parseJson(bytes: Buffer): unknown {
 }
 
 export async function readJsonBody(request: FastifyRequest, bytes: Buffer) {
-  if (bytes.length <= SMALL_BODY_BYTES) {
+  const { admitLargeBody } = request.routeOptions.config;
+  if (bytes.length <= (admitLargeBody ? SMALL_BODY_BYTES : SELFIE_BODY_BYTES)) {
     return parseJson(bytes);
   }
   if (bytes.length > UNCOUNTED_BYTES && hasTooManyValues(bytes)) {
     throw tooLarge('The request holds too many values.');
   }
-  await request.routeOptions.config.admitLargeBody?.(request, bytes.length);
+  await admitLargeBody?.(request, bytes.length);
   await giveWay();
   const json = parseJson(bytes);
   // Validation comes next, and takes as long again.

@@ -12,7 +12,9 @@ async function syncToDisk(path: string) {
 
 /** Creates a folder that only its owner can read, and that survives a power cut. */
 export async function makePrivateFolder(folder: string) {
-  const firstMade = await mkdir(folder, { recursive: true, mode: 0o700 });
+  const firstMade =
+    !existsSync(folder) &&
+    (await mkdir(folder, { recursive: true, mode: 0o700 }));
   if (firstMade) {
     const existing = dirname(resolve(firstMade));
     for (let made = resolve(folder); made !== existing; made = dirname(made)) {

@@ -6,6 +6,7 @@ import {
   rm,
   stat,
   statfs,
+  unlink,
   writeFile,
 } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -29,7 +30,8 @@ export function createPhotoStore(folder: string) {
   const markOf = (path: string) =>
     join(marks, Buffer.from(path).toString('hex'));
   const has = (path: string) => existsSync(join(folder, path));
-  const confirm = (path: string) => rm(markOf(path), { force: true });
+  // A mark that cannot be removed is left to the sweep.
+  const confirm = (path: string) => unlink(markOf(path)).catch(() => {});
 
   async function markPending(path: string) {
     await makePrivateFolder(marks);
