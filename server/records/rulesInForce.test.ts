@@ -40,7 +40,8 @@ test('an AOR redrawn on one server holds from the next ping on another', async (
 test('an AOR whose commit failed judges no later ping', async () => {
   const world = await dutyForTest();
   const { server, agency, guard, post, phone } = world;
-  const { write } = server.database;
+  // In the same queue as the pings.
+  const write = job => server.database.write(job, () => [agency.id]);
   const receive = createPingIntake(server.app.api);
   server.clock.set(at('06:02'));
   const pingOutside = () =>
