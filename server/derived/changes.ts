@@ -7,7 +7,8 @@ import type { Agency } from '@guard/core/schemas/agency';
 import type { Holiday } from '@guard/core/schemas/holiday';
 import { chunksOf } from '../platform/db/chunks';
 import type { Tx } from '../platform/db/types';
-import { linesIn, saveLine } from '../records/currentLines';
+import { copyLines, linesIn } from '../records/currentLines';
+import { unsettledIn } from '../records/differences';
 import { loadShiftsAroundClockIns } from '../records/events';
 import { queueSelfies } from '../records/faceQueue';
 import type { FlagRow } from '../records/flags';
@@ -50,6 +51,7 @@ import {
   markAllStale,
   markLateStale,
   markLinesStale,
+  markRowsStale,
   markStale,
   markStaleAtPosts,
 } from './pricing/staleness';
@@ -330,14 +332,35 @@ export async function payAdjusted(
   await markStale(tx, agencyId, memberIds, startDate);
 }
 
-/** Undecided claims can still be decided, on copies of their lines. */
-export async function periodLocked(tx: Tx, period: Period) {
-  const claimed = await linesIn(tx, 'timesheetLines')
-    .where('periodId', '=', period.id)
-    .where('review', '=', 'unreviewed')
-    .where('claimedMin', '>', 0)
+/** HR paid these guards, or all, what was unsettled. The locked period need not be priced again for that. */
+export async function differencesSettled(
+  tx: Tx,
+  { locked, paying }: { locked: Period; paying: Period },
+  memberIds?: string[],
+) {
+  const owed = unsettledIn(tx, locked.id, memberIds).select('memberId');
+  await markRowsStale(tx, paying.id, owed);
+  await tx
+    .updateTable('differences')
+    .set(eb => ({ settled: eb.ref('amount') }))
+    .where('periodId', '=', locked.id)
+    .whereRef('amount', '<>', 'settled')
+    .$if(!!memberIds, some => some.where('memberId', 'in', memberIds!))
     .execute();
-  for (const line of claimed) {
-    await saveLine(tx, period, line, { revision: line.revision + 1 });
-  }
+  await tx
+    .deleteFrom('differences')
+    .where(eb =>
+      eb.and({ periodId: locked.id, amount: 0, settled: 0, runsOn: 0 }),
+    )
+    .execute();
 }
+
+/** Undecided claims can still be decided, on copies of their lines. */
+export const periodLocked = (tx: Tx, period: Period) =>
+  copyLines(
+    tx,
+    linesIn(tx, 'timesheetLines')
+      .where('periodId', '=', period.id)
+      .where('review', '=', 'unreviewed')
+      .where('claimedMin', '>', 0),
+  );

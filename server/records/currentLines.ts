@@ -54,3 +54,23 @@ export async function saveLine(
   ).execute();
   return saved;
 }
+
+/** Gives locked lines their copies, each a revision on, in one statement however many they are. */
+export async function copyLines(tx: Tx, lines: LineQuery) {
+  const first = await lines.limit(1).executeTakeFirst();
+  if (first) {
+    const columns = Object.keys(first) as (keyof LineRecord)[];
+    const copies = lines
+      .clearSelect()
+      .select(eb =>
+        columns.map(name =>
+          (name === 'revision' ? eb(name, '+', 1) : eb.ref(name)).as(name),
+        ),
+      );
+    await tx
+      .insertInto('lateLines')
+      .columns(columns)
+      .expression(copies)
+      .execute();
+  }
+}

@@ -4,8 +4,11 @@ import type { Db } from '../platform/db/types';
 const differencesIn = (db: Db, periodId: string) =>
   db.selectFrom('differences').where('periodId', '=', periodId);
 
-export const unsettledIn = (db: Db, periodId: string) =>
-  differencesIn(db, periodId).whereRef('amount', '<>', 'settled');
+/** With no `memberIds`, of every guard. */
+export const unsettledIn = (db: Db, periodId: string, memberIds?: string[]) =>
+  differencesIn(db, periodId)
+    .whereRef('amount', '<>', 'settled')
+    .$if(!!memberIds, some => some.where('memberId', 'in', memberIds!));
 
 /** In centavos. The guard's pricing must be up to date. */
 export const differenceOf = async (

@@ -1,4 +1,5 @@
-import type { Tx } from '../../platform/db/types';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Tables, Tx } from '../../platform/db/types';
 import type { Book } from '../../records/periods';
 
 // A write only notes whose pay it may have changed. The pricing itself is done
@@ -58,6 +59,19 @@ export async function markLinesStale(
     );
   }
 }
+
+/** Only this period, for a change that touches no line and so cannot run on. */
+export const markRowsStale = (
+  tx: Tx,
+  periodId: string,
+  guards: SelectQueryBuilder<Tables, 'differences', { memberId: string }>,
+) =>
+  tx
+    .insertInto('staleTimesheets')
+    .columns(['memberId', 'periodId'])
+    .expression(guards.select(eb => eb.val(periodId).as('payingId')))
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
 
 /** The few differences that rest on more than their period's rows tell. */
 export async function markLateStale(tx: Tx, agencyId: string) {

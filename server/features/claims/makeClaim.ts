@@ -4,6 +4,7 @@ import { CLAIM_REACH_MS } from '@guard/core/schemas/claim';
 import type { Span } from '@guard/core/time/spans';
 import { MINUTE } from '@guard/core/time/units';
 import { claimsChanged, flagsChanged } from '../../derived/changes';
+import { currentClaims } from '../../derived/current';
 import type { Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { found, refusal } from '../../platform/http/errors';
@@ -48,8 +49,8 @@ async function assertFits(tx: Tx, shift: ShiftRow, claim: Span, now: number) {
   }
 }
 
-/** Returns the claim's id. The same claim made again is the same claim. */
-export async function makeClaim(
+/** The same claim made again is the same claim. */
+async function addClaim(
   tx: Tx,
   caller: Caller,
   shift: ShiftRow,
@@ -67,15 +68,40 @@ export async function makeClaim(
     each => each.active && detailsOf({ ...claim }, each).length === 0,
   );
   if (same) {
-    return same.id;
+    return { id: same.id, shiftId: shift.id, isNew: false };
   }
   await assertFits(tx, shift, claim, now);
   if (earlier.length >= MAX_PER_SHIFT) {
     throw refusal('too_many', `A shift takes at most ${MAX_PER_SHIFT} claims.`);
   }
   const id = await recordClaim(tx, caller, shift, claim, now);
-  await claimsChanged(tx, [shift.id], now);
-  return id;
+  return { id, shiftId: shift.id, isNew: true };
+}
+
+/** Claims time on each of these shifts, and returns the claims as they then stand. */
+export async function makeClaims(
+  tx: Tx,
+  caller: Caller,
+  wanted: { shift: ShiftRow; claim: NewClaim }[],
+  now: number,
+) {
+  const added = [];
+  for (const { shift, claim } of wanted) {
+    added.push(await addClaim(tx, caller, shift, claim, now));
+  }
+  const changed = added.filter(each => each.isNew).map(each => each.shiftId);
+  await claimsChanged(tx, changed, now);
+  const claims = [];
+  for (const { id, shiftId } of added) {
+    const current = await currentClaims(tx, shiftId, now);
+    claims.push(
+      found(
+        current.find(each => each.id === id),
+        'claim',
+      ),
+    );
+  }
+  return claims;
 }
 
 /** Returns the id of its shift. */

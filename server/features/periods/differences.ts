@@ -5,11 +5,11 @@ import {
   DIFFERENCE_CAUSES,
   type Settlement,
 } from '@guard/core/schemas/difference';
-import { payAdjusted } from '../../derived/changes';
+import { type Insertable, sql } from 'kysely';
+import { differencesSettled } from '../../derived/changes';
 import { finishPricing, pricedPeriod } from '../../derived/current';
-import { chunksOf } from '../../platform/db/chunks';
 import type { Database } from '../../platform/db/database';
-import { type Db, toBit, type Tx } from '../../platform/db/types';
+import { type Db, type Tables, toBit, type Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { found, refusal } from '../../platform/http/errors';
 import {
@@ -17,6 +17,7 @@ import {
   mapPage,
   type PageRequest,
 } from '../../platform/http/paging';
+import { giveWay } from '../../platform/scheduling/giveWay';
 import { detailsOf, recordAudit } from '../../records/audit';
 import { presentDifference, unsettledIn } from '../../records/differences';
 import { nameOf } from '../../records/members';
@@ -29,6 +30,8 @@ import {
   storePeriod,
 } from '../../records/periods';
 import { BY_NAME } from '../../records/timesheetRows';
+
+const OWED = sql<number>`"amount" - "settled"`;
 
 /** A period's undecided claims. After the lock they are on the lines' copies. */
 export async function countUndecided(db: Db, { id, lock }: Period) {
@@ -51,26 +54,32 @@ export async function countUndecided(db: Db, { id, lock }: Period) {
   return { ...claimed, linesChangedAfterLock: lock ? count : 0 };
 }
 
+async function sumUnsettled(db: Db, periodId: string, memberIds?: string[]) {
+  const { guards, sum } = await unsettledIn(db, periodId, memberIds)
+    .select(({ fn }) => [
+      fn.countAll<number>().as('guards'),
+      fn.sum<number | null>(OWED).as('sum'),
+    ])
+    .executeTakeFirstOrThrow();
+  return { guards, unsettledPay: toPesos(sum ?? 0) };
+}
+
 export async function unsettledPeriods(database: Database, agencyId: string) {
   const { stored } = await loadBook(database.read, agencyId);
   const items = [];
   for (const { id } of stored.filter(each => each.lock)) {
     const { book, period } = await pricedPeriod(database, agencyId, id);
-    const { guards, sum } = await unsettledIn(database.read, id)
-      .select(({ fn, eb }) => [
-        fn.countAll<number>().as('guards'),
-        fn.sum<number | null>(eb('amount', '-', eb.ref('settled'))).as('sum'),
-      ])
-      .executeTakeFirstOrThrow();
+    const { guards, unsettledPay } = await sumUnsettled(database.read, id);
     const { claimedLines } = await countUndecided(database.read, period);
     if (guards + claimedLines > 0) {
       items.push({
         period: presentPeriod(book, period),
         guards,
-        unsettledPay: toPesos(sum ?? 0),
+        unsettledPay,
         claimedLines,
       });
     }
+    await giveWay();
   }
   return items;
 }
@@ -100,6 +109,38 @@ export async function listDifferences(
   }));
 }
 
+type SharedColumns = Omit<
+  Insertable<Tables['adjustments']>,
+  'id' | 'memberId' | 'amount' | 'settled'
+> & { settlesPeriodId: string };
+
+/** One for each guard who is owed, in one statement, since pings wait for the whole agency's. */
+function addSettlingAdjustments(
+  tx: Tx,
+  shared: SharedColumns,
+  memberIds?: string[],
+) {
+  // SQLite makes no UUIDs, so each id is the start of a new one and the rest of the guard's.
+  const start = randomUUID().slice(0, 14);
+  const row = {
+    ...shared,
+    id: sql`${start} || substr("memberId", ${sql.lit(start.length + 1)})`,
+    memberId: sql.ref('memberId'),
+    amount: OWED,
+    settled: OWED,
+  };
+  const columns = Object.keys(row) as (keyof typeof row)[];
+  return tx
+    .insertInto('adjustments')
+    .columns(columns)
+    .expression(
+      unsettledIn(tx, shared.settlesPeriodId, memberIds).select(
+        columns.map(name => sql`${row[name]}`.as(name)),
+      ),
+    )
+    .execute();
+}
+
 /** Pays what is unsettled just now, so a second officer or a second try finds nothing left. */
 export async function settle(
   tx: Tx,
@@ -119,15 +160,13 @@ export async function settle(
   }
   assertOpen(paying);
   await finishPricing(tx, book, locked);
-  const all = unsettledIn(tx, locked.id).selectAll();
-  const owed = await (
-    memberIds ? all.where('memberId', 'in', memberIds) : all
-  ).execute();
-  const settledPay = toPesos(
-    owed.reduce((sum, each) => sum + each.amount - each.settled, 0),
+  const { guards, unsettledPay: settledPay } = await sumUnsettled(
+    tx,
+    locked.id,
+    memberIds,
   );
-  if (owed.length === 0) {
-    return { guards: 0, settledPay };
+  if (guards === 0) {
+    return { guards, settledPay };
   }
   if (unsettledPay !== undefined && unsettledPay !== settledPay) {
     throw refusal(
@@ -146,31 +185,14 @@ export async function settle(
     createdByName: await nameOf(tx, caller.memberId),
     active: toBit(true),
   };
-  for (const some of chunksOf(owed)) {
-    await tx
-      .insertInto('adjustments')
-      .values(
-        some.map(({ memberId, amount, settled }) => ({
-          ...common,
-          id: randomUUID(),
-          memberId,
-          amount: amount - settled,
-          settled: amount - settled,
-        })),
-      )
-      .execute();
-    await payAdjusted(
-      tx,
-      [locked, paying],
-      some.map(each => each.memberId),
-    );
-  }
+  await addSettlingAdjustments(tx, common, memberIds);
+  await differencesSettled(tx, { locked, paying }, memberIds);
   await recordAudit(tx, caller, {
     at: now,
     action: 'period.settled',
     subjectId: locked.id,
     subject: periodName(locked),
-    details: detailsOf({ guards: owed.length, amount: settledPay, reason }),
+    details: detailsOf({ guards, amount: settledPay, reason }),
   });
-  return { guards: owed.length, settledPay };
+  return { guards, settledPay };
 }

@@ -17,6 +17,7 @@ import type { Database } from '../../platform/db/database';
 import type { Db, Tx } from '../../platform/db/types';
 import type { Caller } from '../../platform/http/caller';
 import { refusal } from '../../platform/http/errors';
+import { giveWay } from '../../platform/scheduling/giveWay';
 import { recordAudit } from '../../records/audit';
 import { checkYear } from '../../records/holidays';
 import { causesIn, undecidedOf } from '../../records/lineCauses';
@@ -108,10 +109,12 @@ export async function checkLock(
     [...years].map(year => checkYear(db, period.agencyId, year)),
   );
   const totals = await totalsOf(db, { period: period.id });
+  await giveWay();
   const { undecidedPay, doubtedPay } = await undecidedOf(
     db,
     causesIn(db, period.id),
   );
+  await giveWay();
   return {
     ...blockers,
     period: presentPeriod(book, period),

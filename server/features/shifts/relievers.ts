@@ -4,15 +4,17 @@ import type { Reliever } from '@guard/core/schemas/shift';
 import { SHIFT_MAX_LENGTH } from '@guard/core/schemas/shiftLength';
 import { dateAt, weekdayOf } from '@guard/core/time/calendar';
 import { DAY, HOUR, MINUTE } from '@guard/core/time/units';
-import { type Expression, sql } from 'kysely';
+import { type InferResult, sql } from 'kysely';
 import { holdsWords } from '../../platform/db/search';
 import { selectIn } from '../../platform/db/selectIn';
 import type { Bit, Db } from '../../platform/db/types';
+import { eachPage } from '../../platform/http/paging';
 import { loadAgency } from '../../records/agencies';
 import { loadPayTerms, termsOn } from '../../records/payTerms';
 import { endingAfter, type ShiftRow, shiftsOf } from '../../records/shifts';
 
 const LISTED = 50;
+const GUARDS_PER_READ = 500;
 const KNOWN_FOR = 60 * DAY;
 const FULL_REST = 8 * HOUR;
 
@@ -35,8 +37,8 @@ const holding = (db: Db, from: number, to: number) =>
       ),
     );
 
-const asBit = (query: Expression<unknown>) =>
-  sql<Bit>`case when exists ${query} then 1 else 0 end`;
+const isHeld = (db: Db, from: number, to: number) =>
+  sql<Bit>`case when exists ${holding(db, from, to).select('held.key')} then 1 else 0 end`;
 
 /** Free guards first, those who know the post on top, and then the rested. */
 export async function findRelievers(
@@ -53,7 +55,7 @@ export async function findRelievers(
     .where('startAt', '>', startAt - KNOWN_FOR)
     .where('startAt', '<', startAt)
     .where('status', '<>', 'cancelled');
-  const guards = await db
+  const candidates = db
     .selectFrom('members')
     .select(eb => [
       'id as memberId',
@@ -66,6 +68,8 @@ export async function findRelievers(
         .else(0)
         .end()
         .as('knowsPost'),
+      isHeld(db, startAt, endAt).as('isBusy'),
+      isHeld(db, startAt - FULL_REST, endAt + FULL_REST).as('lacksRest'),
     ])
     .where('agencyId', '=', agencyId)
     .where('role', '=', 'guard')
@@ -73,17 +77,21 @@ export async function findRelievers(
     .where('id', '<>', shift.memberId)
     .$if(Boolean(search), found =>
       found.where(holdsWords('members.searchText', search!)),
-    )
-    .orderBy(asBit(holding(db, startAt, endAt).select('held.key')))
-    .orderBy('knowsPost', 'desc')
-    .orderBy(
-      asBit(
-        holding(db, startAt - FULL_REST, endAt + FULL_REST).select('held.key'),
-      ),
-    )
-    .orderBy('sortName')
-    .limit(LISTED)
-    .execute();
+    );
+  // A page at a time, since one sort of a large agency would hold pings up.
+  let guards: InferResult<typeof candidates> = [];
+  for await (const page of eachPage(candidates, GUARDS_PER_READ, {
+    by: { sortName: 'text', id: 'text' },
+  })) {
+    guards = [...guards, ...page]
+      .sort(
+        (a, b) =>
+          a.isBusy - b.isBusy ||
+          b.knowsPost - a.knowsPost ||
+          a.lacksRest - b.lacksRest,
+      )
+      .slice(0, LISTED);
+  }
 
   const memberIds = guards.map(guard => guard.memberId);
   const near = await selectIn(memberIds, ids =>
@@ -107,7 +115,9 @@ export async function findRelievers(
     const rest = Math.min(...gaps.map(gap => gap.ms));
     const { restDay } = termsOn(payTerms.get(guard.memberId), dates[0]!);
     return {
-      ...guard,
+      memberId: guard.memberId,
+      fullName: guard.fullName,
+      employeeNo: guard.employeeNo,
       busyAt: gaps.find(gap => gap.ms < 0)?.postName ?? null,
       knowsPost: guard.knowsPost === 1,
       onRestDay: dates.some(date => weekdayOf(date) === restDay),

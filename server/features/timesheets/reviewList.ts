@@ -38,10 +38,9 @@ export async function reviewGroups(
   filter: ReviewFilter,
 ) {
   const causes = causesIn(db, period.id, await postsIn(db, period, filter));
-  return {
-    ...wholePage(await groupsOf(causes)),
-    ...(await undecidedOf(db, causes)),
-  };
+  const groups = await groupsOf(causes);
+  await giveWay();
+  return { ...wholePage(groups), ...(await undecidedOf(db, causes)) };
 }
 
 export async function reviewList(

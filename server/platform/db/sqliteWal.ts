@@ -80,7 +80,7 @@ export function manageWal(connection: Sqlite.Database, walPages = WAL_PAGES) {
       await checkpoint();
       // SQLite would leave all of this to the last round, for which writes wait.
       await database.datasync().catch(stopAfterFailedSync);
-      if (pagesLeft() <= LAST_PAGES) {
+      if (!connection.open || pagesLeft() <= LAST_PAGES) {
         break;
       }
     }

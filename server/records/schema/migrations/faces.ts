@@ -46,6 +46,7 @@ async function createReferences(tx: Tx, ddl: Ddl) {
     .execute();
   await addIndex(tx, 'faceReferences', ['agencyId', 'provisional']);
   await addIndex(tx, 'faceReferences', ['memberId']);
+  await addIndex(tx, 'faceReferences', ['photoPath']);
   await sql`
     insert into "faceReferences" ("id", "agencyId", "memberId", "photoPath", "provisional")
     select "id", "agencyId", "id", "referencePhotoPath", 0
