@@ -6,6 +6,7 @@ import { shiftCalls } from '@guard/core/api/shifts';
 import { timesheetCalls } from '@guard/core/api/timesheets';
 import { toIso } from '@guard/core/time/units';
 import { expect, test } from 'vitest';
+import { expectSameFromScratch } from '../../derived/testing/fromScratch';
 import { on, payrollForTest } from '../../testing/payrollForTest';
 
 const reason = 'Sample reason';
@@ -76,6 +77,34 @@ test('a backdated raise and a late holiday are owed until settled, once', async 
   });
   await hr.call(timesheetCalls.removeAdjustment, { params: items[0] });
   expect(await owed()).toEqual(['240.00 terms,holiday']);
+});
+
+test('settling with one guard, then with all, leaves what pricing afresh gives', async () => {
+  const { server, agency, hr, guard, period, work, lock, rows, owed, settle } =
+    await lockable();
+  const other = await agency.addGuard({ hourlyRate: '100' });
+  await work('01-18 06:00', '01-18 08:00', { guard });
+  await work('01-18 09:00', '01-18 10:00', { guard: other });
+  await lock();
+  const holiday = await hr.call(holidayCalls.create, {
+    body: { date: '2027-01-18', name: 'Sample Day', kind: 'regular' },
+  });
+  const adjusted = async () =>
+    (await rows({ period: period.nextId })).map(row => row.adjustments).sort();
+
+  await hr.call(periodCalls.settle, {
+    params: { id: period.id },
+    body: { periodId: period.nextId, reason, memberIds: [guard.id] },
+  });
+  expect(await owed()).toEqual(['100.00 holiday']);
+  expect(await adjusted()).toEqual(['200.00']);
+  await expectSameFromScratch(server, agency);
+
+  await settle('100.00');
+  await hr.call(holidayCalls.remove, { params: holiday });
+  expect(await settle()).toEqual({ guards: 2, settledPay: '-300.00' });
+  expect(await adjusted()).toEqual(['0.00', '0.00']);
+  await expectSameFromScratch(server, agency);
 });
 
 test("HR's own adjustment settles what is owed just then, and the rest is never asked back", async () => {
