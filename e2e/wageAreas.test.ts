@@ -16,6 +16,7 @@ test('a backdated wage order is one rate, counted first, and its back pay is set
   await page.getByRole('checkbox', { name: 'Select all 1' }).click();
   await press(page, 'Done');
   await press(page, 'Save');
+  await see(page, 'In no wage area, so no minimum applies');
 
   await press(page, 'New rate: Sample Region');
   await field(page, 'Minimum daily rate').fill('₱800');

@@ -10,6 +10,7 @@ import { DataList } from '../../components/lists/DataList';
 import { Txt } from '../../components/text/Txt';
 import { usePostNames } from '../../components/timesheets/usePostNames';
 import { MinimumWageDialog } from '../../components/timesheets/wage-areas/MinimumWageDialog';
+import { PostsInNoArea } from '../../components/timesheets/wage-areas/PostsInNoArea';
 import { WageAreaCard } from '../../components/timesheets/wage-areas/WageAreaCard';
 import { WageAreaDialog } from '../../components/timesheets/wage-areas/WageAreaDialog';
 import { wageAreasApi } from '../../redux/endpoints/wageAreas';
@@ -56,7 +57,12 @@ export function WageAreasScreen() {
           action: add,
         }}
         header={
-          !!areas?.length && <Txt tone="muted">{t('wageArea.meaning')}</Txt>
+          !!areas?.length && (
+            <>
+              <Txt tone="muted">{t('wageArea.meaning')}</Txt>
+              <PostsInNoArea />
+            </>
+          )
         }
         renderItem={area => (
           <WageAreaCard

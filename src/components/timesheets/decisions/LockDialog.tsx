@@ -16,6 +16,7 @@ import { ConfirmDialog } from '../../sheets/ConfirmDialog';
 import { Txt } from '../../text/Txt';
 import { ValueRow } from '../../text/ValueRow';
 import { isZeroPesos, joined, signedPesos, useWording } from '../useWording';
+import { PostsInNoArea } from '../wage-areas/PostsInNoArea';
 
 interface Props {
   period: PayPeriod;
@@ -100,6 +101,13 @@ export function LockDialog({ period, onClose }: Props) {
           )}
         />
       ))}
+      {check && (
+        <PostsInNoArea
+          action={leaveTo(t('wageArea.title'), () =>
+            navigation.navigate('WageAreas'),
+          )}
+        />
+      )}
       {check?.canLock && totals && (
         <Stack gap="sm">
           <ValueRow label={t('figure.guards')} value={String(totals.guards)} />
