@@ -35,5 +35,6 @@ module.exports = {
     './src/testing/native/installScreenFakes.ts',
   ],
   setupFilesAfterEnv: ['./src/testing/cleanUp.ts'],
-  testTimeout: 180_000,
+  // With an empty cache, a file's first test also compiles the whole app.
+  testTimeout: 600_000,
 };
