@@ -35,7 +35,6 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
   ],
   [addSettingsVersion, indexRowSums],
   [
-    // Not yet released.
     renameCounters,
     keepFirstRules,
     keepPingIntervals,
