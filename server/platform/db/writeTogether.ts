@@ -4,6 +4,7 @@ import type { Write } from './writeScopes';
 
 interface Waiting<Input, Output> {
   input: Input;
+  timesPassedOver: number;
   resolve(output: Output): void;
   reject(error: unknown): void;
 }
@@ -15,11 +16,16 @@ interface Batching<Input> {
   agencyOf?(input: Input): string;
 }
 
+// Another server's batch soon ends. Were each agency to wait for it alone, two
+// servers would break their batches up, and do less than one.
+const MAX_TIMES_PASSED_OVER = 6;
+const RETRY_AFTER_MS = 2;
+
 /**
  * Turns a job that handles many inputs in a few statements into a call for one
  * input. Inputs that wait together go into one job, in order of arrival; `job`
  * returns an output for each. If it throws, each input is tried again alone.
- * Those of a busy agency wait for it in a job of their own.
+ * Those of a busy agency join a later job, and at last wait in one of their own.
  */
 export function writeTogether<Input, Output>(
   write: Write,
@@ -47,7 +53,7 @@ export function writeTogether<Input, Output>(
       for (const entry of entries.splice(0)) {
         const agencyId = agencyOf?.(entry.input);
         if (agencyId && busy.includes(agencyId)) {
-          add(entry, agencyId);
+          passOver(entry, agencyId);
         } else {
           entries.push(entry);
         }
@@ -74,6 +80,14 @@ export function writeTogether<Input, Output>(
     }
   }
 
+  function passOver(entry: Entry, agencyId: string) {
+    if (entry.timesPassedOver++ < MAX_TIMES_PASSED_OVER) {
+      setTimeout(() => add(entry), RETRY_AFTER_MS);
+    } else {
+      add(entry, agencyId);
+    }
+  }
+
   function add(entry: Entry, waitsFor?: string) {
     const size = sizeOf(entry.input);
     const batch = open.get(waitsFor);
@@ -88,5 +102,7 @@ export function writeTogether<Input, Output>(
   }
 
   return (input: Input) =>
-    new Promise<Output>((resolve, reject) => add({ input, resolve, reject }));
+    new Promise<Output>((resolve, reject) =>
+      add({ input, timesPassedOver: 0, resolve, reject }),
+    );
 }
