@@ -13,7 +13,8 @@ const SIGNED_IN_BYTES = { each: 24 * MB, inAll: 150 * MB };
 /** No call that is open to all needs more than a small body. */
 const SIGNED_OUT_BYTES = { each: MB, inAll: 16 * MB };
 
-const tooManyUploads = () => slowDown('Too many uploads at once.', 5 * SECOND);
+export const tooManyUploads = () =>
+  slowDown('Too many uploads at once.', 5 * SECOND);
 
 /** Passes a body on for as long as its size so far can be held. */
 function metered(body: Readable, hold: (bytes: number) => boolean) {

@@ -13,7 +13,7 @@ const MB = 1024 * 1024;
 test('a burst is worked in order, and what would overfill the line is asked to retry', async () => {
   const { config, onSend } = queueLargeBodies();
   async function inLine(bytes: number, work: () => Promise<void>) {
-    const request = {};
+    const request = { socket: {} };
     await config.admitLargeBody(request, bytes);
     await work().finally(() => onSend(request, null, null, () => {}));
   }
@@ -50,13 +50,30 @@ test("one member's backlogs do not keep another's waiting", async () => {
   let order = '';
   await Promise.all(
     [...'aaaaaab'].map(async memberId => {
-      const request = { caller: { memberId } };
+      const request = { caller: { memberId }, socket: {} };
       await config.admitLargeBody(request, MB);
       order += memberId;
       onSend(request, null, null, () => {});
     }),
   );
   expect(order).toBe('aabaaaa');
+});
+
+test('an upload whose sender hung up while it waited is passed over', async () => {
+  const { config, onSend } = queueLargeBodies();
+  const requests = [0, 1, 2].map(() => ({ socket: { destroyed: false } }));
+  const admissions = requests.map(request =>
+    config
+      .admitLargeBody(request, MB)
+      .finally(() => onSend(request, null, null, () => {})),
+  );
+  requests[1].socket.destroyed = true;
+  const outcomes = await Promise.allSettled(admissions);
+  expect(outcomes.map(each => each.status)).toEqual([
+    'fulfilled',
+    'rejected',
+    'fulfilled',
+  ]);
 });
 
 test('an upload gives up its place when it is refused, fails or is abandoned', async () => {

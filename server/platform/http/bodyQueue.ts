@@ -1,7 +1,6 @@
-import { SECOND } from '@guard/core/time/units';
 import type { FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { createSemaphore } from '../scheduling/semaphore';
-import { slowDown } from './errors';
+import { tooManyUploads } from './bodiesInFlight';
 
 /** Enough to check one upload while another is stored. */
 const AT_WORK_BYTES = 256 * 1024;
@@ -20,12 +19,16 @@ export function queueLargeBodies() {
     config: {
       async admitLargeBody(request, bytes) {
         if (atWork.waitingWeight() + bytes > WAITING_BYTES) {
-          throw slowDown('Too many uploads at once.', 5 * SECOND);
+          throw tooManyUploads();
         }
         releases.set(
           request,
           await atWork.acquire(bytes, request.caller?.memberId),
         );
+        // It will be sent again. A server that is behind would otherwise answer nobody in time.
+        if (request.socket.destroyed) {
+          throw tooManyUploads();
+        }
       },
     },
     // Unlike `onResponse`, this also runs when the sender has hung up.
