@@ -1,6 +1,10 @@
 import { createClockRecovery } from './derived/clockRecovery';
 import { createFaceComparer } from './derived/faces/comparer';
-import { queueRejudging, rejudgeAhead } from './derived/judging/rejudge';
+import {
+  hasOutdatedJudgings,
+  queueRejudging,
+  rejudgeAhead,
+} from './derived/judging/rejudge';
 import { createJudgingTimer } from './derived/judging/timer';
 import { priceAhead } from './derived/pricing/priceAhead';
 import { FEATURES } from './features';
@@ -50,7 +54,9 @@ export async function buildApp(options: AppOptions) {
   const { database, photos, publicUrl, demo = false } = options;
   const clock = watchClock(options.clock);
   await claimPurpose(database, demo ? 'demo' : 'real');
-  await database.write(queueRejudging);
+  if (await hasOutdatedJudgings(database.read)) {
+    await database.write(queueRejudging);
+  }
 
   const http = await createHttp(options);
   const tokens = await createTokens(http, database, clock);

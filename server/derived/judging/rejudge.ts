@@ -14,6 +14,15 @@ const WHEN_IDLE = Number.MAX_SAFE_INTEGER;
 const SHIFTS_PER_JOB = 4;
 const JOBS_PER_TICK = 25;
 
+/** Asked first, since queueing reads every open line with all agencies locked. */
+export const hasOutdatedJudgings = async (db: Db) =>
+  (await db
+    .selectFrom('judgings')
+    .select('shiftKey')
+    .where('version', '<>', STATE_VERSION)
+    .limit(1)
+    .executeTakeFirst()) !== undefined;
+
 /** Finds the shifts that another release last judged. */
 export async function queueRejudging(tx: Tx) {
   const outdated = tx

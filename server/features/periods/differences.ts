@@ -39,7 +39,8 @@ export async function countUndecided(db: Db, { id, lock }: Period) {
     ? db.selectFrom('lateLines as line').where('standing', '=', 1)
     : db
         .selectFrom('timesheetLines as line')
-        .where('review', '=', 'unreviewed');
+        .where('review', '=', 'unreviewed')
+        .where('claimedMin', '>', 0);
   const { count, ...claimed } = await lines
     .select(({ fn, lit }) => [
       fn.countAll<number>().as('count'),

@@ -14,7 +14,7 @@ import { loadPayTerms, termsOn } from '../../records/payTerms';
 import { endingAfter, type ShiftRow, shiftsOf } from '../../records/shifts';
 
 const LISTED = 50;
-const GUARDS_PER_READ = 500;
+const GUARDS_PER_READ = 200;
 const KNOWN_FOR = 60 * DAY;
 const FULL_REST = 8 * HOUR;
 

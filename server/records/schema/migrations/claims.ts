@@ -51,6 +51,12 @@ async function createLateLines(tx: Tx) {
   const lines = tx.schema.alterTable('timesheetLines');
   await lines.addColumn('decisions', 'text').execute();
   await lines.addColumn('claimedMin', 'integer').execute();
+  await tx.schema
+    .createIndex('timesheetLines_claimed')
+    .on('timesheetLines')
+    .columns(['periodId', 'review', 'claimedMin'])
+    .where('claimedMin', 'is not', null)
+    .execute();
   await sql`create table "lateLines" as select * from "timesheetLines" where "evidenceAfterLock" is not null`.execute(
     tx,
   );
