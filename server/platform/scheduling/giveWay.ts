@@ -1,7 +1,7 @@
 // Pings go first. Other work can hold them up in three ways, each with one remedy:
 //
 // - It has the thread: await `giveWay()` between its steps.
-// - It has the database's one writer: cut it into short jobs for
+// - It has the lock that they need: cut it into short jobs for
 //   `database.writeUnhurried`, which lets waiting writes by and then gives way.
 // - Much of it comes at once, and fills the memory or Node's worker threads:
 //   let it in through a `createSemaphore`.
