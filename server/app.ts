@@ -15,6 +15,7 @@ import { registerAuthRoutes } from './features/auth/routes';
 import { createSessions } from './features/auth/sessions';
 import { createTokens } from './features/auth/tokens';
 import { registerHealthRoutes } from './features/health/routes';
+import { resumeImports } from './features/members/import/queuedSteps';
 import type { Database } from './platform/db/database';
 import { serveBrowserApp } from './platform/http/browserApp';
 import { createHttp, type HttpOptions } from './platform/http/createHttp';
@@ -73,6 +74,7 @@ export async function buildApp(options: AppOptions) {
   ticker.add(createJudgingTimer(database, clock));
   ticker.add(() => rejudgeAhead(database, clock));
   ticker.add(() => priceAhead(database));
+  ticker.add(() => resumeImports(database));
   ticker.add(createPhotoSweep({ database, photos }, clock));
   ticker.add(createKeyPurge(database));
   http.addHook('onClose', ticker.stop);

@@ -53,6 +53,28 @@ export function takenMessage(
     : `${what} is kept for ${holder.fullName}, who is deactivated. Reactivate them, or change it on their page.`;
 }
 
+/** An import that is accepted must find its agency's guards, and its names, as it saw them. */
+async function assertNoImport(tx: Tx, member: Names & { agencyId: string }) {
+  const names = SIGN_IN_FIELDS.flatMap(field => member[field] ?? []);
+  const queued = await tx
+    .selectFrom('importSteps')
+    .select('key')
+    .where(eb =>
+      eb.or([
+        eb('agencyId', '=', member.agencyId),
+        ...names.map(name => eb('step', 'like', `%"${name}"%`)),
+      ]),
+    )
+    .limit(1)
+    .executeTakeFirst();
+  if (queued) {
+    throw refusal(
+      'import_under_way',
+      'A guard list is being saved. Try again in a moment.',
+    );
+  }
+}
+
 /** The columns that name a member, once those that are unique are known to be free. */
 export async function claimIdentity(
   tx: Tx,
@@ -67,6 +89,7 @@ export async function claimIdentity(
     }
   }
 
+  await assertNoImport(tx, member);
   for (const field of SIGN_IN_FIELDS) {
     const name = member[field];
     if (name) {

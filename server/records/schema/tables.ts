@@ -138,6 +138,7 @@ interface RosterTables {
   postAors: { postId: string; effectiveAt: number; aor: string };
   chosenPosts: { memberId: string; postId: string };
   shifts: ShiftsTable;
+  importSteps: { key: Generated<number>; agencyId: string; step: string };
   auditEntries: {
     key: Generated<number>;
     agencyId: string;

@@ -10,6 +10,7 @@ import { addFaces } from './migrations/faces';
 import { refineRates } from './migrations/finerRates';
 import { addFlagNotes } from './migrations/flagNotes';
 import { createIdempotencyKeys } from './migrations/idempotencyKeys';
+import { createImportSteps } from './migrations/importSteps';
 import { keepFirstRules } from './migrations/firstRules';
 import { addMobiles } from './migrations/mobiles';
 import { createPayrollTables } from './migrations/payroll';
@@ -54,5 +55,6 @@ export const SCHEMA_VERSIONS: SchemaVersions = [
     addPostWatch,
     addMobiles,
     dropSearchSigns,
+    createImportSteps,
   ],
 ];

@@ -4,6 +4,7 @@ import { periodCalls } from '@guard/core/api/periods';
 import { timesheetCalls } from '@guard/core/api/timesheets';
 import { HOUR, MINUTE } from '@guard/core/time/units';
 import { expect, test, vi } from 'vitest';
+import { DatabaseOutage } from '../../../platform/db/outage';
 import { dumpTables } from '../../../testing/dumpTables';
 import { asUpload, sampleGuardList } from '../../../testing/sampleGuardList';
 import { agencyForTest } from '../../../testing/serverForTest';
@@ -238,4 +239,39 @@ test('a write that gets in between the check and the job is neither lost nor dou
   }
   expect(await find('Listed')).toEqual([]);
   expect(await find(body.email)).toHaveLength(1);
+});
+
+test('an import that is cut off once accepted keeps its names, and is finished whole', async () => {
+  const { server, agency, send, find } = await importerForTest();
+  const other = await server.createAgency();
+  const mobileOf = (number: number) => `0917${String(number).padStart(7, '0')}`;
+  const listWith = (numberOf: (row: number) => number) => [
+    HEADINGS,
+    ...Array.from(
+      { length: 250 },
+      (_, row) => `N${row},Listed ${row},${mobileOf(numberOf(row))},695,`,
+    ),
+  ];
+  await send(listWith(row => row));
+
+  // The first guard takes the last one's number, who gets a new one.
+  const { writeUnhurried } = server.database;
+  vi.spyOn(server.database, 'writeUnhurried')
+    .mockImplementationOnce(writeUnhurried)
+    .mockRejectedValueOnce(new DatabaseOutage(new Error('The disk is gone.')));
+  await expect(send(listWith(row => row + 249))).rejects.toThrow('503');
+
+  await expect(agency.addGuard()).rejects.toThrow('is being saved');
+  await expect(other.addGuard({ mobile: mobileOf(498) })).rejects.toThrow(
+    'is being saved',
+  );
+  await other.addGuard({ mobile: mobileOf(499) });
+
+  await server.app.runDue();
+  for (const row of [0, 100, 249]) {
+    expect(await find(mobileOf(row + 249))).toMatchObject([
+      { employeeNo: `N${row}` },
+    ]);
+  }
+  await agency.addGuard();
 });
