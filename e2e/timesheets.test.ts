@@ -358,6 +358,8 @@ test('a long table pages as it scrolls, and keeps its place and few rows while c
   const lastRow = page.getByRole('row', { name: /Sample 249/ });
   await lastRow.click();
   await see(page, 'Add adjustment');
+  // A scroll's last event can come after a quick press has covered the list.
+  await page.locator('[role=rowgroup]').dispatchEvent('scroll');
   await site.waitForIdle();
   expect(await page.locator('[role=row]').count()).toBeLessThan(60);
 

@@ -63,7 +63,7 @@ export async function tourStops(
       ['unsent', 'unsent'],
       ['profile', 'profile', shift.memberName],
       ['privacy', 'privacy'],
-      ['biometric-check', `check/${shift.id}/${due}`, /your face in|mukha/],
+      ['biometric-check', `check/${shift.id}/${due}`, /face in the outline|mukha/],
     ],
     commander: [
       ['live', 'live', anyPost],
