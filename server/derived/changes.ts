@@ -356,11 +356,11 @@ export async function differencesSettled(
 }
 
 /** Undecided claims can still be decided, on copies of their lines. */
-export const periodLocked = (tx: Tx, period: Period) =>
-  copyLines(
-    tx,
-    linesIn(tx, 'timesheetLines')
-      .where('periodId', '=', period.id)
-      .where('review', '=', 'unreviewed')
-      .where('claimedMin', '>', 0),
-  );
+export async function periodLocked(tx: Tx, period: Period) {
+  const claimed = linesIn(tx, 'timesheetLines')
+    .where('periodId', '=', period.id)
+    .where('review', '=', 'unreviewed')
+    .where('claimedMin', '>', 0);
+  await copyLines(tx, claimed);
+  await markRowsStale(tx, period.id, claimed.clearSelect().select('memberId'));
+}

@@ -1,5 +1,5 @@
 import type { SelectQueryBuilder } from 'kysely';
-import type { Tables, Tx } from '../../platform/db/types';
+import type { Tx } from '../../platform/db/types';
 import type { Book } from '../../records/periods';
 
 // A write only notes whose pay it may have changed. The pricing itself is done
@@ -60,11 +60,11 @@ export async function markLinesStale(
   }
 }
 
-/** Only this period, for a change that touches no line and so cannot run on. */
-export const markRowsStale = (
+/** Only this period, for a change that alters no paid time and so cannot run on. */
+export const markRowsStale = <Source, Table extends keyof Source>(
   tx: Tx,
   periodId: string,
-  guards: SelectQueryBuilder<Tables, 'differences', { memberId: string }>,
+  guards: SelectQueryBuilder<Source, Table, { memberId: string }>,
 ) =>
   tx
     .insertInto('staleTimesheets')
