@@ -222,6 +222,9 @@ export async function prepareLock(
   now: number,
 ) {
   const { period } = await findPeriod(database.read, agencyId, periodId);
+  if (period.lock) {
+    return;
+  }
   while (
     !(await database.writeUnhurried(
       tx => rejudgeSome(tx, now, period),
